@@ -1,0 +1,77 @@
+import memoize from 'lodash/memoize.js';
+
+const DATE_ONLY_LENGTH = 'YYYY-MM-DD'.length;
+
+/**
+ * Returns functions that write values for people, in `language` and the
+ * organization's `timeZone`. Date functions take a date or an instant.
+ */
+function createFormatter(language, timeZone) {
+  const locale = `${language}-US`;
+
+  const createDateWriter = options => {
+    const getFormat = memoize(
+      zone => new Intl.DateTimeFormat(locale, { ...options, timeZone: zone }),
+    );
+    // A date parses as midnight UTC, and must not move into another zone.
+    return value =>
+      getFormat(value.length === DATE_ONLY_LENGTH ? 'UTC' : timeZone).format(
+        new Date(value),
+      );
+  };
+  const createNumberWriter = options => {
+    const numberFormat = new Intl.NumberFormat(locale, options);
+    return value => numberFormat.format(value);
+  };
+
+  const day = { month: 'short', day: 'numeric' };
+  const time = { hour: 'numeric', minute: '2-digit' };
+  const toDate = createDateWriter({ ...day, year: 'numeric' });
+  const toMonthDay = createDateWriter(day);
+  const toTime = createDateWriter(time);
+  const toNumber = createNumberWriter({ maximumFractionDigits: 2 });
+  const toDollars = createNumberWriter({ style: 'currency', currency: 'USD' });
+
+  return {
+    /** Jan 8, 2027 */
+    toDate,
+    /** Jan 8 */
+    toMonthDay,
+    /** Fri, Jan 8 */
+    toDay: createDateWriter({ ...day, weekday: 'short' }),
+    /** Friday, January 8 */
+    toLongDay: createDateWriter({ ...day, month: 'long', weekday: 'long' }),
+    /** Fri */
+    toWeekday: createDateWriter({ weekday: 'short' }),
+    /** Friday */
+    toLongWeekday: createDateWriter({ weekday: 'long' }),
+    /** January 2027 */
+    toMonth: createDateWriter({ month: 'long', year: 'numeric' }),
+    /** 9:05 AM */
+    toTime,
+    /** Jan 8, 2027, 9:05 AM */
+    toDateTime: createDateWriter({ ...day, year: 'numeric', ...time }),
+    toDateRange: (from, to) =>
+      `${from.slice(0, 4) === to.slice(0, 4) ? toMonthDay(from) : toDate(from)} – ${toDate(to)}`,
+    toTimeRange: (start, end) =>
+      `${toTime(start)} – ${end ? toTime(end) : '…'}`,
+    toNumber,
+    toMoney: cents => toDollars(cents / 100),
+    toPercent: createNumberWriter({ style: 'percent' }),
+    toDuration(minutes) {
+      const hours = Math.floor(Math.abs(minutes) / 60);
+      const remainder = Math.abs(minutes) % 60;
+      const parts = [
+        hours > 0 && `${toNumber(hours)} h`,
+        (remainder > 0 || hours === 0) && `${remainder} min`,
+      ];
+      return (minutes < 0 ? '−' : '') + parts.filter(Boolean).join(' ');
+    },
+    toDistance: meters =>
+      meters < 1000
+        ? `${Math.round(meters)} m`
+        : `${toNumber(Math.round(meters / 100) / 10)} km`,
+  };
+}
+
+export const getFormatter = memoize(createFormatter, (...key) => key.join());

@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import { addressSchema } from './address.js';
+import {
+  contentLanguageSchema,
+  createPatchSchema,
+  dateSchema,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  pageQuerySchema,
+  reasonSchema,
+  remarkSchema,
+  shortTextSchema,
+} from './common.js';
+
+export const contactSchema = z.object({
+  name: nameSchema,
+  relationship: shortTextSchema.default(''),
+  phone: shortTextSchema.default(''),
+  email: z.union([emailSchema, z.literal('')]).default(''),
+  language: contentLanguageSchema.default('en'),
+  guardian: z.boolean().default(false),
+  emergency: z.boolean().default(false),
+});
+
+const clientShape = {
+  displayName: nameSchema,
+  firstName: shortTextSchema.optional(),
+  lastName: shortTextSchema.optional(),
+  sex: z.enum(['female', 'male', 'unknown']).optional(),
+  dob: dateSchema.nullish(),
+  medicaidId: shortTextSchema.optional(),
+  language: contentLanguageSchema.optional(),
+  programCodes: z.array(nameSchema).max(50).optional(),
+  diagnosisCodes: z.array(nameSchema).max(12).optional(),
+  addresses: z.array(addressSchema).max(20).optional(),
+  contacts: z.array(contactSchema).max(20).optional(),
+  allergies: z.array(nameSchema).max(50).optional(),
+  alerts: z.array(reasonSchema).max(50).optional(),
+  communication: remarkSchema.optional(),
+};
+
+export const newClientSchema = z.object({
+  id: idSchema.optional(),
+  ...clientShape,
+});
+
+export const clientPatchSchema = createPatchSchema(clientShape);
+
+export const clientQuerySchema = pageQuerySchema.extend({
+  discharged: z.stringbool().default(false),
+});

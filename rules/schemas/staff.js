@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { allPermissions, roles } from '../permissions.js';
+import {
+  createPatchSchema,
+  dateSchema,
+  emailSchema,
+  idSchema,
+  interfaceLanguageSchema,
+  nameSchema,
+  pageQuerySchema,
+  shortTextSchema,
+} from './common.js';
+
+export const roleSchema = z.enum(roles);
+export const permissionListSchema = z.array(z.enum(allPermissions)).max(100);
+
+const staffShape = {
+  displayName: nameSchema,
+  role: roleSchema,
+  language: interfaceLanguageSchema.optional(),
+  firstName: shortTextSchema.optional(),
+  lastName: shortTextSchema.optional(),
+  dob: dateSchema.nullish(),
+  stateWorkerId: shortTextSchema.optional(),
+  payrollId: shortTextSchema.optional(),
+  approverId: idSchema.nullish(),
+};
+
+export const newStaffSchema = z.object({
+  id: idSchema.optional(),
+  email: emailSchema,
+  ...staffShape,
+});
+
+export const staffPatchSchema = createPatchSchema({
+  ...staffShape,
+  permissions: permissionListSchema,
+  active: z.boolean(),
+});
+
+export const ownProfilePatchSchema = z.object({
+  language: interfaceLanguageSchema,
+});
+
+export const staffQuerySchema = pageQuerySchema.extend({
+  role: roleSchema.optional(),
+  active: z.stringbool().optional(),
+});

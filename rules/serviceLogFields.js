@@ -1,0 +1,12 @@
+import { countUnits } from './units.js';
+
+/** Returns the fields that a service log takes from its shift. */
+export const deriveLogFields = shift => ({
+  shiftId: shift.id,
+  clientId: shift.clientId,
+  staffId: shift.staffId,
+  serviceId: shift.serviceId,
+  serviceDate: shift.serviceDate,
+  units: countUnits(shift.minutes),
+  flagged: shift.status === 'flagged',
+});

@@ -1,0 +1,15 @@
+import { getShiftStatus } from './shiftFlags.js';
+import { getEffectiveTimes } from './shiftTimes.js';
+import { toLocalDate } from './time.js';
+
+/** Returns the fields of a shift that follow from its times and flags. */
+export function deriveShiftFields(shift, timeZone) {
+  const { start, end, minutes } = getEffectiveTimes(shift);
+  return {
+    effectiveStart: start,
+    effectiveEnd: end,
+    serviceDate: toLocalDate(start, timeZone),
+    minutes,
+    status: getShiftStatus(shift),
+  };
+}

@@ -1,0 +1,13 @@
+import { countMinutes } from './time.js';
+import { countUnits } from './units.js';
+
+/**
+ * Returns the times that count for logs, pay, claims and EVV: the adjusted
+ * times if there are any, else the captured ones. `end` is null while running.
+ */
+export function getEffectiveTimes(shift) {
+  const start = shift.adjustedClockInAt ?? shift.clockInAt;
+  const end = shift.adjustedClockOutAt ?? shift.clockOutAt ?? null;
+  const minutes = end ? countMinutes(start, end) : 0;
+  return { start, end, minutes, units: countUnits(minutes) };
+}
