@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { StartupError } from '../settings.js';
+
+/** Stores bytes under `directory`. The server generates every `storagePath`. */
+export async function createDiskFiles(directory) {
+  try {
+    await fs.mkdir(directory, { recursive: true, mode: 0o700 });
+    await fs.access(directory, fs.constants.W_OK);
+  } catch (error) {
+    throw new StartupError(`FILES_DIR: ${error.message}`);
+  }
+  const resolvePath = storagePath => path.join(directory, storagePath);
+
+  return {
+    /** Writes atomically, so that a failure leaves no partial file. */
+    async write(storagePath, bytes) {
+      const file = resolvePath(storagePath);
+      const temporaryFile = `${file}.${randomUUID()}.tmp`;
+      await fs.mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+      try {
+        await fs.writeFile(temporaryFile, bytes, { mode: 0o600, flush: true });
+        await fs.rename(temporaryFile, file);
+      } finally {
+        await fs.rm(temporaryFile, { force: true });
+      }
+    },
+    read: storagePath => fs.readFile(resolvePath(storagePath)),
+    remove: storagePath => fs.rm(resolvePath(storagePath), { force: true }),
+  };
+}

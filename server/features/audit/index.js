@@ -1,0 +1,4 @@
+import { auditRoutes } from './routes.js';
+import { auditEntriesTable } from './tables.js';
+
+export default { tables: [auditEntriesTable], routes: auditRoutes };

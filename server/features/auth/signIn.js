@@ -1,0 +1,42 @@
+import { NotFoundError, UnauthorizedError } from '../../http/errors.js';
+import { findActorMemberships, findMemberships } from './memberships.js';
+import { verifyPassword } from './passwords.js';
+import { startSession } from './sessions.js';
+import { throttleAttempt } from './throttle.js';
+
+/** Returns the account, or throws the same 401 whether or not it exists. */
+export const authenticateAccount = (runtime, { email, password }) =>
+  throttleAttempt(runtime, email, async () => {
+    const account = await runtime.transact(null, ({ store }) =>
+      store.accounts.find({ email }),
+    );
+    if (!(await verifyPassword(account, password))) {
+      throw new UnauthorizedError('wrong_credentials');
+    }
+    return account;
+  });
+
+export async function signIn({ runtime, body }) {
+  const account = await authenticateAccount(runtime, body);
+  return runtime.transact(null, async context => {
+    const memberships = await findMemberships(context, account);
+    if (memberships.length === 0) {
+      throw new UnauthorizedError('account_inactive');
+    }
+    return startSession(context, memberships[0], memberships);
+  });
+}
+
+/** The caller's session stays open, so its unsent work can still be sent. */
+export async function selectOrganization(context) {
+  const memberships = await findActorMemberships(context);
+  const membership = memberships.find(
+    ({ organization }) => organization.id === context.body.orgId,
+  );
+  if (!membership) {
+    throw new NotFoundError();
+  }
+  const result = await startSession(context, membership, memberships);
+  await context.orgStore.enterOrganization(context.organization.id);
+  return result;
+}

@@ -1,0 +1,4 @@
+import { caseloadRoutes } from './routes.js';
+import { caseloadsTable } from './tables.js';
+
+export default { tables: [caseloadsTable], routes: caseloadRoutes };

@@ -1,0 +1,4 @@
+import { clientRoutes } from './routes.js';
+import { clientsTable } from './tables.js';
+
+export default { tables: [clientsTable], routes: clientRoutes };

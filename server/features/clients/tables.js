@@ -1,0 +1,31 @@
+import {
+  defineTable,
+  encrypted,
+  hidden,
+  optional,
+  required,
+} from '../../store/defineTable.js';
+import { createCaseloadFilter } from '../../store/scopes.js';
+
+export const clientsTable = defineTable({
+  name: 'clients',
+  columns: {
+    displayName: required('text'),
+    firstName: optional('text', ''),
+    lastName: optional('text', ''),
+    searchText: hidden(required('text')),
+    sex: optional('text', 'unknown'),
+    language: optional('text', 'en'),
+    programCodes: optional('json', []),
+    dischargedOn: optional('date'),
+    dob: encrypted(optional('date')),
+    medicaidId: encrypted(optional('text', '')),
+    diagnosisCodes: encrypted(optional('json', [])),
+    addresses: encrypted(optional('json', [])),
+    contacts: encrypted(optional('json', [])),
+    allergies: encrypted(optional('json', [])),
+    alerts: encrypted(optional('json', [])),
+    communication: encrypted(optional('text', '')),
+  },
+  scope: actor => [createCaseloadFilter(actor, 'id')],
+});

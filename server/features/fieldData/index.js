@@ -1,0 +1,89 @@
+// Everything that a device needs to work the coming week with no connection.
+import { ANY_STAFF } from '../../../rules/permissions.js';
+import { addDays, getStartOfDay } from '../../../rules/time.js';
+import { findCaseloadClientIds } from '../caseloads/queries.js';
+import { findOwnOccurrences } from '../schedule/occurrences.js';
+import { OFFLINE_WINDOW_DAYS } from '../shifts/authorizeFieldWork.js';
+import { attachActivities } from '../shifts/activities.js';
+
+const faceSheetFields = [
+  'displayName',
+  'dob',
+  'language',
+  'programCodes',
+  'addresses',
+  'contacts',
+  'allergies',
+  'alerts',
+  'communication',
+];
+
+/** An admin's device gets only the clients whom that admin works with. */
+async function findFaceSheets({ store, orgStore, actor, today }, visitedIds) {
+  const caseloadIds = await findCaseloadClientIds(orgStore, actor.id, today);
+  return store.clients.findAll({
+    where: {
+      or: [
+        { id: { in: caseloadIds }, dischargedOn: null },
+        { id: { in: visitedIds } },
+      ],
+    },
+    fields: faceSheetFields,
+    sort: 'searchText',
+  });
+}
+
+async function findRecentShifts(context, fromDate) {
+  const { store, actor, organization } = context;
+  const since = getStartOfDay(fromDate, organization.timezone);
+  const shifts = await store.shifts.findAll({
+    where: {
+      staffId: actor.id,
+      or: [
+        { effectiveEnd: { gte: since } },
+        { logStatus: { in: ['none', 'draft'] } },
+      ],
+    },
+    sort: 'effectiveStart',
+  });
+  return attachActivities(context, shifts);
+}
+
+async function readFieldData(context) {
+  const { store, actor, today } = context;
+  const from = addDays(today, -1);
+  const to = addDays(today, OFFLINE_WINDOW_DAYS);
+  const occurrences = await findOwnOccurrences(context, { from, to });
+  const shifts = await findRecentShifts(context, from);
+  const clients = await findFaceSheets(context, [
+    ...occurrences.flatMap(occurrence => occurrence.clientIds),
+    ...shifts.map(shift => shift.clientId),
+  ]);
+  const fieldData = {
+    from,
+    to,
+    occurrences,
+    shifts,
+    clients,
+    serviceLogs: await store.serviceLogs.findAll({
+      where: { authorId: actor.id, status: 'draft', voidedAt: null },
+    }),
+    services: await store.services.findAll({
+      where: { active: true },
+      sort: 'searchText',
+    }),
+    sites: await store.sites.findAll({ where: { active: true } }),
+  };
+  await context.emitEvent('fieldData.reading', { fieldData });
+  return fieldData;
+}
+
+const fieldDataRoute = {
+  method: 'GET',
+  url: '/field-data',
+  summary: "Read the caller's coming week, face sheets and unfinished work",
+  permission: ANY_STAFF,
+  handler: readFieldData,
+};
+
+export default { routes: [fieldDataRoute] };

@@ -1,0 +1,8 @@
+import { organizationRoutes } from './routes.js';
+import { serviceRoutes } from './serviceRoutes.js';
+import { organizationTables } from './tables.js';
+
+export default {
+  tables: organizationTables,
+  routes: [...organizationRoutes, ...serviceRoutes],
+};

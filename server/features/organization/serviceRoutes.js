@@ -1,0 +1,60 @@
+import pick from 'lodash/pick.js';
+import { ANY_STAFF } from '../../../rules/permissions.js';
+import {
+  newServiceSchema,
+  servicePatchSchema,
+  serviceQuerySchema,
+} from '../../../rules/schemas/organization.js';
+import { extractChanges } from '../../http/patch.js';
+import { createSearchFilter } from '../../store/filters.js';
+import { toServiceRow } from './services.js';
+
+const managePermissions = ['organization-manage', 'billing-manage'];
+
+const updateService = (store, service, changes) =>
+  store.services.update(service.id, toServiceRow({ ...service, ...changes }));
+
+async function saveService({ store, body: { id, ...values } }) {
+  const existing = await store.services.find({ code: values.code });
+  return existing
+    ? updateService(store, existing, { active: true, ...values })
+    : store.services.insert(toServiceRow({ id, ...values }));
+}
+
+export const serviceRoutes = [
+  {
+    method: 'GET',
+    url: '/services',
+    summary: 'List services',
+    permission: ANY_STAFF,
+    query: serviceQuerySchema,
+    handler: ({ store, query }) =>
+      store.services.list({
+        ...query,
+        where: { ...pick(query, 'active'), ...createSearchFilter(query.q) },
+        sort: 'searchText',
+      }),
+  },
+  {
+    method: 'POST',
+    url: '/services',
+    summary: 'Add a service, or update the one that has this code',
+    permission: managePermissions,
+    table: 'services',
+    status: 201,
+    body: newServiceSchema,
+    audit: 'service.save',
+    handler: saveService,
+  },
+  {
+    method: 'PATCH',
+    url: '/services/:id',
+    summary: 'Change a service',
+    permission: managePermissions,
+    table: 'services',
+    body: servicePatchSchema,
+    audit: 'service.save',
+    handler: ({ store, record, body }) =>
+      updateService(store, record, extractChanges(record, body)),
+  },
+];

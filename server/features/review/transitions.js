@@ -1,0 +1,157 @@
+// A `recordType` is `{ name, table, transitions, reviewPermission }`.
+//
+// Each action emits `<name>.transitioning` with `{ record, action }` before the
+// change, where a listener may refuse it, and `<name>.transitioned` after it.
+import { hasPermission } from '../../../rules/permissions.js';
+import { getNextStatus } from '../../../rules/statusTransitions.js';
+import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { findMembersWithPermission } from '../staff/members.js';
+
+export const appendHistory = ({ actor, now }, record, entry) => [
+  ...record.history,
+  { at: now, staffId: actor.id, staffName: actor.displayName, ...entry },
+];
+
+async function saveAction(context, recordType, record, { changes, ...entry }) {
+  const { action } = entry;
+  const repository = context.orgStore[recordType.table];
+  await context.emitEvent(`${recordType.name}.transitioning`, {
+    record,
+    action,
+  });
+  const saved = await repository.update(record.id, {
+    ...changes,
+    history: appendHistory(context, record, entry),
+  });
+  await context.emitEvent(`${recordType.name}.transitioned`, {
+    record: saved,
+    action,
+  });
+  // A listener may have changed the record again.
+  return repository.get(record.id);
+}
+
+/**
+ * Moves the locked `record` by `step.action`, writes `step.changes` with it,
+ * and adds the rest of `step` to its history. Throws a 409 in a wrong status.
+ */
+export function applyTransition(context, recordType, record, step) {
+  const status = getNextStatus(recordType.transitions, record, step.action);
+  if (!status) {
+    throw new ConflictError('wrong_status');
+  }
+  const changes = { ...step.changes, status };
+  return saveAction(context, recordType, record, { ...step, changes });
+}
+
+const isOwnRecord = ({ actor }, record) =>
+  [record.authorId, record.staffId].includes(actor.id);
+
+/** A draft is its author's to change. Once returned, a reviewer may correct it. */
+export function requireEditableDraft(context, recordType, record) {
+  if (!getNextStatus(recordType.transitions, record, 'submit')) {
+    throw new ConflictError('not_draft');
+  }
+  const mayCorrect =
+    record.submittedAt &&
+    hasPermission(context.actor, recordType.reviewPermission);
+  if (!isOwnRecord(context, record) && !mayCorrect) {
+    throw new ForbiddenError();
+  }
+}
+
+/** Whoever changes a draft becomes its author, and the history says so. */
+export function updateDraft(context, recordType, record, changes) {
+  const { orgStore, actor } = context;
+  const takeover = record.authorId !== actor.id && {
+    authorId: actor.id,
+    history: appendHistory(context, record, { action: 'correct' }),
+  };
+  return orgStore[recordType.table].update(record.id, {
+    ...changes,
+    ...takeover,
+  });
+}
+
+export function submitRecord(context, recordType, record) {
+  requireEditableDraft(context, recordType, record);
+  return applyTransition(context, recordType, record, {
+    action: 'submit',
+    changes: { submittedAt: context.now, returnReason: null },
+  });
+}
+
+/** Returns true for a self-approval, which only a sole approver may make. */
+export async function checkSelfApproval(context, recordType, record) {
+  if (!isOwnRecord(context, record)) {
+    return false;
+  }
+  const approvers = await findMembersWithPermission(
+    context,
+    recordType.reviewPermission,
+  );
+  if (
+    approvers.some(({ id }) => ![record.authorId, record.staffId].includes(id))
+  ) {
+    throw new ForbiddenError('self_approval');
+  }
+  return true;
+}
+
+export async function approveRecord(
+  context,
+  recordType,
+  record,
+  action = 'approve',
+) {
+  if (await checkSelfApproval(context, recordType, record)) {
+    context.annotateAudit({ selfApproved: true });
+  }
+  return applyTransition(context, recordType, record, {
+    action,
+    changes: { approvedBy: context.actor.id, approvedAt: context.now },
+  });
+}
+
+export const rejectRecord = (context, recordType, record, reason) =>
+  applyTransition(context, recordType, record, {
+    action: 'reject',
+    reason,
+    changes: { returnReason: reason },
+  });
+
+/** Voids `record` unconditionally. Routes call `voidRecord`. */
+export const markVoided = (context, recordType, record, reason) =>
+  saveAction(context, recordType, record, {
+    action: 'void',
+    reason,
+    changes: {
+      voidedAt: context.now,
+      voidedBy: context.actor.id,
+      voidReason: reason,
+    },
+  });
+
+/** A reviewer may void any submitted record; its author, one not yet approved. */
+export function voidRecord(context, recordType, record, reason) {
+  const mayVoid =
+    hasPermission(context.actor, recordType.reviewPermission) ||
+    (isOwnRecord(context, record) && !record.approvedAt);
+  if (!mayVoid) {
+    throw new ForbiddenError();
+  }
+  if (record.voidedAt || !record.submittedAt) {
+    throw new ConflictError('wrong_status');
+  }
+  return markVoided(context, recordType, record, reason);
+}
+
+/** Emits `<name>.deleting` with `{ record }` first. */
+export async function deleteDraft(context, recordType, record) {
+  if (record.submittedAt || record.voidedAt) {
+    throw new ConflictError('void_instead');
+  }
+  await context.emitEvent(`${recordType.name}.deleting`, { record });
+  await context.store[recordType.table].remove(record.id);
+  return { id: record.id };
+}

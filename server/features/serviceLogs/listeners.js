@@ -1,0 +1,33 @@
+import { deriveLogFields } from '../../../rules/serviceLogFields.js';
+import { ConflictError, FieldError } from '../../http/errors.js';
+import { linkLogToShift } from './logs.js';
+
+async function checkSubmission({ orgStore }, log) {
+  if (log.narrative.trim() === '') {
+    throw new FieldError('narrative', 'narrative_required');
+  }
+  const shift = await orgStore.shifts.get(log.shiftId, {
+    fields: ['effectiveEnd'],
+  });
+  if (!shift.effectiveEnd) {
+    throw new ConflictError('shift_not_ended');
+  }
+}
+
+export const serviceLogListeners = {
+  'shift.changed': async ({ orgStore }, { shift }) => {
+    if (shift.logId) {
+      const changes = deriveLogFields(shift);
+      await orgStore.serviceLogs.updateWhere({ id: shift.logId }, changes);
+    }
+  },
+  'serviceLog.transitioning': async (context, { record, action }) => {
+    if (action === 'submit') {
+      await checkSubmission(context, record);
+    }
+  },
+  'serviceLog.transitioned': (context, { record }) =>
+    linkLogToShift(context, record.shiftId, record.voidedAt ? null : record),
+  'serviceLog.deleting': (context, { record }) =>
+    linkLogToShift(context, record.shiftId, null),
+};

@@ -1,0 +1,71 @@
+import pick from 'lodash/pick.js';
+import { hasPermission } from '../../../rules/permissions.js';
+import { deriveLogFields } from '../../../rules/serviceLogFields.js';
+import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { findCaseloadClientIds } from '../caseloads/queries.js';
+import { applyTransition, markVoided } from '../review/transitions.js';
+import { serviceLogType } from './recordType.js';
+
+/** Copies the log's id and status to its shift. `log` is null if there is none. */
+export const linkLogToShift = ({ orgStore }, shiftId, log) =>
+  orgStore.shifts.updateWhere(
+    { id: shiftId },
+    { logId: log?.id ?? null, logStatus: log?.status ?? 'none' },
+  );
+
+async function hasWorkerLeft({ orgStore, today }, shift) {
+  const clientIds = await findCaseloadClientIds(orgStore, shift.staffId, today);
+  return !shift.staffActive || !clientIds.includes(shift.clientId);
+}
+
+/** A reviewer may write the missing log of someone who has left. */
+async function takeOverShiftLog(context, shift) {
+  const { store, orgStore, actor, translate } = context;
+  await store.clients.get(shift.clientId, { fields: [] });
+  const mayTakeOver =
+    hasPermission(actor, 'record-review') &&
+    (await hasWorkerLeft(context, shift));
+  if (!mayTakeOver) {
+    throw new ForbiddenError();
+  }
+  const abandonedDraft =
+    !shift.staffActive &&
+    (await orgStore.serviceLogs.find({
+      shiftId: shift.id,
+      authorId: shift.staffId,
+      submittedAt: null,
+      voidedAt: null,
+    }));
+  if (abandonedDraft) {
+    const reason = translate('serviceLogs.abandonedDraft');
+    await markVoided(context, serviceLogType, abandonedDraft, reason);
+  }
+}
+
+export async function createServiceLog(context) {
+  const { store, actor, body } = context;
+  const shift = await store.shifts.getForUpdate(body.shiftId);
+  if (shift.staffId !== actor.id) {
+    await takeOverShiftLog(context, shift);
+  }
+  const log = await store.serviceLogs.insert({
+    ...body,
+    ...deriveLogFields(shift),
+    authorId: actor.id,
+  });
+  await linkLogToShift(context, shift.id, log);
+  return log;
+}
+
+/** Turns a log whose transfer was rejected into a draft again. */
+export function reopenServiceLog(context) {
+  const { record: log } = context;
+  if (log.evvStatus !== 'rejected') {
+    throw new ConflictError('log_read_only');
+  }
+  return applyTransition(context, serviceLogType, log, {
+    action: 'reopen',
+    version: pick(log, 'narrative', 'units', 'approverName', 'approvedAt'),
+    changes: { approvedBy: null, approvedAt: null, evvStatus: 'not_sent' },
+  });
+}

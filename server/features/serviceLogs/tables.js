@@ -1,0 +1,52 @@
+import {
+  defineTable,
+  encrypted,
+  joinedClientName,
+  joinStaffName,
+  optional,
+  required,
+} from '../../store/defineTable.js';
+import { createReviewedScope } from '../../store/scopes.js';
+import { joinedServiceFields } from '../organization/services.js';
+import { reviewColumns, reviewJoins } from '../review/columns.js';
+
+export const serviceLogsTable = defineTable({
+  name: 'serviceLogs',
+  columns: {
+    shiftId: required('uuid'),
+    clientId: required('uuid'),
+    /** Who worked the shift. `authorId` differs if a reviewer wrote the text. */
+    staffId: required('uuid'),
+    serviceId: required('uuid'),
+    serviceDate: required('date'),
+    units: required('integer'),
+    flagged: required('boolean'),
+    narrative: encrypted(optional('text', '')),
+    aiGenerated: optional('boolean', false),
+    evvStatus: optional('text', 'not_sent'),
+    /** Why an approved log isn't being sent. */
+    evvNotice: optional('text'),
+    /** Identifies the current transfer, so that a stale job does nothing. */
+    evvTransferId: optional('uuid'),
+    evvAttempts: encrypted(optional('json', [])),
+    ...reviewColumns,
+  },
+  joins: {
+    ...reviewJoins,
+    ...joinedServiceFields,
+    clientName: joinedClientName,
+    staffName: joinStaffName('staffId'),
+  },
+  uniqueKeys: [
+    {
+      name: 'service_logs_shift',
+      fields: ['shiftId'],
+      where: { voidedAt: null },
+      errorCode: 'log_exists',
+    },
+  ],
+  scope: createReviewedScope({
+    ownerField: 'staffId',
+    readPermission: 'record-review',
+  }),
+});

@@ -1,0 +1,36 @@
+// What clock-in and clock-out have in common.
+import { findNearestPlace, getVisitPlaces } from '../../../rules/location.js';
+import { createFlag } from '../../../rules/shiftFlags.js';
+import { addMinutes, MINUTE_MS } from '../../../rules/time.js';
+import { ForbiddenError } from '../../http/errors.js';
+
+const MAX_CLOCK_SKEW_MINUTES = 5;
+
+/** Returns `{ place, distanceM }` for the visit's nearest pinned place, or null. */
+export async function locateFix({ orgStore }, { clientId, siteId }, fix) {
+  if (!fix) {
+    return null;
+  }
+  const client = await orgStore.clients.get(clientId, {
+    fields: ['addresses'],
+  });
+  const sites = await orgStore.sites.findAll({
+    where: { active: true },
+    fields: ['address'],
+  });
+  return findNearestPlace(fix, getVisitPlaces({ fix, client, sites, siteId }));
+}
+
+/** Flags a device whose clock is off, or whose `eventAt` is in the future. */
+export function getDeviceClockFlags({ clockSkewMs, now }, eventAt) {
+  const isWrong =
+    Math.abs(clockSkewMs) > MAX_CLOCK_SKEW_MINUTES * MINUTE_MS ||
+    eventAt > addMinutes(now, MAX_CLOCK_SKEW_MINUTES);
+  return isWrong ? [createFlag('device_clock')] : [];
+}
+
+export function requireOwnShift({ actor }, shift) {
+  if (shift.staffId !== actor.id) {
+    throw new ForbiddenError();
+  }
+}

@@ -1,0 +1,115 @@
+import {
+  isAccurateFix,
+  isTooFar,
+  MAX_ACCURACY_M,
+  MAX_DISTANCE_M,
+} from '../../../rules/location.js';
+import { createFlag, getClockInFlags } from '../../../rules/shiftFlags.js';
+import { toLocalDate } from '../../../rules/time.js';
+import { ConflictError, FieldError } from '../../http/errors.js';
+import { getServiceByCode } from '../organization/services.js';
+import { resolveShiftOccurrence } from '../schedule/occurrences.js';
+import { authorizeFieldWork } from './authorizeFieldWork.js';
+import { getDeviceClockFlags, locateFix } from './clockEvents.js';
+import { insertShift } from './saveShift.js';
+
+/** Returns null for a manual visit. */
+function readFix(body) {
+  if (body.manual) {
+    return null;
+  }
+  for (const field of ['clockInLat', 'clockInLng', 'clockInAccuracyM']) {
+    if (!Number.isFinite(body[field])) {
+      throw new FieldError(field, 'fix_required');
+    }
+  }
+  return {
+    lat: body.clockInLat,
+    lng: body.clockInLng,
+    accuracyM: body.clockInAccuracyM,
+    mocked: body.mocked,
+  };
+}
+
+async function resolvePlan(context) {
+  const { store, body } = context;
+  if (body.assignmentId) {
+    return resolveShiftOccurrence(context, body);
+  }
+  if (!body.serviceCode) {
+    throw new FieldError('serviceCode', 'service_required');
+  }
+  return { serviceId: (await getServiceByCode(store, body.serviceCode)).id };
+}
+
+async function hasConflictingShift({ orgStore, actor }, { clientId, groupId }) {
+  const runningShifts = await orgStore.shifts.findAll({
+    where: { staffId: actor.id, effectiveEnd: null },
+    fields: ['clientId', 'groupId'],
+  });
+  return runningShifts.some(
+    shift =>
+      !groupId || shift.groupId !== groupId || shift.clientId === clientId,
+  );
+}
+
+/** Refuses what the worker can still put right. Offline work is flagged instead. */
+function checkLiveClockIn({ fix, nearest, reason, hasConflict }) {
+  if (fix && !isAccurateFix(fix)) {
+    throw new FieldError('clockInAccuracyM', 'weak_fix', {
+      limit: MAX_ACCURACY_M,
+    });
+  }
+  if (!fix && !reason) {
+    throw new FieldError('reason', 'manual_reason_required');
+  }
+  if (isTooFar(nearest) && !reason) {
+    throw new FieldError('reason', 'distance_reason_required', {
+      distance: nearest.distanceM,
+      limit: MAX_DISTANCE_M,
+    });
+  }
+  if (hasConflict) {
+    throw new ConflictError('shift_running');
+  }
+}
+
+export async function clockIn(context) {
+  const { orgStore, actor, organization, body } = context;
+  const { id, clientId, groupId, clockInAt, offline, manual } = body;
+  const reason = body.reason || null;
+  const date = toLocalDate(clockInAt, organization.timezone);
+  const isOffCaseload = await authorizeFieldWork(context, {
+    clientId,
+    date,
+    offline,
+  });
+  const fix = readFix(body);
+  await orgStore.acquireLock(`shifts:${actor.id}`);
+  const visit = { clientId, groupId, ...(await resolvePlan(context)) };
+  const nearest = await locateFix(context, visit, fix);
+  const hasConflict = await hasConflictingShift(context, visit);
+  if (!offline) {
+    checkLiveClockIn({ fix, nearest, reason, hasConflict });
+  }
+  const shift = await insertShift(context, {
+    ...visit,
+    id,
+    staffId: actor.id,
+    clockInAt,
+    clockInLat: fix?.lat,
+    clockInLng: fix?.lng,
+    clockInAccuracyM: fix?.accuracyM,
+    clockInDistanceM: nearest?.distanceM,
+    offline,
+    manual,
+    flags: [
+      ...getClockInFlags({ fix, nearest, reason }),
+      ...getDeviceClockFlags(context, clockInAt),
+      ...(isOffCaseload ? [createFlag('left_caseload')] : []),
+      ...(hasConflict ? [createFlag('overlap')] : []),
+    ],
+  });
+  // A listener of `shift.changed` may have added a flag.
+  return orgStore.shifts.get(shift.id);
+}

@@ -1,0 +1,4 @@
+import { shiftRoutes } from './routes.js';
+import { shiftTables } from './tables.js';
+
+export default { tables: shiftTables, routes: shiftRoutes };

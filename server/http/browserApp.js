@@ -1,0 +1,26 @@
+import path from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { NotFoundError } from './errors.js';
+
+/** Serves the browser build in `directory` at `/app/`, as a single-page app. */
+export async function registerBrowserApp(app, directory) {
+  await app.register(fastifyStatic, {
+    root: path.join(directory, 'assets'),
+    prefix: '/app/assets/',
+    preCompressed: true,
+    immutable: true,
+    maxAge: '1y',
+    suppressWarning: true,
+  });
+
+  const createPageHandler = fileName => (request, reply) =>
+    reply.sendFile(fileName, directory, { immutable: false, maxAge: 0 });
+
+  app.get('/', (request, reply) => reply.redirect('/app/'));
+  app.get('/app', (request, reply) => reply.redirect('/app/'));
+  app.get('/app/sign/:token', createPageHandler('sign.html'));
+  app.get('/app/*', createPageHandler('index.html'));
+  app.setNotFoundHandler(() => {
+    throw new NotFoundError();
+  });
+}

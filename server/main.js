@@ -1,0 +1,22 @@
+import { createDiskFiles } from './adapters/diskFiles.js';
+import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { buildServer } from './app.js';
+import { readServerSettings } from './settings.js';
+import { createCoreParts, runEntryPoint } from './startup.js';
+
+await runEntryPoint(async () => {
+  const settings = readServerSettings(process.env);
+  const app = await buildServer({
+    ...(await createCoreParts(settings)),
+    files: await createDiskFiles(settings.filesDirectory),
+    mailer: createSmtpMailer(settings),
+  });
+  const address = await app.listen({
+    host: settings.host,
+    port: settings.port,
+  });
+  console.log(`Kithline is listening on ${address}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => app.close());
+  }
+});

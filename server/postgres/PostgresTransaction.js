@@ -1,0 +1,101 @@
+import pg from 'pg';
+import { HttpError } from '../http/errors.js';
+import { createUniqueViolation } from '../store/uniqueViolation.js';
+import { buildAggregate, buildSelect } from './readQueries.js';
+import { buildDelete, buildInsert, buildUpdate } from './writeQueries.js';
+
+const UNIQUE_VIOLATION = '23505';
+// SQLSTATE classes: connection, deadlock, resources, shutdown.
+const TRANSIENT_ERROR_CODE = /^(08|40|53|57)/;
+
+// Bounds the memory of each connection. Further statements run unprepared.
+const MAX_PREPARED_STATEMENTS = 1000;
+const statementNames = new Map();
+
+function getStatementName(text) {
+  let name = statementNames.get(text);
+  if (!name && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    name = `statement_${statementNames.size}`;
+    statementNames.set(text, name);
+  }
+  return name;
+}
+
+export const createUnavailableError = () => new HttpError(503, 'unavailable');
+
+function translateError(error, table) {
+  if (table && error.code === UNIQUE_VIOLATION) {
+    return createUniqueViolation(table, error.constraint);
+  }
+  const isTransient =
+    !(error instanceof pg.DatabaseError) ||
+    TRANSIENT_ERROR_CODE.test(error.code);
+  return isTransient ? createUnavailableError() : error;
+}
+
+const compileOrganizationSetting = orgId =>
+  `SET LOCAL app.org_id = ${pg.escapeLiteral(orgId ?? '')}`;
+
+/** The store's operations on one pooled connection. */
+export class PostgresTransaction {
+  commitCallbacks = [];
+
+  constructor(client, orgId) {
+    this.client = client;
+    this.orgId = orgId;
+  }
+
+  begin() {
+    return this.#query(`BEGIN; ${compileOrganizationSetting(this.orgId)}`);
+  }
+
+  async commit() {
+    const { command } = await this.#query('COMMIT');
+    if (command !== 'COMMIT') {
+      throw new Error('A failed statement aborted the transaction');
+    }
+    this.commitCallbacks.forEach(callback => callback());
+  }
+
+  async enterOrganization(orgId) {
+    await this.#query(compileOrganizationSetting(orgId));
+    this.orgId = orgId;
+  }
+
+  async acquireLock(key) {
+    const text = 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))';
+    await this.#execute(null, { text, values: [key] });
+  }
+
+  async select(table, query) {
+    return (await this.#execute(table, buildSelect(table, query))).rows;
+  }
+
+  async aggregate(table, query) {
+    return (await this.#execute(table, buildAggregate(table, query))).rows;
+  }
+
+  async insert(table, rows, fields) {
+    return (await this.#execute(table, buildInsert(table, rows, fields))).rows;
+  }
+
+  async update(table, query) {
+    return (await this.#execute(table, buildUpdate(table, query))).rows;
+  }
+
+  async remove(table, branches) {
+    return (await this.#execute(table, buildDelete(table, branches))).rowCount;
+  }
+
+  #execute(table, { text, values }) {
+    return this.#query({ name: getStatementName(text), text, values }, table);
+  }
+
+  async #query(config, table) {
+    try {
+      return await this.client.query(config);
+    } catch (error) {
+      throw translateError(error, table);
+    }
+  }
+}

@@ -1,0 +1,90 @@
+const comparisonOperators = { eq: '=', gt: '>', gte: '>=', lt: '<', lte: '<=' };
+
+const sqlTypes = {
+  integer: 'bigint',
+  number: 'float8',
+  timestamp: 'timestamptz',
+  json: 'jsonb',
+};
+
+/**
+ * Collects the parameters of one statement on `table`, whose alias is `t`.
+ * Identifiers come only from table definitions, and every value is bound.
+ */
+export class Statement {
+  values = [];
+
+  constructor(table) {
+    this.table = table;
+  }
+
+  bind(value) {
+    return `$${this.values.push(value)}`;
+  }
+
+  bindArray(field, values) {
+    const { type, encrypted } = this.table.columns[field];
+    const sqlType = encrypted ? 'bytea' : (sqlTypes[type] ?? type);
+    return `${this.bind(values)}::${sqlType}[]`;
+  }
+
+  quoteColumn(field) {
+    const column = this.table.columns[field];
+    if (!column) {
+      throw new Error(`Table ${this.table.name} has no column ${field}`);
+    }
+    return `"${column.sqlName}"`;
+  }
+
+  /** `branches` are alternatives, each a list of conditions. */
+  compileBranches(branches) {
+    const clauses = branches.map(each => `(${this.compileConditions(each)})`);
+    return clauses.join(' OR ') || 'FALSE';
+  }
+
+  compileConditions(conditions) {
+    const clauses = conditions.map(condition =>
+      condition.alternatives
+        ? `(${this.compileBranches(condition.alternatives)})`
+        : this.#compileComparison(condition),
+    );
+    return clauses.join(' AND ') || 'TRUE';
+  }
+
+  /** Selects `fields` from `source`, with one index lookup per joined row. */
+  compileProjection(fields, source) {
+    const joinClauses = new Map();
+    const columns = fields.map(field => {
+      const join = this.table.joins[field];
+      if (!join) {
+        return `t.${this.quoteColumn(field)} AS "${field}"`;
+      }
+      const foreignKey = this.quoteColumn(join.foreignKey);
+      joinClauses.set(
+        join.foreignKey,
+        ` LEFT JOIN LATERAL (SELECT * FROM "${join.sqlTable}" WHERE org_id = t.org_id AND id = t.${foreignKey} LIMIT 1) "${join.foreignKey}" ON TRUE`,
+      );
+      return `"${join.foreignKey}"."${join.sqlName}" AS "${field}"`;
+    });
+    const joins = [...joinClauses.values()].join('');
+    return `SELECT ${columns.join(', ')} FROM ${source}${joins}`;
+  }
+
+  #compileComparison({ field, operator, value }) {
+    const column = `t.${this.quoteColumn(field)}`;
+    if (value === null) {
+      return `${column} IS ${operator === 'ne' ? 'NOT NULL' : 'NULL'}`;
+    }
+    switch (operator) {
+      case 'ne':
+        return `${column} IS DISTINCT FROM ${this.bind(value)}`;
+      case 'in':
+      case 'partitions':
+        return `${column} = ANY(${this.bindArray(field, value)})`;
+      case 'contains':
+        return `strpos(${column}, ${this.bind(value)}) > 0`;
+      default:
+        return `${column} ${comparisonOperators[operator]} ${this.bind(value)}`;
+    }
+  }
+}

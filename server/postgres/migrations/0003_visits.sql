@@ -1,0 +1,163 @@
+CREATE TABLE assignments (
+  id uuid NOT NULL,
+  org_id uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  staff_id uuid NOT NULL,
+  client_ids jsonb NOT NULL,
+  service_id uuid,
+  site_id uuid,
+  start timestamptz(3) NOT NULL,
+  "end" timestamptz(3) NOT NULL,
+  recurrence text,
+  note bytea NOT NULL,
+  PRIMARY KEY (org_id, id),
+  FOREIGN KEY (org_id, staff_id) REFERENCES staff,
+  FOREIGN KEY (org_id, service_id) REFERENCES services,
+  FOREIGN KEY (org_id, site_id) REFERENCES sites,
+  CHECK ("end" > start)
+);
+CREATE INDEX ON assignments (org_id, staff_id, start);
+CALL enable_organization_security('assignments');
+
+CREATE DOMAIN latitude AS float8 CHECK (VALUE BETWEEN -90 AND 90);
+CREATE DOMAIN longitude AS float8 CHECK (VALUE BETWEEN -180 AND 180);
+
+CREATE TABLE shifts (
+  id uuid NOT NULL,
+  org_id uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  staff_id uuid NOT NULL,
+  client_id uuid NOT NULL,
+  service_id uuid NOT NULL,
+  assignment_id uuid,
+  occurrence_start timestamptz(3),
+  group_id uuid,
+  site_id uuid,
+  clock_in_at timestamptz(3) NOT NULL,
+  clock_in_lat latitude,
+  clock_in_lng longitude,
+  clock_in_accuracy_m float8,
+  clock_in_distance_m integer,
+  clock_out_at timestamptz(3),
+  clock_out_lat latitude,
+  clock_out_lng longitude,
+  clock_out_accuracy_m float8,
+  clock_out_distance_m integer,
+  adjusted_clock_in_at timestamptz(3),
+  adjusted_clock_out_at timestamptz(3),
+  effective_start timestamptz(3) NOT NULL,
+  effective_end timestamptz(3),
+  service_date date NOT NULL,
+  minutes integer NOT NULL,
+  status text NOT NULL CHECK (status IN ('active', 'ended', 'flagged')),
+  flags bytea NOT NULL,
+  offline boolean NOT NULL,
+  manual boolean NOT NULL,
+  confirmed_at timestamptz(3),
+  confirmed_by uuid,
+  log_id uuid,
+  log_status text NOT NULL CHECK (log_status IN ('none', 'draft', 'submitted', 'approved')),
+  PRIMARY KEY (org_id, id),
+  FOREIGN KEY (org_id, staff_id) REFERENCES staff,
+  FOREIGN KEY (org_id, client_id) REFERENCES clients,
+  FOREIGN KEY (org_id, service_id) REFERENCES services,
+  FOREIGN KEY (org_id, assignment_id) REFERENCES assignments,
+  FOREIGN KEY (org_id, site_id) REFERENCES sites,
+  FOREIGN KEY (org_id, confirmed_by) REFERENCES staff,
+  CHECK (effective_end >= effective_start)
+);
+CREATE INDEX ON shifts (org_id, effective_start, id);
+CREATE INDEX ON shifts (org_id, staff_id, effective_start, id);
+CREATE INDEX ON shifts (org_id, client_id, effective_start, id);
+CREATE INDEX ON shifts (org_id, staff_id, effective_end);
+CREATE INDEX ON shifts (org_id, client_id, effective_end);
+CREATE INDEX ON shifts (org_id, log_status, effective_start, id);
+CALL enable_organization_security('shifts');
+
+CREATE TABLE location_pings (
+  id uuid NOT NULL,
+  org_id uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  shift_id uuid NOT NULL,
+  at timestamptz(3) NOT NULL,
+  lat latitude NOT NULL,
+  lng longitude NOT NULL,
+  accuracy_m float8 NOT NULL,
+  mocked boolean NOT NULL,
+  PRIMARY KEY (org_id, id),
+  FOREIGN KEY (org_id, shift_id) REFERENCES shifts,
+  UNIQUE (org_id, shift_id, at)
+);
+CALL enable_organization_security('location_pings');
+
+CREATE TABLE shift_activities (
+  id uuid NOT NULL,
+  org_id uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  shift_id uuid NOT NULL,
+  at timestamptz(3) NOT NULL,
+  type text NOT NULL,
+  note bytea NOT NULL,
+  PRIMARY KEY (org_id, id),
+  FOREIGN KEY (org_id, shift_id) REFERENCES shifts
+);
+CREATE INDEX ON shift_activities (org_id, shift_id, at, id);
+CALL enable_organization_security('shift_activities');
+
+CREATE TABLE service_logs (
+  id uuid NOT NULL,
+  org_id uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  shift_id uuid NOT NULL,
+  client_id uuid NOT NULL,
+  staff_id uuid NOT NULL,
+  service_id uuid NOT NULL,
+  service_date date NOT NULL,
+  units integer NOT NULL CHECK (units >= 0),
+  flagged boolean NOT NULL,
+  ai_generated boolean NOT NULL,
+  evv_status text NOT NULL
+    CHECK (evv_status IN ('not_sent', 'queued', 'sent', 'accepted', 'rejected')),
+  evv_notice text,
+  evv_transfer_id uuid,
+  author_id uuid NOT NULL,
+  status text NOT NULL CHECK (status IN ('draft', 'submitted', 'approved')),
+  submitted_at timestamptz(3),
+  approved_by uuid,
+  approved_at timestamptz(3),
+  return_reason bytea,
+  voided_at timestamptz(3),
+  voided_by uuid,
+  void_reason bytea,
+  history bytea NOT NULL,
+  evv_attempts bytea NOT NULL,
+  narrative bytea NOT NULL,
+  PRIMARY KEY (org_id, id),
+  FOREIGN KEY (org_id, shift_id) REFERENCES shifts,
+  FOREIGN KEY (org_id, client_id) REFERENCES clients,
+  FOREIGN KEY (org_id, staff_id) REFERENCES staff,
+  FOREIGN KEY (org_id, service_id) REFERENCES services,
+  FOREIGN KEY (org_id, author_id) REFERENCES staff,
+  FOREIGN KEY (org_id, approved_by) REFERENCES staff,
+  FOREIGN KEY (org_id, voided_by) REFERENCES staff
+);
+CREATE UNIQUE INDEX service_logs_shift ON service_logs (org_id, shift_id)
+  WHERE voided_at IS NULL;
+
+CREATE INDEX ON service_logs (org_id, service_date, id);
+CREATE INDEX ON service_logs (org_id, created_at, id);
+CREATE INDEX ON service_logs (org_id, submitted_at, id);
+CREATE INDEX ON service_logs (org_id, staff_id, service_date, id);
+CREATE INDEX ON service_logs (org_id, staff_id, created_at, id);
+CREATE INDEX ON service_logs (org_id, staff_id, submitted_at, id);
+-- The included columns let a case manager's list test its scope in the index.
+CREATE INDEX ON service_logs (org_id, client_id, service_date, id)
+  INCLUDE (submitted_at, author_id);
+CREATE INDEX ON service_logs (org_id, client_id, created_at, id)
+  INCLUDE (submitted_at, author_id);
+CREATE INDEX ON service_logs (org_id, client_id, submitted_at, id)
+  INCLUDE (author_id);
+CREATE INDEX ON service_logs (org_id, status, client_id);
+CREATE INDEX ON service_logs (org_id, author_id, status);
+CREATE INDEX ON service_logs (org_id, evv_status);
+CALL enable_organization_security('service_logs');

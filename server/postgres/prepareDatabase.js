@@ -1,0 +1,68 @@
+import { fileURLToPath } from 'node:url';
+import noop from 'lodash/noop.js';
+import { runner as runMigrations } from 'node-pg-migrate';
+import pg from 'pg';
+import PgBoss from 'pg-boss';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL('migrations', import.meta.url),
+);
+const RESTRICTED_ROLE = 'kithline_app';
+
+async function installJobSchema(databaseUrl) {
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    supervise: false,
+    schedule: false,
+  });
+  await boss.start();
+  await boss.stop({ graceful: false });
+}
+
+async function bypassesRowSecurity(client) {
+  const { rows } = await client.query(
+    'SELECT rolsuper OR rolbypassrls AS bypasses FROM pg_roles WHERE rolname = current_user',
+  );
+  return rows[0].bypasses;
+}
+
+const createRestrictedRole = client =>
+  client.query(`
+    DO $$ BEGIN
+      CREATE ROLE ${RESTRICTED_ROLE} NOLOGIN ROLE current_user;
+    EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+    END $$;
+    GRANT USAGE ON SCHEMA public, pgboss TO ${RESTRICTED_ROLE};
+    GRANT SELECT, INSERT, UPDATE, DELETE
+      ON ALL TABLES IN SCHEMA public, pgboss TO ${RESTRICTED_ROLE};
+  `);
+
+/**
+ * Migrates the database. Returns the role that connections must switch to for
+ * row security to apply, or null if it applies to the role in `databaseUrl`.
+ */
+export async function prepareDatabase(databaseUrl) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    // Servers that start together take turns. Disconnecting releases the lock.
+    await client.query("SELECT pg_advisory_lock(hashtext('kithline:prepare'))");
+    await runMigrations({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      noLock: true,
+      log: noop,
+    });
+    await installJobSchema(databaseUrl);
+    if (!(await bypassesRowSecurity(client))) {
+      return null;
+    }
+    await createRestrictedRole(client);
+    return RESTRICTED_ROLE;
+  } finally {
+    await client.end();
+  }
+}

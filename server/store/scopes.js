@@ -1,0 +1,46 @@
+// Whose records a table holds. A scope returns alternative filters; the store
+// adds the organization to each of them.
+import { ANY_STAFF, hasPermission } from '../../rules/permissions.js';
+
+const EVERY_ROW = [{}];
+
+export const noRecords = () => [];
+
+export const createPermissionScope = requirement => actor =>
+  hasPermission(actor, requirement) ? EVERY_ROW : [];
+
+export const staffWideRecords = createPermissionScope(ANY_STAFF);
+
+/** Matches the rows whose `field` is a client whom `actor` may read today. */
+export const createCaseloadFilter = (actor, field = 'clientId') =>
+  actor.role === 'admin' ? {} : { [field]: { in: actor.clientIds } };
+
+export const caseloadRecords = actor => [createCaseloadFilter(actor)];
+
+/** Like `createCaseloadFilter`, for large tables with an index per client. */
+export const createPartitionedCaseloadFilter = actor =>
+  actor.role === 'admin' ? {} : { clientId: { partitions: actor.clientIds } };
+
+/**
+ * The scope of records that are drafted and then reviewed. A draft that was
+ * never submitted is its author's alone, even after the client has left their
+ * caseload. Colleagues' records need `readPermission`; `ownerField` tells
+ * whose work a record is.
+ */
+export const createReviewedScope =
+  ({ ownerField, readPermission }) =>
+  actor => {
+    const isPublished = {
+      or: [{ submittedAt: { ne: null } }, { authorId: actor.id }],
+    };
+    if (actor.role === 'admin') {
+      return [isPublished];
+    }
+    const isReadable = hasPermission(actor, readPermission)
+      ? createPartitionedCaseloadFilter(actor)
+      : { [ownerField]: actor.id, ...createCaseloadFilter(actor) };
+    return [
+      { ...isReadable, ...isPublished },
+      { authorId: actor.id, status: 'draft' },
+    ];
+  };
