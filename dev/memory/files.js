@@ -1,0 +1,13 @@
+export function createMemoryFiles() {
+  const contents = new Map();
+  return {
+    contents,
+    async write(storagePath, bytes) {
+      contents.set(storagePath, bytes);
+    },
+    read: async storagePath => contents.get(storagePath),
+    async remove(storagePath) {
+      contents.delete(storagePath);
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './test/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90000,
+  expect: { timeout: 20000 },
+  reporter: 'list',
+  use: {
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+  },
+});

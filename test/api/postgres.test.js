@@ -1,0 +1,85 @@
+import sortBy from 'lodash/sortBy.js';
+import { createAgency } from '../support/agency.js';
+import { runSql } from '../support/databases.js';
+import { setUpServer } from '../support/describeOnEachStore.js';
+import { createDraftLog } from '../support/visits.js';
+
+const server = setUpServer({ store: 'postgres' });
+
+/** Runs raw SQL on one of the server's own connections, inside `orgId`. */
+const queryAsServer = (orgId, text, values) =>
+  server.parts.database.transact(
+    orgId,
+    async ({ client }) => (await client.query(text, values)).rows,
+  );
+
+let agency, otherAgency, orgId;
+beforeAll(async () => {
+  agency = await createAgency(server);
+  otherAgency = await createAgency(server);
+  ({ orgId } = agency.admin);
+});
+
+test("PostgreSQL withholds another organization's rows from an unfiltered query", async () => {
+  const rows = await queryAsServer(orgId, 'SELECT id FROM clients');
+  expect(rows).toEqual([{ id: agency.client.id }]);
+});
+
+test('a transaction with no organization sees no rows', async () => {
+  expect(await queryAsServer(null, 'SELECT id FROM clients')).toEqual([]);
+});
+
+test('PostgreSQL refuses to move a row into another organization', async () => {
+  const update = queryAsServer(orgId, 'UPDATE services SET org_id = $1', [
+    otherAgency.admin.orgId,
+  ]);
+  await expect(update).rejects.toThrow('row-level security');
+});
+
+test('every table with an org_id forces row security', async () => {
+  const unprotectedTables = await runSql(
+    server.databaseUrl,
+    `SELECT relname FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+     WHERE relkind = 'r' AND attname = 'org_id' AND NOT (relrowsecurity AND relforcerowsecurity)`,
+  );
+  expect(unprotectedTables).toEqual([]);
+});
+
+test('the migrations create the columns that the table definitions declare', async () => {
+  const actual = await runSql(
+    server.databaseUrl,
+    `SELECT table_name || '.' || column_name AS name, is_nullable = 'YES' AS nullable,
+       data_type = 'bytea' AS encrypted
+     FROM information_schema.columns WHERE table_schema = 'public' AND table_name <> 'migrations'`,
+  );
+  const expected = server.runtime.tables.flatMap(table =>
+    Object.values(table.columns).map(column => ({
+      name: `${table.sqlName}.${column.sqlName}`,
+      nullable: column.nullable,
+      encrypted: Boolean(column.encrypted),
+    })),
+  );
+  expect(sortBy(actual, 'name')).toEqual(sortBy(expected, 'name'));
+});
+
+test.each([
+  "UPDATE audit_entries SET action = 'x'",
+  'DELETE FROM audit_entries',
+])('the audit trail refuses %s', async text => {
+  await expect(queryAsServer(orgId, text)).rejects.toThrow('append-only');
+});
+
+test('a narrative is stored encrypted, under a key id', async () => {
+  await createDraftLog(agency, { narrative: 'Ana had a seizure.' });
+  const [{ narrative }] = await queryAsServer(
+    orgId,
+    'SELECT narrative FROM service_logs',
+  );
+  expect(narrative.includes('seizure')).toBe(false);
+  expect(narrative.toString('hex', 0, 4)).toBe(server.runtime.cipher.keyId);
+});
+
+test('a Medicaid id is stored encrypted', async () => {
+  const [row] = await queryAsServer(orgId, 'SELECT medicaid_id FROM clients');
+  expect(row.medicaid_id.includes(agency.client.medicaidId)).toBe(false);
+});

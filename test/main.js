@@ -1,0 +1,57 @@
+// Runs every suite, or one: `npm test -- <server|native|browser> [arguments]`.
+import { spawnSync } from 'node:child_process';
+import { getChromiumLaunchOptions } from './support/chromium.js';
+import { startPostgresCluster } from './support/postgresCluster.js';
+
+const JEST = 'node_modules/jest/bin/jest.js';
+
+// The Node arguments of each suite's commands. The user's go to the last one.
+const suites = {
+  server: [
+    [
+      '--experimental-vm-modules',
+      '--disable-warning=ExperimentalWarning',
+      JEST,
+      '--config=jest.server.config.js',
+    ],
+  ],
+  native: [[JEST, '--config=jest.config.js']],
+  browser: [
+    ['node_modules/vite/bin/vite.js', 'build', '--logLevel=warn'],
+    ['node_modules/@playwright/test/cli.js', 'test'],
+  ],
+};
+
+const runSuite = (commands, extraArguments) =>
+  commands.every(command => {
+    const args =
+      command === commands.at(-1) ? [...command, ...extraArguments] : command;
+    return spawnSync(process.execPath, args, { stdio: 'inherit' }).status === 0;
+  });
+
+async function runSuites([suiteName, ...extraArguments]) {
+  if (suiteName && !suites[suiteName]) {
+    throw new Error(
+      `The suite must be one of: ${Object.keys(suites).join(', ')}.`,
+    );
+  }
+  getChromiumLaunchOptions();
+  if (!process.env.TEST_DATABASE_URL) {
+    const cluster = await startPostgresCluster();
+    process.env.TEST_DATABASE_URL = cluster.url;
+    process.once('exit', cluster.stop);
+    process.once('SIGINT', () => process.exit(1));
+    process.once('SIGTERM', () => process.exit(1));
+  }
+  const failedNames = (suiteName ? [suiteName] : Object.keys(suites)).filter(
+    name => !runSuite(suites[name], extraArguments),
+  );
+  if (failedNames.length > 0) {
+    throw new Error(`Failed suites: ${failedNames.join(', ')}.`);
+  }
+}
+
+await runSuites(process.argv.slice(2)).catch(error => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { isOverlap } from '../../rules/shiftOverlap.js';
+import { addMinutes } from '../../rules/time.js';
+
+const buildShift = ({ start = 0, minutes = 60, ...values }) => ({
+  staffId: 'maya',
+  clientId: 'ana',
+  clockInAt: addMinutes('2027-01-08T14:00:00Z', start),
+  clockOutAt: addMinutes('2027-01-08T14:00:00Z', start + minutes),
+  ...values,
+});
+
+test.each([
+  ['one worker with two clients', {}, { clientId: 'marcus' }, true],
+  [
+    'one worker in a group',
+    { groupId: 'g' },
+    { clientId: 'marcus', groupId: 'g' },
+    false,
+  ],
+  ['back-to-back shifts', {}, { start: 60 }, false],
+  ['a handover of 15 minutes', {}, { staffId: 'luis', start: 45 }, false],
+  ['a handover of 16 minutes', {}, { staffId: 'luis', start: 44 }, true],
+  [
+    'planned two-to-one support',
+    { assignmentId: 'a' },
+    { staffId: 'luis', assignmentId: 'b' },
+    false,
+  ],
+  [
+    'one group member clocked in twice',
+    { groupId: 'g' },
+    { staffId: 'luis', groupId: 'g' },
+    true,
+  ],
+])('%s', (name, first, second, expected) => {
+  expect(isOverlap(buildShift(first), buildShift(second))).toBe(expected);
+});
+
+test('the order of the two shifts makes no difference', () => {
+  const anyId = fc.constantFrom('a', 'b');
+  const anyShift = fc
+    .record({
+      start: fc.nat(200),
+      minutes: fc.nat(200),
+      staffId: anyId,
+      clientId: anyId,
+      groupId: fc.option(anyId),
+      assignmentId: fc.option(anyId),
+    })
+    .map(buildShift);
+  fc.assert(
+    fc.property(anyShift, anyShift, (first, second) => {
+      expect(isOverlap(first, second)).toBe(isOverlap(second, first));
+    }),
+  );
+});
