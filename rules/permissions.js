@@ -87,5 +87,8 @@ export function hasPermission(user, requirement) {
   if (requirement === ANY_STAFF) {
     return user.role !== 'signer';
   }
-  return requirement === ANY_USER || user.permissions.includes(requirement);
+  return (
+    [PUBLIC, ANY_USER].includes(requirement) ||
+    user.permissions.includes(requirement)
+  );
 }

@@ -71,6 +71,11 @@ export async function buildServer(parts) {
   app.decorate('runtime', runtime);
   app.setErrorHandler(createErrorHandler(runtime));
   registerJsonParser(app);
+  // Lets the app tell this server's replies from a captive portal's or a proxy's.
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-kithline', '1');
+    done();
+  });
   await app.register(helmet, securityHeaders);
   await app.register(rateLimit, { global: false });
   await app.register(multipart, {

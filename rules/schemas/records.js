@@ -1,5 +1,16 @@
 import * as z from 'zod';
-import { idSchema, pageQuerySchema } from './common.js';
+import { idSchema, instantSchema, pageQuerySchema } from './common.js';
+
+/** An offline device says when the author submitted. */
+export const submissionSchema = z.object({
+  submittedAt: instantSchema.optional(),
+});
+
+/** With `submittedAt`, the record is submitted as soon as it is created. */
+export const newRecordSchema = submissionSchema.extend({
+  id: idSchema.optional(),
+  createdAt: instantSchema.optional(),
+});
 
 /** Builds the list query of a reviewed record type that has these `statuses`. */
 export const createRecordQuerySchema = statuses =>

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 import { createPatchSchema, idSchema, narrativeSchema } from './common.js';
-import { createRecordQuerySchema } from './records.js';
+import { createRecordQuerySchema, newRecordSchema } from './records.js';
 
-export const newServiceLogSchema = z.object({
-  id: idSchema.optional(),
+export const newServiceLogSchema = newRecordSchema.extend({
   shiftId: idSchema,
   narrative: narrativeSchema.default(''),
   aiGenerated: z.boolean().optional(),
@@ -22,4 +21,10 @@ export const serviceLogQuerySchema = createRecordQuerySchema([
   evvStatus: z
     .enum(['not_sent', 'queued', 'sent', 'accepted', 'rejected'])
     .optional(),
+});
+
+/** What a log must have before it can be submitted. */
+export const serviceLogSubmissionSchema = serviceLogPatchSchema.extend({
+  narrative: narrativeSchema.regex(/\S/, 'validation.required'),
+  aiGenerated: z.boolean().optional(),
 });

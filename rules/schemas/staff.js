@@ -45,4 +45,5 @@ export const ownProfilePatchSchema = z.object({
 export const staffQuerySchema = pageQuerySchema.extend({
   role: roleSchema.optional(),
   active: z.stringbool().optional(),
+  signers: z.stringbool().default(true),
 });

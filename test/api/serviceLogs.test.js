@@ -54,9 +54,9 @@ describeOnEachStore('service logs', server => {
 
   test("a blank log can't be submitted", async () => {
     const log = await createDraftLog(agency, { narrative: ' ' });
-    expect((await dsp.post(getLogPath(log, '/submit'))).body.code).toBe(
-      'narrative_required',
-    );
+    expect((await dsp.post(getLogPath(log, '/submit'))).body.fields).toEqual({
+      narrative: 'This is required.',
+    });
   });
 
   test('a rejected log returns to draft with the reason', async () => {

@@ -6,12 +6,14 @@ import {
   idListBodySchema,
   reasonBodySchema,
 } from '../../../rules/schemas/common.js';
+import { submissionSchema } from '../../../rules/schemas/records.js';
 import { extractChanges } from '../../http/patch.js';
 import { createClientNameFilter } from '../clients/queries.js';
 import { approveMany } from './approveMany.js';
 import { reviewListFields } from './columns.js';
 import {
   approveRecord,
+  clampToNow,
   deleteDraft,
   rejectRecord,
   requireEditableDraft,
@@ -72,6 +74,32 @@ export const createListRoute = (
   },
 });
 
+/**
+ * Builds the create route. `bodySchema` extends `newRecordSchema`, and
+ * `insertDraft(context, values)` authorizes and stores the draft.
+ */
+export const createNewDraftRoute = (recordType, bodySchema, insertDraft) => ({
+  method: 'POST',
+  url: recordType.path,
+  summary: 'Create a draft',
+  permission: [recordType.authorPermission, recordType.reviewPermission],
+  table: recordType.table,
+  status: 201,
+  body: bodySchema,
+  audit: `${recordType.name}.create`,
+  async handler(context) {
+    const { submittedAt, createdAt, ...values } = context.body;
+    const draft = await insertDraft(context, {
+      ...values,
+      authorId: context.actor.id,
+      createdAt: clampToNow(context, createdAt),
+    });
+    return submittedAt
+      ? submitRecord(context, recordType, draft, submittedAt)
+      : draft;
+  },
+});
+
 /** Builds the routes to read a record, and to edit and delete a draft. */
 export const createDraftRoutes = (recordType, patchSchema) => [
   {
@@ -117,7 +145,14 @@ export const createSubmitRoute = recordType =>
   createActionRoute(recordType, 'submit', {
     summary: 'Submit for review',
     permission: [recordType.authorPermission, recordType.reviewPermission],
-    handler: context => submitRecord(context, recordType, context.record),
+    body: submissionSchema,
+    handler: context =>
+      submitRecord(
+        context,
+        recordType,
+        context.record,
+        context.body.submittedAt,
+      ),
   });
 
 export const createRejectRoute = recordType =>

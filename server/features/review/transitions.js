@@ -1,10 +1,16 @@
-// A `recordType` is `{ name, table, transitions, reviewPermission }`.
+// A `recordType` is `{ name, table, transitions, reviewPermission }`, with
+// a `submissionSchema` that a record must match in order to be submitted.
 //
 // Each action emits `<name>.transitioning` with `{ record, action }` before the
 // change, where a listener may refuse it, and `<name>.transitioned` after it.
-import { hasPermission } from '../../../rules/permissions.js';
+import {
+  canEditDraft,
+  canVoid,
+  isOwnRecord,
+} from '../../../rules/recordAccess.js';
 import { getNextStatus } from '../../../rules/statusTransitions.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { parseInput } from '../../http/requestInput.js';
 import { findMembersWithPermission } from '../staff/members.js';
 
 export const appendHistory = ({ actor, now }, record, entry) => [
@@ -44,18 +50,14 @@ export function applyTransition(context, recordType, record, step) {
   return saveAction(context, recordType, record, { ...step, changes });
 }
 
-const isOwnRecord = ({ actor }, record) =>
-  [record.authorId, record.staffId].includes(actor.id);
+/** Returns a device's `instant`, unless it is absent or in the future. */
+export const clampToNow = ({ now }, instant) => (instant < now ? instant : now);
 
-/** A draft is its author's to change. Once returned, a reviewer may correct it. */
 export function requireEditableDraft(context, recordType, record) {
   if (!getNextStatus(recordType.transitions, record, 'submit')) {
     throw new ConflictError('not_draft');
   }
-  const mayCorrect =
-    record.submittedAt &&
-    hasPermission(context.actor, recordType.reviewPermission);
-  if (!isOwnRecord(context, record) && !mayCorrect) {
+  if (!canEditDraft(context.actor, record, recordType.reviewPermission)) {
     throw new ForbiddenError();
   }
 }
@@ -73,26 +75,31 @@ export function updateDraft(context, recordType, record, changes) {
   });
 }
 
-export function submitRecord(context, recordType, record) {
+/** The history has the time of arrival; `submittedAt` may be the device's. */
+export function submitRecord(context, recordType, record, submittedAt) {
   requireEditableDraft(context, recordType, record);
+  if (recordType.submissionSchema) {
+    parseInput(recordType.submissionSchema, record, context.translate);
+  }
   return applyTransition(context, recordType, record, {
     action: 'submit',
-    changes: { submittedAt: context.now, returnReason: null },
+    changes: {
+      submittedAt: clampToNow(context, submittedAt),
+      returnReason: null,
+    },
   });
 }
 
 /** Returns true for a self-approval, which only a sole approver may make. */
 export async function checkSelfApproval(context, recordType, record) {
-  if (!isOwnRecord(context, record)) {
+  if (!isOwnRecord(context.actor, record)) {
     return false;
   }
   const approvers = await findMembersWithPermission(
     context,
     recordType.reviewPermission,
   );
-  if (
-    approvers.some(({ id }) => ![record.authorId, record.staffId].includes(id))
-  ) {
+  if (approvers.some(approver => !isOwnRecord(approver, record))) {
     throw new ForbiddenError('self_approval');
   }
   return true;
@@ -132,12 +139,8 @@ export const markVoided = (context, recordType, record, reason) =>
     },
   });
 
-/** A reviewer may void any submitted record; its author, one not yet approved. */
 export function voidRecord(context, recordType, record, reason) {
-  const mayVoid =
-    hasPermission(context.actor, recordType.reviewPermission) ||
-    (isOwnRecord(context, record) && !record.approvedAt);
-  if (!mayVoid) {
+  if (!canVoid(context.actor, record, recordType.reviewPermission)) {
     throw new ForbiddenError();
   }
   if (record.voidedAt || !record.submittedAt) {

@@ -1,11 +1,8 @@
 import { deriveLogFields } from '../../../rules/serviceLogFields.js';
-import { ConflictError, FieldError } from '../../http/errors.js';
+import { ConflictError } from '../../http/errors.js';
 import { linkLogToShift } from './logs.js';
 
-async function checkSubmission({ orgStore }, log) {
-  if (log.narrative.trim() === '') {
-    throw new FieldError('narrative', 'narrative_required');
-  }
+async function requireEndedShift({ orgStore }, log) {
   const shift = await orgStore.shifts.get(log.shiftId, {
     fields: ['effectiveEnd'],
   });
@@ -23,7 +20,7 @@ export const serviceLogListeners = {
   },
   'serviceLog.transitioning': async (context, { record, action }) => {
     if (action === 'submit') {
-      await checkSubmission(context, record);
+      await requireEndedShift(context, record);
     }
   },
   'serviceLog.transitioned': (context, { record }) =>

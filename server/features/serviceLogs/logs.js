@@ -42,16 +42,15 @@ async function takeOverShiftLog(context, shift) {
   }
 }
 
-export async function createServiceLog(context) {
-  const { store, actor, body } = context;
-  const shift = await store.shifts.getForUpdate(body.shiftId);
+export async function createServiceLog(context, values) {
+  const { store, actor } = context;
+  const shift = await store.shifts.getForUpdate(values.shiftId);
   if (shift.staffId !== actor.id) {
     await takeOverShiftLog(context, shift);
   }
   const log = await store.serviceLogs.insert({
-    ...body,
+    ...values,
     ...deriveLogFields(shift),
-    authorId: actor.id,
   });
   await linkLogToShift(context, shift.id, log);
   return log;

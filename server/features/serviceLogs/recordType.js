@@ -1,3 +1,4 @@
+import { serviceLogSubmissionSchema } from '../../../rules/schemas/serviceLogs.js';
 import { approvalTransitions } from '../../../rules/statusTransitions.js';
 import { ConflictError } from '../../http/errors.js';
 import { presentShift } from '../shifts/activities.js';
@@ -17,6 +18,7 @@ export const serviceLogType = {
   transitions: approvalTransitions,
   authorPermission: 'work-record',
   reviewPermission: 'record-review',
+  submissionSchema: serviceLogSubmissionSchema,
   present: presentServiceLog,
   checkBulkApproval(log) {
     if (log.flagged) {

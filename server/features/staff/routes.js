@@ -36,7 +36,11 @@ async function listStaff(context) {
   const isManager = hasPermission(actor, managePermissions);
   const page = await store.staff.list({
     ...query,
-    where: { ...pick(query, 'role', 'active'), ...createSearchFilter(query.q) },
+    where: {
+      ...(!query.signers && { role: { ne: 'signer' } }),
+      ...pick(query, 'role', 'active'),
+      ...createSearchFilter(query.q),
+    },
     fields: isManager ? managedFields : directoryFields,
     sort: 'searchText',
   });

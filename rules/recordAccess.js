@@ -1,0 +1,15 @@
+// Who may act on a record that is drafted and then reviewed.
+import { hasPermission } from './permissions.js';
+
+export const isOwnRecord = (user, record) =>
+  [record.authorId, record.staffId].includes(user.id);
+
+/** A draft is its author's to change. Once returned, a reviewer may correct it. */
+export const canEditDraft = (user, record, reviewPermission) =>
+  isOwnRecord(user, record) ||
+  (Boolean(record.submittedAt) && hasPermission(user, reviewPermission));
+
+/** A reviewer may void any submitted record; its author, one not yet approved. */
+export const canVoid = (user, record, reviewPermission) =>
+  hasPermission(user, reviewPermission) ||
+  (isOwnRecord(user, record) && !record.approvedAt);
