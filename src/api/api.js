@@ -1,0 +1,76 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { toastAdded } from '../store/toastSlice';
+import { describeError } from '../utils/describeError';
+
+// Every read has this one tag, so any write refreshes what is on screen.
+export const SERVER_DATA = 'ServerData';
+
+/** Later pages and searches aren't saved for offline use. */
+function getSavedReadKey({ url, params = {} }, { isSaved }) {
+  const isSavable = isSaved && !params.cursor && !params.q;
+  return isSavable ? `${url}${JSON.stringify(params)}` : null;
+}
+
+async function readWithFallback(services, config, savedReadKey) {
+  const { http, outbox, savedReads } = services.workspace;
+  // Tells `overlayRecords` which outbox items this reply already reflects.
+  const deliveryMark = outbox.getDeliveryCount();
+  try {
+    const { data } = await http.request(config);
+    const result = { ...data, deliveryMark };
+    if (savedReadKey) {
+      savedReads.save(savedReadKey, result);
+    }
+    return result;
+  } catch (error) {
+    if (error.status >= 500 || error.status === 403) {
+      const message = describeError(error, services.i18n.t);
+      services.store.dispatch(toastAdded({ tone: 'bad', message }));
+    }
+    if (savedReadKey && [403, 404].includes(error.status)) {
+      await savedReads.remove(savedReadKey);
+    }
+    const savedResult = savedReadKey && (await savedReads.read(savedReadKey));
+    if (!savedResult) {
+      throw error;
+    }
+    return savedResult;
+  }
+}
+
+async function sendRequest(services, config, options) {
+  const { workspace, publicHttp, store } = services;
+  if (options.isPublic || config.method) {
+    const http = options.isPublic ? publicHttp : workspace.http;
+    return (await http.request({ data: config.method && {}, ...config })).data;
+  }
+  const savedReadKey = getSavedReadKey(config, options);
+  const isOffline = !store.getState().connection.isOnline;
+  const savedResult =
+    isOffline &&
+    savedReadKey &&
+    (await workspace.savedReads.read(savedReadKey));
+  return savedResult || readWithFallback(services, config, savedReadKey);
+}
+
+async function baseQuery(config, { extra: services }, options = {}) {
+  try {
+    return { data: await sendRequest(services, config, options) };
+  } catch (error) {
+    if (error.status === 403) {
+      services.sessions.reloadProfile();
+    }
+    return { error: { ...error, message: error.message } };
+  }
+}
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: [SERVER_DATA],
+  refetchOnMountOrArgChange: true,
+  keepUnusedDataFor: 600,
+  endpoints: () => ({}),
+});
+
+export const invalidateServerData = () =>
+  api.util.invalidateTags([SERVER_DATA]);

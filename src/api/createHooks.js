@@ -1,0 +1,98 @@
+// `toRequest(argument)` returns an axios config. `options` are `isSaved`, to
+// keep a read for offline use, and `isPublic`, for a route that needs no token.
+import { useCallback, useMemo } from 'react';
+import { api, SERVER_DATA } from './api';
+
+function injectEndpoint(name, define) {
+  const endpoints = build => ({ [name]: define(build) });
+  return api.injectEndpoints({ endpoints }).endpoints[name];
+}
+
+/**
+ * Creates `useQuery(argument, { skip, pollingInterval })`, which returns
+ * `{ data, error, isFetching, refetch }`. `data` outlives a failed refetch,
+ * unless the server has said that the record is gone or not permitted.
+ */
+export function createQueryHook(name, toRequest, options) {
+  const endpoint = injectEndpoint(name, build =>
+    build.query({
+      query: toRequest,
+      extraOptions: options,
+      providesTags: [SERVER_DATA],
+    }),
+  );
+  return function useQuery(argument, queryOptions) {
+    const { currentData, error, isFetching, refetch } = endpoint.useQuery(
+      argument,
+      queryOptions,
+    );
+    const isWithdrawn = [403, 404].includes(error?.status);
+    return {
+      data: isWithdrawn ? undefined : currentData,
+      error,
+      isFetching,
+      refetch,
+    };
+  };
+}
+
+/** Like `createQueryHook`, for a list. `data.items` grows with `loadMore()`. */
+export function createPagedQueryHook(name, toRequest, options) {
+  const endpoint = injectEndpoint(name, build =>
+    build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: page => page.nextCursor,
+      },
+      query({ queryArg, pageParam }) {
+        const { params, ...request } = toRequest(queryArg);
+        return {
+          ...request,
+          params: { ...params, cursor: pageParam || undefined },
+        };
+      },
+      extraOptions: options,
+      providesTags: [SERVER_DATA],
+    }),
+  );
+  return function usePagedQuery(argument, queryOptions) {
+    const {
+      currentData,
+      error,
+      isFetching,
+      refetch,
+      hasNextPage,
+      fetchNextPage,
+    } = endpoint.useInfiniteQuery(argument, queryOptions);
+    const data = useMemo(
+      () =>
+        currentData && {
+          ...currentData.pages[0],
+          items: currentData.pages.flatMap(page => page.items),
+        },
+      [currentData],
+    );
+    const loadMore = () => hasNextPage && !isFetching && fetchNextPage();
+    return { data, error, isFetching, refetch, hasMore: hasNextPage, loadMore };
+  };
+}
+
+/**
+ * Creates a hook that returns `send(argument)`, which resolves to the reply or
+ * rejects with `{ status, code, message, fields }`. `toRequest` must give a
+ * `method`. `isReadOnly` skips refreshing the screen's data afterwards.
+ */
+export function createMutationHook(name, toRequest, options = {}) {
+  const endpoint = injectEndpoint(name, build =>
+    build.mutation({
+      query: toRequest,
+      extraOptions: options,
+      invalidatesTags:
+        options.isReadOnly || options.isPublic ? [] : [SERVER_DATA],
+    }),
+  );
+  return function useMutation() {
+    const [trigger] = endpoint.useMutation({ selectFromResult: () => ({}) });
+    return useCallback(argument => trigger(argument).unwrap(), [trigger]);
+  };
+}

@@ -1,0 +1,55 @@
+import { useServices } from '../hooks/useServices';
+
+/**
+ * What the app needs from the platform. `native/` implements it for phones and
+ * `web/device/` for browsers, and an entry point hands one of them to `App`.
+ *
+ * @typedef {object} Device
+ * @property {Storage} storage
+ * @property {SecureStore} secureStore
+ * @property {Network} network
+ * @property {Location} location
+ * @property {Pickers} pickers
+ * @property {Share} share
+ * @property {Function} DateTimeInput A component that takes `mode` (`date` or
+ *   `time`), `value` (`YYYY-MM-DD`, `HH:mm` or null), `onChange(value)`,
+ *   `label`, `displayText` and `textStyle`.
+ */
+
+/**
+ * @typedef {object} Storage An AsyncStorage instance. It isn't encrypted.
+ *
+ * @typedef {object} SecureStore Strings under the platform's key protection.
+ * @property {(key: string) => Promise<string|null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ *
+ * @typedef {object} Network
+ * @property {(listener: (isConnected: boolean) => void) => Function} subscribe
+ *   Returns a function that unsubscribes.
+ *
+ * @typedef {'background'|'foreground'|'denied'} LocationPermission
+ * @typedef {{lat: number, lng: number, accuracyM: number, mocked: boolean, at: string}} Fix
+ *
+ * @typedef {object} Location
+ * @property {() => Promise<LocationPermission>} getPermission
+ * @property {() => Promise<LocationPermission>} requestPermission
+ * @property {() => Promise<void>} [openSettings] Absent in a browser.
+ * @property {(onFix: (fix: Fix) => void) => Function} watchPosition Reports a
+ *   current fix soon, then each new one. Returns a function that stops it.
+ *
+ * @typedef {{name: string, size: number, formPart: object}} PickedFile
+ *   `formPart` is the value to append to a FormData.
+ *
+ * @typedef {object} Pickers Each resolves to null if the user cancels.
+ * @property {(kind: 'document'|'spreadsheet') => Promise<PickedFile|null>} pickFile
+ * @property {() => Promise<PickedFile|null>} pickPhoto
+ * @property {() => Promise<PickedFile|null>} takePhoto
+ *
+ * @typedef {object} Share
+ * @property {(file: {fileName: string, contentType: string, bytes: ArrayBuffer}) => Promise<void>} shareFile
+ *   Opens the share sheet. In a browser it is a download.
+ */
+
+/** @returns {Device} */
+export const useDevice = () => useServices().device;

@@ -1,0 +1,105 @@
+import cloneDeep from 'lodash/cloneDeep';
+import debounce from 'lodash/debounce';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import { useEffect, useRef, useState } from 'react';
+import { useNotifier } from './useNotifier';
+import { useValidatedForm } from './useValidatedForm';
+import { useWorkspace } from './useWorkspace';
+
+const SAVE_DELAY_MS = 300;
+const MAX_SAVE_DELAY_MS = 2000;
+
+/** Returns the touched fields as `changes`, and their old values as `base`. */
+function diffValues(values, baseline) {
+  const changes = pickBy(
+    values,
+    (value, name) => !isEqual(value, baseline[name]),
+  );
+  return { changes, base: pick(baseline, Object.keys(changes)) };
+}
+
+/**
+ * A `useValidatedForm` whose unsaved input is kept on the device under
+ * `draftKey`, so that it survives leaving the screen and a restart. Mount it
+ * once `defaultValues` are loaded, and keep them equal from render to render.
+ *
+ * `onValid(values, { changes, base })` also gets what a PATCH sends. When it
+ * resolves, the kept input is dropped.
+ */
+export function useDraftForm({ draftKey, schema, defaultValues }) {
+  const { localValues } = useWorkspace();
+  const { notifyError } = useNotifier();
+  const storageKey = `draft:${draftKey}`;
+  const [keptEdit] = useState(() => localValues.get(storageKey));
+  const baselineRef = useRef({ ...defaultValues, ...keptEdit?.base });
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { ...defaultValues, ...keptEdit?.changes },
+  });
+  const { getValues, setValue, subscribe } = form;
+
+  // A newer read of the record updates the fields that the user hasn't touched.
+  const lastDefaultsRef = useRef(defaultValues);
+  useEffect(() => {
+    const { changes } = diffValues(defaultValues, lastDefaultsRef.current);
+    lastDefaultsRef.current = defaultValues;
+    for (const [name, value] of Object.entries(changes)) {
+      if (isEqual(getValues(name), baselineRef.current[name])) {
+        baselineRef.current = { ...baselineRef.current, [name]: value };
+        setValue(name, value);
+      }
+    }
+  }, [defaultValues, getValues, setValue]);
+
+  const [keepInput] = useState(() =>
+    debounce(
+      () => {
+        const edit = cloneDeep(diffValues(getValues(), baselineRef.current));
+        const write = isEmpty(edit.changes)
+          ? localValues.remove(storageKey)
+          : localValues.set(storageKey, edit);
+        write.catch(notifyError);
+      },
+      SAVE_DELAY_MS,
+      { maxWait: MAX_SAVE_DELAY_MS },
+    ),
+  );
+
+  useEffect(() => {
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: keepInput,
+    });
+    return () => {
+      unsubscribe();
+      keepInput.flush();
+    };
+  }, [subscribe, keepInput]);
+
+  function resetBaseline(values) {
+    baselineRef.current = values;
+    keepInput();
+    keepInput.flush();
+  }
+
+  return {
+    ...form,
+
+    createSubmitHandler: (onValid, handlerSchema) =>
+      form.createSubmitHandler(async data => {
+        const values = cloneDeep(getValues());
+        const { changes, base } = diffValues(values, baselineRef.current);
+        await onValid(data, {
+          changes: pick(data, Object.keys(changes)),
+          base,
+        });
+        resetBaseline(values);
+      }, handlerSchema),
+
+    /** Drops the kept input, when the user cancels or deletes on purpose. */
+    discardDraft: () => resetBaseline(cloneDeep(getValues())),
+  };
+}

@@ -1,0 +1,47 @@
+import sortBy from 'lodash/sortBy';
+import { useMemo } from 'react';
+import { useFieldDataQuery } from '../api/fieldDataApi';
+import { overlayRecords } from '../sync/overlayRecords';
+import { useOutboxItems } from './useOutbox';
+
+function overlayFieldData(fieldData, outbox) {
+  const { deliveryMark } = fieldData;
+  const overlay = (recordType, records) =>
+    overlayRecords(records, { outbox, recordType, deliveryMark });
+  const activities = sortBy(
+    overlay(
+      'activity',
+      fieldData.shifts.flatMap(shift => shift.activities),
+    ),
+    'at',
+  );
+  const shifts = sortBy(overlay('shift', fieldData.shifts), 'clockInAt').map(
+    shift => ({
+      ...shift,
+      activities: activities.filter(activity => activity.shiftId === shift.id),
+    }),
+  );
+  return {
+    ...fieldData,
+    shifts,
+    runningShifts: shifts.filter(shift => !shift.effectiveEnd),
+    serviceLogs: overlay('serviceLog', fieldData.serviceLogs),
+  };
+}
+
+/**
+ * The query for what the user needs in the field, which works offline: their
+ * `occurrences`, `clients`, `services`, `sites`, and their recent `shifts` and
+ * `serviceLogs` with unsent writes laid over them.
+ */
+export function useFieldData() {
+  const query = useFieldDataQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+  });
+  const outbox = useOutboxItems();
+  const data = useMemo(
+    () => query.data && overlayFieldData(query.data, outbox),
+    [query.data, outbox],
+  );
+  return { ...query, data };
+}

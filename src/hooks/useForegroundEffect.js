@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `callback` whenever the app returns to the foreground. */
+export function useForegroundEffect(callback) {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        callback();
+      }
+    });
+    return () => subscription.remove();
+  }, [callback]);
+}

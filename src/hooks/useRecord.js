@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { useRecordQuery } from '../api/recordsApi';
+import { useOutboxItems, useOverlaidRecords } from './useOutbox';
+
+/**
+ * The query for one record of `recordType` (`{ name, path }`), with unsent
+ * writes laid over it. `fallback` is a copy to show until the read arrives.
+ */
+export function useRecord(
+  { name, path },
+  id,
+  { fallback, pollingInterval } = {},
+) {
+  const { pending } = useOutboxItems();
+  const isUnsent = pending.some(item => item.isCreate && item.recordId === id);
+  const query = useRecordQuery(
+    { path, id },
+    { skip: !id || isUnsent, pollingInterval },
+  );
+  const record = query.data ?? fallback;
+  const records = useMemo(() => (record ? [record] : []), [record]);
+  const isWithdrawn = [403, 404].includes(query.error?.status);
+  const deliveryMark = record || isWithdrawn ? record?.deliveryMark : 0;
+  const overlaid = useOverlaidRecords(name, records, deliveryMark);
+  return { ...query, data: overlaid.find(each => each.id === id) };
+}

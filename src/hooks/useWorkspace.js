@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+
+export const WorkspaceContext = createContext(null);
+
+/** Returns the signed-in user's `{ http, outbox, savedReads, localValues }`. */
+export const useWorkspace = () => useContext(WorkspaceContext);

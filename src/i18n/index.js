@@ -1,0 +1,39 @@
+import { createInstance } from 'i18next';
+import merge from 'lodash/merge';
+import { interfaceLanguages } from '../../rules/languages';
+import enTerms from '../../rules/locales/en/terms.json';
+import enValidation from '../../rules/locales/en/validation.json';
+import esTerms from '../../rules/locales/es/terms.json';
+import esValidation from '../../rules/locales/es/validation.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+
+const sharedMessages = {
+  en: { ...en, terms: enTerms, validation: enValidation },
+  es: { ...es, terms: esTerms, validation: esValidation },
+};
+
+function getDeviceLanguage() {
+  const language = Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2);
+  return interfaceLanguages.includes(language) ? language : 'en';
+}
+
+export function createI18n(areas) {
+  const messages = merge(
+    {},
+    sharedMessages,
+    ...areas.map(area => area.messages),
+  );
+  const i18n = createInstance();
+  i18n.init({
+    lng: getDeviceLanguage(),
+    fallbackLng: 'en',
+    resources: {
+      en: { translation: messages.en },
+      es: { translation: messages.es },
+    },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

@@ -1,0 +1,125 @@
+// Builds the outbox writes of a shift. Each preview applies the rules that the
+// server will, so that an offline shift reads as it does once it is sent.
+import { findNearestPlace, getVisitPlaces } from '../../rules/location.js';
+import { deriveShiftFields } from '../../rules/shiftFields.js';
+import {
+  getClockInFlags,
+  getClockOutFlags,
+  mergeFlags,
+} from '../../rules/shiftFlags.js';
+
+/** Returns `{ place, distanceM }` for a visit to `clientId`, or null. */
+export function locateFix({ clients, sites }, { clientId, siteId }, fix) {
+  const client = clients.find(({ id }) => id === clientId);
+  return fix && client
+    ? findNearestPlace(fix, getVisitPlaces({ fix, client, sites, siteId }))
+    : null;
+}
+
+const describeShiftWrite = (shift, key) => ({
+  recordType: 'shift',
+  recordId: shift.id,
+  label: { key, clientName: shift.clientName },
+  reportsOffline: true,
+});
+
+/**
+ * `visit` has the new shift's `id`, `clientId`, `serviceCode`, the ids of its
+ * plan, and the names that screens show. `fix` is null for a manual visit.
+ */
+export function buildClockInWrite(
+  visit,
+  { at, fix, nearest, reason, timeZone },
+) {
+  const { id, clientId, assignmentId, occurrenceStart, groupId, serviceCode } =
+    visit;
+  const captured = {
+    clockInAt: at,
+    clockInLat: fix?.lat,
+    clockInLng: fix?.lng,
+    clockInAccuracyM: fix?.accuracyM,
+    manual: !fix,
+  };
+  const shift = {
+    ...visit,
+    ...captured,
+    clockInDistanceM: nearest?.distanceM ?? null,
+    clockOutAt: null,
+    flags: getClockInFlags({ fix, nearest, reason }),
+    logStatus: 'none',
+  };
+  return {
+    ...describeShiftWrite(shift, 'clockIn'),
+    isCreate: true,
+    request: {
+      method: 'POST',
+      url: '/shifts',
+      data: {
+        id,
+        clientId,
+        assignmentId,
+        occurrenceStart,
+        groupId,
+        serviceCode,
+        ...captured,
+        mocked: fix?.mocked,
+        reason,
+      },
+    },
+    preview: { ...shift, ...deriveShiftFields(shift, timeZone) },
+  };
+}
+
+export function buildClockOutWrite(
+  shift,
+  { at, fix, nearest, reason, timeZone },
+) {
+  const captured = {
+    clockOutAt: at,
+    clockOutLat: fix?.lat,
+    clockOutLng: fix?.lng,
+    clockOutAccuracyM: fix?.accuracyM,
+  };
+  const changes = {
+    ...captured,
+    clockOutDistanceM: nearest?.distanceM ?? null,
+    flags: mergeFlags(
+      shift.flags,
+      getClockOutFlags({ shift, fix, nearest, reason }),
+    ),
+  };
+  return {
+    ...describeShiftWrite(shift, 'clockOut'),
+    request: {
+      method: 'POST',
+      url: `/shifts/${shift.id}/clock-out`,
+      data: { ...captured, mocked: fix?.mocked, reason },
+    },
+    preview: {
+      ...changes,
+      ...deriveShiftFields({ ...shift, ...changes }, timeZone),
+    },
+  };
+}
+
+/** `activity` is `{ id, at, type, note }`. */
+export const buildActivityWrite = (shift, activity) => ({
+  recordType: 'activity',
+  recordId: activity.id,
+  dependsOn: [shift.id],
+  label: { key: 'activity', clientName: shift.clientName },
+  isCreate: true,
+  request: {
+    method: 'POST',
+    url: `/shifts/${shift.id}/activities`,
+    data: activity,
+  },
+  preview: { ...activity, shiftId: shift.id },
+});
+
+export const buildPingWrite = (shift, fix) => ({
+  dependsOn: [shift.id],
+  label: { key: 'ping', clientName: shift.clientName },
+  batchField: 'pings',
+  request: { method: 'POST', url: `/shifts/${shift.id}/pings`, data: fix },
+});

@@ -1,0 +1,7 @@
+/** Joins the parts that are present with a middle dot. */
+export const joinText = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const joinLines = (...lines) => lines.filter(Boolean).join('\n');
+
+export const describeAddress = ({ line1, line2, city, state, zip }) =>
+  [line1, line2, city, `${state} ${zip}`.trim()].filter(Boolean).join(', ');
