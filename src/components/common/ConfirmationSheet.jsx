@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { reasonBodySchema } from '../../../rules/schemas/common';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import FormField from '../fields/FormField';
+import AppText from './AppText';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import Sheet from './Sheet';
+
+const ConfirmationSheet = ({
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  reasonLabel,
+  onConfirm,
+  onAnswer,
+}) => {
+  const { t } = useTranslation();
+  const form = useValidatedForm({
+    schema: reasonLabel ? reasonBodySchema : reasonBodySchema.partial(),
+  });
+  const cancel = () => onAnswer(null);
+  const confirm = form.createSubmitHandler(async answer => {
+    await onConfirm?.(answer);
+    onAnswer(answer);
+  });
+
+  const footer = (
+    <ButtonRow>
+      <Button variant="text" label={t('common.cancel')} onPress={cancel} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={confirm}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet title={title} footer={footer} onClose={cancel}>
+      {message && <AppText>{message}</AppText>}
+      {reasonLabel && (
+        <FormField
+          form={form}
+          name="reason"
+          label={reasonLabel}
+          rows={3}
+          autoFocus
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default ConfirmationSheet;

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { radii, space, tones } from '../../styles/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
+
+const StatusPill = ({ label, icon, tone = 'neutral' }) => (
+  <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+    {icon && <Icon name={icon} size={14} color={tones[tone].color} />}
+    <AppText variant="small" tone={tone}>
+      {label}
+    </AppText>
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm + 1,
+    paddingVertical: space.xs,
+    borderRadius: radii.sm,
+  },
+});
+
+export default StatusPill;

@@ -1,0 +1,52 @@
+import xorBy from 'lodash/xorBy';
+import { useState } from 'react';
+import PickerTrigger from './PickerTrigger';
+import RecordPickerSheet from './RecordPickerSheet';
+
+/**
+ * An incremental picker over a `source` of `pickerSources.js`. The value is the
+ * picked record, or with `isMultiple` a list of them. `emptyLabel` offers null.
+ */
+const RecordPicker = ({
+  source,
+  filters,
+  emptyLabel,
+  isMultiple,
+  value,
+  onChange,
+  ...triggerProps
+}) => {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedRecords = [value ?? []].flat();
+
+  const selectRecord = record => {
+    setIsOpen(Boolean(isMultiple));
+    onChange(isMultiple ? xorBy(selectedRecords, [record], 'id') : record);
+  };
+
+  return (
+    <>
+      <PickerTrigger
+        icon={source.icon}
+        placeholder={emptyLabel}
+        {...triggerProps}
+        text={selectedRecords.map(source.getLabel).join(', ')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <RecordPickerSheet
+          title={triggerProps.label}
+          source={source}
+          filters={filters}
+          selectedRecords={selectedRecords}
+          emptyLabel={emptyLabel}
+          isMultiple={isMultiple}
+          onSelect={selectRecord}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default RecordPicker;

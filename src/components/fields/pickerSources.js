@@ -1,0 +1,37 @@
+import { useServicePages, useStaffPages } from '../../api/directoryApi';
+import {
+  useClientSearch,
+  useOfflineFallback,
+} from '../../hooks/useOfflineSearch';
+
+// A source tells `RecordPicker` how to list and name one kind of record.
+
+export const clientSource = {
+  icon: 'account-heart-outline',
+  isPerson: true,
+  usePages: useClientSearch,
+  getLabel: client => client.displayName,
+  getDetail: client => client.programCodes.join(', '),
+};
+
+export const staffSource = {
+  icon: 'account-outline',
+  isPerson: true,
+  usePages: useStaffPages,
+  filters: { active: true, signers: false },
+  getLabel: member => member.displayName,
+  getDetail: (member, t) => t(`terms.roles.${member.role}`),
+};
+
+export const serviceSource = {
+  icon: 'hand-heart-outline',
+  usePages: params =>
+    useOfflineFallback(useServicePages(params), {
+      listName: 'services',
+      nameField: 'name',
+      q: params.q,
+    }),
+  filters: { active: true },
+  getLabel: service => service.name,
+  getDetail: service => service.code,
+};

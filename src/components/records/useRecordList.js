@@ -1,0 +1,44 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useRecordPages } from '../../api/recordsApi';
+import { useOverlaidRecords } from '../../hooks/useOutbox';
+import { usePreference } from '../../hooks/usePreference';
+import { useProfile } from '../../hooks/useProfile';
+import { useSearchText } from '../../hooks/useSearchText';
+
+/**
+ * A list of `recordType` with its filters. The sort and the staff filter are
+ * remembered, and apply from the first request. The route may give a `status`.
+ */
+export function useRecordList({ name, path }) {
+  const { user } = useProfile();
+  const search = useSearchText();
+  const [sort, setSort] = usePreference(`${name}.sort`, 'serviceDate');
+  const [staff, setStaff] = usePreference(`${name}.staff`, null);
+  const [status, setStatus] = useState(useRoute().params?.status ?? null);
+  const query = useRecordPages({
+    path,
+    sort,
+    staffId: staff?.id,
+    status: status ?? undefined,
+    q: search.q,
+  });
+
+  const readItems = query.data?.items;
+  const overlaidItems = useOverlaidRecords(
+    name,
+    readItems,
+    query.data?.deliveryMark,
+  );
+  const showsUnsent = !search.q && !status && (!staff || staff.id === user.id);
+  const items = showsUnsent
+    ? overlaidItems
+    : overlaidItems.filter(item => readItems?.some(({ id }) => id === item.id));
+
+  return {
+    query,
+    items,
+    isFiltered: Boolean(search.q || status || staff),
+    filters: { search, sort, setSort, staff, setStaff, status, setStatus },
+  };
+}

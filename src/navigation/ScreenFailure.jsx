@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../components/common/Button';
+import EmptyState from '../components/common/EmptyState';
+import { palette } from '../styles/theme';
+
+const ScreenFailure = ({ resetErrorBoundary }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.page}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="bad"
+        title={t('errors.screenFailed')}
+        message={t('errors.screenFailedHint')}
+      >
+        <Button
+          label={t('errors.goHome')}
+          onPress={() => navigation.reset({ routes: [{ name: 'Home' }] })}
+        />
+        <Button
+          variant="text"
+          label={t('common.retry')}
+          onPress={resetErrorBoundary}
+        />
+      </EmptyState>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: palette.page },
+});
+
+export default ScreenFailure;
