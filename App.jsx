@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import ConfirmationHost from './src/components/common/ConfirmationHost';
+import ToastStack from './src/components/common/ToastStack';
+import { createServices } from './src/createServices';
+import { ServicesContext } from './src/hooks/useServices';
+import RootNavigation from './src/navigation/RootNavigation';
+import { paperTheme } from './src/styles/paperTheme';
+
+/**
+ * `device` implements the interfaces in `src/device/`. Without `serverUrl`, the
+ * sign-in screen asks for the server's address.
+ */
+const App = ({ device, serverUrl }) => {
+  const [services] = useState(() => createServices({ device, serverUrl }));
+  useEffect(() => services.start(), [services]);
+
+  return (
+    <ServicesContext.Provider value={services}>
+      <StoreProvider store={services.store}>
+        <I18nextProvider i18n={services.i18n}>
+          <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider>
+              <PaperProvider theme={paperTheme}>
+                <ConfirmationHost>
+                  <RootNavigation />
+                </ConfirmationHost>
+                <ToastStack />
+              </PaperProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </StoreProvider>
+    </ServicesContext.Provider>
+  );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
+
+export default App;

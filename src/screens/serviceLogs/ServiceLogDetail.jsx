@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { canEditDraft } from '../../../rules/recordAccess';
+import QueryScreen from '../../components/common/QueryScreen';
+import { useFieldData } from '../../hooks/useFieldData';
+import { usePolling } from '../../hooks/usePolling';
+import { useProfile } from '../../hooks/useProfile';
+import { useRecord } from '../../hooks/useRecord';
+import ServiceLogEditor from './components/ServiceLogEditor';
+import ServiceLogView from './components/ServiceLogView';
+import { getTransferPollInterval, serviceLogType } from './serviceLogType';
+
+const ServiceLogDetail = ({ id }) => {
+  const { t } = useTranslation();
+  const { user } = useProfile();
+  const { data: fieldData } = useFieldData();
+  const fallback = fieldData?.serviceLogs.find(each => each.id === id);
+  const { data: log, ...query } = useRecord(serviceLogType, id, { fallback });
+  // The device's copy of a shift includes what hasn't been sent yet.
+  const shift =
+    fieldData?.shifts.find(each => each.id === log?.shiftId) ?? log?.shift;
+  usePolling(query.refetch, log && getTransferPollInterval([log]));
+
+  const renderLog = () => {
+    const isEditable =
+      log.status === 'draft' &&
+      !log.voidedAt &&
+      canEditDraft(user, log, serviceLogType.reviewPermission);
+    return isEditable ? (
+      <ServiceLogEditor log={log} shift={shift} />
+    ) : (
+      <ServiceLogView log={log} shift={shift} />
+    );
+  };
+
+  return (
+    <QueryScreen
+      title={t('serviceLogs.one')}
+      query={{ ...query, data: shift && log }}
+    >
+      {renderLog}
+    </QueryScreen>
+  );
+};
+
+export default ServiceLogDetail;

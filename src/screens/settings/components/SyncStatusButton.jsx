@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import StatusPill from '../../../components/common/StatusPill';
+import Touchable from '../../../components/common/Touchable';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useOutboxItems } from '../../../hooks/useOutbox';
+import { sizes, space } from '../../../styles/theme';
+
+/** Shows in every header that the app is offline, or that work is unsent. */
+const SyncStatusButton = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { pending } = useOutboxItems();
+  if (isOnline && pending.length === 0) {
+    return null;
+  }
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Settings')}
+      style={styles.button}
+    >
+      <StatusPill
+        icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
+        tone={pending.some(item => item.refusal) ? 'bad' : 'caution'}
+        label={
+          pending.length > 0
+            ? t('sync.unsent', { count: pending.length })
+            : t('sync.offline')
+        }
+      />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
+});
+
+export default SyncStatusButton;

@@ -1,0 +1,29 @@
+import { ANY_USER } from '../../../rules/permissions';
+import SyncStatusButton from './components/SyncStatusButton';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import SettingsScreen from './SettingsScreen';
+
+export default {
+  messages: { en, es },
+  slots: {
+    screens: [
+      {
+        name: 'Settings',
+        path: 'settings',
+        permission: ANY_USER,
+        component: SettingsScreen,
+      },
+    ],
+    links: [
+      {
+        screen: 'Settings',
+        labelKey: 'settings.title',
+        icon: 'cog-outline',
+        order: 100,
+        permission: ANY_USER,
+      },
+    ],
+    'screen.status': [{ permission: ANY_USER, component: SyncStatusButton }],
+  },
+};

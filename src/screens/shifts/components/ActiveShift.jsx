@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
+import ButtonRow from '../../../components/common/ButtonRow';
+import Card from '../../../components/common/Card';
+import Screen from '../../../components/common/Screen';
+import Slot from '../../../components/common/Slot';
+import { readCurrentFix } from '../../../device/readCurrentFix';
+import { useDevice } from '../../../device/useDevice';
+import { useConfirmation } from '../../../hooks/useConfirmation';
+import { getNow } from '../../../hooks/useNow';
+import { useShiftLog } from '../../serviceLogs/useShiftLog';
+import { useShiftActions } from '../useShiftActions';
+import ActivityList from './ActivityList';
+import ActivitySheet from './ActivitySheet';
+import TimerCard from './TimerCard';
+import VisitHeaderCard from './VisitHeaderCard';
+
+const ActiveShift = ({ shift, occurrence }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { location } = useDevice();
+  const askConfirmation = useConfirmation();
+  const { clockOut } = useShiftActions();
+  const findOrCreateLogId = useShiftLog();
+  const [isAddingActivity, setIsAddingActivity] = useState(false);
+
+  const writeLog = async () =>
+    navigation.navigate('ServiceLog', { id: await findOrCreateLogId(shift) });
+
+  const confirmEnd = () =>
+    askConfirmation({
+      title: t('shifts.endTitle', { name: shift.clientName }),
+      message: t('shifts.endMessage'),
+      confirmLabel: t('shifts.clockOut'),
+      async onConfirm() {
+        const endedShift = await clockOut(shift, {
+          at: getNow(),
+          fix: await readCurrentFix(location),
+        });
+        navigation.replace('ServiceLog', {
+          id: await findOrCreateLogId(endedShift),
+        });
+      },
+    });
+
+  return (
+    <Screen
+      title={t('shifts.active')}
+      footer={
+        <Button icon="stop" label={t('shifts.end')} onPress={confirmEnd} />
+      }
+    >
+      <TimerCard shift={shift} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('shifts.addActivity')}
+          onPress={() => setIsAddingActivity(true)}
+        />
+        <Button
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('shifts.writeLog')}
+          onPress={writeLog}
+        />
+      </ButtonRow>
+      <VisitHeaderCard visit={shift} occurrence={occurrence} />
+      <Card title={t('terms.labels.activities')}>
+        <ActivityList activities={shift.activities} />
+        {shift.activities.length === 0 && (
+          <AppText tone="neutral">{t('shifts.noActivities')}</AppText>
+        )}
+      </Card>
+      <Slot name="activeShift.section" shift={shift} />
+      {isAddingActivity && (
+        <ActivitySheet
+          shift={shift}
+          onClose={() => setIsAddingActivity(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ActiveShift;

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { isAccurateFix, isTooFar } from '../../../../rules/location';
+import { reasonBodySchema } from '../../../../rules/schemas/common';
+import Button from '../../../components/common/Button';
+import Screen from '../../../components/common/Screen';
+import FormField from '../../../components/fields/FormField';
+import { useFieldData } from '../../../hooks/useFieldData';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { locateFix } from '../../../sync/shiftWrites';
+import { useLocationFix } from '../useLocationFix';
+import { useShiftActions } from '../useShiftActions';
+import LocationCheck from './LocationCheck';
+import VisitHeaderCard from './VisitHeaderCard';
+
+const ClockInForm = ({ visit, occurrence }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clockIn } = useShiftActions();
+  const fix = useLocationFix();
+  const nearest = locateFix(useFieldData().data, visit, fix);
+  const hasGoodFix = fix !== null && isAccurateFix(fix);
+  const needsReason = hasGoodFix && isTooFar(nearest);
+  const form = useValidatedForm({
+    schema: needsReason ? reasonBodySchema : z.object({}),
+  });
+
+  const submit = form.createSubmitHandler(async ({ reason }) => {
+    const shift = await clockIn(visit, { fix, reason });
+    navigation.replace('ActiveShift', { id: shift.id });
+  });
+
+  return (
+    <Screen
+      title={t('shifts.start')}
+      footer={
+        <Button
+          icon="play"
+          label={t('shifts.clockIn')}
+          disabled={!hasGoodFix}
+          onPress={submit}
+        />
+      }
+    >
+      <VisitHeaderCard visit={visit} occurrence={occurrence} />
+      <LocationCheck fix={fix} nearest={nearest} />
+      {needsReason && (
+        <FormField
+          form={form}
+          name="reason"
+          label={t('shifts.distanceReason')}
+          rows={2}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ClockInForm;

@@ -1,0 +1,62 @@
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/common/AppText';
+import Icon from '../../../components/common/Icon';
+import Touchable from '../../../components/common/Touchable';
+import { useFieldData } from '../../../hooks/useFieldData';
+import { palette, sizes, space } from '../../../styles/theme';
+import ShiftTimer from './ShiftTimer';
+
+/** Leads back to the running shift from every other screen. */
+const RunningShiftBar = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const route = useRoute();
+  const shift = useFieldData().data?.runningShifts[0];
+  if (!shift || !isFocused || route.name === 'ActiveShift') {
+    return null;
+  }
+  const label = t('shifts.runningWith', { name: shift.clientName });
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() =>
+        navigation.navigate('ActiveShift', { id: shift.id }, { pop: true })
+      }
+      style={styles.bar}
+    >
+      <Icon name="record-circle-outline" color={palette.surface} />
+      <AppText
+        variant="strong"
+        numberOfLines={1}
+        style={[styles.text, styles.label]}
+      >
+        {label}
+      </AppText>
+      <ShiftTimer shift={shift} variant="strong" style={styles.text} />
+      <Icon name="chevron-right" color={palette.surface} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: space.lg,
+    backgroundColor: palette.good,
+  },
+  text: { color: palette.surface },
+  label: { flex: 1 },
+});
+
+export default RunningShiftBar;

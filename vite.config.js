@@ -1,0 +1,51 @@
+import { fileURLToPath } from 'node:url';
+import { transformAsync } from '@babel/core';
+import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
+
+const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
+
+const extensions = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
+
+// The bottom sheet's animations freeze unless its worklets are compiled.
+const worklets = {
+  name: 'kithline-worklets',
+  transform: {
+    filter: { id: /@gorhom\/bottom-sheet\/.*\.js$/ },
+    async handler(source, filename) {
+      const { code, map } = await transformAsync(source, {
+        filename,
+        configFile: false,
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return { code, map };
+    },
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  base: '/app/',
+  cacheDir: resolvePath('.cache/vite'),
+  plugins: [
+    worklets,
+    compression({ algorithms: ['gzip'], include: /\.(m?js|css|ttf)$/ }),
+  ],
+  define: { __DEV__: mode === 'development', global: 'globalThis' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  optimizeDeps: {
+    rolldownOptions: { resolve: { extensions }, plugins: [worklets] },
+  },
+  build: {
+    outDir: resolvePath('dist'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 5000,
+    rolldownOptions: {
+      input: [resolvePath('web/index.html')],
+      checks: { moduleLevelDirective: false },
+    },
+  },
+}));

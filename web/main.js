@@ -1,0 +1,4 @@
+import { browserDevice } from './device';
+import { renderApp } from './renderApp';
+
+renderApp(browserDevice);
