@@ -38,6 +38,7 @@ module.exports = {
       files: ['web/**', 'dev/web/**', 'test/browser/**', 'bench/**'],
       env: { browser: true },
     },
+    { files: ['test/**'], env: { jest: true } },
     {
       files: ['rules/**'],
       rules: forbidImportsFrom('src', 'server', 'native', 'web', 'dev', 'test'),

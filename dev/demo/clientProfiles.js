@@ -1,5 +1,20 @@
-const createAddresses = (line1, zip, lat, lng) => [
-  { label: 'Home', line1, city: 'Columbus', state: 'OH', zip, lat, lng },
+// Every demo client lives within 250 m of this point, so that the dev panel's
+// one simulated location is at the home of each.
+export const NEIGHBORHOOD_CENTER = { lat: 39.9667, lng: -83.0045 };
+
+const moveCoordinate = (degrees, steps) =>
+  Number((degrees + steps / 10000).toFixed(4));
+
+const createAddresses = (line1, zip, northSteps, eastSteps) => [
+  {
+    label: 'Home',
+    line1,
+    city: 'Columbus',
+    state: 'OH',
+    zip,
+    lat: moveCoordinate(NEIGHBORHOOD_CENTER.lat, northSteps),
+    lng: moveCoordinate(NEIGHBORHOOD_CENTER.lng, eastSteps),
+  },
 ];
 
 const createGuardian = (name, relationship, phone, language = 'en') => ({
@@ -20,7 +35,7 @@ export const clientProfiles = {
     dob: '1994-04-12',
     language: 'es',
     diagnosisCodes: ['F71', 'G40.909'],
-    addresses: createAddresses('22 Oak Avenue', '43215', 39.96712, -83.00456),
+    addresses: createAddresses('22 Oak Avenue', '43215', 4, 0),
     contacts: [createGuardian('Carmen Rivera', 'Mother', '614-555-0141', 'es')],
     allergies: ['Penicillin'],
     alerts: ['Seizures: call 911 if one lasts over 5 minutes'],
@@ -33,12 +48,7 @@ export const clientProfiles = {
     sex: 'male',
     dob: '1988-09-30',
     diagnosisCodes: ['F84.0'],
-    addresses: createAddresses(
-      '418 Summit Street',
-      '43201',
-      39.98934,
-      -82.99921,
-    ),
+    addresses: createAddresses('418 Summit Street', '43201', -6, 9),
     contacts: [createGuardian('Denise Bell', 'Sister', '614-555-0152')],
     allergies: ['Peanuts'],
     alerts: ['Loud places are distressing: bring his headphones'],
@@ -52,12 +62,7 @@ export const clientProfiles = {
     dob: '2001-01-23',
     language: 'vi',
     diagnosisCodes: ['G80.1'],
-    addresses: createAddresses(
-      '73 Grandview Court',
-      '43212',
-      39.98215,
-      -83.04512,
-    ),
+    addresses: createAddresses('73 Grandview Court', '43212', 11, -7),
     contacts: [createGuardian('Minh Nguyễn', 'Father', '614-555-0163', 'vi')],
     alerts: [
       'Choking risk: soft foods, cut small',
@@ -73,12 +78,7 @@ export const clientProfiles = {
     dob: '1979-06-05',
     language: 'es',
     diagnosisCodes: ['Q90.9', 'E11.9'],
-    addresses: createAddresses(
-      '960 Sullivant Avenue',
-      '43223',
-      39.95261,
-      -83.02503,
-    ),
+    addresses: createAddresses('960 Sullivant Avenue', '43223', -9, -12),
     contacts: [createGuardian('Elena Núñez', 'Sister', '614-555-0174', 'es')],
     alerts: ['Diabetes: remind him to check his sugar before meals'],
     communication: 'Prefers Spanish. Wears a hearing aid in his left ear.',
@@ -89,7 +89,7 @@ export const clientProfiles = {
     sex: 'female',
     dob: '1967-11-17',
     diagnosisCodes: ['F70'],
-    addresses: createAddresses('15 Beck Street', '43206', 39.95102, -82.99388),
+    addresses: createAddresses('15 Beck Street', '43206', 14, 10),
     contacts: [createGuardian("Sean O'Malley", 'Nephew', '614-555-0185')],
     allergies: ['Latex', 'Sulfa drugs'],
     communication: 'Chatty, and reads large print.',
@@ -100,12 +100,7 @@ export const clientProfiles = {
     sex: 'male',
     dob: '2003-03-08',
     diagnosisCodes: ['F84.0', 'F41.1'],
-    addresses: createAddresses(
-      '2204 Indianola Avenue',
-      '43202',
-      40.00871,
-      -83.00275,
-    ),
+    addresses: createAddresses('2204 Indianola Avenue', '43202', 2, 18),
     contacts: [createGuardian('Karen Brooks', 'Mother', '614-555-0196')],
     alerts: ['May walk off near traffic: stay within arm’s reach'],
     communication: 'Prefers text messages and written checklists.',

@@ -1,0 +1,44 @@
+import { test as base, expect } from '@playwright/test';
+import { createAgency, getPointFromHome } from '../../support/agency.js';
+import { startTestServer } from '../../support/startTestServer.js';
+
+export const TABLET = { width: 1180, height: 820 };
+
+export const test = base.extend({
+  /** The real routes on PostgreSQL, serving the built app. One per worker. */
+  server: [
+    // Playwright requires a destructuring pattern here.
+    async ({}, provide) => {
+      const server = await startTestServer({ store: 'postgres' });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  /** A new organization for each test. */
+  agency: async ({ server }, provide) => {
+    server.parts.aggregator.mode = 'accept';
+    await provide(await createAgency(server));
+    server.parts.clock.reset();
+  },
+
+  /** Fails the test if the app throws an uncaught error. */
+  page: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Grants location, with a fix `distanceM` from the agency's client. */
+export async function placeDevice(page, distanceM, accuracy = 10) {
+  const { lat: latitude, lng: longitude } = getPointFromHome(distanceM);
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude, longitude, accuracy });
+}
+
+export { expect };
