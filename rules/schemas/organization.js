@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { isTimeZone } from '../time.js';
+import { addressSchema } from './address.js';
 import {
   createPatchSchema,
   emailSchema,
@@ -29,6 +30,7 @@ export const organizationPatchSchema = createPatchSchema({
   defaultLanguage: interfaceLanguageSchema,
   weekStartDay: z.number().int().min(0).max(6),
   idleLockMinutes: z.number().int().min(1).max(240),
+  signInCodeRequired: z.boolean(),
 });
 
 export const serviceCodeSchema = z.string().trim().min(1).max(40);
@@ -47,6 +49,20 @@ export const newServiceSchema = z.object({
 
 export const servicePatchSchema = createPatchSchema(serviceShape);
 
-export const serviceQuerySchema = pageQuerySchema.extend({
+const siteShape = {
+  name: nameSchema,
+  address: addressSchema,
+  active: z.boolean().optional(),
+};
+
+export const newSiteSchema = z.object({
+  id: idSchema.optional(),
+  ...siteShape,
+});
+
+export const sitePatchSchema = createPatchSchema(siteShape);
+
+/** The query of the service list and of the site list. */
+export const catalogQuerySchema = pageQuerySchema.extend({
   active: z.stringbool().optional(),
 });

@@ -25,6 +25,12 @@ export const useServicePages = createPagedQueryHook(
   { isSaved: true },
 );
 
+export const useSitePages = createPagedQueryHook(
+  'sites',
+  params => ({ url: '/sites', params }),
+  { isSaved: true },
+);
+
 export const useCaseloadPages = createPagedQueryHook(
   'caseloads',
   params => ({ url: '/caseloads', params }),

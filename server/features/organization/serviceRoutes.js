@@ -1,12 +1,11 @@
-import pick from 'lodash/pick.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import {
+  catalogQuerySchema,
   newServiceSchema,
   servicePatchSchema,
-  serviceQuerySchema,
 } from '../../../rules/schemas/organization.js';
 import { extractChanges } from '../../http/patch.js';
-import { createSearchFilter } from '../../store/filters.js';
+import { listCatalog } from './catalog.js';
 import { toServiceRow } from './services.js';
 
 const managePermissions = ['organization-manage', 'billing-manage'];
@@ -27,13 +26,8 @@ export const serviceRoutes = [
     url: '/services',
     summary: 'List services',
     permission: ANY_STAFF,
-    query: serviceQuerySchema,
-    handler: ({ store, query }) =>
-      store.services.list({
-        ...query,
-        where: { ...pick(query, 'active'), ...createSearchFilter(query.q) },
-        sort: 'searchText',
-      }),
+    query: catalogQuerySchema,
+    handler: ({ store, query }) => listCatalog(store.services, query),
   },
   {
     method: 'POST',

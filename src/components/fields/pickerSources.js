@@ -1,8 +1,13 @@
-import { useServicePages, useStaffPages } from '../../api/directoryApi';
+import {
+  useServicePages,
+  useSitePages,
+  useStaffPages,
+} from '../../api/directoryApi';
 import {
   useClientSearch,
   useOfflineFallback,
 } from '../../hooks/useOfflineSearch';
+import { describeAddress } from '../../utils/joinText';
 
 // A source tells `RecordPicker` how to list and name one kind of record.
 
@@ -34,4 +39,17 @@ export const serviceSource = {
   filters: { active: true },
   getLabel: service => service.name,
   getDetail: service => service.code,
+};
+
+export const siteSource = {
+  icon: 'office-building-marker-outline',
+  usePages: params =>
+    useOfflineFallback(useSitePages(params), {
+      listName: 'sites',
+      nameField: 'name',
+      q: params.q,
+    }),
+  filters: { active: true },
+  getLabel: site => site.name,
+  getDetail: site => describeAddress(site.address),
 };

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { invalidateServerData } from '../../../api/api';
+import Screen from '../../../components/common/Screen';
+import Slot from '../../../components/common/Slot';
+import Stack from '../../../components/common/Stack';
+import { useProfile } from '../../../hooks/useProfile';
+import AttentionSection from './AttentionSection';
+import QuickActionsSection from './QuickActionsSection';
+
+const AdminPanelScreen = () => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { organization } = useProfile();
+
+  return (
+    <Screen
+      title={t('navigation.adminPanel')}
+      subtitle={organization.name}
+      isWide
+      onRefresh={() => dispatch(invalidateServerData())}
+    >
+      <Stack gap="xl">
+        <QuickActionsSection />
+        <AttentionSection />
+        <Slot name="admin.dashboard" />
+      </Stack>
+    </Screen>
+  );
+};
+
+export default AdminPanelScreen;
