@@ -1,1 +1,37 @@
-export default {};
+import { withRouteParams } from '../../navigation/withRouteParams';
+import ClientProfile from './ClientProfile';
+import ClientsScreen from './ClientsScreen';
+import OverviewTab from './components/OverviewTab';
+import en from './locales/en.json';
+import es from './locales/es.json';
+
+export default {
+  messages: { en, es },
+  slots: {
+    screens: [
+      { name: 'Clients', path: 'clients', component: ClientsScreen },
+      {
+        name: 'Client',
+        path: 'clients/:id',
+        parent: 'Clients',
+        component: withRouteParams(ClientProfile),
+      },
+    ],
+    links: [
+      {
+        screen: 'Clients',
+        labelKey: 'clients.title',
+        icon: 'account-heart-outline',
+        order: 30,
+      },
+    ],
+    'client.tabs': [
+      {
+        name: 'overview',
+        labelKey: 'clients.overview',
+        order: 10,
+        component: OverviewTab,
+      },
+    ],
+  },
+};
