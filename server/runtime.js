@@ -1,4 +1,5 @@
 import { createTokenService } from './features/auth/tokenService.js';
+import { checkDataKey } from './features/dataKeys/checkDataKey.js';
 import { defineRoute } from './http/defineRoute.js';
 import { receiptsTable } from './http/receipts.js';
 import { loadFeatures } from './loadFeatures.js';
@@ -35,11 +36,10 @@ function createTransactionContext(runtime, store) {
 }
 
 /** Combines `parts` and the features into what requests, jobs and commands use. */
-export async function createRuntime(parts) {
+export async function assembleRuntime(parts, cipher) {
   const features = await loadFeatures();
   const collect = key => features.flatMap(feature => feature[key] ?? []);
   const tables = [receiptsTable, ...collect('tables')];
-  const cipher = createCipher(parts.settings.dataKey);
   const Store = createStoreClass(tables);
 
   const runtime = {
@@ -62,5 +62,15 @@ export async function createRuntime(parts) {
         return work(createTransactionContext(runtime, store));
       }),
   };
+  return runtime;
+}
+
+/** Refuses to start unless DATA_KEY is the key that the data is encrypted with. */
+export async function createRuntime(parts) {
+  const runtime = await assembleRuntime(
+    parts,
+    createCipher(parts.settings.dataKey),
+  );
+  await runtime.transact(null, checkDataKey);
   return runtime;
 }

@@ -15,14 +15,16 @@ export const fixedSettings = {
 const createUrlSchema = (protocol, example) =>
   z.url({ protocol, error: `must be a URL like ${example}` });
 
+const keySchema = z
+  .base64('must be 32 bytes in base64')
+  .transform(text => Buffer.from(text, 'base64'))
+  .refine(key => key.length === 32, 'must be 32 bytes in base64');
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be a URL like postgres://host/name'),
-  DATA_KEY: z
-    .base64('must be 32 bytes in base64')
-    .transform(text => Buffer.from(text, 'base64'))
-    .refine(key => key.length === 32, 'must be 32 bytes in base64'),
+  DATA_KEY: keySchema,
   PUBLIC_URL: createUrlSchema(/^https?$/, 'https://care.example.org'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
@@ -48,6 +50,11 @@ const commandEnvironmentSchema = environmentSchema.partial({
   MAIL_FROM: true,
 });
 
+const rotationEnvironmentSchema = commandEnvironmentSchema.extend({
+  FILES_DIR: z.string(),
+  NEW_DATA_KEY: keySchema,
+});
+
 function parseSettings(schema, environment) {
   const { data, error } = schema.safeParse(pickBy(environment));
   if (error) {
@@ -60,6 +67,7 @@ function parseSettings(schema, environment) {
     ...fixedSettings,
     databaseUrl: data.DATABASE_URL,
     dataKey: data.DATA_KEY,
+    newDataKey: data.NEW_DATA_KEY,
     publicUrl: data.PUBLIC_URL.replace(/\/+$/, ''),
     host: data.HOST,
     port: data.PORT,
@@ -81,3 +89,6 @@ export const readServerSettings = environment =>
 /** Commands send no mail, so they need fewer settings than the server. */
 export const readCommandSettings = environment =>
   parseSettings(commandEnvironmentSchema, environment);
+
+export const readRotationSettings = environment =>
+  parseSettings(rotationEnvironmentSchema, environment);

@@ -26,6 +26,14 @@ export async function createDiskFiles(directory) {
         await fs.rm(temporaryFile, { force: true });
       }
     },
+    /** Returns the storage paths of one organization's files. */
+    async list(orgId) {
+      await fs.mkdir(resolvePath(orgId), { recursive: true, mode: 0o700 });
+      const names = await fs.readdir(resolvePath(orgId));
+      return names
+        .filter(name => !name.endsWith('.tmp'))
+        .map(name => `${orgId}/${name}`);
+    },
     read: storagePath => fs.readFile(resolvePath(storagePath)),
     remove: storagePath => fs.rm(resolvePath(storagePath), { force: true }),
   };

@@ -5,7 +5,9 @@ import {
   PostgresTransaction,
 } from './PostgresTransaction.js';
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
+export const CONNECTION_SETTINGS =
+  "SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO';";
 const CONNECTION_TIMEOUT_MS = 15000;
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
@@ -25,10 +27,7 @@ function createPool(databaseUrl, role) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 0,
     types: typeParsers,
-    onConnect: client =>
-      client.query(
-        `SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO'; ${setRole}`,
-      ),
+    onConnect: client => client.query(`${CONNECTION_SETTINGS} ${setRole}`),
   });
   // The pool drops a broken connection, and a query on one rejects. Without
   // listeners these events would end the process.

@@ -9,6 +9,18 @@ const JOB_OPTIONS = {
   expireInSeconds: 300,
 };
 
+const APPLICATION_NAME = 'kithline-jobs';
+
+/** Tells whether a server is running on `database`, by its queue's connections. */
+export const hasRunningWorkers = database =>
+  database.transact(null, async ({ client }) => {
+    const { rowCount } = await client.query(
+      'SELECT FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',
+      [APPLICATION_NAME],
+    );
+    return rowCount > 0;
+  });
+
 /** The durable job queue, on pg-boss. */
 export function createJobQueue(
   databaseUrl,
@@ -16,6 +28,7 @@ export function createJobQueue(
 ) {
   const boss = new PgBoss({
     connectionString: databaseUrl,
+    application_name: APPLICATION_NAME,
     max: 3,
     migrate: false,
     schedule: false,

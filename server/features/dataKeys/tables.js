@@ -1,0 +1,20 @@
+import { defineTable, required } from '../../store/defineTable.js';
+import { noRecords } from '../../store/scopes.js';
+
+/** The id of the key that the data is under. During a rotation there are two. */
+const dataKeysTable = defineTable({
+  name: 'dataKeys',
+  global: true,
+  columns: { keyId: required('text') },
+  scope: noRecords,
+});
+
+/** Row security hides `organizations` from a command that must visit them all. */
+const organizationIdsTable = defineTable({
+  name: 'organizationIds',
+  global: true,
+  columns: {},
+  scope: noRecords,
+});
+
+export const dataKeyTables = [dataKeysTable, organizationIdsTable];
