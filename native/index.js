@@ -1,10 +1,14 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { alerts } from './alerts';
+import { biometrics } from './biometrics';
 import DateTimeInput from './DateTimeInput';
 import { location } from './location';
 import { network } from './network';
+import PdfView from './PdfView';
 import { pickers } from './pickers';
 import { secureStore } from './secureStore';
 import { share } from './share';
+import SignaturePad from './SignaturePad';
 
 export const nativeDevice = {
   storage: createAsyncStorage('kithline'),
@@ -13,5 +17,9 @@ export const nativeDevice = {
   location,
   pickers,
   share,
+  biometrics,
+  alerts,
   DateTimeInput,
+  PdfView,
+  SignaturePad,
 };

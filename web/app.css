@@ -5,6 +5,11 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+/* Outranks the `light dark` that the PDF viewer's stylesheet puts on :root. */
+html:root {
+  color-scheme: only light;
+}
+
 html,
 body,
 #root {

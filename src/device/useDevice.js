@@ -11,9 +11,16 @@ import { useServices } from '../hooks/useServices';
  * @property {Location} location
  * @property {Pickers} pickers
  * @property {Share} share
+ * @property {Biometrics} biometrics
+ * @property {Alerts} alerts
  * @property {Function} DateTimeInput A component that takes `mode` (`date` or
  *   `time`), `value` (`YYYY-MM-DD`, `HH:mm` or null), `onChange(value)`,
  *   `label`, `displayText` and `textStyle`.
+ * @property {Function} PdfView A component that fills its parent. It takes
+ *   `bytes` (an ArrayBuffer), `page` (where it opens, from 1),
+ *   `onPageChange(page, pageCount)` and `onError(error)`.
+ * @property {Function} SignaturePad A component that fills its parent. It calls
+ *   `onChange` with a PNG data URL, or null when empty. Its ref has `clear()`.
  */
 
 /**
@@ -49,6 +56,16 @@ import { useServices } from '../hooks/useServices';
  * @typedef {object} Share
  * @property {(file: {fileName: string, contentType: string, bytes: ArrayBuffer}) => Promise<void>} shareFile
  *   Opens the share sheet. In a browser it is a download.
+ *
+ * @typedef {object} Biometrics Neither function rejects.
+ * @property {() => Promise<boolean>} isAvailable False in a browser.
+ * @property {(promptText: string, cancelText?: string) => Promise<boolean>} authenticate
+ *
+ * @typedef {{id: string, at: string, title: string, body: string}} Alert
+ *
+ * @typedef {object} Alerts Local notifications. A browser shows none.
+ * @property {(group: string, alerts: Alert[], channelName?: string) => Promise<void>} replaceGroup
+ *   Cancels the pending alerts of `group`, and schedules the future ones of `alerts`.
  */
 
 /** @returns {Device} */

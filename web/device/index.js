@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import DateTimeInput from './DateTimeInput';
+import { loadLazily } from './loadLazily';
 import { location } from './location';
 import { network } from './network';
 import { pickers } from './pickers';
@@ -13,5 +14,13 @@ export const browserDevice = {
   location,
   pickers,
   share,
+  biometrics: {
+    isAvailable: async () => false,
+    authenticate: async () => false,
+  },
+  // A closed page can show an alert only through a push service.
+  alerts: { replaceGroup: async () => {} },
   DateTimeInput,
+  PdfView: loadLazily(() => import('./PdfView')),
+  SignaturePad: loadLazily(() => import('./SignaturePad')),
 };

@@ -1,0 +1,38 @@
+import isEqual from 'lodash/isEqual';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { useDevice } from '../device/useDevice';
+import { useNotifier } from './useNotifier';
+import { useWorkspace } from './useWorkspace';
+
+/**
+ * Keeps exactly `alerts` (`{ id, at, title, body }`) scheduled under `group`,
+ * until the user's session closes. While `alerts` is undefined, nothing changes.
+ * A locked screen shows an alert's text, so it must name no client.
+ */
+export function useScheduledAlerts(group, alerts) {
+  const { replaceGroup } = useDevice().alerts;
+  const { userId } = useWorkspace();
+  const { notifyError } = useNotifier();
+  const { t } = useTranslation();
+  const store = useStore();
+  const scheduledAlertsRef = useRef(null);
+
+  useEffect(() => {
+    if (alerts && !isEqual(alerts, scheduledAlertsRef.current)) {
+      scheduledAlertsRef.current = alerts;
+      replaceGroup(group, alerts, t('alerts.channel')).catch(notifyError);
+    }
+  }, [replaceGroup, group, alerts, t, notifyError]);
+
+  useEffect(
+    () => () => {
+      // Android also unmounts the app when it is closed, which must keep alerts.
+      if (store.getState().session.profile?.user.id !== userId) {
+        replaceGroup(group, []).catch(notifyError);
+      }
+    },
+    [replaceGroup, group, store, userId, notifyError],
+  );
+}

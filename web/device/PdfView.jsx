@@ -1,0 +1,71 @@
+// The viewer module reads a global that the library sets, so the order matters.
+import { AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import 'pdfjs-dist/legacy/web/pdf_viewer.css';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { palette } from '../../src/styles/theme';
+import { loadPdf } from './loadPdf';
+
+// `PDFViewer` renders the pages in view, and releases those far from it.
+const PdfView = ({ bytes, page = 1, onPageChange, onError }) => {
+  const containerRef = useRef(null);
+  const [loadedViewer, setLoadedViewer] = useState(null);
+  const reportError = useEffectEvent(error => onError(error));
+  const reportPage = useEffectEvent(viewer =>
+    onPageChange?.(viewer.currentPageNumber, viewer.pagesCount),
+  );
+
+  useEffect(() => {
+    const container = containerRef.current;
+    const controller = new AbortController();
+    const eventBus = new EventBus();
+    const viewer = new PDFViewer({
+      container,
+      eventBus,
+      abortSignal: controller.signal,
+      annotationMode: AnnotationMode.ENABLE,
+      removePageBorders: true,
+    });
+    const fitToWidth = () => {
+      viewer.currentScaleValue = 'auto';
+    };
+    const resizeObserver = new ResizeObserver(fitToWidth);
+    eventBus.on('pagesinit', () => {
+      fitToWidth();
+      resizeObserver.observe(container);
+      setLoadedViewer(viewer);
+    });
+    eventBus.on('pagechanging', () => reportPage(viewer));
+
+    const loadingTask = loadPdf(bytes);
+    loadingTask.promise.then(
+      pdf => viewer.setDocument(pdf),
+      error => !controller.signal.aborted && reportError(error),
+    );
+    return () => {
+      controller.abort();
+      resizeObserver.disconnect();
+      viewer.setDocument(null);
+      loadingTask.destroy();
+    };
+  }, [bytes]);
+
+  useEffect(() => {
+    if (loadedViewer && loadedViewer.currentPageNumber !== page) {
+      loadedViewer.scrollPageIntoView({ pageNumber: page });
+    }
+  }, [loadedViewer, page]);
+
+  return (
+    <div style={frameStyle}>
+      <div ref={containerRef} tabIndex={0} style={containerStyle}>
+        <div className="pdfViewer" />
+      </div>
+    </div>
+  );
+};
+
+const frameStyle = { position: 'relative', flex: 1, background: palette.line };
+const containerStyle = { position: 'absolute', inset: 0, overflowY: 'scroll' };
+
+export default PdfView;
