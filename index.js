@@ -1,9 +1,3 @@
-import 'react-native-get-random-values';
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-import { nativeDevice } from './native';
+import { registerApp } from './native/registerApp';
 
-const Root = () => <App device={nativeDevice} />;
-
-AppRegistry.registerComponent(appName, () => Root);
+registerApp();

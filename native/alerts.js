@@ -1,10 +1,13 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
   TriggerType,
 } from '@notifee/react-native';
 import sortBy from 'lodash/sortBy';
 import PQueue from 'p-queue';
+import { Linking } from 'react-native';
 import {
   androidNotificationOptions,
   requestNotificationPermission,
@@ -18,6 +21,17 @@ const operations = new PQueue({ concurrency: 1 });
 
 const isInFuture = ({ at }) => new Date(at) > Date.now();
 
+async function getStatus() {
+  const { authorizationStatus, android } =
+    await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.DENIED) {
+    return 'off';
+  }
+  return android.alarm === AndroidNotificationSetting.DISABLED
+    ? 'inexact'
+    : 'on';
+}
+
 async function cancelGroup(group) {
   const pendingIds = await notifee.getTriggerNotificationIds();
   await notifee.cancelTriggerNotifications(
@@ -25,7 +39,7 @@ async function cancelGroup(group) {
   );
 }
 
-const scheduleAlert = (group, { id, at, title, body }) =>
+const scheduleAlert = (group, { id, at, title, body }, alarmType) =>
   notifee.createTriggerNotification(
     {
       id: `${group}:${id}`,
@@ -37,8 +51,7 @@ const scheduleAlert = (group, { id, at, title, body }) =>
     {
       type: TriggerType.TIMESTAMP,
       timestamp: new Date(at).getTime(),
-      // An inexact alarm fires in Doze, and needs no exact-alarm permission.
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      alarmManager: { type: alarmType },
     },
   );
 
@@ -50,14 +63,26 @@ async function scheduleGroup(group, groupAlerts, channelName) {
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
+  // Android drops an exact alarm that the user hasn't permitted.
+  const alarmType =
+    (await getStatus()) === 'on'
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   await Promise.all(
     sortBy(groupAlerts.filter(isInFuture), 'at')
       .slice(0, MAX_ALERTS_PER_GROUP)
-      .map(alert => scheduleAlert(group, alert)),
+      .map(alert => scheduleAlert(group, alert, alarmType)),
   );
 }
 
 export const alerts = {
+  getStatus,
+
+  openSettings: async () =>
+    (await getStatus()) === 'inexact'
+      ? notifee.openAlarmPermissionSettings()
+      : Linking.openSettings(),
+
   replaceGroup: (group, groupAlerts, channelName) =>
     operations.add(async () => {
       await cancelGroup(group);

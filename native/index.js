@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { alerts } from './alerts';
 import { biometrics } from './biometrics';
 import DateTimeInput from './DateTimeInput';
@@ -9,9 +8,10 @@ import { pickers } from './pickers';
 import { secureStore } from './secureStore';
 import { share } from './share';
 import SignaturePad from './SignaturePad';
+import { storage } from './storage';
 
 export const nativeDevice = {
-  storage: createAsyncStorage('kithline'),
+  storage,
   secureStore,
   network,
   location,

@@ -1,38 +1,45 @@
-import Geolocation from '@react-native-community/geolocation';
-import { Linking, Platform } from 'react-native';
-import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import { toFix } from '../src/device/toFix';
-
-const permissions = Platform.select({
-  ios: {
-    foreground: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
-    background: PERMISSIONS.IOS.LOCATION_ALWAYS,
-  },
-  android: {
-    foreground: PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
-    background: PERMISSIONS.ANDROID.ACCESS_BACKGROUND_LOCATION,
-  },
-});
-
-async function resolvePermission(getStatus) {
-  if ((await getStatus(permissions.foreground)) !== RESULTS.GRANTED) {
-    return 'denied';
-  }
-  const backgroundStatus = await getStatus(permissions.background);
-  return backgroundStatus === RESULTS.GRANTED ? 'background' : 'foreground';
-}
+import { AppState, Linking, Platform } from 'react-native';
+import { startLocationService, stopLocationService } from './locationService';
+import { getPermission, requestPermission } from './locationPermission';
+import { isInBackground, positionWatch } from './positionWatch';
 
 export const location = {
-  getPermission: () => resolvePermission(check),
-  requestPermission: () => resolvePermission(request),
+  getPermission,
+  requestPermission,
   openSettings: () => Linking.openSettings(),
 
   watchPosition(onFix) {
-    const watchId = Geolocation.watchPosition(
-      position => onFix(toFix(position)),
-      undefined,
-      { enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0 },
+    let unsubscribe = null;
+    const followAppState = () => {
+      if (isInBackground()) {
+        unsubscribe?.();
+      } else {
+        unsubscribe = positionWatch.subscribe(onFix);
+      }
+    };
+    followAppState();
+    const listener = AppState.addEventListener('change', followAppState);
+    return () => {
+      listener.remove();
+      unsubscribe?.();
+    };
+  },
+
+  trackPosition({ notice, onFix, onError }) {
+    const unsubscribe = positionWatch.subscribe(onFix);
+    if (Platform.OS !== 'android') {
+      return unsubscribe;
+    }
+    startLocationService(notice).catch(onError);
+    // The watch's interval depends on the app's state when it starts.
+    const listener = AppState.addEventListener(
+      'change',
+      positionWatch.restartWatch,
     );
-    return () => Geolocation.clearWatch(watchId);
+    return () => {
+      listener.remove();
+      unsubscribe();
+      stopLocationService().catch(onError);
+    };
   },
 };

@@ -3,7 +3,21 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 const typesByKind = {
   document: [types.pdf, types.images],
-  spreadsheet: [types.csv, types.xlsx, types.plainText].flat(),
+  spreadsheet: [types.csv, types.xlsx, types.plainText],
+};
+
+// The image picker's codes that the user can act on, with the app's own.
+const appErrorCodes = {
+  camera_unavailable: 'camera_unavailable',
+  permission: 'picker_permission',
+};
+
+// At the picker's default quality, a large photo exceeds the upload limit.
+const imageOptions = {
+  mediaType: 'photo',
+  maxWidth: 4096,
+  maxHeight: 4096,
+  quality: 0.9,
 };
 
 const toPickedFile = ({ uri, name, type, size }) => ({
@@ -13,9 +27,11 @@ const toPickedFile = ({ uri, name, type, size }) => ({
 });
 
 async function pickImage(launchPicker) {
-  const { assets, errorCode } = await launchPicker({ mediaType: 'photo' });
+  const { assets, errorCode } = await launchPicker(imageOptions);
   if (errorCode) {
-    throw new Error(`Image picker failed with ${errorCode}`);
+    throw Object.assign(new Error(`Image picker failed with ${errorCode}`), {
+      code: appErrorCodes[errorCode],
+    });
   }
   const asset = assets?.[0];
   return asset

@@ -1,16 +1,17 @@
-// The PDF viewer and the share sheet read only unencrypted files. All such
-// files live in one directory, so that a start can delete what a crash left.
+// The PDF viewer and the share sheet can read only unencrypted files.
 import {
-  CachesDirectoryPath,
   exists,
   mkdir,
+  readDir,
+  TemporaryDirectoryPath,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { Buffer } from 'buffer';
+import trimEnd from 'lodash/trimEnd';
 import { v4 as createId } from 'uuid';
 
-const ROOT_DIRECTORY = `${CachesDirectoryPath}/temporary-files`;
+const ROOT_DIRECTORY = trimEnd(TemporaryDirectoryPath, '/');
 
 async function removePath(path) {
   if (await exists(path)) {
@@ -18,7 +19,11 @@ async function removePath(path) {
   }
 }
 
-export const removeTemporaryFiles = () => removePath(ROOT_DIRECTORY);
+/** Removes what earlier runs left, including the copies that the pickers make. */
+export async function removeTemporaryFiles() {
+  const entries = await readDir(ROOT_DIRECTORY);
+  await Promise.all(entries.map(({ path }) => removePath(path)));
+}
 
 /** Resolves to the new file's `uri`, and a function that removes it. */
 export async function writeTemporaryFile(fileName, bytes) {

@@ -27,4 +27,5 @@ export const simulatedLocation = {
     reportFix();
     return () => clearInterval(timer);
   },
+  trackPosition: ({ onFix }) => simulatedLocation.watchPosition(onFix),
 };

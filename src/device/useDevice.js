@@ -24,7 +24,8 @@ import { useServices } from '../hooks/useServices';
  */
 
 /**
- * @typedef {object} Storage An AsyncStorage instance. It isn't encrypted.
+ * @typedef {object} Storage AsyncStorage's `getItem`, `setItem`,
+ *   `removeItem`, `getAllKeys` and `getMany`. It isn't encrypted.
  *
  * @typedef {object} SecureStore Strings under the platform's key protection.
  * @property {(key: string) => Promise<string|null>} getItem
@@ -43,7 +44,11 @@ import { useServices } from '../hooks/useServices';
  * @property {() => Promise<LocationPermission>} requestPermission
  * @property {() => Promise<void>} [openSettings] Absent in a browser.
  * @property {(onFix: (fix: Fix) => void) => Function} watchPosition Reports a
- *   current fix soon, then each new one. Returns a function that stops it.
+ *   current fix soon, then each new one, while the app is in the foreground.
+ *   Returns a function that stops it.
+ * @property {(options: {notice: {title: string, body: string}, onFix: Function, onError: Function}) => Function} [trackPosition]
+ *   Like `watchPosition`, in the background too. It needs `background`
+ *   permission, so a browser lacks it. Android shows `notice` while it runs.
  *
  * @typedef {{name: string, size: number, formPart: object}} PickedFile
  *   `formPart` is the value to append to a FormData.
@@ -64,6 +69,8 @@ import { useServices } from '../hooks/useServices';
  * @typedef {{id: string, at: string, title: string, body: string}} Alert
  *
  * @typedef {object} Alerts Local notifications. A browser shows none.
+ * @property {() => Promise<'on'|'inexact'|'off'|'unsupported'>} getStatus
+ * @property {() => Promise<void>} [openSettings] Absent in a browser.
  * @property {(group: string, alerts: Alert[], channelName?: string) => Promise<void>} replaceGroup
  *   Cancels the pending alerts of `group`, and schedules the future ones of `alerts`.
  */

@@ -1,8 +1,9 @@
 import isEqual from 'lodash/isEqual';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useDevice } from '../device/useDevice';
+import { useForegroundEffect } from './useForegroundEffect';
 import { useNotifier } from './useNotifier';
 import { useWorkspace } from './useWorkspace';
 
@@ -17,14 +18,24 @@ export function useScheduledAlerts(group, alerts) {
   const { notifyError } = useNotifier();
   const { t } = useTranslation();
   const store = useStore();
-  const scheduledAlertsRef = useRef(null);
+  const alertsRef = useRef(null);
+
+  const scheduleAlerts = useCallback(() => {
+    if (alertsRef.current) {
+      replaceGroup(group, alertsRef.current, t('alerts.channel')).catch(
+        notifyError,
+      );
+    }
+  }, [replaceGroup, group, t, notifyError]);
 
   useEffect(() => {
-    if (alerts && !isEqual(alerts, scheduledAlertsRef.current)) {
-      scheduledAlertsRef.current = alerts;
-      replaceGroup(group, alerts, t('alerts.channel')).catch(notifyError);
+    if (alerts && !isEqual(alerts, alertsRef.current)) {
+      alertsRef.current = alerts;
+      scheduleAlerts();
     }
-  }, [replaceGroup, group, alerts, t, notifyError]);
+  }, [alerts, scheduleAlerts]);
+  // The device holds only the soonest alerts, and its permissions may change.
+  useForegroundEffect(scheduleAlerts);
 
   useEffect(
     () => () => {

@@ -19,7 +19,10 @@ export const browserDevice = {
     authenticate: async () => false,
   },
   // A closed page can show an alert only through a push service.
-  alerts: { replaceGroup: async () => {} },
+  alerts: {
+    getStatus: async () => 'unsupported',
+    replaceGroup: async () => {},
+  },
   DateTimeInput,
   PdfView: loadLazily(() => import('./PdfView')),
   SignaturePad: loadLazily(() => import('./SignaturePad')),

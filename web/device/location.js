@@ -1,6 +1,16 @@
+import { createSharedWatch } from '../../src/device/createSharedWatch';
 import { toFix } from '../../src/device/toFix';
 
 const positionOptions = { enableHighAccuracy: true, maximumAge: 10000 };
+
+function startWatch(onFix) {
+  const watchId = navigator.geolocation.watchPosition(
+    position => onFix(toFix(position)),
+    null,
+    positionOptions,
+  );
+  return () => navigator.geolocation.clearWatch(watchId);
+}
 
 // A page can't read the location once it is hidden, so it never has `background`.
 export const location = {
@@ -23,12 +33,5 @@ export const location = {
       );
     }),
 
-  watchPosition(onFix) {
-    const watchId = navigator.geolocation.watchPosition(
-      position => onFix(toFix(position)),
-      null,
-      positionOptions,
-    );
-    return () => navigator.geolocation.clearWatch(watchId);
-  },
+  watchPosition: createSharedWatch(startWatch).subscribe,
 };

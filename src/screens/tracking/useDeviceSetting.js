@@ -1,0 +1,16 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+
+/**
+ * Returns what `readSetting` resolves to, or null until then. It reads again on
+ * each return to the app, since the user may have changed the device's settings.
+ */
+export function useDeviceSetting(readSetting) {
+  const [value, setValue] = useState(null);
+  const refreshValue = useCallback(() => {
+    readSetting().then(setValue);
+  }, [readSetting]);
+  useEffect(refreshValue, [refreshValue]);
+  useForegroundEffect(refreshValue);
+  return value;
+}
