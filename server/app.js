@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
@@ -9,22 +8,13 @@ import { createErrorHandler } from './http/errorHandler.js';
 import { FileResponse } from './http/FileResponse.js';
 import { handleRequest } from './http/handleRequest.js';
 import { registerOpenApi } from './http/openapi.js';
+import { setResponseHeaders } from './http/responseHeaders.js';
 import { startJobWorkers } from './jobs.js';
 import { createLoggerOptions } from './logging.js';
 import { createRuntime } from './runtime.js';
 
 // A whole office shares one IP address, so this only stops floods.
 const PUBLIC_RATE_LIMIT = { max: 3000, timeWindow: '5 minutes' };
-
-const securityHeaders = {
-  contentSecurityPolicy: {
-    directives: {
-      upgradeInsecureRequests: null,
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-    },
-  },
-};
 
 function registerRoute(app, runtime, route) {
   app.route({
@@ -71,12 +61,7 @@ export async function buildServer(parts) {
   app.decorate('runtime', runtime);
   app.setErrorHandler(createErrorHandler(runtime));
   registerJsonParser(app);
-  // Lets the app tell this server's replies from a captive portal's or a proxy's.
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('x-kithline', '1');
-    done();
-  });
-  await app.register(helmet, securityHeaders);
+  app.addHook('onRequest', setResponseHeaders);
   await app.register(rateLimit, { global: false });
   await app.register(multipart, {
     limits: { fileSize: limits.uploadBytes, files: 1, fields: 20 },

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop.js';
 import pg from 'pg';
 import { HttpError } from '../http/errors.js';
 import { createUniqueViolation } from '../store/uniqueViolation.js';
@@ -36,29 +37,49 @@ function translateError(error, table) {
 const compileOrganizationSetting = orgId =>
   `SET LOCAL app.org_id = ${pg.escapeLiteral(orgId ?? '')}`;
 
-/** The store's operations on one pooled connection. */
+/**
+ * The store's operations on one pooled connection. The connection is pipelined:
+ * statements run in order, but each is sent without waiting for the last.
+ */
 export class PostgresTransaction {
   commitCallbacks = [];
+  #client;
+  #hasWrites = false;
 
   constructor(client, orgId) {
-    this.client = client;
+    this.#client = client;
     this.orgId = orgId;
   }
 
+  /** Doesn't wait: if BEGIN fails, so does every statement after it. */
   begin() {
-    return this.#query(`BEGIN; ${compileOrganizationSetting(this.orgId)}`);
+    this.#send(`BEGIN; ${compileOrganizationSetting(this.orgId)}`).catch(noop);
   }
 
+  /** Waits for the result only if there is something to lose. */
   async commit() {
-    const { command } = await this.#query('COMMIT');
-    if (command !== 'COMMIT') {
+    const result = this.#send('COMMIT');
+    if (!this.#hasWrites) {
+      result.catch(noop);
+    } else if ((await result).command !== 'COMMIT') {
       throw new Error('A failed statement aborted the transaction');
     }
     this.commitCallbacks.forEach(callback => callback());
   }
 
+  /** Keeps a late statement from running outside the transaction. */
+  detach() {
+    this.#client = null;
+  }
+
+  /** Runs SQL that isn't the store's, such as the job queue's. */
+  executeSql(text, values) {
+    this.#hasWrites = true;
+    return this.#send({ text, values });
+  }
+
   async enterOrganization(orgId) {
-    await this.#query(compileOrganizationSetting(orgId));
+    await this.#send(compileOrganizationSetting(orgId));
     this.orgId = orgId;
   }
 
@@ -76,24 +97,29 @@ export class PostgresTransaction {
   }
 
   async insert(table, rows, fields) {
-    return (await this.#execute(table, buildInsert(table, rows, fields))).rows;
+    return (await this.#write(table, buildInsert(table, rows, fields))).rows;
   }
 
   async update(table, query) {
-    return (await this.#execute(table, buildUpdate(table, query))).rows;
+    return (await this.#write(table, buildUpdate(table, query))).rows;
   }
 
   async remove(table, branches) {
-    return (await this.#execute(table, buildDelete(table, branches))).rowCount;
+    return (await this.#write(table, buildDelete(table, branches))).rowCount;
+  }
+
+  #write(table, statement) {
+    this.#hasWrites = true;
+    return this.#execute(table, statement);
   }
 
   #execute(table, { text, values }) {
-    return this.#query({ name: getStatementName(text), text, values }, table);
+    return this.#send({ name: getStatementName(text), text, values }, table);
   }
 
-  async #query(config, table) {
+  async #send(config, table) {
     try {
-      return await this.client.query(config);
+      return await this.#client.query(config);
     } catch (error) {
       throw translateError(error, table);
     }

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import noop from 'lodash/noop.js';
 import pg from 'pg';
 import {
@@ -12,12 +13,27 @@ const CONNECTION_TIMEOUT_MS = 15000;
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
+/** Rewrites `2027-01-08 13:35:07.12+00`, several times faster than `Date` does. */
+const toIsoInstant = text =>
+  `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`;
+
 /** Dates stay text, instants become ISO 8601, and counts become numbers. */
 export const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(DATE, text => text);
-typeParsers.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
+typeParsers.setTypeParser(TIMESTAMPTZ, toIsoInstant);
 typeParsers.setTypeParser(INT8, Number);
 typeParsers.setTypeParser(NUMERIC, Number);
+
+/** Sends all that is written within one tick in one system call. */
+class CoalescingSocket extends Socket {
+  write(...args) {
+    if (this.writableLength === 0) {
+      this.cork();
+      process.nextTick(() => this.uncork());
+    }
+    return super.write(...args);
+  }
+}
 
 function createPool(databaseUrl, role) {
   const setRole = role ? `SET ROLE ${pg.escapeIdentifier(role)}` : '';
@@ -27,6 +43,8 @@ function createPool(databaseUrl, role) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 0,
     types: typeParsers,
+    pipeline: true,
+    stream: () => new CoalescingSocket(),
     onConnect: client => client.query(`${CONNECTION_SETTINGS} ${setRole}`),
   });
   // The pool drops a broken connection, and a query on one rejects. Without
@@ -47,18 +65,18 @@ export function createPostgresDatabase(databaseUrl, role) {
       const transaction = new PostgresTransaction(client, orgId);
       let rollbackError;
       try {
-        await transaction.begin();
+        transaction.begin();
         const result = await work(transaction);
         await transaction.commit();
         return result;
       } catch (error) {
+        transaction.detach();
         await client.query('ROLLBACK').catch(cause => {
           rollbackError = cause;
         });
         throw error;
       } finally {
-        // A query issued after this point must not reach the next borrower.
-        transaction.client = null;
+        transaction.detach();
         client.release(rollbackError);
       }
     },

@@ -13,8 +13,8 @@ const APPLICATION_NAME = 'kithline-jobs';
 
 /** Tells whether a server is running on `database`, by its queue's connections. */
 export const hasRunningWorkers = database =>
-  database.transact(null, async ({ client }) => {
-    const { rowCount } = await client.query(
+  database.transact(null, async transaction => {
+    const { rowCount } = await transaction.executeSql(
       'SELECT FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',
       [APPLICATION_NAME],
     );
@@ -63,7 +63,7 @@ export function createJobQueue(
       const jobId = await boss.send(name, payload, {
         ...JOB_OPTIONS,
         startAfter: delaySeconds,
-        db: { executeSql: (...query) => transaction.client.query(...query) },
+        db: transaction,
       });
       if (!jobId) {
         throw new Error(`Queue ${name} does not exist`);

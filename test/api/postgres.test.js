@@ -10,7 +10,7 @@ const server = setUpServer({ store: 'postgres' });
 const queryAsServer = (orgId, text, values) =>
   server.parts.database.transact(
     orgId,
-    async ({ client }) => (await client.query(text, values)).rows,
+    async transaction => (await transaction.executeSql(text, values)).rows,
   );
 
 let agency, otherAgency, orgId;

@@ -5,7 +5,10 @@ const healthRoute = {
   url: '/health',
   summary: 'Check that the server can reach its database',
   permission: PUBLIC,
-  handler: ({ runtime }) => runtime.transact(null, () => ({ status: 'ok' })),
+  async handler({ runtime }) {
+    await runtime.transact(null, ({ store }) => store.dataKeys.count());
+    return { status: 'ok' };
+  },
 };
 
 export default { routes: [healthRoute] };
