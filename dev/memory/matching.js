@@ -8,6 +8,7 @@ const comparisons = {
   in: (stored, values) => stored !== null && values.includes(stored),
   partitions: (stored, values) => values.includes(stored),
   contains: (stored, value) => stored !== null && stored.includes(value),
+  includesAny: (stored, values) => stored.some(each => values.includes(each)),
 };
 
 /** `branches` are alternatives, each a list of conditions. */

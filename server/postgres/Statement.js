@@ -83,6 +83,8 @@ export class Statement {
         return `${column} = ANY(${this.bindArray(field, value)})`;
       case 'contains':
         return `strpos(${column}, ${this.bind(value)}) > 0`;
+      case 'includesAny':
+        return `${column} ?| ${this.bind(value)}::text[]`;
       default:
         return `${column} ${comparisonOperators[operator]} ${this.bind(value)}`;
     }

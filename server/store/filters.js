@@ -1,5 +1,6 @@
 // A filter maps fields to a value, null, or operators: `ne`, `gt`, `gte`, `lt`,
-// `lte`, `in`, `contains` (substring) and `partitions`. The keys `or` and `and`
+// `lte`, `in`, `contains` (substring), `includesAny` (a JSON list of strings
+// that has one of the given ones) and `partitions`. The keys `or` and `and`
 // take lists of filters. `partitions` matches like `in`; it tells PostgreSQL to
 // read the first page for each value from an index, and merge those.
 import { toSearchTerms } from '../../rules/searchText.js';
