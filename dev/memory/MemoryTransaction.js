@@ -66,6 +66,15 @@ export class MemoryTransaction {
     );
   }
 
+  async updateMany(table, { branches, rows }) {
+    for (const changes of rows) {
+      const row = this.#getRows(table).get(changes.id);
+      if (row && matchesBranches(row, branches)) {
+        this.#saveRow(table, { ...row, ...changes }, []);
+      }
+    }
+  }
+
   async remove(table, branches) {
     const rows = this.#getRows(table);
     const matches = this.#findRows(table, branches);

@@ -3,7 +3,12 @@ import pg from 'pg';
 import { HttpError } from '../http/errors.js';
 import { createUniqueViolation } from '../store/uniqueViolation.js';
 import { buildAggregate, buildSelect } from './readQueries.js';
-import { buildDelete, buildInsert, buildUpdate } from './writeQueries.js';
+import {
+  buildDelete,
+  buildInsert,
+  buildUpdate,
+  buildUpdateMany,
+} from './writeQueries.js';
 
 const UNIQUE_VIOLATION = '23505';
 // SQLSTATE classes: connection, deadlock, resources, shutdown.
@@ -102,6 +107,10 @@ export class PostgresTransaction {
 
   async update(table, query) {
     return (await this.#write(table, buildUpdate(table, query))).rows;
+  }
+
+  async updateMany(table, query) {
+    await this.#write(table, buildUpdateMany(table, query));
   }
 
   async remove(table, branches) {

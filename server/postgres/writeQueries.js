@@ -47,6 +47,20 @@ export function buildUpdate(table, { branches, changes, fields }) {
   return buildWithResult(statement, text, fields);
 }
 
+export function buildUpdateMany(table, { branches, rows, fields }) {
+  const statement = new Statement(table);
+  const arrays = ['id', ...fields].map(field =>
+    statement.bindArray(
+      field,
+      rows.map(row => toParameter(table.columns[field], row[field])),
+    ),
+  );
+  const columns = fields.map(field => statement.quoteColumn(field));
+  const assignments = columns.map(column => `${column} = source.${column}`);
+  const text = `UPDATE "${table.sqlName}" t SET ${assignments.join(', ')} FROM unnest(${arrays.join(', ')}) source(id, ${columns.join(', ')}) WHERE t.id = ANY(${arrays[0]}) AND t.id = source.id AND (${statement.compileBranches(branches)})`;
+  return { text, values: statement.values };
+}
+
 export function buildDelete(table, branches) {
   const statement = new Statement(table);
   const text = `DELETE FROM "${table.sqlName}" t WHERE ${statement.compileBranches(branches)}`;

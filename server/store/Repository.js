@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import { v7 as createId } from 'uuid';
 import { limits } from '../../rules/limits.js';
 import { idSchema } from '../../rules/schemas/common.js';
@@ -123,6 +124,25 @@ export class Repository {
       fields: this.table.defaultFields,
     });
     return this.#decode(requireRecord(saved));
+  }
+
+  /** Writes `fields` of each of `records`, by its `id`, in one statement. */
+  async updateMany(records, fields) {
+    if (records.length === 0) {
+      return;
+    }
+    await this.transaction.updateMany(this.table, {
+      branches: this.#toBranches(),
+      rows: records.map(record =>
+        encodeRow(
+          this.table,
+          this.cipher,
+          record.id,
+          pick(record, 'id', fields),
+        ),
+      ),
+      fields,
+    });
   }
 
   /** Updates unencrypted columns of every match, and returns their count. */

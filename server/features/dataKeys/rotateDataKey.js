@@ -39,9 +39,7 @@ async function reencryptBatch(repository, fields, cursor) {
     cursor,
     limit: BATCH_SIZE,
   });
-  for (const { id, ...values } of page.items) {
-    await repository.update(id, values);
-  }
+  await repository.updateMany(page.items, fields);
   return page.nextCursor;
 }
 
