@@ -9,6 +9,7 @@ const comparisons = {
   partitions: (stored, values) => values.includes(stored),
   contains: (stored, value) => stored !== null && stored.includes(value),
   includesAny: (stored, values) => stored.some(each => values.includes(each)),
+  includesNone: (stored, values) => !comparisons.includesAny(stored, values),
 };
 
 /** `branches` are alternatives, each a list of conditions. */

@@ -85,6 +85,8 @@ export class Statement {
         return `strpos(${column}, ${this.bind(value)}) > 0`;
       case 'includesAny':
         return `${column} ?| ${this.bind(value)}::text[]`;
+      case 'includesNone':
+        return `NOT (${column} ?| ${this.bind(value)}::text[])`;
       default:
         return `${column} ${comparisonOperators[operator]} ${this.bind(value)}`;
     }

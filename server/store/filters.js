@@ -1,8 +1,8 @@
 // A filter maps fields to a value, null, or operators: `ne`, `gt`, `gte`, `lt`,
-// `lte`, `in`, `contains` (substring), `includesAny` (a JSON list of strings
-// that has one of the given ones) and `partitions`. The keys `or` and `and`
-// take lists of filters. `partitions` matches like `in`; it tells PostgreSQL to
-// read the first page for each value from an index, and merge those.
+// `lte`, `in`, `contains` (substring), `includesAny` and `includesNone` (a JSON
+// list of strings that has one, or none, of the given ones) and `partitions`.
+// The keys `or` and `and` take lists of filters. `partitions` matches like `in`;
+// it tells PostgreSQL to read each value's first page from an index, and merge.
 import { toSearchTerms } from '../../rules/searchText.js';
 import { addDays, getStartOfDay } from '../../rules/time.js';
 import { cleanText } from './rowCodec.js';
