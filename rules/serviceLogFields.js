@@ -1,3 +1,4 @@
+import { hasUnconfirmedFlags } from './shiftReview.js';
 import { countUnits } from './units.js';
 
 /** Returns the fields that a service log takes from its shift. */
@@ -8,5 +9,5 @@ export const deriveLogFields = shift => ({
   serviceId: shift.serviceId,
   serviceDate: shift.serviceDate,
   units: countUnits(shift.minutes),
-  flagged: shift.status === 'flagged',
+  flagged: hasUnconfirmedFlags(shift),
 });

@@ -27,6 +27,12 @@ export function getClockOutFlags({ shift, fix, nearest, reason }) {
   ].filter(Boolean);
 }
 
+export const hasFlag = (shift, code) =>
+  shift.flags.some(flag => flag.code === code);
+
+export const omitFlag = (shift, code) =>
+  shift.flags.filter(flag => flag.code !== code);
+
 export const mergeFlags = (flags, addedFlags) =>
   uniqBy([...flags, ...addedFlags], 'code');
 

@@ -1,5 +1,14 @@
-import { countMinutes } from './time.js';
+import { countMinutes, MINUTES_PER_DAY } from './time.js';
 import { countUnits } from './units.js';
+
+export const MAX_SHIFT_MINUTES = 7 * MINUTES_PER_DAY;
+
+export const isAdjusted = shift =>
+  Boolean(shift.adjustedClockInAt || shift.adjustedClockOutAt);
+
+export const haveTimesChanged = (previous, shift) =>
+  previous.effectiveStart !== shift.effectiveStart ||
+  previous.effectiveEnd !== shift.effectiveEnd;
 
 /**
  * Returns the times that count for logs, pay, claims and EVV: the adjusted

@@ -1,12 +1,10 @@
 // Builds the outbox writes of a shift. Each preview applies the rules that the
 // server will, so that an offline shift reads as it does once it is sent.
 import { findNearestPlace, getVisitPlaces } from '../../rules/location.js';
+import { getClockOutChanges } from '../../rules/shiftClockOut.js';
+import { getCorrectionRequestChanges } from '../../rules/shiftCorrections.js';
 import { deriveShiftFields } from '../../rules/shiftFields.js';
-import {
-  getClockInFlags,
-  getClockOutFlags,
-  mergeFlags,
-} from '../../rules/shiftFlags.js';
+import { getClockInFlags } from '../../rules/shiftFlags.js';
 
 /** Returns `{ place, distanceM }` for a visit to `clientId`, or null. */
 export function locateFix({ clients, sites }, { clientId, siteId }, fix) {
@@ -46,6 +44,7 @@ export function buildClockInWrite(
     clockInDistanceM: nearest?.distanceM ?? null,
     clockOutAt: null,
     flags: getClockInFlags({ fix, nearest, reason }),
+    corrections: [],
     logStatus: 'none',
   };
   return {
@@ -70,35 +69,45 @@ export function buildClockInWrite(
   };
 }
 
-export function buildClockOutWrite(
-  shift,
-  { at, fix, nearest, reason, timeZone },
-) {
-  const captured = {
-    clockOutAt: at,
-    clockOutLat: fix?.lat,
-    clockOutLng: fix?.lng,
-    clockOutAccuracyM: fix?.accuracyM,
-  };
-  const changes = {
-    ...captured,
-    clockOutDistanceM: nearest?.distanceM ?? null,
-    flags: mergeFlags(
-      shift.flags,
-      getClockOutFlags({ shift, fix, nearest, reason }),
-    ),
-  };
+const previewChanges = (shift, changes, timeZone) => ({
+  ...changes,
+  ...deriveShiftFields({ ...shift, ...changes }, timeZone),
+});
+
+export function buildClockOutWrite(shift, { timeZone, ...event }) {
+  const { at, fix, reason } = event;
   return {
     ...describeShiftWrite(shift, 'clockOut'),
     request: {
       method: 'POST',
       url: `/shifts/${shift.id}/clock-out`,
-      data: { ...captured, mocked: fix?.mocked, reason },
+      data: {
+        clockOutAt: at,
+        clockOutLat: fix?.lat,
+        clockOutLng: fix?.lng,
+        clockOutAccuracyM: fix?.accuracyM,
+        mocked: fix?.mocked,
+        reason,
+      },
     },
-    preview: {
-      ...changes,
-      ...deriveShiftFields({ ...shift, ...changes }, timeZone),
+    preview: previewChanges(shift, getClockOutChanges(shift, event), timeZone),
+  };
+}
+
+/** `correction` is `{ id, clockInAt?, clockOutAt?, reason, requestedAt }`. */
+export function buildCorrectionWrite(shift, correction, timeZone) {
+  const changes = getCorrectionRequestChanges(shift, {
+    ...correction,
+    requesterName: shift.staffName,
+  });
+  return {
+    ...describeShiftWrite(shift, 'correction'),
+    request: {
+      method: 'POST',
+      url: `/shifts/${shift.id}/corrections`,
+      data: correction,
     },
+    preview: previewChanges(shift, changes, timeZone),
   };
 }
 

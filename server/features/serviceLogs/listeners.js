@@ -1,6 +1,8 @@
 import { deriveLogFields } from '../../../rules/serviceLogFields.js';
 import { ConflictError } from '../../http/errors.js';
-import { linkLogToShift } from './logs.js';
+import { reviewListFields } from '../review/columns.js';
+import { confirmFlagsByApproval } from '../shifts/confirmation.js';
+import { canTakeOverLog, linkLogToShift } from './logs.js';
 
 async function requireEndedShift({ orgStore }, log) {
   const shift = await orgStore.shifts.get(log.shiftId, {
@@ -11,7 +13,21 @@ async function requireEndedShift({ orgStore }, log) {
   }
 }
 
+/** Adds the `log` that the caller may read, and whether they may write one. */
+async function attachLog(context, shift) {
+  shift.log =
+    shift.logId &&
+    (await context.store.serviceLogs.find(
+      { id: shift.logId },
+      { fields: [...reviewListFields, 'authorName', 'units', 'evvStatus'] },
+    ));
+  // An author who is still on the staff can always finish their own draft.
+  const isLogMissing = !shift.logId || (!shift.log && !shift.staffActive);
+  shift.canTakeOverLog = isLogMissing && (await canTakeOverLog(context, shift));
+}
+
 export const serviceLogListeners = {
+  'shift.presenting': (context, { shift }) => attachLog(context, shift),
   'shift.changed': async ({ orgStore }, { shift }) => {
     if (shift.logId) {
       const changes = deriveLogFields(shift);
@@ -21,6 +37,9 @@ export const serviceLogListeners = {
   'serviceLog.transitioning': async (context, { record, action }) => {
     if (action === 'submit') {
       await requireEndedShift(context, record);
+    }
+    if (action === 'approve' && record.flagged) {
+      await confirmFlagsByApproval(context, record.shiftId);
     }
   },
   'serviceLog.transitioned': (context, { record }) =>

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick.js';
-import { hasPermission } from '../../../rules/permissions.js';
 import { deriveLogFields } from '../../../rules/serviceLogFields.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
 import { applyTransition, markVoided } from '../review/transitions.js';
+import { isShiftReviewer } from '../shifts/confirmation.js';
 import { serviceLogType } from './recordType.js';
 
 /** Copies the log's id and status to its shift. `log` is null if there is none. */
@@ -13,19 +13,22 @@ export const linkLogToShift = ({ orgStore }, shiftId, log) =>
     { logId: log?.id ?? null, logStatus: log?.status ?? 'none' },
   );
 
-async function hasWorkerLeft({ orgStore, today }, shift) {
+/** A reviewer may write the missing log of someone who has left. */
+export async function canTakeOverLog({ orgStore, actor, today }, shift) {
+  if (shift.staffId === actor.id || !isShiftReviewer(actor, shift)) {
+    return false;
+  }
+  if (!shift.staffActive) {
+    return true;
+  }
+  const worker = await orgStore.staff.get(shift.staffId, { fields: ['role'] });
   const clientIds = await findCaseloadClientIds(orgStore, shift.staffId, today);
-  return !shift.staffActive || !clientIds.includes(shift.clientId);
+  return worker.role !== 'admin' && !clientIds.includes(shift.clientId);
 }
 
-/** A reviewer may write the missing log of someone who has left. */
 async function takeOverShiftLog(context, shift) {
-  const { store, orgStore, actor, translate } = context;
-  await store.clients.get(shift.clientId, { fields: [] });
-  const mayTakeOver =
-    hasPermission(actor, 'record-review') &&
-    (await hasWorkerLeft(context, shift));
-  if (!mayTakeOver) {
+  const { orgStore, translate } = context;
+  if (!(await canTakeOverLog(context, shift))) {
     throw new ForbiddenError();
   }
   const abandonedDraft =

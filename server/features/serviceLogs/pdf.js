@@ -1,3 +1,4 @@
+import { isAdjusted } from '../../../rules/shiftTimes.js';
 import { getDisplayStatus } from '../../../rules/statusTransitions.js';
 import { createPdfResponse } from '../../pdf/createPdf.js';
 import { serviceLogType } from './recordType.js';
@@ -21,7 +22,12 @@ function describeClockEvent({ translate, format }, shift, event) {
 function listVisitFacts(pdf, log) {
   const { translate, format } = pdf;
   const { shift } = log;
-  const isAdjusted = shift.adjustedClockInAt || shift.adjustedClockOutAt;
+  const corrections = shift.corrections
+    .filter(({ status }) => status === 'confirmed')
+    .map(
+      ({ requesterName, requestedAt, reason }) =>
+        `${requesterName} · ${format.toDateTime(requestedAt)}: ${reason}`,
+    );
   const flags = shift.flags.map(({ code, reason }) =>
     [translate(`terms.flags.${code}`), reason].filter(Boolean).join(': '),
   );
@@ -34,10 +40,15 @@ function listVisitFacts(pdf, log) {
     clockIn: describeClockEvent(pdf, shift, 'clockIn'),
     clockOut: describeClockEvent(pdf, shift, 'clockOut'),
     adjustedTimes:
-      isAdjusted &&
+      isAdjusted(shift) &&
       format.toTimeRange(shift.effectiveStart, shift.effectiveEnd),
+    corrections: corrections.join('\n'),
     units: `${log.units} (${format.toDuration(shift.minutes)})`,
     flags: flags.join('\n'),
+    confirmedBy:
+      shift.confirmedAt &&
+      `${shift.confirmerName} · ${format.toDateTime(shift.confirmedAt)}`,
+    reasonCode: shift.reasonCode,
     status: translate(`terms.statuses.${getDisplayStatus(log)}`),
     approvedBy:
       log.approvedAt &&

@@ -1,7 +1,8 @@
 // What clock-in and clock-out have in common.
+import clamp from 'lodash/clamp.js';
 import { findNearestPlace, getVisitPlaces } from '../../../rules/location.js';
 import { createFlag } from '../../../rules/shiftFlags.js';
-import { addMinutes, MINUTE_MS } from '../../../rules/time.js';
+import { addMinutes, MINUTE_MS, MINUTES_PER_DAY } from '../../../rules/time.js';
 import { ForbiddenError } from '../../http/errors.js';
 
 const MAX_CLOCK_SKEW_MINUTES = 5;
@@ -28,6 +29,13 @@ export function getDeviceClockFlags({ clockSkewMs, now }, eventAt) {
     eventAt > addMinutes(now, MAX_CLOCK_SKEW_MINUTES);
   return isWrong ? [createFlag('device_clock')] : [];
 }
+
+/** Returns the latest instant that isn't in the future by either clock. */
+export const getLatestPlausibleTime = ({ clockSkewMs, now }) =>
+  addMinutes(
+    now,
+    MAX_CLOCK_SKEW_MINUTES + clamp(clockSkewMs / MINUTE_MS, 0, MINUTES_PER_DAY),
+  );
 
 export function requireOwnShift({ actor }, shift) {
   if (shift.staffId !== actor.id) {

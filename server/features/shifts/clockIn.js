@@ -39,7 +39,11 @@ async function resolvePlan(context) {
   if (!body.serviceCode) {
     throw new FieldError('serviceCode', 'service_required');
   }
-  return { serviceId: (await getServiceByCode(store, body.serviceCode)).id };
+  const service = await getServiceByCode(store, body.serviceCode);
+  if (!service.active && !body.offline) {
+    throw new FieldError('serviceCode', 'service_retired');
+  }
+  return { serviceId: service.id };
 }
 
 async function hasConflictingShift({ orgStore, actor }, { clientId, groupId }) {

@@ -1,9 +1,6 @@
 import { hasCoordinates } from '../../../rules/location.js';
-import {
-  createFlag,
-  getClockOutFlags,
-  mergeFlags,
-} from '../../../rules/shiftFlags.js';
+import { getClockOutChanges } from '../../../rules/shiftClockOut.js';
+import { mergeFlags } from '../../../rules/shiftFlags.js';
 import { ConflictError, FieldError } from '../../http/errors.js';
 import {
   getDeviceClockFlags,
@@ -31,30 +28,23 @@ export async function endShift(context, shift, body) {
   if (shift.clockOutAt) {
     throw new ConflictError('shift_ended');
   }
-  // An offline device's clock may have jumped back. Its clock-out is kept as
-  // captured, and counts as zero minutes until a manager corrects it.
-  const isBeforeStart = clockOutAt < shift.effectiveStart;
+  // An offline device's clock may have jumped back, and its work is never refused.
+  const isBeforeStart =
+    clockOutAt < shift.clockInAt && clockOutAt < shift.effectiveStart;
   if (isBeforeStart && !body.offline) {
     throw new FieldError('clockOutAt', 'clock_out_before_clock_in');
   }
   const fix = readFix(body);
-  const nearest = await locateFix(context, shift, fix);
-  const flags = mergeFlags(shift.flags, [
-    ...getClockOutFlags({ shift, fix, nearest, reason: body.reason || null }),
-    ...getDeviceClockFlags(context, clockOutAt),
-    ...(isBeforeStart ? [createFlag('device_clock')] : []),
-  ]);
+  const changes = getClockOutChanges(shift, {
+    at: clockOutAt,
+    fix,
+    nearest: await locateFix(context, shift, fix),
+    reason: body.reason || null,
+  });
   return updateShift(context, shift, {
-    clockOutAt,
-    clockOutLat: fix?.lat,
-    clockOutLng: fix?.lng,
-    clockOutAccuracyM: fix?.accuracyM,
-    clockOutDistanceM: nearest?.distanceM,
+    ...changes,
     offline: shift.offline || body.offline,
-    flags,
-    ...(isBeforeStart && {
-      adjustedClockOutAt: shift.adjustedClockOutAt ?? shift.effectiveStart,
-    }),
+    flags: mergeFlags(changes.flags, getDeviceClockFlags(context, clockOutAt)),
   });
 }
 

@@ -3,12 +3,13 @@ import uniqBy from 'lodash/uniqBy.js';
 import { requireOwnShift } from './clockEvents.js';
 import { flagShift } from './saveShift.js';
 
-/** Stores each ping once, by its time. One taken after clock-out is dropped. */
+/** Stores each ping once, by its time. One taken after the end is dropped. */
 export async function addPings(context) {
   const { orgStore, record: shift, body } = context;
   requireOwnShift(context, shift);
+  const endedAt = shift.clockOutAt ?? shift.effectiveEnd;
   const pings = uniqBy(body.pings ?? [body], 'at').filter(
-    ping => !shift.clockOutAt || ping.at <= shift.clockOutAt,
+    ping => !endedAt || ping.at <= endedAt,
   );
   const storedPings = await orgStore.locationPings.findAll({
     where: { shiftId: shift.id, at: { in: pings.map(ping => ping.at) } },

@@ -11,8 +11,10 @@ import {
 import { createDayRangeFilter } from '../../store/filters.js';
 import { createClientNameFilter } from '../clients/queries.js';
 import { addActivity, presentShift } from './activities.js';
+import { findAdoptableAddresses } from './adoptLocation.js';
 import { clockIn } from './clockIn.js';
 import { clockOut } from './clockOut.js';
+import { canDecideOnShift } from './confirmation.js';
 import { addPings } from './pings.js';
 
 async function listShifts({ store, organization, query }) {
@@ -29,16 +31,25 @@ async function listShifts({ store, organization, query }) {
   });
 }
 
-/** Billing staff see every visit, but not what was written during it. */
-function readShift(context) {
-  const { actor, record: shift } = context;
+/**
+ * Billing staff see every visit, but not what was written during it. A listener
+ * of `shift.presenting` may add properties to `shift`.
+ */
+async function readShift(context) {
+  const { actor, record } = context;
   const mayReadActivities =
     actor.role === 'admin' ||
-    actor.id === shift.staffId ||
-    actor.clientIds.includes(shift.clientId);
-  return mayReadActivities
-    ? presentShift(context, shift)
-    : { ...shift, activities: [] };
+    actor.id === record.staffId ||
+    actor.clientIds.includes(record.clientId);
+  const shift = mayReadActivities
+    ? await presentShift(context, record)
+    : { ...record, activities: [] };
+  shift.canReview = await canDecideOnShift(context, record);
+  shift.adoptableAddresses = shift.canReview
+    ? await findAdoptableAddresses(context, record)
+    : [];
+  await context.emitEvent('shift.presenting', { shift });
+  return shift;
 }
 
 export const shiftRoutes = [

@@ -2,8 +2,9 @@
 // the derived columns and overlap flags right and emits `shift.changed` with
 // `{ shift, previous }`. `previous` is null for a new shift.
 import { deriveShiftFields } from '../../../rules/shiftFields.js';
-import { createFlag, mergeFlags } from '../../../rules/shiftFlags.js';
+import { createFlag, hasFlag, omitFlag } from '../../../rules/shiftFlags.js';
 import { isOverlap } from '../../../rules/shiftOverlap.js';
+import { haveTimesChanged } from '../../../rules/shiftTimes.js';
 
 export async function insertShift(context, values) {
   const { orgStore, organization } = context;
@@ -15,27 +16,34 @@ export async function insertShift(context, values) {
   return shift;
 }
 
+/** A new flag withdraws the confirmation, so that a manager looks again. */
 async function writeShift(context, previous, changes) {
   const { orgStore, organization } = context;
+  const hasNewFlag = changes.flags?.some(
+    ({ code }) => !hasFlag(previous, code),
+  );
   const shift = await orgStore.shifts.update(previous.id, {
     ...changes,
+    ...(hasNewFlag && { confirmedAt: null, confirmedBy: null }),
     ...deriveShiftFields({ ...previous, ...changes }, organization.timezone),
   });
   await context.emitEvent('shift.changed', { shift, previous });
   return shift;
 }
 
-/** Adds the flag `code`, if the shift lacks it, for a manager to confirm anew. */
+/** Adds the flag `code`, if the shift lacks it. */
 export async function flagShift(context, shiftId, code) {
   const shift = await context.orgStore.shifts.getForUpdate(shiftId);
-  const flags = mergeFlags(shift.flags, [createFlag(code)]);
-  if (flags.length > shift.flags.length) {
-    const unconfirmed = { confirmedAt: null, confirmedBy: null };
-    await writeShift(context, shift, { flags, ...unconfirmed });
+  if (!hasFlag(shift, code)) {
+    const flags = [...shift.flags, createFlag(code)];
+    await writeShift(context, shift, { flags });
   }
 }
 
 export async function findOverlappingShifts({ orgStore }, shift) {
+  if (!shift.effectiveEnd) {
+    return [];
+  }
   const endsLater = { effectiveEnd: { gt: shift.effectiveStart } };
   const candidates = await orgStore.shifts.findAll({
     where: {
@@ -50,15 +58,31 @@ export async function findOverlappingShifts({ orgStore }, shift) {
   return candidates.filter(candidate => isOverlap(shift, candidate));
 }
 
+async function clearResolvedOverlap(context, shiftId) {
+  const shift = await context.orgStore.shifts.getForUpdate(shiftId);
+  if ((await findOverlappingShifts(context, shift)).length === 0) {
+    await writeShift(context, shift, { flags: omitFlag(shift, 'overlap') });
+  }
+}
+
+async function updateOverlapFlags(context, previous, shift) {
+  const formerlyOverlapping = await findOverlappingShifts(context, previous);
+  if (formerlyOverlapping.length > 0) {
+    for (const { id } of [shift, ...formerlyOverlapping]) {
+      await clearResolvedOverlap(context, id);
+    }
+  }
+  for (const { id } of await findOverlappingShifts(context, shift)) {
+    await flagShift(context, id, 'overlap');
+    await flagShift(context, shift.id, 'overlap');
+  }
+}
+
 /** Applies `changes`, and returns the shift as all listeners have left it. */
 export async function updateShift(context, previous, changes) {
   const shift = await writeShift(context, previous, changes);
-  const overlapping = shift.effectiveEnd
-    ? await findOverlappingShifts(context, shift)
-    : [];
-  for (const { id } of overlapping) {
-    await flagShift(context, id, 'overlap');
-    await flagShift(context, shift.id, 'overlap');
+  if (haveTimesChanged(previous, shift)) {
+    await updateOverlapFlags(context, previous, shift);
   }
   return context.orgStore.shifts.get(shift.id);
 }

@@ -59,6 +59,11 @@ const shiftsTable = defineTable({
     manual: optional('boolean', false),
     confirmedAt: optional('timestamp'),
     confirmedBy: optional('uuid'),
+    /** The state's code for why the times were last stated or changed. */
+    reasonCode: optional('text'),
+    /** See `rules/shiftCorrections.js`. */
+    corrections: encrypted(optional('json', [])),
+    hasPendingCorrection: optional('boolean', false),
     // Derived by `deriveShiftFields`, and stored so that queries can use them.
     effectiveStart: required('timestamp'),
     effectiveEnd: optional('timestamp'),
@@ -73,6 +78,7 @@ const shiftsTable = defineTable({
     ...joinedServiceFields,
     clientName: joinedClientName,
     staffName: joinStaffName('staffId'),
+    confirmerName: joinStaffName('confirmedBy'),
     staffActive: joined('staffId', 'staff', 'active'),
   },
   scope: getShiftScope,

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { findTimeProblem } from '../shiftCorrections.js';
+import { exceptionKinds } from '../shiftReview.js';
+import {
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  reasonSchema,
+} from './common.js';
+
+export const confirmationSchema = z.object({
+  reasonCode: z.string().trim().min(1).max(20).nullish(),
+});
+
+/** With `confirm`, a reviewer's correction takes effect at once. */
+export const newCorrectionSchema = confirmationSchema.extend({
+  id: idSchema.optional(),
+  clockInAt: instantSchema.nullish(),
+  clockOutAt: instantSchema.nullish(),
+  reason: reasonSchema,
+  requestedAt: instantSchema.optional(),
+  offline: z.boolean().optional(),
+  confirm: z.boolean().optional(),
+});
+
+/**
+ * Builds the schema of a form that states times for `shift`, with the checks
+ * that the server makes. For a visit that has no shift yet, `shift` is null.
+ */
+export const createStatedTimesSchema = (shift, getNow) =>
+  newCorrectionSchema
+    .extend(shift ? {} : { clockInAt: instantSchema })
+    .superRefine((values, context) => {
+      const problem = findTimeProblem(shift ?? {}, values, getNow());
+      if (problem) {
+        context.addIssue({
+          code: 'custom',
+          path: [problem.field],
+          message: `terms.timeProblems.${problem.code}`,
+        });
+      }
+    });
+
+export const locationAdoptionSchema = z.object({
+  addressIndex: z.number().int().min(0).max(100).default(0),
+});
+
+export const exceptionQuerySchema = pageQuerySchema.extend({
+  kind: z.enum(exceptionKinds).optional(),
+});

@@ -1,0 +1,75 @@
+import {
+  findNearestPlace,
+  hasCoordinates,
+  isTooFar,
+} from '../../../rules/location.js';
+import { addressSchema } from '../../../rules/schemas/address.js';
+import { hasFlag, omitFlag } from '../../../rules/shiftFlags.js';
+import { hasAdoptableFix } from '../../../rules/shiftReview.js';
+import { ConflictError } from '../../http/errors.js';
+import { requireReviewer } from './confirmation.js';
+import { updateShift } from './saveShift.js';
+
+/** A client with no address gets a blank one, to hold the coordinates. */
+const listAddresses = ({ addresses }) =>
+  addresses.length > 0 ? addresses : [addressSchema.parse({})];
+
+/** Returns the client's unpinned addresses that `shift` can pin, with `index`. */
+export async function findAdoptableAddresses({ orgStore }, shift) {
+  const isAtUnknownPlace =
+    hasFlag(shift, 'address_not_pinned') || hasFlag(shift, 'far_from_address');
+  if (!isAtUnknownPlace || !hasAdoptableFix(shift)) {
+    return [];
+  }
+  const client = await orgStore.clients.get(shift.clientId, {
+    fields: ['addresses'],
+  });
+  return listAddresses(client)
+    .map((address, index) => ({ ...address, index }))
+    .filter(address => !hasCoordinates(address));
+}
+
+/** Unflags the client's unconfirmed visits that took place at `address`. */
+async function clearUnpinnedFlags(context, clientId, address) {
+  const shifts = await context.orgStore.shifts.findAll({
+    where: { clientId, status: 'flagged', confirmedAt: null },
+    sort: 'id',
+    forUpdate: true,
+  });
+  const locate = (lat, lng) =>
+    lat === null ? null : findNearestPlace({ lat, lng }, [address]);
+  for (const shift of shifts) {
+    const clockIn = locate(shift.clockInLat, shift.clockInLng);
+    const clockOut = locate(shift.clockOutLat, shift.clockOutLng);
+    const isAtAddress = !isTooFar(clockIn) && !isTooFar(clockOut);
+    if (hasFlag(shift, 'address_not_pinned') && isAtAddress) {
+      await updateShift(context, shift, {
+        flags: omitFlag(shift, 'address_not_pinned'),
+        clockInDistanceM: clockIn.distanceM,
+        clockOutDistanceM: clockOut?.distanceM,
+      });
+    }
+  }
+}
+
+/** Pins one of the client's addresses where the shift was clocked in. */
+export async function adoptLocation(context) {
+  const { orgStore, record: shift, body } = context;
+  await requireReviewer(context, shift);
+  const client = await orgStore.clients.getForUpdate(shift.clientId);
+  const adoptable = await findAdoptableAddresses(context, shift);
+  if (!adoptable.some(({ index }) => index === body.addressIndex)) {
+    throw new ConflictError('location_not_adoptable');
+  }
+  const addresses = listAddresses(client);
+  const pinned = {
+    ...addresses[body.addressIndex],
+    lat: shift.clockInLat,
+    lng: shift.clockInLng,
+  };
+  await orgStore.clients.update(client.id, {
+    addresses: addresses.with(body.addressIndex, pinned),
+  });
+  await clearUnpinnedFlags(context, client.id, pinned);
+  return orgStore.shifts.get(shift.id);
+}
