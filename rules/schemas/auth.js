@@ -19,3 +19,25 @@ export const passwordLinkSchema = z.object({
   token: tokenSchema,
   password: newPasswordSchema,
 });
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const passwordCheckSchema = z.object({ password: passwordSchema });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  password: newPasswordSchema,
+});
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export const signInCodeSchema = z.object({
+  challengeToken: tokenSchema,
+  code: z
+    .string()
+    .trim()
+    .refine(code => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), {
+      message: 'validation.digits',
+      params: { limit: SIGN_IN_CODE_LENGTH },
+    }),
+});

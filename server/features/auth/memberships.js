@@ -5,6 +5,7 @@ import { getMemberPermissions } from '../../../rules/permissions.js';
 const userFields = [
   'id',
   'orgId',
+  'accountId',
   'displayName',
   'email',
   'role',

@@ -1,15 +1,26 @@
 import { ANY_USER, PUBLIC } from '../../../rules/permissions.js';
 import {
   organizationChoiceSchema,
+  passwordChangeSchema,
+  passwordCheckSchema,
   passwordLinkSchema,
   refreshSchema,
+  resetRequestSchema,
+  signInCodeSchema,
   signInSchema,
 } from '../../../rules/schemas/auth.js';
 import { ownProfilePatchSchema } from '../../../rules/schemas/staff.js';
 import { acceptInvitation, describeInvitation } from './invitations.js';
 import { readOwnProfile } from './memberships.js';
+import {
+  changePassword,
+  confirmPassword,
+  requestPasswordReset,
+  resetPassword,
+} from './passwordChanges.js';
 import { endSession, refreshSession } from './sessions.js';
 import { selectOrganization, signIn } from './signIn.js';
+import { verifySignInCode } from './signInCodes.js';
 
 export const authRoutes = [
   {
@@ -19,6 +30,14 @@ export const authRoutes = [
     permission: PUBLIC,
     body: signInSchema,
     handler: signIn,
+  },
+  {
+    method: 'POST',
+    url: '/auth/verify-code',
+    summary: 'Finish a sign-in whose reply had `codeRequired`',
+    permission: PUBLIC,
+    body: signInCodeSchema,
+    handler: verifySignInCode,
   },
   {
     method: 'POST',
@@ -59,6 +78,42 @@ export const authRoutes = [
     permission: PUBLIC,
     body: passwordLinkSchema,
     handler: acceptInvitation,
+  },
+  {
+    method: 'POST',
+    url: '/auth/forgot-password',
+    summary: 'Mail a reset link, if the address has an account',
+    permission: PUBLIC,
+    body: resetRequestSchema,
+    handler: requestPasswordReset,
+  },
+  {
+    method: 'POST',
+    url: '/auth/reset-password',
+    summary: "Set a password from a reset link, and end the account's sessions",
+    permission: PUBLIC,
+    body: passwordLinkSchema,
+    handler: resetPassword,
+  },
+  {
+    method: 'POST',
+    url: '/auth/change-password',
+    summary: "Change the caller's password, and end their other sessions",
+    permission: ANY_USER,
+    body: passwordChangeSchema,
+    transaction: false,
+    audit: 'auth.changePassword',
+    handler: changePassword,
+  },
+  {
+    method: 'POST',
+    url: '/auth/verify-password',
+    summary: "Check the caller's password, to unlock a device",
+    permission: ANY_USER,
+    body: passwordCheckSchema,
+    transaction: false,
+    audit: false,
+    handler: confirmPassword,
   },
   {
     method: 'GET',

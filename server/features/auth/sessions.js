@@ -28,12 +28,21 @@ async function removeExpiredRows({ orgStore, now }, staffId) {
  * Opens a session for one of an account's `memberships`, and returns the
  * sign-in reply. It leaves the transaction in that membership's organization.
  */
-export async function startSession(context, membership, memberships) {
+export async function startSession(
+  context,
+  membership,
+  memberships,
+  { codeVerified = false } = {},
+) {
   const { orgStore, runtime, now } = context;
   const staffId = membership.member.id;
   await orgStore.enterOrganization(membership.organization.id);
   await removeExpiredRows(context, staffId);
-  const session = await orgStore.sessions.insert({ staffId, refreshedAt: now });
+  const session = await orgStore.sessions.insert({
+    staffId,
+    refreshedAt: now,
+    codeVerified,
+  });
   await recordAudit(context, { action: 'auth.signIn', staffId });
   return {
     ...issueTokens(runtime, session),

@@ -3,22 +3,20 @@ import { addMinutes } from '../../../rules/time.js';
 import { HttpError } from '../../http/errors.js';
 import { hashText } from './linkTokens.js';
 
-async function countAttempt({ store, now }, email) {
-  const emailHash = hashText(email);
+/** Counts an attempt under `key`. Returns null if the window holds `maxCount`. */
+export async function countAttempt({ orgStore, now }, key, maxCount) {
+  const emailHash = hashText(key);
   const windowStart = addMinutes(now, -limits.signInWindowMinutes);
-  await store.acquireLock(`sign-in:${emailHash}`);
-  await store.signInAttempts.removeWhere({ createdAt: { lt: windowStart } });
-  const failureCount = await store.signInAttempts.count({ emailHash });
-  if (failureCount >= limits.signInFailures) {
-    throw new HttpError(429, 'too_many_attempts', {
-      params: {
-        limit: limits.signInFailures,
-        minutes: limits.signInWindowMinutes,
-      },
-    });
-  }
-  return store.signInAttempts.insert({ emailHash });
+  await orgStore.acquireLock(`sign-in:${emailHash}`);
+  await orgStore.signInAttempts.removeWhere({ createdAt: { lt: windowStart } });
+  const attemptCount = await orgStore.signInAttempts.count({ emailHash });
+  return attemptCount < maxCount
+    ? orgStore.signInAttempts.insert({ emailHash })
+    : null;
 }
+
+export const clearAttempts = ({ orgStore }, email) =>
+  orgStore.signInAttempts.removeWhere({ emailHash: hashText(email) });
 
 /**
  * Runs `checkSecret` under the limit on wrong passwords and codes for `email`.
@@ -27,8 +25,16 @@ async function countAttempt({ store, now }, email) {
  */
 export async function throttleAttempt(runtime, email, checkSecret) {
   const attempt = await runtime.transact(null, context =>
-    countAttempt(context, email),
+    countAttempt(context, email, limits.signInFailures),
   );
+  if (!attempt) {
+    throw new HttpError(429, 'too_many_attempts', {
+      params: {
+        limit: limits.signInFailures,
+        minutes: limits.signInWindowMinutes,
+      },
+    });
+  }
   const result = await checkSecret();
   await runtime.transact(null, ({ store }) =>
     store.signInAttempts.removeWhere({ id: attempt.id }),
