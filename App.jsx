@@ -10,14 +10,18 @@ import ToastStack from './src/components/common/ToastStack';
 import { createServices } from './src/createServices';
 import { ServicesContext } from './src/hooks/useServices';
 import RootNavigation from './src/navigation/RootNavigation';
+import ActivityMonitor from './src/session/ActivityMonitor';
 import { paperTheme } from './src/styles/paperTheme';
 
 /**
  * `device` implements the interfaces in `src/device/`. Without `serverUrl`, the
- * sign-in screen asks for the server's address.
+ * sign-in screen asks for the server's address, which must use HTTPS unless
+ * `allowsPlainHttp` is set.
  */
-const App = ({ device, serverUrl }) => {
-  const [services] = useState(() => createServices({ device, serverUrl }));
+const App = ({ device, serverUrl, allowsPlainHttp }) => {
+  const [services] = useState(() =>
+    createServices({ device, serverUrl, allowsPlainHttp }),
+  );
   useEffect(() => services.start(), [services]);
 
   return (
@@ -27,9 +31,11 @@ const App = ({ device, serverUrl }) => {
           <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider>
               <PaperProvider theme={paperTheme}>
-                <ConfirmationHost>
-                  <RootNavigation />
-                </ConfirmationHost>
+                <ActivityMonitor>
+                  <ConfirmationHost>
+                    <RootNavigation />
+                  </ConfirmationHost>
+                </ActivityMonitor>
                 <ToastStack />
               </PaperProvider>
             </SafeAreaProvider>

@@ -12,6 +12,8 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
     viewport: { width: 390, height: 844 },
     actionTimeout: 20000,
+    // Precaching would cost every test seconds. Tests that need it allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

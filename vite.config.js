@@ -1,7 +1,9 @@
+import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -23,6 +25,23 @@ const worklets = {
   },
 };
 
+const pagePaths = readdirSync(resolvePath('web'))
+  .filter(fileName => fileName.endsWith('.html'))
+  .map(fileName => resolvePath(`web/${fileName}`));
+
+// It has no runtime caching, so no API reply reaches the browser's cache storage.
+const serviceWorkerOptions = {
+  injectRegister: false,
+  manifest: false,
+  workbox: {
+    globPatterns: ['index.html', 'assets/*.{js,mjs,css,ttf,svg,png}'],
+    maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+    navigateFallbackDenylist: [/^\/app\/sign\//],
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
   base: '/app/',
@@ -30,6 +49,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     worklets,
     compression({ algorithms: ['gzip'], include: /\.(m?js|css|ttf)$/ }),
+    VitePWA(serviceWorkerOptions),
   ],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: {
@@ -44,7 +64,7 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 5000,
     rolldownOptions: {
-      input: [resolvePath('web/index.html')],
+      input: pagePaths,
       checks: { moduleLevelDirective: false },
     },
   },

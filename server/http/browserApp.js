@@ -13,13 +13,14 @@ export async function registerBrowserApp(app, directory) {
     suppressWarning: true,
   });
 
-  const createPageHandler = fileName => (request, reply) =>
+  const createFileHandler = fileName => (request, reply) =>
     reply.sendFile(fileName, directory, { immutable: false, maxAge: 0 });
 
   app.get('/', (request, reply) => reply.redirect('/app/'));
   app.get('/app', (request, reply) => reply.redirect('/app/'));
-  app.get('/app/sign/:token', createPageHandler('sign.html'));
-  app.get('/app/*', createPageHandler('index.html'));
+  app.get('/app/sw.js', createFileHandler('sw.js'));
+  app.get('/app/sign/:token', createFileHandler('sign.html'));
+  app.get('/app/*', createFileHandler('index.html'));
   app.setNotFoundHandler(() => {
     throw new NotFoundError();
   });

@@ -1,4 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import noop from 'lodash/noop';
 import { toastAdded } from '../store/toastSlice';
 import { describeError } from '../utils/describeError';
 
@@ -15,20 +16,19 @@ async function readWithFallback(services, config, savedReadKey) {
   const { http, outbox, savedReads } = services.workspace;
   // Tells `overlayRecords` which outbox items this reply already reflects.
   const deliveryMark = outbox.getDeliveryCount();
+  const saveReply = savedReadKey ? savedReads.startRequest(savedReadKey) : noop;
   try {
     const { data } = await http.request(config);
     const result = { ...data, deliveryMark };
-    if (savedReadKey) {
-      savedReads.save(savedReadKey, result);
-    }
+    saveReply(result);
     return result;
   } catch (error) {
     if (error.status >= 500 || error.status === 403) {
       const message = describeError(error, services.i18n.t);
       services.store.dispatch(toastAdded({ tone: 'bad', message }));
     }
-    if (savedReadKey && [403, 404].includes(error.status)) {
-      await savedReads.remove(savedReadKey);
+    if ([403, 404].includes(error.status)) {
+      await saveReply(null);
     }
     const savedResult = savedReadKey && (await savedReads.read(savedReadKey));
     if (!savedResult) {

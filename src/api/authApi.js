@@ -1,9 +1,15 @@
 import { createMutationHook, createQueryHook } from './createHooks';
 
-export const useSignIn = createMutationHook(
-  'signIn',
-  data => ({ method: 'POST', url: '/auth/login', data }),
-  { isPublic: true },
+const createPublicPostHook = (name, url) =>
+  createMutationHook(name, data => ({ method: 'POST', url, data }), {
+    isPublic: true,
+  });
+
+export const useSignIn = createPublicPostHook('signIn', '/auth/login');
+
+export const useVerifySignInCode = createPublicPostHook(
+  'verifySignInCode',
+  '/auth/verify-code',
 );
 
 export const useSelectOrganization = createMutationHook(
@@ -18,8 +24,23 @@ export const useInvitationQuery = createQueryHook(
   { isPublic: true },
 );
 
-export const useAcceptInvitation = createMutationHook(
+export const useAcceptInvitation = createPublicPostHook(
   'acceptInvitation',
-  data => ({ method: 'POST', url: '/auth/accept-invite', data }),
-  { isPublic: true },
+  '/auth/accept-invite',
+);
+
+export const useRequestPasswordReset = createPublicPostHook(
+  'requestPasswordReset',
+  '/auth/forgot-password',
+);
+
+export const useResetPassword = createPublicPostHook(
+  'resetPassword',
+  '/auth/reset-password',
+);
+
+export const useChangePassword = createMutationHook(
+  'changePassword',
+  data => ({ method: 'POST', url: '/auth/change-password', data }),
+  { isReadOnly: true },
 );

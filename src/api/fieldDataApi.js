@@ -10,12 +10,8 @@ export const useFieldDataQuery = createQueryHook(
   { isSaved: true },
 );
 
-/** Puts the saved field data in the cache, so that Home needs no request. */
-export async function restoreFieldData(store, savedReads) {
-  const value = await savedReads.read(SAVED_READ_KEY);
-  if (value) {
-    store.dispatch(
-      api.util.upsertQueryEntries([{ endpointName: ENDPOINT_NAME, value }]),
-    );
-  }
-}
+export const readSavedFieldData = savedReads => savedReads.read(SAVED_READ_KEY);
+
+/** Returns the action that caches saved field data, so that Home needs no request. */
+export const cacheFieldData = value =>
+  api.util.upsertQueryEntries([{ endpointName: ENDPOINT_NAME, value }]);

@@ -69,10 +69,13 @@ export function createHttpClient({
         url: '/auth/refresh',
         data: { refreshToken },
       });
-      await credentials.saveTokens(tokens);
+      // A sign-in may have replaced the session while the reply was on its way.
+      if ((await credentials.getTokens()).refreshToken === refreshToken) {
+        await credentials.saveTokens(tokens);
+      }
     } catch (error) {
       if (error.status === 401) {
-        await credentials.onExpired();
+        await credentials.onExpired(refreshToken);
       }
       throw error;
     }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../hooks/useServices';
+import HaltedScreen from '../screens/auth/HaltedScreen';
 import { createLinking } from './createLinking';
 import { navigationRef } from './navigationRef';
 import WorkspaceNavigator from './WorkspaceNavigator';
@@ -18,6 +19,9 @@ const RootNavigation = () => {
   const linking = useMemo(() => createLinking(registry), [registry]);
   if (status === 'restoring') {
     return null;
+  }
+  if (['storageFailed', 'openElsewhere'].includes(status)) {
+    return <HaltedScreen status={status} />;
   }
   const entryScreens = registry
     .getEntries('entryScreens')

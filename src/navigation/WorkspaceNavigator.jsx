@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { StatusBar, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import LockGate from '../components/common/LockGate';
 import Slot from '../components/common/Slot';
 import { useLayout } from '../hooks/useLayout';
 import { ProfileContext } from '../hooks/useProfile';
@@ -26,18 +27,20 @@ const WorkspaceNavigator = () => {
       <WorkspaceContext.Provider value={workspace}>
         <StatusBar barStyle="dark-content" />
         <Slot name="background" />
-        <Drawer.Navigator
-          drawerContent={renderSidebar}
-          screenOptions={{
-            headerShown: false,
-            drawerType: hasSidebar ? 'permanent' : 'front',
-            drawerStyle: styles.drawer,
-            // The left edge belongs to the stack's back swipe.
-            swipeEdgeWidth: 0,
-          }}
-        >
-          <Drawer.Screen name="Main" component={ScreenStack} />
-        </Drawer.Navigator>
+        <LockGate>
+          <Drawer.Navigator
+            drawerContent={renderSidebar}
+            screenOptions={{
+              headerShown: false,
+              drawerType: hasSidebar ? 'permanent' : 'front',
+              drawerStyle: styles.drawer,
+              // The left edge belongs to the stack's back swipe.
+              swipeEdgeWidth: 0,
+            }}
+          >
+            <Drawer.Screen name="Main" component={ScreenStack} />
+          </Drawer.Navigator>
+        </LockGate>
       </WorkspaceContext.Provider>
     </ProfileContext.Provider>
   );

@@ -1,108 +1,171 @@
 import noop from 'lodash/noop';
-import { api } from '../api/api';
-import { restoreFieldData } from '../api/fieldDataApi';
+import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
 import { ApiError } from '../api/httpClient';
-import {
-  profileReloaded,
-  sessionClosed,
-  sessionOpened,
-} from '../store/sessionSlice';
-import { toastAdded } from '../store/toastSlice';
+import { profileReloaded, sessionClosed } from '../store/sessionSlice';
+import { BIOMETRIC_LOCK_PREFERENCE } from './idleLock';
+import { checkPasswordLocally, saveVerifier } from './passwordVerifier';
+import { readServerUrl } from './serverAddress';
+import { createSessionLifecycle } from './sessionLifecycle';
 import { createSessionVault } from './sessionVault';
-import { openWorkspace } from './workspace';
+import { countUnsentEntries } from './workspace';
 
-/** Opens and closes sessions, and keeps `services.workspace` in step. */
+/** Opens, locks and closes sessions, and keeps `services.workspace` in step. */
 export function createSessionManager(services) {
-  const { device, store, i18n } = services;
+  const { device, store, i18n, idleLock } = services;
   const vault = createSessionVault(device.secureStore);
+  const lifecycle = createSessionLifecycle(services, vault);
+  const { runTransition } = lifecycle;
+  const getActiveUser = () => store.getState().session.profile.user;
 
-  /** The outbox and unsaved drafts stay on the device for the next sign-in. */
-  async function closeSession(userId) {
-    const { workspace } = services;
-    await vault.removeSession(userId);
-    if (workspace?.userId === userId) {
-      await workspace.outbox.stop();
+  async function restoreSession() {
+    services.serverUrl ??= await readServerUrl(device);
+    const profile = await vault.readProfile(await vault.readActiveUserId());
+    if (!profile) {
       store.dispatch(sessionClosed());
-      await workspace.savedReads.clear();
+      return;
+    }
+    const isIdle = await idleLock.restore(profile);
+    await lifecycle.activateSession(profile, {
+      shouldLock: ({ localValues }) =>
+        isIdle || Boolean(localValues.get(BIOMETRIC_LOCK_PREFERENCE)),
+    });
+  }
+
+  /** The caller has checked who is holding the device. */
+  async function enterSession(profile, status) {
+    await vault.writeActiveUserId(profile.user.id);
+    await lifecycle.activateSession(profile, { status });
+    await idleLock.unlock();
+  }
+
+  function createPasswordError(messageKey) {
+    const message = i18n.t(messageKey);
+    return new ApiError(400, {
+      code: 'locked',
+      message,
+      fields: { password: message },
+    });
+  }
+
+  /** When the device's own tries are used up, only the server can check. */
+  async function requirePassword(user, password) {
+    const outcome = await checkPasswordLocally(vault, user, password);
+    if (outcome === 'wrong') {
+      throw createPasswordError('lock.wrongPassword');
+    }
+    if (outcome === 'unavailable') {
+      await lifecycle
+        .createUserHttpClient(user)
+        .request({
+          method: 'POST',
+          url: '/auth/verify-password',
+          data: { password },
+        })
+        .catch(error => {
+          throw error.code === 'unreachable'
+            ? createPasswordError('lock.needsConnection')
+            : error;
+        });
+      await saveVerifier(vault, user, password);
     }
   }
 
-  const createUserHttpClient = userId =>
-    services.createHttpClient({
-      async getTokens() {
-        const tokens = await vault.readTokens(userId);
-        if (!tokens) {
-          await closeSession(userId);
-          throw new ApiError(401, {
-            code: 'signed_out',
-            message: i18n.t('auth.sessionEnded'),
-          });
-        }
-        return tokens;
-      },
-      saveTokens: tokens => vault.writeTokens(userId, tokens),
-      async onExpired() {
-        await closeSession(userId);
-        store.dispatch(
-          toastAdded({ tone: 'notice', message: i18n.t('auth.sessionEnded') }),
-        );
-      },
-    });
-
-  async function activateProfile(profile, status = 'signedIn') {
-    const userId = profile.user.id;
-    await services.workspace?.outbox.stop();
-    const http = createUserHttpClient(userId);
-    const workspace = await openWorkspace(services, { userId, http });
-    await i18n.changeLanguage(
-      workspace.localValues.get('language') ?? profile.user.language,
-    );
-    services.workspace = workspace;
-    store.dispatch(api.util.resetApiState());
-    await restoreFieldData(store, workspace.savedReads);
-    store.dispatch(sessionOpened({ profile, status }));
-    workspace.outbox.flush();
-  }
-
   return {
-    async restore() {
-      const profile = await vault.readProfile(await vault.readActiveUserId());
-      if (profile) {
-        await activateProfile(profile);
-      } else {
-        store.dispatch(sessionClosed());
-      }
+    restore: () => runTransition(restoreSession),
+
+    /** Stops all work until the next `restore`, and sets the session's `status`. */
+    halt: status => runTransition(() => lifecycle.haltSession(status)),
+
+    listProfiles: vault.listProfiles,
+
+    /** Opens the session in a sign-in `reply`. `password` will unlock it. */
+    open: (reply, { password, offersOrganizations } = {}) =>
+      runTransition(async () => {
+        const hasChoice = offersOrganizations && reply.organizations.length > 1;
+        if (password) {
+          await saveVerifier(vault, reply.user, password);
+        }
+        await lifecycle.revokeTokens(reply.user);
+        await enterSession(
+          await vault.saveSession(reply),
+          hasChoice ? 'choosingOrganization' : 'signedIn',
+        );
+      }),
+
+    /** Locks at once. A restart then comes up locked too. */
+    lock: idleLock.lock,
+
+    /**
+     * Leaves the app unlocked, but makes every restart come up locked until the
+     * next `lock()`. Await it before handing the device to someone else.
+     */
+    lockOnRestart: idleLock.lockOnRestart,
+
+    /** Unlocks as anyone in `listProfiles()`, or throws on a wrong `password`. */
+    async unlock(profile, password) {
+      await requirePassword(profile.user, password);
+      await runTransition(() =>
+        lifecycle.isActive(profile.user)
+          ? idleLock.unlock()
+          : enterSession(profile),
+      );
     },
 
-    /** Opens the session in a sign-in `reply`. */
-    async open(reply, { offersOrganizations } = {}) {
-      const hasChoice = offersOrganizations && reply.organizations.length > 1;
-      const status = hasChoice ? 'choosingOrganization' : 'signedIn';
-      await activateProfile(await vault.saveSession(reply), status);
-    },
+    /** Goes to sign-in, and leaves the user in `listProfiles()`. */
+    suspend: () => runTransition(lifecycle.deactivateSession),
 
     /** Re-reads permissions and settings. Offline, the saved ones stay. */
     async reloadProfile() {
-      const response = await services.workspace.http
+      const response = await services.workspace?.http
         .request({ url: '/me' })
         .catch(noop);
-      if (response && store.getState().session.profile) {
-        const { organization, organizations, ...user } = response.data;
-        const profile = { user, organization, organizations };
-        store.dispatch(profileReloaded(profile));
-        await vault.writeProfile(profile);
+      if (!response) {
+        return;
       }
+      const { organization, organizations, ...user } = response.data;
+      const profile = { user, organization, organizations };
+      await runTransition(async () => {
+        if (lifecycle.isActive(user)) {
+          store.dispatch(profileReloaded(profile));
+          await vault.writeProfile(profile).catch(noop);
+        }
+      });
     },
 
-    /** Works offline too: the tokens are then only removed from the device. */
+    /** Follows a change of password, which ended the account's other sessions. */
+    async adoptPassword(password) {
+      const activeUser = getActiveUser();
+      await runTransition(async () => {
+        await saveVerifier(vault, activeUser, password);
+        for (const user of await vault.listAccountUsers(activeUser)) {
+          if (user.id !== activeUser.id) {
+            await lifecycle.removeSession(user);
+          }
+        }
+      });
+    },
+
+    /** Counts the account's unsent work on this device, in every organization. */
+    async countUnsentWork() {
+      const users = await vault.listAccountUsers(getActiveUser());
+      return sum(
+        await Promise.all(
+          users.map(user => countUnsentEntries(device, user.id)),
+        ),
+      );
+    },
+
+    /** Ends the account's sessions on this device. Unsent work and drafts stay. */
     async signOut() {
-      const { userId } = services.workspace;
-      const tokens = await vault.readTokens(userId);
-      await closeSession(userId);
-      const data = { refreshToken: tokens?.refreshToken };
-      services.publicHttp
-        .request({ method: 'POST', url: '/auth/logout', data })
-        .catch(noop);
+      const users = await vault.listAccountUsers(getActiveUser());
+      await runTransition(async () => {
+        // The active one goes last, as that shows the sign-in screen.
+        for (const user of sortBy(users, lifecycle.isActive)) {
+          await lifecycle.revokeTokens(user);
+          await lifecycle.removeSession(user);
+        }
+      });
     },
   };
 }

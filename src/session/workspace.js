@@ -3,7 +3,9 @@ import { invalidateServerData } from '../api/api';
 import { toastAdded } from '../store/toastSlice';
 import { openLocalValues } from '../sync/localValues';
 import { openOutbox } from '../sync/outbox';
-import { openSavedReads } from '../sync/savedReads';
+import { openOutboxQueue, removeDeliveredItems } from '../sync/outboxQueue';
+import { countQueueEntries } from '../sync/queueEntries';
+import { openSavedReads, removeSavedReads } from '../sync/savedReads';
 import { openUserStorage } from '../sync/userStorage';
 
 const REFETCH_DELAY_MS = 150;
@@ -26,11 +28,28 @@ export async function openWorkspace(services, { userId, http }) {
       }
     },
   });
+  const savedReads = await openSavedReads(storage);
   return {
     userId,
     http,
     outbox,
-    savedReads: await openSavedReads(storage),
+    savedReads,
     localValues: await openLocalValues(storage),
+    close() {
+      savedReads.close();
+      return outbox.stop();
+    },
   };
+}
+
+/** Removes all that the server has a copy of. Unsent work and drafts stay. */
+export async function removeServerCopies(device, userId) {
+  const storage = await openUserStorage(device, userId);
+  await removeSavedReads(storage);
+  await removeDeliveredItems(storage);
+}
+
+export async function countUnsentEntries(device, userId) {
+  const queue = await openOutboxQueue(await openUserStorage(device, userId));
+  return countQueueEntries(queue.getSnapshot().pending);
 }

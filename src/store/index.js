@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { connectionSlice } from './connectionSlice';
+import { overlaySlice } from './overlaySlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
@@ -9,6 +10,7 @@ export const createStore = services =>
     reducer: {
       api: api.reducer,
       connection: connectionSlice.reducer,
+      overlay: overlaySlice.reducer,
       session: sessionSlice.reducer,
       toast: toastSlice.reducer,
     },

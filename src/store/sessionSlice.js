@@ -1,24 +1,41 @@
 import { createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 
-// `profile` is `{ user, organization, organizations }`. Tokens stay out of Redux.
+// `status` is `restoring`, `signedOut`, `choosingOrganization`, `signedIn`,
+// `storageFailed` or `openElsewhere`. `profile` is
+// `{ user, organization, organizations }`. Tokens stay out of Redux.
+const initialState = {
+  status: 'restoring',
+  profile: null,
+  isLocked: false,
+  isSwitchingUser: false,
+};
+
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { status: 'restoring', profile: null },
+  initialState,
   reducers: {
-    sessionOpened: (state, { payload: { profile, status } }) => ({
+    sessionOpened: (state, { payload }) => ({ ...initialState, ...payload }),
+    sessionClosed: () => ({ ...initialState, status: 'signedOut' }),
+    sessionHalted: (state, { payload: status }) => ({
+      ...initialState,
       status,
-      profile,
     }),
-    sessionClosed: () => ({ status: 'signedOut', profile: null }),
+    sessionLocked(state) {
+      state.isLocked = state.profile !== null;
+    },
+    sessionUnlocked(state) {
+      state.isLocked = false;
+      state.isSwitchingUser = false;
+    },
+    userSwitchToggled(state, { payload: isSwitchingUser }) {
+      state.isSwitchingUser = isSwitchingUser;
+    },
     organizationConfirmed(state) {
       state.status = 'signedIn';
     },
     profileReloaded(state, { payload: profile }) {
-      if (
-        state.profile?.user.id === profile.user.id &&
-        !isEqual(state.profile, profile)
-      ) {
+      if (!isEqual(state.profile, profile)) {
         state.profile = profile;
       }
     },
@@ -28,6 +45,10 @@ export const sessionSlice = createSlice({
 export const {
   sessionOpened,
   sessionClosed,
+  sessionHalted,
+  sessionLocked,
+  sessionUnlocked,
+  userSwitchToggled,
   organizationConfirmed,
   profileReloaded,
 } = sessionSlice.actions;

@@ -2,11 +2,9 @@ import { createSlice, nanoid } from '@reduxjs/toolkit';
 
 const MAX_TOASTS = 2;
 
-// A modal covers the root's toasts, so each modal mounts a host of its own, and
-// only the last of `hostIds` draws them.
 export const toastSlice = createSlice({
   name: 'toast',
-  initialState: { toasts: [], hostIds: [] },
+  initialState: { toasts: [] },
   reducers: {
     toastAdded: {
       prepare: toast => ({ payload: { id: nanoid(), ...toast } }),
@@ -20,18 +18,7 @@ export const toastSlice = createSlice({
     toastDismissed(state, { payload: id }) {
       state.toasts = state.toasts.filter(toast => toast.id !== id);
     },
-    toastHostMounted(state, { payload: hostId }) {
-      state.hostIds.push(hostId);
-    },
-    toastHostUnmounted(state, { payload: hostId }) {
-      state.hostIds = state.hostIds.filter(id => id !== hostId);
-    },
   },
 });
 
-export const {
-  toastAdded,
-  toastDismissed,
-  toastHostMounted,
-  toastHostUnmounted,
-} = toastSlice.actions;
+export const { toastAdded, toastDismissed } = toastSlice.actions;

@@ -3,15 +3,22 @@ import { invalidateServerData } from '../api/api';
 import { connectionChanged } from '../store/connectionSlice';
 
 const PROBE_INTERVAL_MS = 10000;
+const NEW_NETWORK_TIMEOUT_MS = 8000;
 
 /** The app is online when Kithline answers, whatever the radio reports. */
 export function createConnectionMonitor(services) {
   const { store, device } = services;
   const isOnline = () => store.getState().connection.isOnline;
 
+  function probeServer(config) {
+    if (services.serverUrl) {
+      services.publicHttp.request({ url: '/health', ...config }).catch(noop);
+    }
+  }
+
   function probeIfOffline() {
-    if (!isOnline() && services.serverUrl) {
-      services.publicHttp.request({ url: '/health' }).catch(noop);
+    if (!isOnline()) {
+      probeServer();
     }
   }
 
@@ -28,8 +35,11 @@ export function createConnectionMonitor(services) {
 
   function start() {
     const timer = setInterval(probeIfOffline, PROBE_INTERVAL_MS);
+    // Wi-Fi with no internet behind it may leave requests unanswered.
     const unsubscribe = device.network.subscribe(isConnected =>
-      isConnected ? probeIfOffline() : report(false),
+      isConnected
+        ? probeServer({ timeout: NEW_NETWORK_TIMEOUT_MS })
+        : report(false),
     );
     return () => {
       clearInterval(timer);

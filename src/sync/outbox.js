@@ -19,13 +19,31 @@ const MAX_RETRY_DELAY_MS = 60000;
 const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
+const mergeIntoItem = (item, { data, preview }) => ({
+  ...item,
+  request: { ...item.request, data: { ...item.request.data, ...data } },
+  preview: item.preview && { ...item.preview, ...preview },
+});
+
+/** After an edit conflict, the item is rebased on the server's values. */
+function buildRetryItem({ refusal, ...item }, changes) {
+  const rebase = refusal.current && {
+    base: { ...item.request.data.base, ...refusal.current },
+  };
+  return mergeIntoItem(item, {
+    data: { ...changes, ...rebase },
+    preview: changes,
+  });
+}
+
 export async function openOutbox({ storage, http, onDelivered, onRefused }) {
   const queue = await openOutboxQueue(storage);
   const mutations = new PQueue({ concurrency: 1 });
   // Neither of these survives a restart, which may have interrupted a request.
   const liveItemIds = new Set();
   let unattemptedLastItemId = null;
-  let activeFlush = null;
+  let isFlushing = false;
+  let lastFlush = null;
   let retryTimer = null;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isStopped = false;
@@ -33,17 +51,12 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
   /** Folds `write` into its record's create, if that is last and still unsent. */
   async function saveWrite({ createFields, ...write }) {
     const lastItem = queue.pendingItems.get(unattemptedLastItemId);
-    if (
-      createFields &&
-      lastItem?.isCreate &&
-      lastItem.recordId === write.recordId
-    ) {
-      const data = { ...lastItem.request.data, ...createFields };
-      await queue.saveItem({
-        ...lastItem,
-        request: { ...lastItem.request, data },
-        preview: { ...lastItem.preview, ...write.preview },
-      });
+    const canFold =
+      !isStopped && lastItem?.isCreate && lastItem.recordId === write.recordId;
+    if (createFields && canFold) {
+      await queue.saveItem(
+        mergeIntoItem(lastItem, { data: createFields, preview: write.preview }),
+      );
       return;
     }
     const id = createId();
@@ -55,35 +68,48 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
       dependsOn: [],
       ...write,
     });
-    liveItemIds.add(id);
+    if (!retryTimer) {
+      liveItemIds.add(id);
+    }
     unattemptedLastItemId = id;
   }
 
+  /** Ends the flush if nothing is left, so that the next write starts a new one. */
   function takeNextBatch() {
     const batch = isStopped ? [] : findNextBatch(queue.pendingItems.values());
     if (batch.some(item => item.id === unattemptedLastItemId)) {
       unattemptedLastItemId = null;
     }
+    if (batch.length === 0) {
+      endFlush();
+    }
     return batch;
   }
+
+  function endFlush() {
+    liveItemIds.clear();
+    isFlushing = false;
+  }
+
+  /** Once stopped, the storage may belong to a newer outbox, which sends again. */
+  const saveOutcome = markBatch =>
+    mutations.add(() => isStopped || markBatch());
 
   async function sendBatch(batch) {
     const isLate = !liveItemIds.has(batch[0].id);
     batch.forEach(item => liveItemIds.delete(item.id));
-    const markEach = markItem =>
-      mutations.add(() => Promise.all(batch.map(markItem)));
     try {
       const { data } = await http.request(buildRequest(batch, { isLate }));
-      await markEach(item => queue.markDelivered(item, data));
+      await saveOutcome(() => queue.markDelivered(batch, data));
       if (batch[0].preview) {
         onDelivered();
       }
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (isStopped || !isRefusal(error)) {
         throw error;
       }
       const refusal = { ...error, message: error.message };
-      await markEach(item => queue.markRefused(item, refusal));
+      await saveOutcome(() => queue.markRefused(batch, refusal));
       onRefused(refusal);
     }
   }
@@ -95,25 +121,24 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
         await sendBatch(batch);
         retryDelayMs = FIRST_RETRY_DELAY_MS;
       }
-    } catch {
-      liveItemIds.clear();
+      return { error: null };
+    } catch (error) {
+      endFlush();
       retryTimer = isStopped ? null : setTimeout(flush, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    } finally {
-      activeFlush = null;
+      return { error };
     }
   }
 
-  /** Sends what can be sent. Resolves when that is done or has to wait. */
+  /** Sends what can be sent. Resolves to `{ error }`, set if the rest must wait. */
   function flush() {
     clearTimeout(retryTimer);
-    activeFlush ??= drainQueue();
-    return activeFlush;
-  }
-
-  async function mutateAndFlush(mutate) {
-    await mutations.add(mutate);
-    flush();
+    retryTimer = null;
+    if (!isFlushing) {
+      isFlushing = true;
+      lastFlush = drainQueue();
+    }
+    return lastFlush;
   }
 
   return {
@@ -123,21 +148,27 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
     flush,
 
     /** Resolves once `write` is stored, and rejects if it couldn't be. */
-    enqueue: write => mutateAndFlush(() => saveWrite(write)),
+    async enqueue(write) {
+      await mutations.add(() => saveWrite(write));
+      if (!retryTimer) {
+        flush();
+      }
+    },
 
-    /** Queues a refused item again, with `changes` merged into its request. */
-    retryItem: (id, changes) =>
-      mutateAndFlush(() => {
-        const { refusal, request, preview, ...item } =
-          queue.pendingItems.get(id);
-        return queue.saveItem({
-          ...item,
-          request: { ...request, data: { ...request.data, ...changes } },
-          preview: preview && { ...preview, ...changes },
-        });
-      }),
+    /** Queues refused `items` again, with `changes` merged into their requests. */
+    async retryItems(items, changes) {
+      await mutations.add(() =>
+        Promise.all(
+          items.map(item => queue.saveItem(buildRetryItem(item, changes))),
+        ),
+      );
+      flush();
+    },
 
-    discardItem: id => mutateAndFlush(() => queue.removeItem(id)),
+    async discardItems(items) {
+      await mutations.add(() => queue.removeItems(items));
+      flush();
+    },
 
     /** A request in flight may still finish. Sending it again is harmless. */
     stop() {

@@ -7,13 +7,36 @@ const PREFIX = 'outbox:';
 // A delivered item stays as a preview for the saved reads that predate it.
 const MAX_DELIVERED_ITEMS = 200;
 
+/** Stands for an item that can't be decrypted, so that its loss is shown. */
+const createUnreadableItem = id => ({
+  id,
+  sequence: 0,
+  recordId: id,
+  dependsOn: [],
+  label: { key: 'unreadable' },
+  request: {},
+  refusal: { code: 'unreadable_item' },
+});
+
+async function readStoredItems(storage) {
+  const entries = await storage.readAll(PREFIX);
+  const items = entries.map(([id, item]) => item ?? createUnreadableItem(id));
+  return sortBy(items, 'sequence');
+}
+
+/** Call it only with no saved reads left, as it resets the delivery count. */
+export async function removeDeliveredItems(storage) {
+  const items = await readStoredItems(storage);
+  await Promise.all(
+    items
+      .filter(item => item.deliveryNumber)
+      .map(item => storage.remove(PREFIX + item.id)),
+  );
+}
+
 /** The outbox's items in sequence, each stored under a key of its own. */
 export async function openOutboxQueue(storage) {
-  const entries = await storage.readAll(PREFIX);
-  const storedItems = sortBy(
-    entries.map(([, item]) => item),
-    'sequence',
-  );
+  const storedItems = await readStoredItems(storage);
   const pendingItems = new Map(
     storedItems
       .filter(item => !item.deliveryNumber)
@@ -40,9 +63,9 @@ export async function openOutboxQueue(storage) {
     publishChange();
   }
 
-  async function removeItem(id) {
-    await storage.remove(PREFIX + id);
-    pendingItems.delete(id);
+  async function removeItems(items) {
+    await Promise.all(items.map(item => storage.remove(PREFIX + item.id)));
+    items.forEach(item => pendingItems.delete(item.id));
     publishChange();
   }
 
@@ -51,7 +74,7 @@ export async function openOutboxQueue(storage) {
     subscribe,
     getDeliveryCount,
     saveItem,
-    removeItem,
+    removeItems,
 
     /** Returns the same `{ pending, delivered }` object until either changes. */
     getSnapshot() {
@@ -71,16 +94,19 @@ export async function openOutboxQueue(storage) {
      * The next two go on if storage is full, so that the queue can still drain.
      * After a restart the item is then sent again, with the same result.
      */
-    async markRefused(item, refusal) {
-      const refusedItem = { ...item, refusal };
-      await storage.write(PREFIX + item.id, refusedItem).catch(noop);
-      pendingItems.set(item.id, refusedItem);
+    async markRefused(batch, refusal) {
+      for (const item of batch) {
+        const refusedItem = { ...item, refusal };
+        await storage.write(PREFIX + item.id, refusedItem).catch(noop);
+        pendingItems.set(item.id, refusedItem);
+      }
       publishChange();
     },
 
-    async markDelivered({ request, ...item }, reply) {
-      if (!item.preview) {
-        await removeItem(item.id);
+    async markDelivered(batch, reply) {
+      const [{ request, ...item }] = batch;
+      if (item.batchField || !item.preview) {
+        await removeItems(batch);
         return;
       }
       const deliveredItem = {
@@ -91,10 +117,8 @@ export async function openOutboxQueue(storage) {
       await storage.write(PREFIX + item.id, deliveredItem).catch(noop);
       pendingItems.delete(item.id);
       deliveredItems.push(deliveredItem);
-      if (deliveredItems.length > MAX_DELIVERED_ITEMS) {
-        await storage.remove(PREFIX + deliveredItems.shift().id);
-      }
-      publishChange();
+      const excessCount = deliveredItems.length - MAX_DELIVERED_ITEMS;
+      await removeItems(deliveredItems.splice(0, excessCount));
     },
   };
 }

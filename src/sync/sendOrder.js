@@ -1,13 +1,13 @@
 import { limits } from '../../rules/limits.js';
 
+export const needsAnyRecord = ({ recordId, dependsOn }, recordIds) =>
+  [recordId, ...dependsOn].some(id => recordIds.has(id));
+
 /** Yields the items that neither were refused nor depend on a refused one. */
 export function* filterSendableItems(items) {
   const blockedRecordIds = new Set();
   for (const item of items) {
-    const isBlocked =
-      item.refusal ||
-      [item.recordId, ...item.dependsOn].some(id => blockedRecordIds.has(id));
-    if (isBlocked) {
+    if (item.refusal || needsAnyRecord(item, blockedRecordIds)) {
       blockedRecordIds.add(item.recordId);
     } else {
       yield item;

@@ -28,9 +28,19 @@ export async function openUserStorage({ storage, secureStore }, userId) {
   const createCipher = () => managedNonce(gcm)(encryptionKey);
   const userPrefix = `user:${userId}:`;
 
+  /** Returns null for a damaged value, so that it can't block all the others. */
   function decodeValue(text) {
-    const bytes = createCipher().decrypt(Buffer.from(text, 'base64'));
-    return JSON.parse(Buffer.from(bytes).toString());
+    try {
+      const bytes = createCipher().decrypt(Buffer.from(text, 'base64'));
+      return JSON.parse(Buffer.from(bytes).toString());
+    } catch {
+      return null;
+    }
+  }
+
+  async function listKeys(fullPrefix) {
+    const keys = await storage.getAllKeys();
+    return keys.filter(key => key.startsWith(fullPrefix));
   }
 
   return {
@@ -42,9 +52,7 @@ export async function openUserStorage({ storage, secureStore }, userId) {
     /** Returns `[key, value]` for each key that starts with `prefix`, less it. */
     async readAll(prefix) {
       const fullPrefix = userPrefix + prefix;
-      const keys = (await storage.getAllKeys()).filter(key =>
-        key.startsWith(fullPrefix),
-      );
+      const keys = await listKeys(fullPrefix);
       return Object.entries(await storage.getMany(keys))
         .filter(([, text]) => text !== null)
         .map(([key, text]) => [
@@ -66,5 +74,7 @@ export async function openUserStorage({ storage, secureStore }, userId) {
     },
 
     remove: key => storage.removeItem(userPrefix + key),
+    removeAll: async prefix =>
+      storage.removeMany(await listKeys(userPrefix + prefix)),
   };
 }

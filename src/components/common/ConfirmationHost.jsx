@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { ConfirmationContext } from '../../hooks/useConfirmation';
 import ConfirmationSheet from './ConfirmationSheet';
 
@@ -15,6 +16,10 @@ const ConfirmationHost = ({ children }) => {
       }),
     [],
   );
+
+  // One user's open question must not pass to the next.
+  const userId = useSelector(state => state.session.profile?.user.id);
+  useLayoutEffect(() => setQuestion(null), [userId]);
 
   return (
     <ConfirmationContext.Provider value={askConfirmation}>

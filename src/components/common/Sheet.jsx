@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -8,10 +9,12 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useLayout } from '../../hooks/useLayout';
 import { palette, radii, space } from '../../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import LockGate from './LockGate';
 import Row from './Row';
 import Stack from './Stack';
 import ToastStack from './ToastStack';
@@ -24,6 +27,7 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { hasSidebar: isDialog } = useLayout();
+  const isLocked = useIsLocked();
 
   return (
     <Modal
@@ -32,55 +36,57 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={isLocked ? t('lock.title') : title}
+      onRequestClose={isLocked ? noop : onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.scrim,
-          isDialog && styles.dialogScrim,
-          { paddingTop: insets.top + space.xl },
-        ]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
+      <LockGate>
+        <KeyboardAvoidingView
+          behavior="padding"
           style={[
-            styles.sheet,
-            isDialog ? styles.dialog : { paddingBottom: insets.bottom },
-            !scrolls && styles.tallSheet,
+            styles.scrim,
+            isDialog && styles.dialogScrim,
+            { paddingTop: insets.top + space.xl },
           ]}
         >
-          <Row style={styles.header}>
-            <Stack fills>
-              <AppText role="heading" aria-level={2} variant="title">
-                {title}
-              </AppText>
-            </Stack>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
-          {scrolls ? (
-            <ScrollView
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            style={[
+              styles.sheet,
+              isDialog ? styles.dialog : { paddingBottom: insets.bottom },
+              !scrolls && styles.tallSheet,
+            ]}
+          >
+            <Row style={styles.header}>
+              <Stack fills>
+                <AppText role="heading" aria-level={2} variant="title">
+                  {title}
+                </AppText>
+              </Stack>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+            {scrolls ? (
+              <ScrollView
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </LockGate>
       <ToastStack />
     </Modal>
   );

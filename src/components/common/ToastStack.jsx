@@ -1,24 +1,17 @@
-import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
-import { toastHostMounted, toastHostUnmounted } from '../../store/toastSlice';
+import { useSelector } from 'react-redux';
+import { useIsTopHost } from '../../hooks/useIsTopHost';
 import { space } from '../../styles/theme';
 import Toast from './Toast';
 
 const ToastStack = () => {
-  const hostId = useId();
-  const dispatch = useDispatch();
+  const isTopHost = useIsTopHost('toast');
   const insets = useSafeAreaInsets();
-  const { toasts, hostIds } = useSelector(state => state.toast);
-
-  useEffect(() => {
-    dispatch(toastHostMounted(hostId));
-    return () => dispatch(toastHostUnmounted(hostId));
-  }, [dispatch, hostId]);
+  const toasts = useSelector(state => state.toast.toasts);
 
   return (
-    hostIds.at(-1) === hostId && (
+    isTopHost && (
       <View style={[styles.stack, { top: insets.top + space.xs }]}>
         {toasts.map(toast => (
           <Toast key={toast.id} {...toast} />

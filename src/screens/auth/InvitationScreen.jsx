@@ -4,12 +4,13 @@ import Button from '../../components/common/Button';
 import EntryStage from '../../components/common/EntryStage';
 import QueryState from '../../components/common/QueryState';
 import InvitationForm from './components/InvitationForm';
+import { leaveLinkScreen } from './leaveLinkScreen';
 
 const InvitationScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { token } = route.params;
   const query = useInvitationQuery(token);
-  const leave = () => navigation.replace(navigation.getState().routeNames[0]);
+  const leave = () => leaveLinkScreen(navigation);
 
   return (
     <EntryStage

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/common/Button';
 import EntryStage from '../../components/common/EntryStage';
+import LockGate from '../../components/common/LockGate';
 import { useServices } from '../../hooks/useServices';
 import OrganizationList from './components/OrganizationList';
 
@@ -11,19 +12,21 @@ const OrganizationChoiceScreen = () => {
   const profile = useSelector(state => state.session.profile);
 
   return (
-    <EntryStage title={t('auth.chooseOrganization')}>
-      {profile && (
-        <OrganizationList
-          organizations={profile.organizations}
-          currentId={profile.organization.id}
+    <LockGate>
+      <EntryStage title={t('auth.chooseOrganization')}>
+        {profile && (
+          <OrganizationList
+            organizations={profile.organizations}
+            currentId={profile.organization.id}
+          />
+        )}
+        <Button
+          variant="text"
+          label={t('auth.signOut')}
+          onPress={sessions.signOut}
         />
-      )}
-      <Button
-        variant="text"
-        label={t('auth.signOut')}
-        onPress={sessions.signOut}
-      />
-    </EntryStage>
+      </EntryStage>
+    </LockGate>
   );
 };
 

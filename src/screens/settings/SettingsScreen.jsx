@@ -1,44 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/common/Button';
+import { ANY_STAFF } from '../../../rules/permissions';
+import Columns from '../../components/common/Columns';
 import ListRow from '../../components/common/ListRow';
 import Monogram from '../../components/common/Monogram';
 import Screen from '../../components/common/Screen';
-import Section from '../../components/common/Section';
 import Slot from '../../components/common/Slot';
-import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
-import { joinText } from '../../utils/joinText';
-import OrganizationList from '../auth/components/OrganizationList';
+import Stack from '../../components/common/Stack';
+import { usePermission, useProfile } from '../../hooks/useProfile';
+import { joinLines } from '../../utils/joinText';
 import LanguageCard from './components/LanguageCard';
+import LockCard from './components/LockCard';
+import QueueCard from './components/QueueCard';
+import SessionActions from './components/SessionActions';
+import StaffSessionActions from './components/StaffSessionActions';
 
 const SettingsScreen = () => {
   const { t } = useTranslation();
-  const { sessions } = useServices();
-  const { user, organization, organizations } = useProfile();
-  const otherOrganizations = organizations.filter(
-    ({ id }) => id !== organization.id,
-  );
+  const { user } = useProfile();
+  const isStaff = usePermission(ANY_STAFF);
 
   return (
-    <Screen title={t('settings.title')}>
-      <ListRow
-        leading={<Monogram name={user.displayName} size={52} />}
-        title={user.displayName}
-        subtitle={joinText(t(`terms.roles.${user.role}`), user.email)}
-      />
-      <LanguageCard />
-      <Slot name="settings.section" />
-      {otherOrganizations.length > 0 && (
-        <Section title={t('settings.switchOrganization')}>
-          <OrganizationList organizations={otherOrganizations} />
-        </Section>
-      )}
-      <Button
-        variant="danger"
-        icon="logout"
-        label={t('auth.signOut')}
-        onPress={sessions.signOut}
-      />
+    <Screen title={t('settings.title')} isWide>
+      <Columns minWidth={340} gap="lg">
+        <Stack gap="lg">
+          <ListRow
+            leading={<Monogram name={user.displayName} size={52} />}
+            title={user.displayName}
+            subtitle={joinLines(t(`terms.roles.${user.role}`), user.email)}
+          />
+          <QueueCard />
+        </Stack>
+        <Stack gap="lg">
+          <LanguageCard />
+          <LockCard />
+          <Slot name="settings.section" />
+          {isStaff ? <StaffSessionActions /> : <SessionActions />}
+        </Stack>
+      </Columns>
     </Screen>
   );
 };

@@ -5,19 +5,27 @@ import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
 import Stack from '../../../components/common/Stack';
 import { useAction } from '../../../hooks/useAction';
-import { useServices } from '../../../hooks/useServices';
 import { organizationConfirmed } from '../../../store/sessionSlice';
+import { useSessionStart } from '../useSessionStart';
+import SignInCodeSheet from './SignInCodeSheet';
 
-const OrganizationList = ({ organizations, currentId }) => {
+/** `confirmLeaving()` resolves to false to stay in the current organization. */
+const OrganizationList = ({
+  organizations,
+  currentId,
+  confirmLeaving = () => true,
+}) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { sessions } = useServices();
+  const { startSession, challenge } = useSessionStart();
   const selectOrganization = useSelectOrganization();
-  const [enterOrganization] = useAction(async orgId =>
-    orgId === currentId
-      ? dispatch(organizationConfirmed())
-      : sessions.open(await selectOrganization(orgId)),
-  );
+  const [enterOrganization] = useAction(async orgId => {
+    if (orgId === currentId) {
+      dispatch(organizationConfirmed());
+    } else if (await confirmLeaving()) {
+      await startSession(() => selectOrganization(orgId));
+    }
+  });
 
   return (
     <Stack gap="sm">
@@ -30,6 +38,7 @@ const OrganizationList = ({ organizations, currentId }) => {
           onPress={() => enterOrganization(id)}
         />
       ))}
+      {challenge && <SignInCodeSheet {...challenge} />}
     </Stack>
   );
 };

@@ -6,6 +6,7 @@ import Touchable from '../../../components/common/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOutboxItems } from '../../../hooks/useOutbox';
 import { sizes, space } from '../../../styles/theme';
+import { countQueueEntries } from '../../../sync/queueEntries';
 
 /** Shows in every header that the app is offline, or that work is unsent. */
 const SyncStatusButton = () => {
@@ -13,7 +14,11 @@ const SyncStatusButton = () => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { pending } = useOutboxItems();
-  if (isOnline && pending.length === 0) {
+  // Pings aren't work that the user did, and count only when they need fixing.
+  const unsentCount = countQueueEntries(
+    pending.filter(item => !item.batchField || item.refusal),
+  );
+  if (isOnline && unsentCount === 0) {
     return null;
   }
   return (
@@ -25,8 +30,8 @@ const SyncStatusButton = () => {
         icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
         tone={pending.some(item => item.refusal) ? 'bad' : 'caution'}
         label={
-          pending.length > 0
-            ? t('sync.unsent', { count: pending.length })
+          unsentCount > 0
+            ? t('sync.unsent', { count: unsentCount })
             : t('sync.offline')
         }
       />

@@ -1,0 +1,3 @@
+import { useSelector } from 'react-redux';
+
+export const useIsLocked = () => useSelector(state => state.session.isLocked);

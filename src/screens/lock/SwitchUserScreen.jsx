@@ -1,0 +1,7 @@
+import UserSwitcher from './components/UserSwitcher';
+
+const SwitchUserScreen = ({ navigation }) => (
+  <UserSwitcher onAddUser={() => navigation.popTo('SignIn')} />
+);
+
+export default SwitchUserScreen;

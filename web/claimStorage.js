@@ -1,0 +1,12 @@
+import noop from 'lodash/noop';
+
+/**
+ * Takes the app's storage from any other tab, and calls `onLost` when a newer
+ * tab takes it in turn. Two tabs with one outbox would overwrite each other.
+ */
+export function claimStorage(onLost) {
+  const holdUntilClosed = () => new Promise(noop);
+  navigator.locks
+    .request('kithline-storage', { steal: true }, holdUntilClosed)
+    .catch(onLost);
+}
