@@ -1,4 +1,5 @@
 // Everything that a device needs to work the coming week with no connection.
+import partition from 'lodash/partition.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import { addDays, getStartOfDay } from '../../../rules/time.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
@@ -53,7 +54,10 @@ async function readFieldData(context) {
   const { store, actor, today } = context;
   const from = addDays(today, -1);
   const to = addDays(today, OFFLINE_WINDOW_DAYS);
-  const occurrences = await findOwnOccurrences(context, { from, to });
+  const [cancelledOccurrences, occurrences] = partition(
+    await findOwnOccurrences(context, { from, to }),
+    'cancelled',
+  );
   const shifts = await findRecentShifts(context, from);
   const clients = await findFaceSheets(context, [
     ...occurrences.flatMap(occurrence => occurrence.clientIds),
@@ -63,6 +67,7 @@ async function readFieldData(context) {
     from,
     to,
     occurrences,
+    cancelledOccurrences,
     shifts,
     clients,
     serviceLogs: await store.serviceLogs.findAll({

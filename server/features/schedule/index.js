@@ -1,4 +1,15 @@
+import { assignmentRoutes } from './assignmentRoutes.js';
+import { findLateVisits } from './occurrences.js';
 import { scheduleRoutes } from './routes.js';
-import { assignmentsTable } from './tables.js';
+import { scheduleTables } from './tables.js';
 
-export default { tables: [assignmentsTable], routes: scheduleRoutes };
+export default {
+  tables: scheduleTables,
+  routes: [...assignmentRoutes, ...scheduleRoutes],
+  counters: {
+    lateVisits: {
+      permission: 'schedule-manage',
+      count: async context => (await findLateVisits(context)).length,
+    },
+  },
+};

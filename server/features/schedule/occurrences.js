@@ -1,48 +1,61 @@
-import keyBy from 'lodash/keyBy.js';
-import { addDays, getStartOfDay } from '../../../rules/time.js';
-import { NotFoundError } from '../../http/errors.js';
+// How routes and other features read the schedule.
+import { hasPermission } from '../../../rules/permissions.js';
+import { FieldError, ForbiddenError } from '../../http/errors.js';
+import { createPersonFilter, loadOccurrences } from './loadOccurrences.js';
+import { presentOccurrences } from './presentOccurrences.js';
 
-/** Returns the caller's occurrences that touch the dates `from` through `to`. */
-export async function findOwnOccurrences(context, { from, to }) {
-  const { store, actor, organization } = context;
-  const assignments = await store.assignments.findAll({
-    where: {
-      staffId: actor.id,
-      start: { lt: getStartOfDay(addDays(to, 1), organization.timezone) },
-      end: { gt: getStartOfDay(from, organization.timezone) },
-    },
-    sort: 'start',
-  });
-  const clients = await store.clients.findAll({
-    where: { id: { in: assignments.flatMap(each => each.clientIds) } },
-    fields: ['displayName'],
-  });
-  const clientsById = keyBy(clients, 'id');
-  return assignments
-    .map(({ id, ...assignment }) => {
-      const clientIds = assignment.clientIds.filter(each => clientsById[each]);
-      return {
-        ...assignment,
-        id: `${id}:${assignment.start}`,
-        assignmentId: id,
-        occurrenceStart: assignment.start,
-        clientIds,
-        clients: clientIds.map(clientId => clientsById[clientId]),
-      };
-    })
-    .filter(occurrence => occurrence.clients.length > 0);
+export { resolveShiftOccurrence } from './shiftOccurrence.js';
+
+const MAX_LISTED_OCCURRENCES = 20000;
+
+/** Returns the organization's occurrences that aren't cancelled, whoever asks. */
+export async function findOccurrences(context, { from, to, clientIds }) {
+  const where = clientIds && { clientIds: { includesAny: clientIds } };
+  const occurrences = await loadOccurrences(context, { from, to }, where);
+  return occurrences.filter(occurrence => !occurrence.cancelled);
 }
 
-/** Returns the shift columns that come from the assignment named in a clock-in. */
-export async function resolveShiftOccurrence({ store }, clockIn) {
-  const assignment = await store.assignments.get(clockIn.assignmentId);
-  if (!assignment.clientIds.includes(clockIn.clientId)) {
-    throw new NotFoundError();
+/** Other people's schedules need `schedule-manage`, and keep to the caseload. */
+async function createScheduleFilter({ store, actor }, query) {
+  const { staffId, clientId, everyone } = query;
+  const mayReadOthers = hasPermission(actor, 'schedule-manage');
+  if (!mayReadOthers && (everyone || (staffId && staffId !== actor.id))) {
+    throw new ForbiddenError();
   }
-  return {
-    assignmentId: assignment.id,
-    occurrenceStart: clockIn.occurrenceStart ?? assignment.start,
-    serviceId: assignment.serviceId,
-    siteId: assignment.siteId,
-  };
+  if (clientId) {
+    await store.clients.get(clientId, { fields: [] });
+  }
+  const isOwn = !mayReadOthers || !(everyone || staffId || clientId);
+  return createPersonFilter({ staffId: isOwn ? actor.id : staffId, clientId });
+}
+
+/**
+ * Returns the occurrences that touch the dates `from` through `to`, as the caller
+ * may see them: their own, or those of `staffId`, `clientId` or `everyone`.
+ * Throws a 400 if there are more than `limit`.
+ */
+export async function readSchedule(
+  context,
+  query,
+  limit = MAX_LISTED_OCCURRENCES,
+) {
+  const where = await createScheduleFilter(context, query);
+  const occurrences = await loadOccurrences(context, query, where);
+  if (occurrences.length > limit) {
+    throw new FieldError('to', 'schedule_too_large', { limit });
+  }
+  return presentOccurrences(context, occurrences);
+}
+
+/** Returns the caller's occurrences, with the cancelled ones. */
+export const findOwnOccurrences = (context, { from, to }) =>
+  readSchedule(context, { from, to });
+
+/** Returns today's visits that nobody has started in time. */
+export async function findLateVisits(context) {
+  const query = { from: context.today, to: context.today, everyone: true };
+  const occurrences = await readSchedule(context, query);
+  return occurrences.filter(({ status }) =>
+    ['late', 'missed'].includes(status),
+  );
 }

@@ -1,41 +1,65 @@
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import {
-  newAssignmentSchema,
+  pictureScheduleQuerySchema,
   scheduleQuerySchema,
+  weekQuerySchema,
 } from '../../../rules/schemas/schedule.js';
-import { getServiceByCode } from '../organization/services.js';
-import { findOwnOccurrences } from './occurrences.js';
+import { findLateVisits, readSchedule } from './occurrences.js';
+import {
+  exportPictureSchedule,
+  readPictureSchedule,
+} from './pictureSchedule.js';
+import { exportWeek } from './weekPdf.js';
 
-async function createAssignment({ store, body: { serviceCode, ...values } }) {
-  await store.staff.get(values.staffId, { fields: [] });
-  for (const clientId of values.clientIds) {
-    await store.clients.get(clientId, { fields: [] });
-  }
-  const service = await getServiceByCode(store, serviceCode);
-  return store.assignments.insert({ ...values, serviceId: service.id });
-}
+export const presentWholeList = (context, items) => ({
+  items,
+  nextCursor: null,
+});
 
 export const scheduleRoutes = [
   {
-    method: 'POST',
-    url: '/assignments',
-    summary: 'Schedule an assignment',
-    permission: 'schedule-manage',
-    table: 'assignments',
-    status: 201,
-    body: newAssignmentSchema,
-    audit: 'assignment.create',
-    handler: createAssignment,
+    method: 'GET',
+    url: '/schedule',
+    summary: "List occurrences between two dates, by default the caller's own",
+    permission: ANY_STAFF,
+    query: scheduleQuerySchema,
+    handler: context => readSchedule(context, context.query),
+    present: presentWholeList,
   },
   {
     method: 'GET',
-    url: '/schedule',
-    summary: 'List occurrences between two dates',
+    url: '/schedule/late',
+    summary: "List today's late and missed visits",
+    permission: 'schedule-manage',
+    handler: findLateVisits,
+    present: presentWholeList,
+  },
+  {
+    method: 'GET',
+    url: '/schedule/week.pdf',
+    summary: 'Export seven days of the schedule as a PDF',
     permission: ANY_STAFF,
-    query: scheduleQuerySchema,
-    handler: async context => ({
-      items: await findOwnOccurrences(context, context.query),
-      nextCursor: null,
-    }),
+    query: weekQuerySchema,
+    audit: 'schedule.export',
+    handler: exportWeek,
+  },
+  {
+    method: 'GET',
+    url: '/clients/:id/picture-schedule',
+    summary: "Read a client's day as pictures, in the client's language",
+    permission: ANY_STAFF,
+    parentTable: 'clients',
+    query: pictureScheduleQuerySchema,
+    handler: readPictureSchedule,
+  },
+  {
+    method: 'GET',
+    url: '/clients/:id/picture-schedule.pdf',
+    summary: "Export a client's picture schedule as a PDF",
+    permission: ANY_STAFF,
+    parentTable: 'clients',
+    query: pictureScheduleQuerySchema,
+    audit: 'schedule.exportPictures',
+    handler: exportPictureSchedule,
   },
 ];

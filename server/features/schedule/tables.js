@@ -1,3 +1,7 @@
+// An assignment's row holds its latest plan. Changing "this and following" moves
+// the earlier plan to `assignmentPeriods`, and changing one occurrence adds a row
+// to `assignmentExceptions`, so the id that shifts refer to never changes.
+import { ANY_STAFF, hasPermission } from '../../../rules/permissions.js';
 import {
   defineTable,
   encrypted,
@@ -6,24 +10,85 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
+import { noRecords } from '../../store/scopes.js';
 import { joinedServiceFields } from '../organization/services.js';
 
-export const assignmentsTable = defineTable({
+const planColumns = {
+  staffId: optional('uuid'),
+  clientIds: required('json'),
+  clientCount: optional('integer', 1),
+  serviceId: optional('uuid'),
+  siteId: optional('uuid'),
+  picture: optional('text'),
+  start: required('timestamp'),
+  end: required('timestamp'),
+  title: encrypted(optional('text')),
+  note: encrypted(optional('text', '')),
+};
+
+const planJoins = {
+  ...joinedServiceFields,
+  staffName: joinStaffName('staffId'),
+  siteName: joined('siteId', 'sites', 'name'),
+};
+
+/** The rule counts from `start`, and applies from `firstDate` through `lastDate`. */
+export const periodColumns = {
+  ...planColumns,
+  recurrence: optional('text'),
+  firstDate: optional('date'),
+  lastDate: optional('date'),
+};
+
+/** It replaces the occurrence that the rule gives at `occurrenceStart`, on `ruleDate`. */
+export const exceptionColumns = {
+  ...planColumns,
+  ruleDate: required('date'),
+  occurrenceStart: required('timestamp'),
+  cancelled: required('boolean'),
+};
+
+function getAssignmentScope(actor) {
+  if (actor.role === 'admin') {
+    return [{}];
+  }
+  const isVisible = {
+    or: [{ clientCount: 0 }, { clientIds: { includesAny: actor.clientIds } }],
+  };
+  if (hasPermission(actor, 'schedule-manage')) {
+    return [isVisible];
+  }
+  return hasPermission(actor, ANY_STAFF)
+    ? [{ staffId: actor.id, ...isVisible }]
+    : [];
+}
+
+const assignmentsTable = defineTable({
   name: 'assignments',
-  columns: {
-    staffId: required('uuid'),
-    clientIds: required('json'),
-    serviceId: optional('uuid'),
-    siteId: optional('uuid'),
-    start: required('timestamp'),
-    end: required('timestamp'),
-    recurrence: optional('text'),
-    note: encrypted(optional('text', '')),
-  },
-  joins: {
-    ...joinedServiceFields,
-    staffName: joinStaffName('staffId'),
-    siteName: joined('siteId', 'sites', 'name'),
-  },
-  scope: actor => [actor.role === 'admin' ? {} : { staffId: actor.id }],
+  columns: periodColumns,
+  joins: planJoins,
+  scope: getAssignmentScope,
 });
+
+const assignmentPeriodsTable = defineTable({
+  name: 'assignmentPeriods',
+  columns: { assignmentId: required('uuid'), ...periodColumns },
+  joins: planJoins,
+  scope: noRecords,
+});
+
+const assignmentExceptionsTable = defineTable({
+  name: 'assignmentExceptions',
+  columns: { assignmentId: required('uuid'), ...exceptionColumns },
+  joins: {
+    ...planJoins,
+    recurrence: joined('assignmentId', 'assignments', 'recurrence'),
+  },
+  scope: noRecords,
+});
+
+export const scheduleTables = [
+  assignmentsTable,
+  assignmentPeriodsTable,
+  assignmentExceptionsTable,
+];

@@ -2,21 +2,31 @@ CREATE TABLE assignments (
   id uuid NOT NULL,
   org_id uuid NOT NULL,
   created_at timestamptz(3) NOT NULL,
-  staff_id uuid NOT NULL,
+  staff_id uuid,
   client_ids jsonb NOT NULL,
+  client_count integer NOT NULL,
   service_id uuid,
   site_id uuid,
+  picture text,
   start timestamptz(3) NOT NULL,
   "end" timestamptz(3) NOT NULL,
   recurrence text,
+  first_date date,
+  last_date date,
+  title bytea,
   note bytea NOT NULL,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, staff_id) REFERENCES staff,
   FOREIGN KEY (org_id, service_id) REFERENCES services,
   FOREIGN KEY (org_id, site_id) REFERENCES sites,
-  CHECK ("end" > start)
+  CHECK ("end" > start),
+  CHECK (last_date >= first_date),
+  CHECK (staff_id IS NOT NULL OR service_id IS NULL)
 );
-CREATE INDEX ON assignments (org_id, staff_id, start);
+CREATE INDEX ON assignments (org_id, start, id);
+CREATE INDEX ON assignments (org_id, staff_id, start, id);
+CREATE INDEX ON assignments (org_id, last_date) WHERE recurrence IS NOT NULL;
+CREATE INDEX ON assignments (org_id, staff_id, last_date) WHERE recurrence IS NOT NULL;
 CALL enable_organization_security('assignments');
 
 CREATE DOMAIN latitude AS float8 CHECK (VALUE BETWEEN -90 AND 90);

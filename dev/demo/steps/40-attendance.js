@@ -1,0 +1,54 @@
+import { addDays, addMinutes } from '../../../rules/time.js';
+
+async function attendGroup({ users, sites, clock }, occurrence, client, delay) {
+  const { lat, lng } = sites.dayProgram.address;
+  const clockOutAt = addMinutes(occurrence.end, 2);
+  clock.setTime(clockOutAt);
+  const shift = await users.dsp.ok.post('/shifts', {
+    assignmentId: occurrence.assignmentId,
+    occurrenceStart: occurrence.occurrenceStart,
+    clientId: client.id,
+    clockInAt: addMinutes(occurrence.start, delay),
+    clockInLat: lat,
+    clockInLng: lng,
+    clockInAccuracyM: 11,
+  });
+  await users.dsp.ok.post(`/shifts/${shift.id}/clock-out`, {
+    clockOutAt,
+    clockOutLat: lat,
+    clockOutLng: lng,
+  });
+  const [firstName] = client.displayName.split(' ');
+  const log = await users.dsp.ok.post('/service-logs', {
+    shiftId: shift.id,
+    narrative: `${firstName} measured the ingredients at cooking club, took turns at the counter and helped to clear the table.`,
+    submittedAt: clockOutAt,
+  });
+  await users.manager.ok.post(`/service-logs/${log.id}/approve`);
+}
+
+/** Works the past days of the group. On the second, one is absent and one is late. */
+export default async function seedAttendance(demo) {
+  const { users, clients, today } = demo;
+  const { items } = await users.dsp.ok.get('/schedule', {
+    from: addDays(today, -7),
+    to: addDays(today, -1),
+  });
+  const groups = items.filter(occurrence => occurrence.groupId);
+  for (const [index, occurrence] of groups.entries()) {
+    const { assignmentId, occurrenceStart } = occurrence;
+    for (const client of occurrence.clients) {
+      if (index === 1 && client.id === clients.marcus.id) {
+        await users.dsp.ok.post('/attendance/absences', {
+          assignmentId,
+          occurrenceStart,
+          clientId: client.id,
+          absent: true,
+        });
+      } else {
+        const isLate = index === 1 && client.id === clients.grace.id;
+        await attendGroup(demo, occurrence, client, isLate ? 25 : 1);
+      }
+    }
+  }
+}

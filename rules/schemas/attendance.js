@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { createDateRangeSchema, idSchema, instantSchema } from './common.js';
+import { personFilterShape } from './schedule.js';
+import { clockOutSchema } from './shifts.js';
+
+export const attendanceQuerySchema = createDateRangeSchema({
+  by: z.enum(['client', 'staff']).default('client'),
+  ...personFilterShape,
+});
+
+const rosterShape = { assignmentId: idSchema, occurrenceStart: instantSchema };
+
+export const absenceSchema = z.object({
+  ...rosterShape,
+  clientId: idSchema,
+  absent: z.boolean(),
+  offline: z.boolean().default(false),
+});
+
+export const departureSchema = clockOutSchema.extend({
+  ...rosterShape,
+  shiftId: idSchema,
+});

@@ -1,0 +1,90 @@
+// Which occurrences a change or a cancellation applies to. Worked ones never change.
+import max from 'lodash/max.js';
+import { addDays } from '../../../rules/time.js';
+import {
+  ConflictError,
+  FieldError,
+  ForbiddenError,
+} from '../../http/errors.js';
+import { Calendar } from './Calendar.js';
+import { loadSeries } from './series.js';
+
+async function findLastWorkedDate({ orgStore }, calendar, assignmentId) {
+  const shift = await orgStore.shifts.find(
+    { assignmentId, occurrenceStart: { ne: null } },
+    { sort: 'occurrenceStart', direction: 'desc', fields: ['occurrenceStart'] },
+  );
+  return shift && calendar.getDate(shift.occurrenceStart);
+}
+
+async function requireUnworked(
+  { orgStore },
+  { assignmentId, occurrenceStart },
+) {
+  if (await orgStore.shifts.count({ assignmentId, occurrenceStart })) {
+    throw new ConflictError('occurrence_worked');
+  }
+}
+
+/** "All" starts after what is history: the worked occurrences and the missed ones. */
+async function findFirstOpenDate(context, calendar, series) {
+  const { today, now } = context;
+  const lastWorkedDate = await findLastWorkedDate(context, calendar, series.id);
+  const hasEndedToday = calendar.findOccurrence(series, today)?.end <= now;
+  return max([
+    addDays(today, hasEndedToday ? 1 : 0),
+    lastWorkedDate && addDays(lastWorkedDate, 1),
+  ]);
+}
+
+async function findFromDate(context, { calendar, series, scope, occurrence }) {
+  if (scope === 'all') {
+    return findFirstOpenDate(context, calendar, series);
+  }
+  await requireUnworked(context, occurrence);
+  if (
+    scope === 'following' &&
+    (await findLastWorkedDate(context, calendar, series.id)) >
+      occurrence.ruleDate
+  ) {
+    throw new ConflictError('later_occurrence_worked');
+  }
+  return occurrence.ruleDate;
+}
+
+function requireWholeGroup({ actor }, plans) {
+  const isOnCaseload = id => actor.clientIds.includes(id);
+  if (
+    actor.role !== 'admin' &&
+    !plans.every(plan => plan.clientIds.every(isOnCaseload))
+  ) {
+    throw new ForbiddenError('group_outside_caseload');
+  }
+}
+
+/**
+ * Resolves `{ scope, occurrenceStart }` against the `:id` assignment. The scope
+ * is by default `this` with an `occurrenceStart`, and `all` without one. It
+ * becomes `single` for an assignment that has never repeated.
+ */
+export async function loadChangeTarget(context, request) {
+  const { organization, record } = context;
+  const calendar = new Calendar(organization.timezone);
+  const series = await loadSeries(context, record);
+  const isSingle = series.periods.every(period => !period.recurrence);
+  const occurrenceStart = isSingle ? record.start : request.occurrenceStart;
+  const defaultScope = occurrenceStart ? 'this' : 'all';
+  const scope = isSingle ? 'single' : (request.scope ?? defaultScope);
+  if (!occurrenceStart && scope !== 'all') {
+    throw new FieldError('occurrenceStart', 'required');
+  }
+  const occurrence =
+    occurrenceStart &&
+    calendar.findOccurrence(series, calendar.getDate(occurrenceStart));
+  if (occurrenceStart && !occurrence) {
+    throw new ConflictError('occurrence_gone');
+  }
+  requireWholeGroup(context, [record, occurrence].filter(Boolean));
+  const target = { calendar, series, scope, occurrence };
+  return { ...target, fromDate: await findFromDate(context, target) };
+}

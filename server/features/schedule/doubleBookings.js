@@ -1,0 +1,57 @@
+import intersection from 'lodash/intersection.js';
+import { groupByDate, isVisit, listDates } from '../../../rules/occurrences.js';
+import { countSharedMinutes } from './groups.js';
+
+/** A client's lunch during their visit is part of that visit. */
+const isActivityWithinVisit = (activity, visit) =>
+  !isVisit(activity) &&
+  isVisit(visit) &&
+  (!activity.staffId || activity.staffId === visit.staffId);
+
+/** Returns the ids of the people whom both occurrences claim at once. */
+function findClaimedIds(first, second) {
+  if (countSharedMinutes(first, second) <= 0) {
+    return [];
+  }
+  const clientIds = intersection(first.clientIds, second.clientIds);
+  const isNested =
+    isActivityWithinVisit(first, second) ||
+    isActivityWithinVisit(second, first);
+  if (isNested && clientIds.length > 0) {
+    return [];
+  }
+  const isSameStaff = first.staffId && first.staffId === second.staffId;
+  const isSameGroup = first.groupId && first.groupId === second.groupId;
+  return [
+    ...(isSameStaff ? [first.staffId] : []),
+    ...(isSameGroup ? [] : clientIds),
+  ];
+}
+
+/**
+ * Returns `{ personId, other, count }` for each person whom `proposed` books
+ * twice: the first conflicting one of `occurrences`, and how many of `proposed`
+ * have a conflict.
+ */
+export function findDoubleBookings(proposed, occurrences) {
+  const occurrencesByDate = groupByDate(occurrences);
+  const bookingsByPersonId = new Map();
+  for (const occurrence of proposed) {
+    const others = listDates(occurrence.date, occurrence.endDate)
+      .flatMap(date => occurrencesByDate.get(date) ?? [])
+      .filter(other => other.id !== occurrence.id);
+    for (const other of others) {
+      for (const personId of findClaimedIds(occurrence, other)) {
+        if (!bookingsByPersonId.has(personId)) {
+          bookingsByPersonId.set(personId, { other, proposedIds: new Set() });
+        }
+        bookingsByPersonId.get(personId).proposedIds.add(occurrence.id);
+      }
+    }
+  }
+  return [...bookingsByPersonId].map(([personId, { other, proposedIds }]) => ({
+    personId,
+    other,
+    count: proposedIds.size,
+  }));
+}

@@ -1,0 +1,71 @@
+// Each staff member has their own assignment. Their occurrences are one group when
+// they give the same service to a shared client for at least half of the shorter.
+import sortBy from 'lodash/sortBy.js';
+import { v5 as createNameId } from 'uuid';
+import { getPlannedMinutes, isVisit } from '../../../rules/occurrences.js';
+import { countMinutes } from '../../../rules/time.js';
+
+const GROUP_ID_NAMESPACE = '6f1d3c0a-52b7-4e0c-9a55-0c8f4e7b21d3';
+
+export const isGroupVisit = occurrence =>
+  isVisit(occurrence) && occurrence.clientIds.length > 1;
+
+export const countSharedMinutes = (first, second) =>
+  countMinutes(
+    first.start > second.start ? first.start : second.start,
+    first.end < second.end ? first.end : second.end,
+  );
+
+const areWorkedTogether = (first, second) =>
+  2 * countSharedMinutes(first, second) >=
+  Math.min(getPlannedMinutes(first), getPlannedMinutes(second));
+
+/**
+ * Returns a Map from the id of each group visit in `occurrences` to its group,
+ * `{ id, members }`. The id derives from the group's oldest assignment, so it
+ * stays the same when another staff member is added.
+ */
+export function formGroups(occurrences) {
+  const groupsByOccurrenceId = new Map();
+  const visitsByClientDate = new Map();
+  const visits = occurrences.filter(isGroupVisit);
+  for (const visit of sortBy(visits, ['createdAt', 'assignmentId'])) {
+    const keys = visit.clientIds.map(id => id + visit.date + visit.serviceId);
+    const partner = keys
+      .flatMap(key => visitsByClientDate.get(key) ?? [])
+      .find(candidate => areWorkedTogether(visit, candidate));
+    const group = groupsByOccurrenceId.get(partner?.id) ?? {
+      id: createNameId(visit.assignmentId + visit.ruleDate, GROUP_ID_NAMESPACE),
+      members: [],
+    };
+    group.members.push(visit);
+    groupsByOccurrenceId.set(visit.id, group);
+    for (const key of keys) {
+      visitsByClientDate.set(key, [
+        ...(visitsByClientDate.get(key) ?? []),
+        visit,
+      ]);
+    }
+  }
+  return groupsByOccurrenceId;
+}
+
+/** Sets `groupId`, and `coworkers`: the group's other occurrences that still stand. */
+export const attachGroups = (occurrences, groupsByOccurrenceId) =>
+  occurrences.map(occurrence => {
+    const group = groupsByOccurrenceId.get(occurrence.id);
+    const members = group && !occurrence.cancelled ? group.members : [];
+    return {
+      ...occurrence,
+      groupId: group?.id ?? null,
+      coworkers: members
+        .filter(({ id, cancelled }) => id !== occurrence.id && !cancelled)
+        .map(({ id, assignmentId, occurrenceStart, staffId, staffName }) => ({
+          id,
+          assignmentId,
+          occurrenceStart,
+          staffId,
+          staffName,
+        })),
+    };
+  });

@@ -1,0 +1,109 @@
+// Reads occurrences without the caller's scope. `presentOccurrences` applies it.
+import keyBy from 'lodash/keyBy.js';
+import { MAX_OCCURRENCE_DAYS } from '../../../rules/occurrences.js';
+import { addDays } from '../../../rules/time.js';
+import { createDayRangeFilter } from '../../store/filters.js';
+import { Calendar } from './Calendar.js';
+import { attachGroups, formGroups, isGroupVisit } from './groups.js';
+
+export const collectClientIds = occurrences => [
+  ...new Set(occurrences.flatMap(occurrence => occurrence.clientIds)),
+];
+
+/** Returns the plan filter for one staff member, one client, both or neither. */
+export const createPersonFilter = ({ staffId, clientId }) => ({
+  ...(staffId && { staffId }),
+  ...(clientId && { clientIds: { includesAny: [clientId] } }),
+});
+
+async function expandPlans({ orgStore, organization }, { from, to }, where) {
+  const { timezone } = organization;
+  const earliestDate = addDays(from, -MAX_OCCURRENCE_DAYS);
+  const touchesRange = {
+    ...createDayRangeFilter('start', { from: earliestDate, to }, timezone),
+    ...createDayRangeFilter('end', { from }, timezone),
+  };
+  const repeats = {
+    recurrence: { ne: null },
+    ...createDayRangeFilter('start', { to }, timezone),
+  };
+  const isInForce = {
+    or: [
+      { recurrence: null, ...touchesRange },
+      { ...repeats, lastDate: null },
+      { ...repeats, lastDate: { gte: earliestDate } },
+    ],
+  };
+  const periodQuery = { where: { and: [where, isInForce] } };
+  const assignments = await orgStore.assignments.findAll(periodQuery);
+  const periods = [
+    ...assignments.map(each => ({ ...each, assignmentId: each.id })),
+    ...(await orgStore.assignmentPeriods.findAll(periodQuery)),
+  ];
+  const exceptions = await orgStore.assignmentExceptions.findAll({
+    where: { and: [where, touchesRange] },
+  });
+  const replaced = await orgStore.assignmentExceptions.findAll({
+    where: {
+      assignmentId: { in: periods.map(period => period.assignmentId) },
+      ruleDate: { gte: earliestDate, lte: to },
+    },
+    fields: ['assignmentId', 'ruleDate'],
+  });
+  return new Calendar(timezone).listOccurrences(
+    { periods, exceptions, replaced },
+    { from, to },
+  );
+}
+
+/** Returns `occurrences`, which are in time order, with their groups. */
+export async function loadGroups(context, occurrences) {
+  const visits = occurrences.filter(isGroupVisit);
+  const candidates =
+    visits.length === 0
+      ? []
+      : await expandPlans(
+          context,
+          { from: visits[0].date, to: visits.at(-1).date },
+          {
+            clientCount: { gt: 1 },
+            serviceId: { in: [...new Set(visits.map(each => each.serviceId))] },
+          },
+        );
+  return attachGroups(occurrences, formGroups(candidates));
+}
+
+/** Keeps the clients who pass `isKept(clientId, occurrence)`, and drops emptied occurrences. */
+export const filterClients = (occurrences, isKept) =>
+  occurrences.flatMap(occurrence => {
+    const clientIds = occurrence.clientIds.filter(id => isKept(id, occurrence));
+    if (clientIds.length === occurrence.clientIds.length) {
+      return occurrence;
+    }
+    return clientIds.length > 0 ? { ...occurrence, clientIds } : [];
+  });
+
+async function removeDischargedClients({ orgStore }, occurrences) {
+  const clients = await orgStore.clients.findAll({
+    where: {
+      id: { in: collectClientIds(occurrences) },
+      dischargedOn: { ne: null },
+    },
+    fields: ['dischargedOn'],
+  });
+  const dischargedById = keyBy(clients, 'id');
+  return filterClients(
+    occurrences,
+    (id, { date }) =>
+      !dischargedById[id] || date <= dischargedById[id].dischargedOn,
+  );
+}
+
+/** Returns the occurrences that touch `range` and whose plan matches `where`. */
+export async function loadOccurrences(context, range, where = {}) {
+  const occurrences = await expandPlans(context, range, where);
+  return removeDischargedClients(
+    context,
+    await loadGroups(context, occurrences),
+  );
+}

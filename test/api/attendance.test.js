@@ -1,0 +1,182 @@
+import { addClient, createAgency } from '../support/agency.js';
+import { describeOnEachStore } from '../support/describeOnEachStore.js';
+import {
+  addColleague,
+  buildTimes,
+  listOccurrences,
+  scheduleOn,
+  toAgencyInstant,
+} from '../support/schedule.js';
+import {
+  buildClockIn,
+  buildClockOut,
+  startShift,
+  workShift,
+} from '../support/visits.js';
+
+const TODAY = '2026-10-14';
+
+describeOnEachStore('a group that two staff share', server => {
+  let agency, manager, dsp, colleague, ana, marcus, clientIds;
+  let ownRoster, colleagueRoster;
+
+  async function scheduleGroup(member, times) {
+    const values = { staffId: member.id, clientIds, ...times };
+    const { id, start } = await scheduleOn(agency, TODAY, values);
+    return { assignmentId: id, occurrenceStart: start };
+  }
+
+  beforeEach(async () => {
+    server.parts.clock.setTime(toAgencyInstant(TODAY, '12:00'));
+    agency = await createAgency(server);
+    ({ manager, dsp, client: ana } = agency);
+    marcus = await addClient(agency.admin, [dsp, manager]);
+    colleague = await addColleague(agency, [ana, marcus]);
+    clientIds = [ana.id, marcus.id];
+    ownRoster = await scheduleGroup(dsp);
+    colleagueRoster = await scheduleGroup(
+      colleague,
+      buildTimes(TODAY, '09:30'),
+    );
+  });
+
+  const buildArrival = (client, time = '09:00') => ({
+    ...ownRoster,
+    clientId: client.id,
+    clockInAt: toAgencyInstant(TODAY, time),
+  });
+  const markAbsent = (user, client) =>
+    user.post('/attendance/absences', {
+      ...ownRoster,
+      clientId: client.id,
+      absent: true,
+    });
+  const readRoster = async user => (await listOccurrences(user, TODAY))[0];
+  const readAttendance = (path, by) =>
+    manager.ok.get(path, { from: TODAY, to: TODAY, by });
+
+  test('has one groupId for both', async () => {
+    const [own, shared] = await Promise.all([dsp, colleague].map(readRoster));
+    expect(own.groupId).toEqual(expect.any(String));
+    expect(shared.groupId).toBe(own.groupId);
+  });
+
+  test('is another group for the staff who take over later', async () => {
+    await scheduleGroup(manager, buildTimes(TODAY, '10:45', '15:00'));
+    const [morning, afternoon] = await Promise.all(
+      [dsp, manager].map(readRoster),
+    );
+    expect(afternoon.groupId).not.toBe(morning.groupId);
+  });
+
+  test('gives each client a shift with no flag', async () => {
+    await startShift(agency, buildArrival(ana));
+    const shift = await workShift(agency, buildArrival(marcus));
+    expect(shift).toMatchObject({
+      groupId: (await readRoster(dsp)).groupId,
+      flags: [],
+    });
+  });
+
+  test("refuses the coworker's clock-in of a client who is already in", async () => {
+    await startShift(agency, buildArrival(ana));
+    const reply = await colleague.post(
+      '/shifts',
+      buildClockIn(agency, colleagueRoster),
+    );
+    expect(reply.body.code).toBe('already_clocked_in');
+  });
+
+  test("keeps and flags the coworker's offline shift for the same client", async () => {
+    await workShift(agency, buildArrival(ana));
+    const shift = await workShift(
+      { ...agency, dsp: colleague },
+      { ...buildArrival(ana), ...colleagueRoster, offline: true },
+    );
+    expect(shift.flags).toMatchObject([{ code: 'overlap' }]);
+  });
+
+  test('lets the coworker clock a client out', async () => {
+    const shift = await startShift(agency, buildArrival(ana));
+    const departure = {
+      ...colleagueRoster,
+      shiftId: shift.id,
+      ...buildClockOut(shift, 45),
+    };
+    await colleague.ok.post('/attendance/departures', departure);
+    expect((await dsp.ok.get(`/shifts/${shift.id}`)).minutes).toBe(45);
+  });
+
+  test("doesn't let the coworker end a shift outside the group", async () => {
+    const shift = await startShift(agency);
+    const departure = {
+      ...colleagueRoster,
+      shiftId: shift.id,
+      ...buildClockOut(shift, 45),
+    };
+    expect(
+      (await colleague.post('/attendance/departures', departure)).status,
+    ).toBe(404);
+  });
+
+  test('shows an absence to the coworker', async () => {
+    await markAbsent(dsp, marcus);
+    expect((await readRoster(colleague)).absentClientIds).toEqual([marcus.id]);
+  });
+
+  test('drops the absence when the client arrives', async () => {
+    await markAbsent(dsp, marcus);
+    await startShift(agency, buildArrival(marcus));
+    expect((await readRoster(dsp)).absentClientIds).toEqual([]);
+  });
+
+  test("counts once in each client's attendance", async () => {
+    await workShift(agency, { ...buildArrival(ana, '09:20'), minutes: 100 });
+    await markAbsent(dsp, marcus);
+    expect((await readAttendance('/attendance', 'client')).items).toMatchObject(
+      [
+        {
+          name: 'Ana Rivera',
+          plannedMinutes: 120,
+          workedMinutes: 100,
+          counts: { late: 1, onTime: 0 },
+        },
+        { name: 'Marcus Bell', workedMinutes: 0, counts: { absent: 1 } },
+      ],
+    );
+  });
+
+  test("counts shared minutes once in a staff member's attendance", async () => {
+    await workShift(agency, { ...buildArrival(ana), minutes: 60 });
+    await workShift(agency, { ...buildArrival(marcus, '09:30'), minutes: 60 });
+    expect((await readAttendance('/attendance', 'staff')).items).toMatchObject([
+      { name: 'Luis Hernández', counts: { covered: 1 } },
+      {
+        name: 'Maya Thompson',
+        workedMinutes: 90,
+        counts: { onTime: 1, unscheduled: 0 },
+      },
+    ]);
+  });
+
+  test('is exported as CSV, beside an unscheduled visit', async () => {
+    await workShift(agency, {
+      clockInAt: toAgencyInstant(TODAY, '11:15'),
+      minutes: 30,
+    });
+    const csv = String(
+      await readAttendance('/attendance/visits.csv', 'client'),
+    );
+    expect(csv.trim().split('\n').slice(1)).toEqual([
+      '2026-10-14,Ana Rivera,Maya Thompson,Personal care,Missed,09:00,11:00,,,120,0',
+      '2026-10-14,Marcus Bell,Maya Thompson,Personal care,Missed,09:00,11:00,,,120,0',
+      '2026-10-14,Ana Rivera,Maya Thompson,Personal care,Unscheduled,,,11:15,11:45,0,30',
+    ]);
+  });
+
+  test("doesn't open the attendance view to a DSP", async () => {
+    expect(
+      (await dsp.get('/attendance', { from: TODAY, to: TODAY })).status,
+    ).toBe(403);
+  });
+});
