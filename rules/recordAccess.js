@@ -2,7 +2,7 @@
 import { hasPermission } from './permissions.js';
 
 export const isOwnRecord = (user, record) =>
-  [record.authorId, record.staffId].includes(user.id);
+  [record.authorId, record.staffId, record.reporterId].includes(user.id);
 
 /** A draft is its author's to change. Once returned, a reviewer may correct it. */
 export const canEditDraft = (user, record, reviewPermission) =>

@@ -7,7 +7,6 @@ import {
   reasonBodySchema,
 } from '../../../rules/schemas/common.js';
 import { submissionSchema } from '../../../rules/schemas/records.js';
-import { extractChanges } from '../../http/patch.js';
 import { createClientNameFilter } from '../clients/queries.js';
 import { approveMany } from './approveMany.js';
 import { reviewListFields } from './columns.js';
@@ -15,10 +14,9 @@ import {
   approveRecord,
   clampToNow,
   deleteDraft,
+  patchDraft,
   rejectRecord,
-  requireEditableDraft,
   submitRecord,
-  updateDraft,
   voidRecord,
 } from './transitions.js';
 
@@ -119,16 +117,8 @@ export const createDraftRoutes = (recordType, patchSchema) => [
     body: patchSchema,
     audit: `${recordType.name}.update`,
     present: recordType.present,
-    handler(context) {
-      const { record, body } = context;
-      requireEditableDraft(context, recordType, record);
-      return updateDraft(
-        context,
-        recordType,
-        record,
-        extractChanges(record, body),
-      );
-    },
+    handler: context =>
+      patchDraft(context, recordType, context.record, context.body),
   },
   {
     method: 'DELETE',
@@ -172,6 +162,17 @@ export const createVoidRoute = recordType =>
     handler: context =>
       voidRecord(context, recordType, context.record, context.body.reason),
   });
+
+/** `exportRecord(context)` returns the PDF's `FileResponse`. */
+export const createExportRoute = (recordType, exportRecord) => ({
+  method: 'GET',
+  url: `${recordType.path}/:id/pdf`,
+  summary: 'Export as a PDF',
+  permission: [recordType.authorPermission, recordType.reviewPermission],
+  table: recordType.table,
+  audit: `${recordType.name}.export`,
+  handler: exportRecord,
+});
 
 export const createApproveRoutes = recordType => [
   createActionRoute(recordType, 'approve', {

@@ -1,5 +1,6 @@
 // A `recordType` is `{ name, table, transitions, reviewPermission }`, with
-// a `submissionSchema` that a record must match in order to be submitted.
+// a `submissionSchema` that a record must match in order to be submitted, and
+// optionally `deriveFields(context, record)` for columns that follow from others.
 //
 // Each action emits `<name>.transitioning` with `{ record, action }` before the
 // change, where a listener may refuse it, and `<name>.transitioned` after it.
@@ -10,6 +11,7 @@ import {
 } from '../../../rules/recordAccess.js';
 import { getNextStatus } from '../../../rules/statusTransitions.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { extractChanges } from '../../http/patch.js';
 import { parseInput } from '../../http/requestInput.js';
 import { findMembersWithPermission } from '../staff/members.js';
 
@@ -71,8 +73,15 @@ export function updateDraft(context, recordType, record, changes) {
   };
   return orgStore[recordType.table].update(record.id, {
     ...changes,
+    ...recordType.deriveFields?.(context, { ...record, ...changes }),
     ...takeover,
   });
+}
+
+/** Authorizes and applies a PATCH `body` to the locked draft `record`. */
+export function patchDraft(context, recordType, record, body) {
+  requireEditableDraft(context, recordType, record);
+  return updateDraft(context, recordType, record, extractChanges(record, body));
 }
 
 /** The history has the time of arrival; `submittedAt` may be the device's. */

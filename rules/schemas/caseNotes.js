@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import {
+  contentLanguageSchema,
+  createPatchSchema,
+  dateSchema,
+  idSchema,
+  narrativeSchema,
+} from './common.js';
+import { createRecordQuerySchema, newRecordSchema } from './records.js';
+
+export const caseNoteTypes = ['case_note', 'progress_summary'];
+export const caseNoteStatuses = ['draft', 'submitted', 'approved'];
+
+/** A draft may lack any of these. */
+export const caseNoteDraftSchema = z
+  .object({
+    type: z.enum(caseNoteTypes),
+    serviceDate: dateSchema,
+    language: contentLanguageSchema,
+    body: narrativeSchema,
+  })
+  .partial();
+
+export const newCaseNoteSchema = newRecordSchema.extend({
+  ...caseNoteDraftSchema.shape,
+  clientId: idSchema,
+  aiGenerated: z.boolean().optional(),
+});
+
+export const caseNotePatchSchema = createPatchSchema(caseNoteDraftSchema.shape);
+
+export const caseNoteQuerySchema = createRecordQuerySchema(
+  caseNoteStatuses,
+).extend({ type: z.enum(caseNoteTypes).optional() });
+
+/** What a note must have before it can be submitted. */
+export const caseNoteSubmissionSchema = caseNoteDraftSchema.extend({
+  body: narrativeSchema.regex(/\S/, 'validation.required'),
+});

@@ -1,0 +1,33 @@
+// What case notes and incidents share: both are written about a client, with no
+// shift to authorize them.
+import { authorizeFieldWork } from '../shifts/authorizeFieldWork.js';
+
+/**
+ * Throws a 404 unless the client is on the caller's caseload today, or was on
+ * `serviceDate`. A `createdAt` in the past marks a record from an outbox.
+ */
+export async function authorizeClientRecord(context, record) {
+  const { clientId, serviceDate, createdAt } = record;
+  if (!context.actor.clientIds.includes(clientId)) {
+    await authorizeFieldWork(context, {
+      clientId,
+      date: serviceDate < context.today ? serviceDate : context.today,
+      offline: createdAt < context.now,
+    });
+  }
+}
+
+/** Returns the caller's drafts, which a device needs in order to edit offline. */
+export const findOwnDrafts = ({ store, actor }, recordType) =>
+  store[recordType.table].findAll({
+    where: { authorId: actor.id, status: 'draft', voidedAt: null },
+    sort: 'createdAt',
+    direction: 'desc',
+  });
+
+/** Builds the counter of the records that wait for review. */
+export const createSubmittedCounter = recordType => ({
+  permission: recordType.reviewPermission,
+  count: ({ store }) =>
+    store[recordType.table].count({ status: 'submitted', voidedAt: null }),
+});
