@@ -1,0 +1,28 @@
+import pickBy from 'lodash/pickBy.js';
+import {
+  readEncryptedFile,
+  writeEncryptedFile,
+} from '../../store/encryptedFiles.js';
+
+/** Returns a PDF's own bytes, or an image's rendition. */
+export const readAsPdf = (runtime, document) =>
+  readEncryptedFile(runtime, document.renditionPath ?? document.storagePath);
+
+/**
+ * Stores each present value of `contents`, and calls `save` with their paths
+ * under the same keys. If a write or `save` fails, the files are removed.
+ */
+export async function saveWithFiles(runtime, orgId, contents, save) {
+  const paths = {};
+  try {
+    for (const [key, bytes] of Object.entries(pickBy(contents))) {
+      paths[key] = await writeEncryptedFile(runtime, orgId, bytes);
+    }
+    return await save(paths);
+  } catch (error) {
+    await Promise.all(
+      Object.values(paths).map(path => runtime.parts.files.remove(path)),
+    );
+    throw error;
+  }
+}
