@@ -49,10 +49,12 @@ const limbBoxes = {
   foot: createBox(72, 452, 48, 48),
 };
 
+/** Returns the person's hands from the viewer's left to the viewer's right. */
+export const getHandOrder = side =>
+  side === 'front' ? ['right', 'left'] : ['left', 'right'];
+
 function buildRegionBoxes(side) {
-  // Seen from the front, the person's right is on the viewer's left.
-  const [viewerLeft, viewerRight] =
-    side === 'front' ? ['right', 'left'] : ['left', 'right'];
+  const [viewerLeft, viewerRight] = getHandOrder(side);
   return Object.fromEntries([
     ...centralRegions.map(region => [region[side], region.box]),
     ...Object.entries(limbBoxes).flatMap(([limb, box]) => [

@@ -62,6 +62,43 @@ export const describeGoalTarget = (locale, { measure, target }) =>
     value: describeGoalValue(locale, measure, target),
   });
 
+/** Takes a goal's figures, as `summarizeGoal` returns them. */
+export const describeGoalProgress = (
+  { translate },
+  { days, onTargetDayCount },
+) =>
+  days.length > 0
+    ? translate('goalTerms.daysOnTarget', {
+        onTarget: onTargetDayCount,
+        count: days.length,
+      })
+    : translate('goalTerms.noData');
+
+export const describeMood = ({ translate }, value) =>
+  translate(`goalTerms.moods.${Math.round(value)}`);
+
+/** Takes a behavior's figures, as `summarizeBehavior` returns them. */
+export function describeBehaviorFigures({ translate, format }, figures) {
+  const { count, averageIntensity, totalMinutes } = figures;
+  if (count === 0) {
+    return translate('goalTerms.noData');
+  }
+  return [
+    translate('goalTerms.times', { count }),
+    totalMinutes > 0 &&
+      translate('goalTerms.totalDuration', {
+        duration: format.toDuration(totalMinutes),
+      }),
+    translate('goalTerms.averageIntensity', {
+      intensity: translate(
+        `goalTerms.intensities.${Math.round(averageIntensity)}`,
+      ),
+    }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 /** Describes the `value` of one observation of a goal. */
 export const describeGoalEntry = (locale, measure, value) =>
   measure === 'done'
@@ -83,7 +120,7 @@ export function describeObservation(locale, observation) {
   if (kind === 'mood') {
     return {
       subject: translate('goalTerms.mood'),
-      result: translate(`goalTerms.moods.${value}`),
+      result: describeMood(locale, value),
       details: [],
     };
   }

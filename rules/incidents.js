@@ -29,6 +29,9 @@ export const incidentTypes = [
   'other',
 ];
 
+/** States want these reported whatever severity the reporter chose. */
+export const seriousTypes = ['abuse', 'neglect', 'exploitation', 'death'];
+
 export const injuryKinds = [
   'bruise',
   'scrape',

@@ -10,7 +10,8 @@ import sumBy from 'lodash/sumBy.js';
 import { goalMeasures } from './goals.js';
 import { addDays, countDays, getWeekStart } from './time.js';
 
-export const HOURS_PER_DAY_PART = 3;
+export const HOURS_PER_DAY_PART = 2;
+const MOVING_AVERAGE_DAYS = 7;
 
 function summarizeDays(totals, getDayValue) {
   const days = sortBy(totals, 'date').map(total => ({
@@ -29,6 +30,15 @@ export function summarizeGoal(goal, totals) {
 
 export const summarizeMood = totals =>
   summarizeDays(totals, ({ value, count }) => value / count);
+
+/** Adds to each of the sorted `days` the mean of its last seven dates that have data. */
+export const addMovingAverages = days =>
+  days.map((day, index) => {
+    const recentDays = days
+      .slice(Math.max(index + 1 - MOVING_AVERAGE_DAYS, 0), index + 1)
+      .filter(({ date }) => countDays(date, day.date) < MOVING_AVERAGE_DAYS);
+    return { ...day, movingAverage: meanBy(recentDays, 'value') };
+  });
 
 /**
  * Returns `{ weekStart, count }` for each week that touches `from` through `to`.

@@ -15,9 +15,9 @@ export const supportPlans = {
         progress: [1.9, 4.4],
       },
       {
-        outcome: 'Take her morning medicine on time',
+        outcome: 'Wash her hands before handling food',
         instructions:
-          'Done means that she went to the pill organizer when her alarm rang.',
+          'Done means that she went to the sink without a reminder.',
         measure: 'done',
         target: 80,
         progress: [0.45, 0.95],
@@ -86,8 +86,8 @@ export const supportPlans = {
     mood: [4.1, 3.3],
     goals: [
       {
-        outcome: 'Check his blood sugar before meals',
-        instructions: 'Done means that he started without a reminder.',
+        outcome: 'Choose water or a sugar-free drink',
+        instructions: 'Offer two drinks, and let him choose without comment.',
         measure: 'done',
         target: 90,
         progress: [0.6, 0.8],

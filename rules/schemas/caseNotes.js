@@ -27,7 +27,10 @@ export const newCaseNoteSchema = newRecordSchema.extend({
   aiGenerated: z.boolean().optional(),
 });
 
-export const caseNotePatchSchema = createPatchSchema(caseNoteDraftSchema.shape);
+/** The type is fixed, since it decides who may read a generated note. */
+export const caseNotePatchSchema = createPatchSchema(
+  caseNoteDraftSchema.omit({ type: true }).shape,
+);
 
 export const caseNoteQuerySchema = createRecordQuerySchema(
   caseNoteStatuses,

@@ -66,8 +66,8 @@ export const planItemQuerySchema = pageQuerySchema.extend({
 const behaviorDetailsShape = {
   value: z.literal(intensityLevels),
   durationMinutes: createRangeSchema([1, MINUTES_PER_DAY]).nullish(),
-  antecedent: remarkSchema.optional(),
-  intervention: remarkSchema.optional(),
+  antecedent: remarkSchema.nullish(),
+  intervention: remarkSchema.nullish(),
 };
 
 const observationSchema = newItemSchema.extend({

@@ -2,8 +2,13 @@ import fc from 'fast-check';
 import sumBy from 'lodash/sumBy.js';
 import { BODY_WIDTH, getInjuryMarkers } from '../../rules/bodyOutline.js';
 import { getPendingDeadlines } from '../../rules/incidentDeadlines.js';
+import { getPreviousQuarter } from '../../rules/periods.js';
 import { addDays } from '../../rules/time.js';
-import { countByWeek, summarizeGoal } from '../../rules/trends.js';
+import {
+  addMovingAverages,
+  countByWeek,
+  summarizeGoal,
+} from '../../rules/trends.js';
 
 describe('summarizeGoal', () => {
   test.each([
@@ -29,6 +34,22 @@ describe('summarizeGoal', () => {
 
   test('a period with no entries has no average', () => {
     expect(summarizeGoal({ measure: 'count' }, []).average).toBeNull();
+  });
+});
+
+test('a moving average ignores gaps, and days more than a week old', () => {
+  const days = addMovingAverages([
+    { date: '2026-03-01', value: 10 },
+    { date: '2026-03-07', value: 20 },
+    { date: '2026-03-08', value: 40 },
+  ]);
+  expect(days.map(day => day.movingAverage)).toEqual([10, 15, 30]);
+});
+
+test('the quarter before January is in the previous year', () => {
+  expect(getPreviousQuarter('2027-01-01')).toEqual({
+    from: '2026-10-01',
+    to: '2026-12-31',
   });
 });
 

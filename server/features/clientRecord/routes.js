@@ -3,6 +3,7 @@ import {
   createDateRangeSchema,
   pageQuerySchema,
 } from '../../../rules/schemas/common.js';
+import { exportAuditPacket } from './auditPacket.js';
 import { findCareTeams } from './careTeams.js';
 import { computeClientFigures } from './figures.js';
 import { listTimeline } from './timeline.js';
@@ -37,5 +38,16 @@ export const clientRecordRoutes = [
     query: createDateRangeSchema(),
     handler: context =>
       computeClientFigures(context, context.record.id, context.query),
+  },
+  {
+    ...clientReadRoute,
+    url: '/clients/:id/audit-packet',
+    summary:
+      "Export a period's logs, goal data, notes and incidents as one PDF",
+    permission: 'record-review',
+    query: createDateRangeSchema(),
+    transaction: false,
+    audit: 'auditPacket.export',
+    handler: exportAuditPacket,
   },
 ];

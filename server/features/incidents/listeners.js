@@ -1,4 +1,4 @@
-import { urgentSeverities } from '../../../rules/incidents.js';
+import { seriousTypes, urgentSeverities } from '../../../rules/incidents.js';
 import {
   incidentDraftSchema,
   incidentTimeFields,
@@ -10,12 +10,11 @@ import { assignReviewers } from './assignReviewers.js';
 import { findDeadlineRules } from './deadlines.js';
 import { incidentType } from './recordType.js';
 
-// Most states allow 24 hours. The organization replaces this with its own rules.
-const starterRule = {
-  name: 'State or county agency',
-  severities: urgentSeverities,
-  hours: 24,
-};
+// Many states allow 24 hours. The organization replaces these with its own rules.
+const starterRules = [
+  { severities: urgentSeverities },
+  { severities: ['low', 'medium'], types: seriousTypes },
+].map(filter => ({ name: 'State or county agency', hours: 24, ...filter }));
 
 /** A device whose clock is ahead is judged by that clock, so its report is kept. */
 function requirePastTimes({ now, clockSkewMs, translate }, incident) {
@@ -30,7 +29,7 @@ function requirePastTimes({ now, clockSkewMs, translate }, incident) {
 
 export const incidentListeners = {
   'organization.created': ({ store }) =>
-    store.deadlineRules.insertMany([starterRule]),
+    store.deadlineRules.insertMany(starterRules),
   'incident.transitioning': (context, { record, action }) => {
     if (action === 'submit') {
       requirePastTimes(context, record);

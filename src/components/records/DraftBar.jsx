@@ -5,7 +5,7 @@ import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 
 /** An author's "Save draft" and, with `onSubmit`, "Submit". Both then close the screen. */
-const DraftBar = ({ onSave, onSubmit, submitLabel }) => {
+const DraftBar = ({ onSave, onSubmit, submitLabel, submittedMessage }) => {
   const { t } = useTranslation();
   const { notifyQueued } = useNotifier();
   const closeScreen = useCloseScreen();
@@ -26,7 +26,10 @@ const DraftBar = ({ onSave, onSubmit, submitLabel }) => {
       {onSubmit && (
         <Button
           label={submitLabel ?? t('records.submit')}
-          onPress={createHandler(onSubmit, t('records.submitted'))}
+          onPress={createHandler(
+            onSubmit,
+            submittedMessage ?? t('records.submitted'),
+          )}
         />
       )}
     </ButtonRow>

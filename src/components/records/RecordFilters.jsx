@@ -10,7 +10,7 @@ const sortFields = ['serviceDate', 'createdAt', 'submittedAt'];
 const includeFormerStaff = { active: undefined };
 
 /** `filters` comes from `useRecordList`. `children` go below the filters. */
-const RecordFilters = ({ filters, statuses, children }) => {
+const RecordFilters = ({ filters, statuses, serviceDateLabel, children }) => {
   const { t } = useTranslation();
   return (
     <Stack gap="sm">
@@ -25,7 +25,9 @@ const RecordFilters = ({ filters, statuses, children }) => {
           label={t('records.sortBy')}
           options={sortFields.map(value => ({
             value,
-            label: t(`records.sorts.${value}`),
+            label:
+              (value === 'serviceDate' && serviceDateLabel) ||
+              t(`records.sorts.${value}`),
           }))}
           value={filters.sort}
           onChange={filters.setSort}

@@ -6,8 +6,8 @@ import { PaneContext } from '../../components/common/PaneContext';
 import QueryScreen from '../../components/common/QueryScreen';
 import Screen from '../../components/common/Screen';
 import Tabs from '../../components/common/Tabs';
+import { useClient } from '../../hooks/useClient';
 import { useSlotEntries } from '../../hooks/useSlotEntries';
-import { useClient } from './useClient';
 
 /**
  * `tab` is the `name` of an entry of the slot `client.tabs`. An entry whose

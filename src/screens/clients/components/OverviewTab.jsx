@@ -3,8 +3,11 @@ import Columns from '../../../components/common/Columns';
 import Slot from '../../../components/common/Slot';
 import Stack from '../../../components/common/Stack';
 import AddressesCard from './AddressesCard';
+import CareTeamCard from './CareTeamCard';
 import ContactsCard from './ContactsCard';
+import NextVisitsCard from './NextVisitsCard';
 import ProfileCard from './ProfileCard';
+import TimelineCard from './TimelineCard';
 
 /** The face sheet. */
 const OverviewTab = ({ client }) => (
@@ -15,9 +18,12 @@ const OverviewTab = ({ client }) => (
         <ProfileCard client={client} />
         <ContactsCard contacts={client.contacts} />
         <AddressesCard addresses={client.addresses} />
+        <CareTeamCard clientId={client.id} />
+        <NextVisitsCard clientId={client.id} />
       </Stack>
       <Stack gap="lg">
         <Slot name="client.overview" client={client} />
+        <TimelineCard clientId={client.id} />
       </Stack>
     </Columns>
   </>

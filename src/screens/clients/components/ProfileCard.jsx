@@ -13,6 +13,7 @@ import StatusPill from '../../../components/common/StatusPill';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { usePermission } from '../../../hooks/useProfile';
+import ClientActions from './ClientActions';
 import DischargedPill from './DischargedPill';
 
 const ProfileCard = ({ client }) => {
@@ -64,6 +65,7 @@ const ProfileCard = ({ client }) => {
         )}
       </Row>
       <FactList facts={facts} />
+      <ClientActions clientId={id} />
     </Card>
   );
 };

@@ -1,9 +1,9 @@
-import { useClientQuery } from '../../api/directoryApi';
-import { useFieldData } from '../../hooks/useFieldData';
+import { useClientQuery } from '../api/directoryApi';
+import { useFieldData } from './useFieldData';
 
 /** The query for a client. The device's face sheet answers until the server does. */
 export function useClient(id) {
-  const query = useClientQuery(id);
+  const query = useClientQuery(id, { skip: !id });
   const faceSheet = useFieldData().data?.clients.find(each => each.id === id);
   const isWithdrawn = [403, 404].includes(query.error?.status);
   return isWithdrawn ? query : { ...query, data: query.data ?? faceSheet };

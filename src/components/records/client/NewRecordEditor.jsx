@@ -1,0 +1,98 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v7 as createId } from 'uuid';
+import * as z from 'zod';
+import { idSchema, nameSchema } from '../../../../rules/schemas/common';
+import { useClient } from '../../../hooks/useClient';
+import { useDraftActions } from '../../../hooks/useDraftActions';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { getNow } from '../../../hooks/useNow';
+import Screen from '../../common/Screen';
+import Slot from '../../common/Slot';
+import FormField from '../../fields/FormField';
+import { clientSource } from '../../fields/pickerSources';
+import RecordPicker from '../../fields/RecordPicker';
+import DraftBar from '../DraftBar';
+import { useStartingText } from './useStartRecord';
+
+const pickedClientSchema = z.object({
+  client: z.object({ id: idSchema, displayName: nameSchema }),
+});
+
+/**
+ * Writes a record with `<FieldsComponent form clientId isNew />`.
+ * `getPreview(values)` returns the fields that the server will add, which screens
+ * need until then. Without `clientName`, the name of `clientId` is looked up.
+ */
+const NewRecordEditor = ({
+  recordType,
+  clientId,
+  clientName,
+  emptyValues,
+  getPreview,
+  FieldsComponent,
+}) => {
+  const { listName } = recordType;
+  const { t } = useTranslation();
+  const { createDraft } = useDraftActions(recordType);
+  const { data: givenClient } = useClient(clientId);
+  const displayName = givenClient?.displayName ?? clientName;
+  const form = useDraftForm({
+    draftKey: [recordType.name, 'new', clientId].join(':'),
+    schema: pickedClientSchema.and(recordType.draftSchema),
+    defaultValues: {
+      ...emptyValues,
+      client: displayName ? { id: clientId, displayName } : null,
+    },
+  });
+  const pickedClient = useWatch({ control: form.control, name: 'client' });
+  useStartingText(recordType, form);
+
+  const createRecord = ({ client, ...values }, status) =>
+    createDraft(
+      {
+        id: createId(),
+        clientName: client.displayName,
+        status,
+        ...getPreview?.(values),
+      },
+      { ...values, clientId: client.id },
+    );
+  const save = form.createSubmitHandler(values =>
+    createRecord(values, 'draft'),
+  );
+  const submit = form.createSubmitHandler(
+    values => createRecord({ ...values, submittedAt: getNow() }, 'submitted'),
+    pickedClientSchema.and(recordType.submissionSchema),
+  );
+
+  return (
+    <Screen
+      title={t(`${listName}.newTitle`)}
+      footer={
+        <DraftBar
+          onSave={save}
+          onSubmit={submit}
+          submitLabel={t(`${listName}.submit`)}
+          submittedMessage={t(`${listName}.submitted`)}
+        />
+      }
+    >
+      <FormField
+        form={form}
+        name="client"
+        as={RecordPicker}
+        source={clientSource}
+        label={t('terms.labels.client')}
+      />
+      <Slot
+        name="record.composeTool"
+        type={recordType.composeType}
+        client={pickedClient}
+      />
+      <FieldsComponent form={form} clientId={pickedClient?.id} isNew />
+    </Screen>
+  );
+};
+
+export default NewRecordEditor;

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import ClientRecordPills from '../../../components/records/client/ClientRecordPills';
+import DraftEditor from '../../../components/records/client/DraftEditor';
+import { caseNoteType } from '../caseNoteType';
+import CaseNoteFields from './CaseNoteFields';
+
+const CaseNoteEditor = ({ record: note }) => {
+  const { t } = useTranslation();
+  return (
+    <DraftEditor
+      recordType={caseNoteType}
+      record={note}
+      typeLabel={t(`caseNoteTypes.${note.type}`)}
+      pills={<ClientRecordPills record={note} />}
+      FieldsComponent={CaseNoteFields}
+    />
+  );
+};
+
+export default CaseNoteEditor;

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { contentLanguages, languageNames } from '../../../../rules/languages';
+import { caseNoteTypes } from '../../../../rules/schemas/caseNotes';
+import Columns from '../../../components/common/Columns';
+import ChoiceField from '../../../components/fields/ChoiceField';
+import DateField from '../../../components/fields/DateField';
+import FormField from '../../../components/fields/FormField';
+import SelectField from '../../../components/fields/SelectField';
+
+const languageOptions = contentLanguages.map(value => ({
+  value,
+  label: languageNames[value],
+}));
+
+const CaseNoteFields = ({ form, isNew, textTool }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      {isNew && (
+        <FormField
+          form={form}
+          name="type"
+          as={ChoiceField}
+          label={t('caseNotes.type')}
+          options={caseNoteTypes.map(value => ({
+            value,
+            label: t(`caseNoteTypes.${value}`),
+          }))}
+        />
+      )}
+      <Columns minWidth={150} gap="sm">
+        <FormField
+          form={form}
+          name="serviceDate"
+          as={DateField}
+          label={t('terms.labels.serviceDate')}
+        />
+        <FormField
+          form={form}
+          name="language"
+          as={SelectField}
+          label={t('caseNotes.language')}
+          options={languageOptions}
+        />
+      </Columns>
+      <FormField
+        form={form}
+        name="body"
+        label={t('caseNotes.body')}
+        placeholder={t('caseNotes.bodyPlaceholder')}
+        rows={10}
+      />
+      {textTool}
+    </>
+  );
+};
+
+export default CaseNoteFields;

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import NewRecordEditor from '../../../components/records/client/NewRecordEditor';
+import { useToday } from '../../../hooks/useNow';
+import { caseNoteType } from '../caseNoteType';
+import CaseNoteFields from './CaseNoteFields';
+
+const NewCaseNoteEditor = ({ clientId, clientName }) => {
+  const { language } = useTranslation().i18n;
+  const serviceDate = useToday();
+  return (
+    <NewRecordEditor
+      recordType={caseNoteType}
+      clientId={clientId}
+      clientName={clientName}
+      emptyValues={{ type: 'case_note', serviceDate, language, body: '' }}
+      FieldsComponent={CaseNoteFields}
+    />
+  );
+};
+
+export default NewCaseNoteEditor;

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { addDays } from '../../../../rules/time';
+import { useRecordPages } from '../../../api/recordsApi';
+import Card from '../../../components/common/Card';
+import ListRow from '../../../components/common/ListRow';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useNow, useToday } from '../../../hooks/useNow';
+import { joinText } from '../../../utils/joinText';
+import { useClientFieldData } from '../useClientFieldData';
+import CardList from './CardList';
+
+const DAYS_AHEAD = 14;
+const MAX_VISIT_COUNT = 3;
+
+const NextVisitsCard = ({ clientId }) => {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const now = useNow();
+  const today = useToday();
+  const query = useRecordPages({
+    path: '/schedule',
+    clientId,
+    from: today,
+    to: addDays(today, DAYS_AHEAD),
+  });
+  const fieldData = useClientFieldData(clientId);
+  const visits = (query.data?.items ?? fieldData?.occurrences)
+    ?.filter(visit => visit.clientIds.includes(clientId) && visit.end > now)
+    .filter(visit => !visit.cancelled)
+    .slice(0, MAX_VISIT_COUNT);
+
+  return (
+    <Card
+      title={t('clients.nextVisits')}
+      icon="calendar-clock-outline"
+      tone="notice"
+    >
+      <CardList
+        query={query}
+        items={visits}
+        emptyText={t('clients.noVisits')}
+        renderItem={visit => (
+          <ListRow
+            key={visit.id}
+            isPlain
+            title={joinText(
+              format.toDay(visit.start),
+              format.toTimeRange(visit.start, visit.end),
+            )}
+            subtitle={joinText(
+              visit.title ?? visit.serviceName,
+              visit.staffName,
+            )}
+          />
+        )}
+      />
+    </Card>
+  );
+};
+
+export default NextVisitsCard;

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/common/AppText';
+import Row from '../../../components/common/Row';
+import Stack from '../../../components/common/Stack';
+import DateRangeField from '../../../components/fields/DateRangeField';
+import SelectField from '../../../components/fields/SelectField';
+import { useFormatter } from '../../../hooks/useFormatter';
+
+/** `choice` comes from `usePeriodChoice`. */
+const PeriodPicker = ({ choice }) => {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { period } = choice;
+  const isCustom = choice.name === 'custom';
+  return (
+    <Stack gap="sm">
+      <Row wraps isSpread>
+        <SelectField
+          isChip
+          icon="calendar-range"
+          label={t('periods.label')}
+          options={choice.names.map(value => ({
+            value,
+            label: t(`periods.${value}`),
+          }))}
+          value={choice.name}
+          onChange={choice.selectName}
+        />
+        {!isCustom && (
+          <AppText variant="caption">
+            {format.toDateRange(period.from, period.to)}
+          </AppText>
+        )}
+      </Row>
+      {isCustom && (
+        <DateRangeField
+          value={period}
+          onChange={choice.setCustomPeriod}
+          error={choice.error}
+        />
+      )}
+    </Stack>
+  );
+};
+
+export default PeriodPicker;

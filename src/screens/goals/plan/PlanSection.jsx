@@ -1,0 +1,92 @@
+import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { limits } from '../../../../rules/limits';
+import { useRecordPages } from '../../../api/recordsApi';
+import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import IconButton from '../../../components/common/IconButton';
+import IconText from '../../../components/common/IconText';
+import Section from '../../../components/common/Section';
+import { usePermission } from '../../../hooks/useProfile';
+import CardList from '../../clients/components/CardList';
+import { useClientFieldData } from '../../clients/useClientFieldData';
+import PlanItemSheet from './PlanItemSheet';
+
+/** A client's goals or tracked behaviors. `planType` is one of `planTypes.js`. */
+const PlanSection = ({ planType, clientId, renderDetails }) => {
+  const { listName, titleField, appearance } = planType;
+  const { t } = useTranslation();
+  const canManage = usePermission('goal-manage');
+  const [editedItem, setEditedItem] = useState(null);
+  const query = useRecordPages({
+    path: `/${listName}`,
+    clientId,
+    limit: limits.maxPageSize,
+  });
+  const savedItems = useClientFieldData(clientId)?.[listName].filter(
+    item => item.clientId === clientId,
+  );
+  const items = query.data?.items ?? savedItems;
+
+  const renderItem = item => (
+    <Card
+      key={item.id}
+      title={item[titleField]}
+      icon={appearance.icon}
+      tone={item.active ? appearance.tone : 'neutral'}
+      action={
+        canManage && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('goals.editItem', { name: item[titleField] })}
+            onPress={() => setEditedItem(item)}
+          />
+        )
+      }
+    >
+      {item.active ? (
+        Boolean(item.instructions) && <AppText>{item.instructions}</AppText>
+      ) : (
+        <IconText icon="archive-outline" text={t('goals.retired')} />
+      )}
+      {renderDetails(item)}
+    </Card>
+  );
+  const addButton = (
+    <Button
+      variant="text"
+      icon="plus"
+      label={t(`${listName}.add`)}
+      onPress={() => setEditedItem({ clientId })}
+    />
+  );
+
+  return (
+    <Section title={t(`${listName}.title`)} action={canManage && addButton}>
+      <CardList
+        query={query}
+        items={items && sortBy(items, item => !item.active)}
+        emptyText={t(`${listName}.${canManage ? 'addFirst' : 'none'}`)}
+        renderItem={renderItem}
+      />
+      {query.hasMore && (
+        <Button
+          variant="text"
+          label={t('common.seeAll')}
+          onPress={query.loadMore}
+        />
+      )}
+      {editedItem && (
+        <PlanItemSheet
+          planType={planType}
+          item={editedItem}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
+    </Section>
+  );
+};
+
+export default PlanSection;

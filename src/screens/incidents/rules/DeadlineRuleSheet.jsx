@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { incidentTypes, severities } from '../../../../rules/incidents';
+import { deadlineRuleSchema } from '../../../../rules/schemas/incidents';
+import Button from '../../../components/common/Button';
+import Sheet from '../../../components/common/Sheet';
+import ChoiceField from '../../../components/fields/ChoiceField';
+import DateField from '../../../components/fields/DateField';
+import FormField from '../../../components/fields/FormField';
+import NumberField from '../../../components/fields/NumberField';
+import { useItemForm } from '../../../components/records/useItemForm';
+
+const emptyValues = {
+  name: '',
+  hours: null,
+  nextWorkdayTime: null,
+  countsFrom: 'discovery',
+  severities: [],
+  types: [],
+};
+
+const DeadlineRuleSheet = ({ rule, onClose }) => {
+  const { t } = useTranslation();
+  const { form, save } = useItemForm({
+    path: '/deadline-rules',
+    item: rule,
+    schema: deadlineRuleSchema,
+    emptyValues,
+    onSaved: onClose,
+  });
+  const getFieldProps = name => ({
+    form,
+    name,
+    label: t(`deadlineRules.fields.${name}`),
+  });
+  const toOptions = (values, keyPrefix) =>
+    values.map(value => ({ value, label: t(`${keyPrefix}.${value}`) }));
+  const filterProps = {
+    as: ChoiceField,
+    isMultiple: true,
+    hint: t('deadlineRules.filterHint'),
+  };
+
+  return (
+    <Sheet
+      title={t(rule.id ? 'deadlineRules.edit' : 'deadlineRules.add')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <FormField {...getFieldProps('name')} />
+      <FormField {...getFieldProps('hours')} as={NumberField} />
+      <FormField
+        {...getFieldProps('nextWorkdayTime')}
+        as={DateField}
+        mode="time"
+        isClearable
+        hint={t('deadlineRules.workdayHint')}
+      />
+      <FormField
+        {...getFieldProps('countsFrom')}
+        as={ChoiceField}
+        options={toOptions(
+          ['discovery', 'occurrence'],
+          'deadlineRules.origins',
+        )}
+      />
+      <FormField
+        {...getFieldProps('severities')}
+        {...filterProps}
+        options={toOptions(severities, 'incidentTerms.severities')}
+      />
+      <FormField
+        {...getFieldProps('types')}
+        {...filterProps}
+        options={toOptions(incidentTypes, 'incidentTerms.types')}
+      />
+    </Sheet>
+  );
+};
+
+export default DeadlineRuleSheet;
