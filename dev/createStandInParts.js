@@ -1,6 +1,9 @@
 import { connectPostgres } from '../server/postgres/index.js';
 import { fixedSettings } from '../server/settings.js';
-import { createAggregatorStandIn } from '../test/standIns/aggregator.js';
+import {
+  createAggregatorStandIn,
+  STAND_IN_HOST,
+} from '../test/standIns/aggregator.js';
 import { createAdjustableClock } from './adjustableClock.js';
 import { createMemoryDatabase } from './memory/database.js';
 import { createMemoryFiles } from './memory/files.js';
@@ -26,7 +29,7 @@ export async function createStandInParts({ databaseUrl, settings }) {
     settings: {
       ...fixedSettings,
       dataKey: DEVELOPMENT_DATA_KEY,
-      aggregatorHosts: [],
+      aggregatorHosts: [STAND_IN_HOST],
       logLevel: 'error',
       ...settings,
     },

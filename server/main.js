@@ -1,3 +1,4 @@
+import { createAggregatorGateway } from './adapters/aggregators/gateway.js';
 import { createDiskFiles } from './adapters/diskFiles.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { buildServer } from './app.js';
@@ -10,6 +11,7 @@ await runEntryPoint(async () => {
     ...(await createCoreParts(settings)),
     files: await createDiskFiles(settings.filesDirectory),
     mailer: createSmtpMailer(settings),
+    aggregator: createAggregatorGateway(settings),
   });
   const address = await app.listen({
     host: settings.host,

@@ -2,19 +2,22 @@ import {
   AGGREGATOR_ERROR,
   AGGREGATOR_REFUSAL,
 } from '../standIns/aggregator.js';
-import { createAgency } from '../support/agency.js';
+import { TEST_SECRET, TEST_USERNAME } from '../standIns/aggregatorServer.js';
+import { addClient, createAgency } from '../support/agency.js';
+import { setUpAggregator, waitForEvvStatus } from '../support/aggregators.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createDatabase } from '../support/databases.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { createApprovedLog, createSubmittedLog } from '../support/visits.js';
-import { waitUntil } from '../support/waitUntil.js';
+import {
+  createApprovedLog,
+  createSubmittedLog,
+  getMinutesAgo,
+  startShift,
+  workShift,
+} from '../support/visits.js';
 
-const waitForEvvStatus = (user, { id }, evvStatus) =>
-  waitUntil(async () => {
-    const log = await user.ok.get(`/service-logs/${id}`);
-    return log.evvStatus === evvStatus && log;
-  });
+const MANUAL_VISIT = { manual: true, reason: 'No GPS in the basement' };
 
 describeOnEachStore('EVV transfer', server => {
   let agency, manager;
@@ -99,6 +102,140 @@ describeOnEachStore('EVV transfer', server => {
     expect(log).toMatchObject({
       evvStatus: 'not_sent',
       evvNotice: 'service_exempt',
+    });
+  });
+
+  test('a manual visit waits for its confirmation, and says so', async () => {
+    expect(await createApprovedLog(agency, MANUAL_VISIT)).toMatchObject({
+      evvStatus: 'queued',
+      evvNotice: 'unconfirmed',
+    });
+  });
+
+  test('voiding a log that the aggregator never had sends nothing', async () => {
+    const { id } = await createRejectedTransfer('refuse');
+    const body = { reason: 'Wrong client' };
+    const voided = await manager.ok.post(`/service-logs/${id}/void`, body);
+    expect(voided.evvStatus).toBe('not_sent');
+  });
+
+  test('a job that runs twice sends the visit once', async () => {
+    const { queue, aggregator } = server.parts;
+    const { send } = queue;
+    queue.send = async (...args) => {
+      await send(...args);
+      queue.send = send;
+      await send(...args);
+    };
+    const log = await createApprovedLog(agency);
+    const { evvAttempts } = await waitForEvvStatus(manager, log, 'accepted');
+    expect(evvAttempts).toHaveLength(1);
+    expect(
+      aggregator.receivedVisits.filter(visit => visit.id === log.id),
+    ).toHaveLength(1);
+  });
+
+  test('one action sends every rejected transfer again', async () => {
+    const log = await createRejectedTransfer('error');
+    expect(await manager.ok.post('/evv/resend-rejected')).toEqual({
+      queuedCount: 1,
+    });
+    await waitForEvvStatus(manager, log, 'accepted');
+  });
+
+  test('the settings never show the credentials again', async () => {
+    const text = JSON.stringify(await setUpAggregator(agency.admin));
+    expect(text).not.toContain(TEST_USERNAME);
+    expect(text).not.toContain(TEST_SECRET);
+  });
+
+  test("with an aggregator, a confirmation takes one of the state's codes", async () => {
+    await setUpAggregator(agency.admin);
+    const shift = await workShift(agency, MANUAL_VISIT);
+    const { body } = await manager.post(`/shifts/${shift.id}/confirm`, {
+      reasonCode: '999',
+    });
+    expect(body.code).toBe('reason_code_required');
+  });
+
+  test('a submitted log shows what the aggregator would refuse', async () => {
+    await setUpAggregator(agency.admin);
+    await agency.admin.ok.post('/services', { code: 'S5135', name: 'Company' });
+    await agency.admin.ok.patch(`/clients/${agency.client.id}`, {
+      medicaidId: '',
+      lastName: 'R'.repeat(31),
+    });
+    const { id } = await createSubmittedLog(agency, { serviceCode: 'S5135' });
+    expect((await manager.ok.get(`/service-logs/${id}`)).evvProblems).toEqual([
+      { field: 'client.medicaidId', code: 'missing' },
+      { field: 'client.lastName', code: 'too_long', limit: 30 },
+      { field: 'service.procedureCode', code: 'missing' },
+    ]);
+  });
+
+  describe('visit exceptions', () => {
+    const startHoursAgo = hours => ({
+      clockInAt: getMinutesAgo(agency, hours * 60),
+    });
+    const listKinds = async query =>
+      (await manager.ok.get('/evv/exceptions', query)).items.map(
+        item => item.kinds,
+      );
+
+    test('the queue lists every kind, oldest first', async () => {
+      await createRejectedTransfer('refuse');
+      await createApprovedLog(agency, { ...MANUAL_VISIT, ...startHoursAgo(3) });
+      await createSubmittedLog(agency, { mocked: true, ...startHoursAgo(5) });
+      await createSubmittedLog(agency, startHoursAgo(7));
+      await createSubmittedLog(agency, startHoursAgo(7.25));
+      await workShift(agency, startHoursAgo(9));
+      const { shiftId } = await createApprovedLog(agency, startHoursAgo(11));
+      await agency.dsp.ok.post(`/shifts/${shiftId}/corrections`, {
+        ...startHoursAgo(11.25),
+        reason: 'I came early.',
+      });
+      await createSubmittedLog(agency, startHoursAgo(26));
+      await startShift(agency, startHoursAgo(30));
+      expect(await listKinds()).toEqual([
+        ['not_clocked_out'],
+        ['unapproved'],
+        ['correction'],
+        ['no_log'],
+        ['overlap'],
+        ['overlap'],
+        ['flagged'],
+        ['manual'],
+        ['rejected_transfer'],
+      ]);
+    });
+
+    test('recent work that is on time is no exception', async () => {
+      await createSubmittedLog(agency, startHoursAgo(23));
+      await workShift(agency, startHoursAgo(2));
+      await startShift(agency);
+      expect(await listKinds()).toEqual([]);
+    });
+
+    test('approving a flagged log takes it off the queue', async () => {
+      await createApprovedLog(agency, { distanceM: 2000, reason: 'Clinic' });
+      expect(await listKinds()).toEqual([]);
+    });
+
+    test("a manager's queue leaves out clients off their caseload", async () => {
+      const client = await addClient(agency.admin, [agency.dsp]);
+      await workShift({ ...agency, client }, MANUAL_VISIT);
+      expect(await listKinds()).toEqual([]);
+    });
+
+    test('the verified share leaves out visits with a manual edit', async () => {
+      const { clockInAt } = await workShift(agency);
+      await workShift(agency, { ...MANUAL_VISIT, clockInAt });
+      const share = await manager.ok.get('/evv/verified-share');
+      const counts = { visitCount: 2, verifiedCount: 1 };
+      expect(share.months).toContainEqual({ month: share.month, ...counts });
+      expect(share.staff).toMatchObject([
+        { staffName: 'Maya Thompson', ...counts },
+      ]);
     });
   });
 });

@@ -1,28 +1,16 @@
-import { ConflictError } from '../../http/errors.js';
-import { createActionRoute } from '../review/routes.js';
-import { serviceLogType } from '../serviceLogs/recordType.js';
-import { queueTransfer, transferJob } from './transfer.js';
-
-const resendRoute = createActionRoute(serviceLogType, 'resend', {
-  summary: 'Repeat a rejected transfer unchanged',
-  permission: 'record-review',
-  handler(context) {
-    const { record: log } = context;
-    if (log.evvStatus !== 'rejected' || log.voidedAt) {
-      throw new ConflictError('wrong_status');
-    }
-    return queueTransfer(context, log);
-  },
-});
+import { countExceptions } from './exceptions.js';
+import { evvListeners } from './listeners.js';
+import { evvRoutes } from './routes.js';
+import { settingsRoutes } from './settingsRoutes.js';
+import { evvTables } from './tables.js';
+import { transferJob } from './transferJob.js';
 
 export default {
-  routes: [resendRoute],
+  tables: evvTables,
+  routes: [...evvRoutes, ...settingsRoutes],
   jobs: [transferJob],
-  listeners: {
-    'serviceLog.transitioned': async (context, { record, action }) => {
-      if (action === 'approve') {
-        await queueTransfer(context, record);
-      }
-    },
+  listeners: evvListeners,
+  counters: {
+    visitExceptions: { permission: 'record-review', count: countExceptions },
   },
 };

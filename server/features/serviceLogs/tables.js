@@ -1,6 +1,8 @@
 import {
   defineTable,
   encrypted,
+  hidden,
+  joined,
   joinedClientName,
   joinStaffName,
   optional,
@@ -26,14 +28,20 @@ export const serviceLogsTable = defineTable({
     evvStatus: optional('text', 'not_sent'),
     /** Why an approved log isn't being sent. */
     evvNotice: optional('text'),
-    /** Identifies the current transfer, so that a stale job does nothing. */
-    evvTransferId: optional('uuid'),
+    evvBatchId: hidden(optional('uuid')),
+    /** True if the visit has changed since its batch read it. */
+    evvStale: hidden(optional('boolean', false)),
+    /** The aggregator account that has the visit, or may have it. */
+    evvAccountKey: hidden(optional('text')),
+    /** What that aggregator's client needs in order to amend the visit. */
+    evvRemoteState: hidden(encrypted(optional('json'))),
     evvAttempts: encrypted(optional('json', [])),
     ...reviewColumns,
   },
   joins: {
     ...reviewJoins,
     ...joinedServiceFields,
+    evvRequired: joined('serviceId', 'services', 'evvRequired'),
     clientName: joinedClientName,
     staffName: joinStaffName('staffId'),
   },

@@ -1,0 +1,143 @@
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import {
+  hasUnconfirmedTimes,
+  isCancelled,
+} from '../../../rules/shiftReview.js';
+import { openConnection } from './accounts.js';
+import { loadRelated } from './loadVisits.js';
+
+export const TRANSFER_JOB_NAME = 'transfer-visits';
+
+// The lower of the aggregators' limits for one call.
+const MAX_BATCH_SIZE = 100;
+
+const statusesByNotice = {
+  withdrawn: 'not_sent',
+  evv_disabled: 'not_sent',
+  service_exempt: 'not_sent',
+  unconfirmed: 'queued',
+  no_aggregator: 'queued',
+};
+
+/** Returns why `log` can't be sent now, or null. */
+function findNotice({ organization }, connection, log) {
+  const wasSent = log.evvAccountKey === connection.accountKey;
+  const isWithdrawn = log.voidedAt || isCancelled(log.shift);
+  if (isWithdrawn && !wasSent) {
+    return 'withdrawn';
+  }
+  if (!organization.evvEnabled) {
+    return 'evv_disabled';
+  }
+  if (!log.evvRequired && !wasSent) {
+    return 'service_exempt';
+  }
+  if (!isWithdrawn && hasUnconfirmedTimes(log.shift)) {
+    return 'unconfirmed';
+  }
+  return connection.client ? null : 'no_aggregator';
+}
+
+/**
+ * Returns those of `logs` that can be sent, each with its `shift`. The others
+ * leave their batch, and get an `evvNotice` that says why.
+ */
+export async function selectSendableLogs(context, connection, logs) {
+  const { orgStore } = context;
+  const shiftsById = await loadRelated(orgStore.shifts, logs, 'shiftId');
+  const { sendable = [], ...logsByNotice } = groupBy(
+    logs.map(log => ({ ...log, shift: shiftsById[log.shiftId] })),
+    log => findNotice(context, connection, log) ?? 'sendable',
+  );
+  for (const [evvNotice, heldLogs] of Object.entries(logsByNotice)) {
+    await orgStore.serviceLogs.updateWhere(
+      { id: { in: heldLogs.map(log => log.id) } },
+      { evvStatus: statusesByNotice[evvNotice], evvNotice, evvBatchId: null },
+    );
+  }
+  return sendable;
+}
+
+/** First attempts share the batch that is still waiting, if it has room. */
+async function reserveBatch(context, logCount, attemptIndex) {
+  const batches = context.orgStore.transferBatches;
+  const waitingBatch =
+    attemptIndex === 0 &&
+    (await batches.find(
+      {
+        attemptIndex,
+        startedAt: null,
+        logCount: { lte: MAX_BATCH_SIZE - logCount },
+      },
+      { fields: ['logCount'], forUpdate: true },
+    ));
+  if (waitingBatch) {
+    await batches.updateWhere(
+      { id: waitingBatch.id },
+      { logCount: waitingBatch.logCount + logCount },
+    );
+    return waitingBatch.id;
+  }
+  const [batchId] = await batches.insertMany([{ attemptIndex, logCount }]);
+  const { transferDelaysSeconds } = context.parts.settings;
+  await context.enqueueJob(
+    TRANSFER_JOB_NAME,
+    { batchId, stepIndex: 0 },
+    { delaySeconds: transferDelaysSeconds[attemptIndex] },
+  );
+  return batchId;
+}
+
+export async function scheduleAttempt(context, logIds, attemptIndex) {
+  for (const ids of chunk(logIds, MAX_BATCH_SIZE)) {
+    const evvBatchId = await reserveBatch(context, ids.length, attemptIndex);
+    await context.orgStore.serviceLogs.updateWhere(
+      { id: { in: ids } },
+      { evvStatus: 'queued', evvNotice: null, evvBatchId },
+    );
+  }
+}
+
+/**
+ * Sends the present state of a log: the visit, an amendment or a void. A log that
+ * is already in a batch is marked stale, and is queued again once that finishes.
+ */
+export async function queueTransfer(context, logId) {
+  const { serviceLogs } = context.orgStore;
+  const fields = [
+    'shiftId',
+    'voidedAt',
+    'evvRequired',
+    'evvAccountKey',
+    'evvBatchId',
+  ];
+  const log = await serviceLogs.find(
+    { id: logId },
+    { fields, forUpdate: true },
+  );
+  if (log.evvBatchId) {
+    await serviceLogs.updateWhere({ id: logId }, { evvStale: true });
+    return;
+  }
+  const connection = await openConnection(context);
+  if ((await selectSendableLogs(context, connection, [log])).length > 0) {
+    await scheduleAttempt(context, [logId], 0);
+  }
+}
+
+/** Queues every log that matches `where` and is in no batch. Returns their count. */
+export async function queueMatchingLogs(context, where) {
+  const logs = await context.orgStore.serviceLogs.findAll({
+    where: { ...where, evvBatchId: null },
+    fields: [],
+    sort: 'id',
+    forUpdate: true,
+  });
+  await scheduleAttempt(
+    context,
+    logs.map(log => log.id),
+    0,
+  );
+  return logs.length;
+}

@@ -1,0 +1,130 @@
+import omit from 'lodash/omit.js';
+import { aggregatorSettingsSchema } from '../../../rules/schemas/evv.js';
+import {
+  AggregatorError,
+  isAllowedAddress,
+} from '../../adapters/aggregators/http.js';
+import { FieldError } from '../../http/errors.js';
+import { findAccount } from './accounts.js';
+import { queueMatchingLogs } from './queueTransfers.js';
+
+const waitsForAggregator = { evvStatus: 'queued', evvNotice: 'no_aggregator' };
+
+async function readSettings(context) {
+  const { orgStore, parts } = context;
+  const account = await findAccount(context);
+  return {
+    settings: account && omit(account, 'credentials'),
+    allowedHosts: parts.settings.aggregatorHosts,
+    waitingCount: await orgStore.serviceLogs.count(waitsForAggregator),
+    services: await orgStore.services.findAll({
+      fields: ['code', 'name', 'evvRequired', 'active'],
+      sort: 'searchText',
+    }),
+  };
+}
+
+/** Stored credentials are never sent to another address than their own. */
+async function resolveAccount(context, { username, secret, ...values }) {
+  const settings = { ...values, baseUrl: new URL(values.baseUrl).origin };
+  if (!isAllowedAddress(context.parts.settings, settings.baseUrl)) {
+    throw new FieldError('baseUrl', 'aggregator_host_not_allowed');
+  }
+  const stored = await findAccount(context);
+  const kept =
+    stored?.baseUrl === settings.baseUrl && stored.kind === settings.kind
+      ? stored.credentials
+      : {};
+  const credentials = {
+    username: username || kept.username,
+    secret: secret || kept.secret,
+  };
+  for (const [field, value] of Object.entries(credentials)) {
+    if (!value) {
+      throw new FieldError(field, 'required');
+    }
+  }
+  return { ...settings, credentials };
+}
+
+async function saveSettings(context) {
+  const { orgStore, body } = context;
+  const accounts = orgStore.aggregatorAccounts;
+  const id = orgStore.orgId;
+  const { credentials, ...settings } = await resolveAccount(context, body);
+  if ((await accounts.count({ id })) > 0) {
+    await accounts.update(id, { settings, credentials });
+  } else {
+    await accounts.insert({ id, settings, credentials });
+  }
+  await queueMatchingLogs(context, waitsForAggregator);
+  return readSettings(context);
+}
+
+async function removeSettings(context) {
+  await context.orgStore.aggregatorAccounts.removeWhere({});
+  await context.orgStore.aggregatorPeople.removeWhere({});
+  return readSettings(context);
+}
+
+async function testConnection({ parts, transact, body }) {
+  const account = await transact(context => resolveAccount(context, body));
+  try {
+    await parts.aggregator.connect(account).testConnection();
+    return { isConnected: true };
+  } catch (error) {
+    if (!(error instanceof AggregatorError)) {
+      throw error;
+    }
+    return { isConnected: false, cause: error.code, message: error.message };
+  }
+}
+
+const settingsRoute = {
+  url: '/evv/settings',
+  permission: 'organization-manage',
+};
+
+export const settingsRoutes = [
+  {
+    ...settingsRoute,
+    method: 'GET',
+    summary: 'Read the aggregator settings, without their credentials',
+    handler: readSettings,
+  },
+  {
+    ...settingsRoute,
+    method: 'PUT',
+    summary: 'Set up the aggregator, and send the visits that waited for one',
+    body: aggregatorSettingsSchema,
+    audit: 'aggregator.update',
+    handler: saveSettings,
+  },
+  {
+    ...settingsRoute,
+    method: 'DELETE',
+    summary: 'Remove the aggregator settings and their credentials',
+    audit: 'aggregator.remove',
+    handler: removeSettings,
+  },
+  {
+    ...settingsRoute,
+    method: 'POST',
+    url: '/evv/settings/test',
+    summary: 'Try aggregator settings without saving them',
+    body: aggregatorSettingsSchema,
+    transaction: false,
+    audit: 'aggregator.test',
+    handler: testConnection,
+  },
+  {
+    method: 'GET',
+    url: '/evv/reason-codes',
+    summary: "List the state's reason codes for a correction or a manual visit",
+    permission: 'record-review',
+    handler: async context => ({
+      items: (await findAccount(context))?.reasonCodes ?? [],
+      nextCursor: null,
+    }),
+  },
+];
