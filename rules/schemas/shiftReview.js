@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { findTimeProblem } from '../shiftCorrections.js';
+import { findTimeProblem, hasUnconfirmedEnd } from '../shiftCorrections.js';
 import { exceptionKinds } from '../shiftReview.js';
 import {
   idSchema,
@@ -25,13 +25,22 @@ export const newCorrectionSchema = confirmationSchema.extend({
 
 /**
  * Builds the schema of a form that states times for `shift`, with the checks
- * that the server makes. For a visit that has no shift yet, `shift` is null.
+ * that the server makes. An unchanged time parses as null. For a visit that has
+ * no shift yet, `shift` is empty.
  */
 export const createStatedTimesSchema = (shift, getNow) =>
   newCorrectionSchema
-    .extend(shift ? {} : { clockInAt: instantSchema })
+    .extend(shift.clockInAt ? {} : { clockInAt: instantSchema })
+    .transform(({ clockInAt, clockOutAt, ...values }) => ({
+      ...values,
+      clockInAt: clockInAt === shift.effectiveStart ? null : clockInAt,
+      clockOutAt:
+        clockOutAt === shift.effectiveEnd && !hasUnconfirmedEnd(shift)
+          ? null
+          : clockOutAt,
+    }))
     .superRefine((values, context) => {
-      const problem = findTimeProblem(shift ?? {}, values, getNow());
+      const problem = findTimeProblem(shift, values, getNow());
       if (problem) {
         context.addIssue({
           code: 'custom',

@@ -1,7 +1,16 @@
 import keyBy from 'lodash/keyBy.js';
-import { queueTransfer, scheduleAttempt } from './queueTransfers.js';
+import partition from 'lodash/partition.js';
+import { scheduleAttempt } from './queueTransfers.js';
 
 const MAX_MESSAGE_LENGTH = 1000;
+
+const attemptFields = [
+  'evvStatus',
+  'evvAttempts',
+  'evvBatchId',
+  'evvAccountKey',
+  'evvRemoteState',
+];
 
 // The first match names the cause of a refusal, which the app puts in plain words.
 const refusalPatterns = {
@@ -58,24 +67,27 @@ export async function finishAttempts(context, batch, results) {
   const resultsById = keyBy(results, 'visit.id');
   const logs = await orgStore.serviceLogs.findAll({
     where: { id: { in: Object.keys(resultsById) } },
-    fields: ['evvAttempts', 'evvStale'],
+    fields: [...attemptFields, 'evvStale'],
     sort: 'id',
     forUpdate: true,
   });
-  const retryIds = [];
-  for (const log of logs) {
-    const { visit, outcome } = resultsById[log.id];
-    await orgStore.serviceLogs.update(log.id, {
-      ...getRemoteChanges(batch, visit, outcome),
-      evvStatus: outcome.result === 'accepted' ? 'accepted' : 'rejected',
-      evvAttempts: [...log.evvAttempts, buildAttempt(now, visit, outcome)],
-      evvBatchId: null,
-    });
-    if (log.evvStale) {
-      await queueTransfer(context, log.id);
-    } else if (outcome.result === 'error' && canRetry) {
-      retryIds.push(log.id);
-    }
-  }
-  await scheduleAttempt(context, retryIds, nextAttemptIndex);
+  await orgStore.serviceLogs.updateMany(
+    logs.map(log => {
+      const { visit, outcome } = resultsById[log.id];
+      return {
+        ...log,
+        ...getRemoteChanges(batch, visit, outcome),
+        evvStatus: outcome.result === 'accepted' ? 'accepted' : 'rejected',
+        evvAttempts: [...log.evvAttempts, buildAttempt(now, visit, outcome)],
+        evvBatchId: null,
+      };
+    }),
+    attemptFields,
+  );
+  const [staleLogs, currentLogs] = partition(logs, 'evvStale');
+  const failedLogs = currentLogs.filter(
+    log => canRetry && resultsById[log.id].outcome.result === 'error',
+  );
+  await scheduleAttempt(context, staleLogs, 0);
+  await scheduleAttempt(context, failedLogs, nextAttemptIndex);
 }

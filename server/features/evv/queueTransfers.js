@@ -22,7 +22,9 @@ const statusesByNotice = {
 
 /** Returns why `log` can't be sent now, or null. */
 function findNotice({ organization }, connection, log) {
-  const wasSent = log.evvAccountKey === connection.accountKey;
+  const wasSent = connection.client
+    ? log.evvAccountKey === connection.accountKey
+    : Boolean(log.evvAccountKey);
   const isWithdrawn = log.voidedAt || isCancelled(log.shift);
   if (isWithdrawn && !wasSent) {
     return 'withdrawn';
@@ -89,7 +91,8 @@ async function reserveBatch(context, logCount, attemptIndex) {
   return batchId;
 }
 
-export async function scheduleAttempt(context, logIds, attemptIndex) {
+export async function scheduleAttempt(context, logs, attemptIndex) {
+  const logIds = logs.map(log => log.id);
   for (const ids of chunk(logIds, MAX_BATCH_SIZE)) {
     const evvBatchId = await reserveBatch(context, ids.length, attemptIndex);
     await context.orgStore.serviceLogs.updateWhere(
@@ -121,9 +124,8 @@ export async function queueTransfer(context, logId) {
     return;
   }
   const connection = await openConnection(context);
-  if ((await selectSendableLogs(context, connection, [log])).length > 0) {
-    await scheduleAttempt(context, [logId], 0);
-  }
+  const sendableLogs = await selectSendableLogs(context, connection, [log]);
+  await scheduleAttempt(context, sendableLogs, 0);
 }
 
 /** Queues every log that matches `where` and is in no batch. Returns their count. */
@@ -134,10 +136,6 @@ export async function queueMatchingLogs(context, where) {
     sort: 'id',
     forUpdate: true,
   });
-  await scheduleAttempt(
-    context,
-    logs.map(log => log.id),
-    0,
-  );
+  await scheduleAttempt(context, logs, 0);
   return logs.length;
 }

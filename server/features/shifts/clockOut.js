@@ -22,10 +22,12 @@ function readFix(body) {
 /** Ends `shift` with a body of `clockOutSchema`. The caller authorizes it. */
 export async function endShift(context, shift, body) {
   const { clockOutAt } = body;
-  if (shift.clockOutAt === clockOutAt) {
-    return shift;
-  }
   if (shift.clockOutAt) {
+    // A coworker or another device ended it first, which the sender can't know.
+    // A refusal would hold back the log that follows in its outbox.
+    if (shift.clockOutAt === clockOutAt || shift.groupId || body.offline) {
+      return shift;
+    }
     throw new ConflictError('shift_ended');
   }
   // An offline device's clock may have jumped back, and its work is never refused.

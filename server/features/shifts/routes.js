@@ -14,8 +14,9 @@ import { addActivity, presentShift } from './activities.js';
 import { findAdoptableAddresses } from './adoptLocation.js';
 import { clockIn } from './clockIn.js';
 import { clockOut } from './clockOut.js';
-import { canDecideOnShift } from './confirmation.js';
+import { canDecideOnShift, isShiftReviewer } from './confirmation.js';
 import { addPings } from './pings.js';
+import { findOverlappingShifts } from './saveShift.js';
 
 async function listShifts({ store, organization, query }) {
   const filters = [
@@ -29,6 +30,17 @@ async function listShifts({ store, organization, query }) {
     sort: 'effectiveStart',
     direction: 'desc',
   });
+}
+
+/** A shift that the caller may not read shows only its times. */
+async function listOverlaps(context, shift) {
+  const overlapping = await findOverlappingShifts(context, shift);
+  const timeFields = ['effectiveStart', 'effectiveEnd'];
+  return overlapping.map(other =>
+    isShiftReviewer(context.actor, other)
+      ? pick(other, timeFields, 'id', 'clientName', 'staffName')
+      : pick(other, timeFields),
+  );
 }
 
 /**
@@ -48,6 +60,7 @@ async function readShift(context) {
   shift.adoptableAddresses = shift.canReview
     ? await findAdoptableAddresses(context, record)
     : [];
+  shift.overlaps = await listOverlaps(context, record);
   await context.emitEvent('shift.presenting', { shift });
   return shift;
 }
