@@ -1,0 +1,24 @@
+import moment from 'moment-timezone';
+import { addDays, countDays } from '../time.js';
+
+const getMonthEnd = date =>
+  moment.utc(date).endOf('month').format('YYYY-MM-DD');
+
+/** Suggests the period after `latestCycle`: as long as it, or else a calendar month. */
+export function suggestNextPeriod(latestCycle, today) {
+  if (!latestCycle) {
+    const periodStart = `${today.slice(0, -2)}01`;
+    return { periodStart, periodEnd: getMonthEnd(today) };
+  }
+  const periodStart = addDays(latestCycle.periodEnd, 1);
+  const isMonthly = [latestCycle.periodStart, periodStart].every(date =>
+    date.endsWith('-01'),
+  );
+  const dayCount = countDays(latestCycle.periodStart, latestCycle.periodEnd);
+  return {
+    periodStart,
+    periodEnd: isMonthly
+      ? getMonthEnd(periodStart)
+      : addDays(periodStart, dayCount),
+  };
+}

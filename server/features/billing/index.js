@@ -1,0 +1,37 @@
+import { authorizationReadPermissions } from '../../../rules/billing/authorizations.js';
+import { adjustmentRoutes } from './adjustments.js';
+import { authorizationRoutes } from './authorizations/routes.js';
+import { findAuthorizationsAtRisk } from './authorizations/usage.js';
+import { holdReleaseRoutes } from './cycles/holdReleases.js';
+import { cycleRoutes } from './cycles/routes.js';
+import { cycleTables } from './cycles/tables.js';
+import { billingListeners } from './listeners.js';
+import { payerRoutes } from './setup/payers.js';
+import { profileRoutes } from './setup/profile.js';
+import { serviceTermsRoutes } from './setup/serviceTerms.js';
+import { setupTables } from './setup/tables.js';
+
+export default {
+  tables: [...setupTables, ...cycleTables],
+  routes: [
+    ...profileRoutes,
+    ...payerRoutes,
+    ...serviceTermsRoutes,
+    ...authorizationRoutes,
+    ...cycleRoutes,
+    ...holdReleaseRoutes,
+    ...adjustmentRoutes,
+  ],
+  listeners: billingListeners,
+  counters: {
+    billingAdjustments: {
+      permission: 'billing-manage',
+      count: ({ store }) =>
+        store.billingAdjustments.count({ resolvedAt: null }),
+    },
+    authorizationsAtRisk: {
+      permission: authorizationReadPermissions,
+      count: async context => (await findAuthorizationsAtRisk(context)).length,
+    },
+  },
+};

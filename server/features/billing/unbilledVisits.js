@@ -1,0 +1,130 @@
+// A `selection` is the visits that start on `dates`, which no locked cycle
+// covers, and the `carriedVisits` rows of locked ones. `from` and `to` span both.
+// `isVoided(shift)` tells whether a shift's log was voided and not replaced.
+import chunk from 'lodash/chunk.js';
+import countBy from 'lodash/countBy.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+import { addDays } from '../../../rules/time.js';
+import {
+  createDayRangeFilter,
+  createRangeFilter,
+} from '../../store/filters.js';
+
+const BATCH_SIZE = 2000;
+// Reaches group members and overlaps across midnight, and the shifts whose
+// `serviceDate` was set under an earlier time zone.
+const MARGIN_DAYS = 2;
+
+const visitFields = [
+  'clientId',
+  'serviceId',
+  'groupId',
+  'serviceDate',
+  'effectiveStart',
+  'effectiveEnd',
+  'logId',
+  'logStatus',
+  'manual',
+  'confirmedAt',
+  'hasPendingCorrection',
+];
+
+// A visit that didn't happen is corrected to zero minutes.
+const tookPlace = { or: [{ minutes: { gt: 0 } }, { effectiveEnd: null }] };
+
+async function readShiftIds(repository, where) {
+  const rows = await repository.findAll({ where, fields: ['shiftId'] });
+  return new Set(rows.map(row => row.shiftId));
+}
+
+const addMargin = ({ from, to }) => ({
+  from: addDays(from, -MARGIN_DAYS),
+  to: addDays(to, MARGIN_DAYS),
+});
+
+/** `carriedRange` bounds the service dates of the carried visits to include. */
+export async function selectVisits({ orgStore }, dates, carriedRange) {
+  const carriedVisits = await orgStore.carriedVisits.findAll({
+    where: createRangeFilter('serviceDate', carriedRange),
+    fields: ['serviceDate'],
+    sort: 'serviceDate',
+  });
+  const allDates = [
+    carriedRange.to,
+    ...dates,
+    ...carriedVisits.map(visit => visit.serviceDate),
+  ];
+  const range = { from: min(allDates), to: max(allDates) };
+  const voidedIds = await readShiftIds(orgStore.serviceLogs, {
+    ...createRangeFilter('serviceDate', addMargin(range)),
+    voidedAt: { ne: null },
+  });
+  const isVoided = shift =>
+    shift.logStatus === 'none' && voidedIds.has(shift.id);
+  return { ...range, dates, carriedVisits, isVoided };
+}
+
+export const createNearbyShiftFilter = ({ organization }, range) =>
+  createDayRangeFilter(
+    'effectiveStart',
+    addMargin(range),
+    organization.timezone,
+  );
+
+async function* readShiftBatches(context, { dates, carriedVisits }, filter) {
+  const readShifts = (where, after) =>
+    context.orgStore.shifts.findAll({
+      where: { ...tookPlace, ...filter, ...where },
+      fields: visitFields,
+      sort: 'effectiveStart',
+      limit: BATCH_SIZE,
+      after,
+    });
+  for (const visits of chunk(carriedVisits, BATCH_SIZE)) {
+    yield await readShifts({ id: { in: visits.map(visit => visit.id) } });
+  }
+  let after;
+  let hasMore = dates.length > 0;
+  while (hasMore) {
+    const range = { from: dates[0], to: dates.at(-1) };
+    const shifts = await readShifts(
+      {
+        ...createNearbyShiftFilter(context, range),
+        serviceDate: { in: dates },
+      },
+      after,
+    );
+    yield shifts;
+    hasMore = shifts.length === BATCH_SIZE;
+    after = { id: shifts.at(-1)?.id, value: shifts.at(-1)?.effectiveStart };
+  }
+}
+
+/**
+ * Yields, in batches and oldest first, the selection's shifts that match
+ * `filter`, each with its `groupSize`. It skips those that are billed or voided.
+ */
+export async function* readUnbilledVisits(context, selection, filter = {}) {
+  const { billingLines, shifts } = context.orgStore;
+  const billedIds = await readShiftIds(billingLines, {
+    visitDate: { in: selection.dates },
+  });
+  const groupMembers = await shifts.aggregate({
+    where: {
+      ...createNearbyShiftFilter(context, selection),
+      ...tookPlace,
+      groupId: { ne: null },
+    },
+    groupBy: ['groupId', 'clientId'],
+  });
+  const groupSizes = countBy(groupMembers, 'groupId');
+  const isUnbilled = shift =>
+    !billedIds.has(shift.id) && !selection.isVoided(shift);
+
+  for await (const batch of readShiftBatches(context, selection, filter)) {
+    yield batch
+      .filter(isUnbilled)
+      .map(shift => ({ ...shift, groupSize: groupSizes[shift.groupId] ?? 1 }));
+  }
+}

@@ -1,0 +1,99 @@
+import keyBy from 'lodash/keyBy.js';
+import { addDays, getStartOfDay } from '../../../rules/time.js';
+import {
+  buildShiftEntries,
+  getSheetTotals,
+  isEditableSheet,
+} from '../../../rules/timesheets.js';
+
+export const presentManualEntry = entry => ({
+  ...entry,
+  source: 'manual',
+  shiftId: null,
+});
+
+/** `approverId` is who approved the sheet, or else who is named to. */
+export const addApproverId = sheet => ({
+  ...sheet,
+  approverId: sheet.approvedBy ?? sheet.reviewerId,
+});
+
+/** Returns the entries for the week's shifts as they are now. */
+export async function readLiveShiftEntries({ orgStore, organization }, sheet) {
+  const { timezone } = organization;
+  const shifts = await orgStore.shifts.findAll({
+    where: {
+      staffId: sheet.staffId,
+      effectiveEnd: { gt: getStartOfDay(sheet.weekStart, timezone) },
+      effectiveStart: {
+        lt: getStartOfDay(addDays(sheet.weekEnd, 1), timezone),
+      },
+    },
+    fields: [
+      'staffId',
+      'clientId',
+      'serviceCode',
+      'serviceName',
+      'effectiveStart',
+      'effectiveEnd',
+    ],
+  });
+  return buildShiftEntries(shifts, sheet, timezone);
+}
+
+async function readSubmittedShiftEntries({ orgStore }, sheet) {
+  const fields = ['shiftEntries'];
+  return (await orgStore.timesheets.get(sheet.id, { fields })).shiftEntries;
+}
+
+/** Returns what `sheet` pays: live while it is editable, and then as submitted. */
+export async function readSheetContent(context, sheet) {
+  const { orgStore } = context;
+  const shiftEntries = isEditableSheet(sheet)
+    ? await readLiveShiftEntries(context, sheet)
+    : await readSubmittedShiftEntries(context, sheet);
+  const manualRows = await orgStore.timesheetEntries.findAll({
+    where: {
+      staffId: sheet.staffId,
+      date: { gte: sheet.weekStart, lte: sheet.weekEnd },
+    },
+    sort: 'createdAt',
+  });
+  const manualEntries = manualRows.map(presentManualEntry);
+  const adjustments = await orgStore.timesheetAdjustments.findAll({
+    where: { timesheetId: sheet.id },
+    sort: 'createdAt',
+  });
+  return {
+    shiftEntries,
+    manualEntries,
+    adjustments,
+    totals: getSheetTotals([...shiftEntries, ...manualEntries], adjustments),
+  };
+}
+
+/** A client outside the caller's caseload has neither a name nor an id. */
+async function nameVisibleClients({ store }, shiftEntries) {
+  const clients = await store.clients.findAll({
+    where: { id: { in: shiftEntries.map(entry => entry.clientId) } },
+    fields: ['displayName'],
+  });
+  const clientsById = keyBy(clients, 'id');
+  return shiftEntries.map(entry => ({
+    ...entry,
+    clientId: clientsById[entry.clientId]?.id ?? null,
+    clientName: clientsById[entry.clientId]?.displayName ?? null,
+  }));
+}
+
+export async function presentSheet(context, sheet) {
+  const { shiftEntries, manualEntries, adjustments, totals } =
+    await readSheetContent(context, sheet);
+  const namedEntries = await nameVisibleClients(context, shiftEntries);
+  return {
+    ...addApproverId(sheet),
+    ...totals,
+    entries: [...namedEntries, ...manualEntries],
+    adjustments,
+  };
+}
