@@ -1,0 +1,92 @@
+import pick from 'lodash/pick';
+import { useTranslation } from 'react-i18next';
+import {
+  billingProfileFields,
+  billingProfileSchema,
+} from '../../../../rules/schemas/billingSetup';
+import { useUpdateResource } from '../../../api/resourceApi';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import Columns from '../../../components/common/Columns';
+import Screen from '../../../components/common/Screen';
+import FormField from '../../../components/fields/FormField';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useNotifier } from '../../../hooks/useNotifier';
+import { billingIcons } from '../icons';
+import CodeField from './CodeField';
+
+const digitInput = { keyboardType: 'number-pad' };
+const codeInput = { as: CodeField };
+
+const BillingProfileForm = ({ profile }) => {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const { notifySuccess } = useNotifier();
+  const saveEdit = useConflictPrompt();
+  const updateResource = useUpdateResource();
+  const form = useDraftForm({
+    draftKey: 'billingProfile',
+    schema: billingProfileSchema,
+    defaultValues: pick(profile, billingProfileFields),
+  });
+  const save = form.createSubmitHandler(async (values, edit) => {
+    await saveEdit(
+      data => updateResource({ url: '/billing-profile', data }),
+      edit,
+    );
+    notifySuccess(t('common.saved'));
+    closeScreen();
+  });
+
+  const renderField = (name, props) => (
+    <FormField
+      form={form}
+      name={name}
+      label={t(`billingProfile.fields.${name}`)}
+      {...props}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('billingProfile.title')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <Card title={t('billingProfile.provider')} icon={billingIcons.profile}>
+        {renderField('legalName')}
+        <Columns>
+          {renderField('npi', digitInput)}
+          {renderField('taxId', digitInput)}
+        </Columns>
+        <Columns>
+          {renderField('medicaidProviderId', {
+            ...codeInput,
+            hint: t('billingProfile.medicaidProviderIdHint'),
+          })}
+          {renderField('taxonomyCode', {
+            ...codeInput,
+            hint: t('billingProfile.taxonomyHint'),
+          })}
+        </Columns>
+      </Card>
+      <Card title={t('billingProfile.address')} icon="map-marker-outline">
+        {renderField('street')}
+        <Columns minWidth={130} gap="sm">
+          {renderField('city')}
+          {renderField('state', { ...codeInput, maxLength: 2 })}
+          {renderField('zip', digitInput)}
+        </Columns>
+      </Card>
+      <Card title={t('billingProfile.contact')} icon="phone-outline">
+        <Columns>
+          {renderField('contactName')}
+          {renderField('phone', { keyboardType: 'phone-pad' })}
+        </Columns>
+      </Card>
+    </Screen>
+  );
+};
+
+export default BillingProfileForm;
