@@ -18,6 +18,14 @@ export const occurrenceStatuses = [
 
 export const isVisit = occurrence => Boolean(occurrence.serviceId);
 
+/** A cancelled visit stays open to the worker who had already started it offline. */
+export const isWorkable = occurrence =>
+  isVisit(occurrence) &&
+  (!occurrence.cancelled || occurrence.shifts.length > 0);
+
+export const touchesRange = ({ date, endDate }, from, to) =>
+  date <= to && endDate >= from;
+
 export const getOccurrenceId = ({ assignmentId, occurrenceStart }) =>
   `${assignmentId}:${occurrenceStart}`;
 

@@ -9,16 +9,19 @@ const describeValue = value =>
 /**
  * Returns `saveEdit(send, { changes, base })`, which calls `send(patchBody)`.
  * If someone else has changed a field, it shows their version and asks whether
- * to replace it. Declining rethrows, so the form keeps its input.
+ * to replace it. Declining rethrows, so the form keeps its input. A form whose
+ * values are ids or instants passes `describeCurrent(current)`, which may be async.
  */
-export function useConflictPrompt() {
+export function useConflictPrompt(describeCurrent = describeValue) {
   const { t } = useTranslation();
   const askConfirmation = useConfirmation();
 
-  const askToReplace = current =>
+  const askToReplace = async current =>
     askConfirmation({
       title: t('conflict.title'),
-      message: t('conflict.message', { theirs: describeValue(current) }),
+      message: t('conflict.message', {
+        theirs: await describeCurrent(current),
+      }),
       confirmLabel: t('conflict.keepMine'),
     });
 

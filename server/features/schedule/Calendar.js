@@ -2,7 +2,7 @@ import max from 'lodash/max.js';
 import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
-import { getOccurrenceId } from '../../../rules/occurrences.js';
+import { getOccurrenceId, touchesRange } from '../../../rules/occurrences.js';
 import {
   addDays,
   addMinutes,
@@ -112,7 +112,7 @@ export class Calendar {
           .filter(date => !replacedKeys.has(period.assignmentId + date))
           .map(date => this.#expandPeriod(period, date)),
       ),
-    ].filter(({ date, endDate }) => date <= to && endDate >= from);
+    ].filter(occurrence => touchesRange(occurrence, from, to));
     return sortBy(occurrences, ({ start, id }) => start + id);
   }
 

@@ -1,36 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import {
+  countWorkedMinutes,
+  describeTimes,
+  isWorkable,
+} from '../../../../rules/occurrences';
 import AppText from '../../../components/common/AppText';
-import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import IconText from '../../../components/common/IconText';
-import Monogram from '../../../components/common/Monogram';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import StatusPill from '../../../components/common/StatusPill';
 import SyncPill from '../../../components/common/SyncPill';
 import { useFieldData } from '../../../hooks/useFieldData';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeAddress, joinText } from '../../../utils/joinText';
-import { isShiftOfOccurrence } from '../visitPlans';
+import { describeAddress } from '../../../utils/joinText';
+import OccurrenceAvatar from '../../schedule/components/OccurrenceAvatar';
+import OccurrencePills from '../../schedule/components/OccurrencePills';
+import ShiftButton from '../../schedule/components/ShiftButton';
+import { getOccurrenceTitle } from '../../schedule/describeOccurrence';
 
 const ShiftCard = ({ occurrence }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormatter();
-  const { shifts, clients } = useFieldData().data;
-  const shift = shifts.findLast(each => isShiftOfOccurrence(each, occurrence));
-  const client = clients.find(({ id }) => id === occurrence.clientIds[0]);
-  const [address] = client.addresses;
+  const { shifts, status, groupId, clientIds } = occurrence;
+  const client = useFieldData().data.clients.find(
+    ({ id }) => id === clientIds[0],
+  );
+  const address = !groupId && client?.addresses[0];
 
   return (
     <Card>
       <Row gap="md">
-        <Monogram name={client.displayName} size={48} />
+        <OccurrenceAvatar occurrence={occurrence} size={48} />
         <Stack gap="none" fills>
-          <AppText variant="heading">{client.displayName}</AppText>
+          <AppText variant="heading">{getOccurrenceTitle(occurrence)}</AppText>
           <AppText variant="strong" tone="brand">
-            {format.toTimeRange(occurrence.start, occurrence.end)}
+            {describeTimes(format, occurrence)}
           </AppText>
         </Stack>
       </Row>
@@ -41,33 +44,19 @@ const ShiftCard = ({ occurrence }) => {
           text={occurrence.siteName ?? (address && describeAddress(address))}
         />
       </Stack>
-      {!shift && (
-        <Button
-          icon="play"
-          label={t('shifts.start')}
-          onPress={() =>
-            navigation.navigate('StartShift', { occurrenceId: occurrence.id })
-          }
-        />
-      )}
-      {shift && !shift.effectiveEnd && (
-        <Button
-          variant="secondary"
-          icon="timer-outline"
-          label={t('shifts.open')}
-          onPress={() => navigation.navigate('ActiveShift', { id: shift.id })}
-        />
-      )}
-      {shift?.effectiveEnd && (
+      {status !== 'upcoming' && (
         <Row wraps>
-          <StatusPill
-            icon="check-circle-outline"
-            tone="good"
-            label={joinText(t('shifts.done'), format.toDuration(shift.minutes))}
-          />
-          <SyncPill record={shift} />
+          <OccurrencePills occurrence={occurrence} />
+          {status === 'done' && (
+            <StatusPill
+              icon="timer-outline"
+              label={format.toDuration(countWorkedMinutes(shifts))}
+            />
+          )}
+          <SyncPill record={shifts.find(shift => shift.syncState) ?? {}} />
         </Row>
       )}
+      {isWorkable(occurrence) && <ShiftButton occurrence={occurrence} />}
     </Card>
   );
 };

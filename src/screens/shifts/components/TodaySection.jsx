@@ -1,35 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { addDays, getStartOfDay } from '../../../../rules/time';
+import { isVisit, touchesRange } from '../../../../rules/occurrences';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
 import QueryState from '../../../components/common/QueryState';
 import Section from '../../../components/common/Section';
-import { useFieldData } from '../../../hooks/useFieldData';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
-import { useProfile } from '../../../hooks/useProfile';
+import { useOwnOccurrences } from '../../schedule/useOwnOccurrences';
 import ShiftCard from './ShiftCard';
 
 const TodaySection = () => {
   const { t } = useTranslation();
   const format = useFormatter();
-  const query = useFieldData();
+  const query = useOwnOccurrences();
   const today = useToday();
-  const { timezone } = useProfile().organization;
-  const dayStart = getStartOfDay(today, timezone);
-  const dayEnd = getStartOfDay(addDays(today, 1), timezone);
 
   const renderShifts = ({ occurrences }) => {
-    const visits = occurrences.filter(
-      ({ serviceCode, end }) => serviceCode && end > dayStart,
+    const visits = occurrences.filter(isVisit);
+    const todaysVisits = visits.filter(visit =>
+      touchesRange(visit, today, today),
     );
-    const todaysVisits = visits.filter(({ start }) => start < dayEnd);
     if (todaysVisits.length > 0) {
       return todaysVisits.map(occurrence => (
         <ShiftCard key={occurrence.id} occurrence={occurrence} />
       ));
     }
-    const nextStart = visits[0]?.start;
+    const nextStart = visits.find(({ status }) => status === 'upcoming')?.start;
     return (
       <ListRow
         leading={<IconTile icon="calendar-check-outline" tone="neutral" />}

@@ -1,0 +1,171 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { addDays, getWeekStart } from '../../../rules/time';
+import Banner from '../../components/common/Banner';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import IconButton from '../../components/common/IconButton';
+import QueryState from '../../components/common/QueryState';
+import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
+import Tabs from '../../components/common/Tabs';
+import { useAction } from '../../hooks/useAction';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useToday } from '../../hooks/useNow';
+import { usePreference } from '../../hooks/usePreference';
+import { usePermission, useProfile } from '../../hooks/useProfile';
+import Agenda from './calendar/Agenda';
+import StaffBoard from './calendar/StaffBoard';
+import TimeGrid from './calendar/TimeGrid';
+import DateBar from './components/DateBar';
+import DownloadButton from './components/DownloadButton';
+import SubjectFilters from './components/SubjectFilters';
+import SummaryPanel from './components/SummaryPanel';
+import OccurrenceSheetHost from './details/OccurrenceSheetHost';
+import { useSchedule } from './useSchedule';
+
+const GRID_MIN_WIDTH = 540;
+const views = ['day', 'week'];
+const ownSubject = { isOther: false, staff: null, client: null };
+
+const toFilters = ({ isOther, staff, client }) =>
+  isOther ? { everyone: true, staffId: staff?.id, clientId: client?.id } : null;
+
+/** A whole agency doesn't fit a time grid, so its week is a row for each person. */
+function chooseCalendar({ contentWidth, view, subject }) {
+  if (contentWidth < GRID_MIN_WIDTH) {
+    return Agenda;
+  }
+  if (subject.isOther && !subject.staff && !subject.client) {
+    return view === 'week' ? StaffBoard : Agenda;
+  }
+  return TimeGrid;
+}
+
+const ScheduleScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormatter();
+  const { contentWidth } = useLayout();
+  const { weekStartDay } = useProfile().organization;
+  const mayManage = usePermission('schedule-manage');
+  const [date, setDate] = useState(useToday());
+  const [view, setView] = usePreference('scheduleView', 'week');
+  const [chosenSubject, setSubject] = usePreference(
+    'scheduleSubject',
+    ownSubject,
+  );
+  const [selectedId, setSelectedId] = useState(null);
+
+  const subject = mayManage ? chosenSubject : ownSubject;
+  const isWeek = view === 'week';
+  const from = isWeek ? getWeekStart(date, weekStartDay) : date;
+  const to = isWeek ? addDays(from, 6) : date;
+  const query = useSchedule({ from, to }, toFilters(subject));
+  const [refresh, isRefreshing] = useAction(query.refetch);
+  const { occurrences, dates = [], isPartial } = query.data ?? {};
+  const selected = occurrences?.find(({ id }) => id === selectedId);
+  const Calendar = chooseCalendar({ contentWidth, view, subject });
+
+  const openEditor = () => navigation.navigate('AssignmentEditor', { date });
+
+  const header = (
+    <Stack>
+      {mayManage && <SubjectFilters subject={subject} onChange={setSubject} />}
+      {isPartial && (
+        <Banner
+          icon="cloud-off-outline"
+          message={t('schedule.savedDaysOnly')}
+        />
+      )}
+      <QueryState query={query}>
+        {() =>
+          occurrences.length > 0 ? (
+            <SummaryPanel occurrences={occurrences} />
+          ) : (
+            <EmptyState
+              icon="calendar-blank-outline"
+              title={t('scheduleTerms.nothingPlanned')}
+              message={t(
+                mayManage
+                  ? 'schedule.emptyForManager'
+                  : 'schedule.emptyForStaff',
+              )}
+            >
+              {mayManage && (
+                <Button
+                  icon="plus"
+                  label={t('schedule.planFirst')}
+                  onPress={openEditor}
+                />
+              )}
+            </EmptyState>
+          )
+        }
+      </QueryState>
+    </Stack>
+  );
+
+  const toolbar = (
+    <>
+      <Tabs
+        options={views.map(value => ({
+          value,
+          label: t(`schedule.views.${value}`),
+        }))}
+        value={view}
+        onChange={setView}
+      />
+      <DateBar date={date} stepDays={isWeek ? 7 : 1} onChange={setDate} />
+    </>
+  );
+
+  return (
+    <OccurrenceSheetHost
+      occurrence={selected}
+      onClose={() => setSelectedId(null)}
+    >
+      <Screen
+        title={t('schedule.title')}
+        subtitle={
+          isWeek ? format.toDateRange(from, to) : format.toLongDay(date)
+        }
+        actions={
+          mayManage && (
+            <IconButton
+              icon="plus"
+              label={t('schedule.new')}
+              onPress={openEditor}
+            />
+          )
+        }
+        toolbar={toolbar}
+        footer={
+          isWeek && (
+            <DownloadButton
+              label={t('schedule.downloadPdf')}
+              url="/schedule/week.pdf"
+              params={{ weekStart: from, ...toFilters(subject) }}
+            />
+          )
+        }
+        scrolls={false}
+      >
+        <Calendar
+          header={header}
+          dates={occurrences?.length > 0 ? dates : []}
+          occurrences={occurrences}
+          onSelect={setSelectedId}
+          refreshControl={
+            <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
+          }
+        />
+      </Screen>
+    </OccurrenceSheetHost>
+  );
+};
+
+export default ScheduleScreen;

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { groupByDate } from '../../../../rules/occurrences';
+import AppText from '../../../components/common/AppText';
+import Row from '../../../components/common/Row';
+import StatusPill from '../../../components/common/StatusPill';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useNow';
+import { space } from '../../../styles/theme';
+import OccurrenceRow from '../components/OccurrenceRow';
+
+function listRows(dates, occurrences = []) {
+  const occurrencesByDate = groupByDate(occurrences);
+  return dates.flatMap(date => [
+    { key: date, date, isEmpty: !occurrencesByDate.has(date) },
+    ...(occurrencesByDate.get(date) ?? []).map(occurrence => ({
+      key: date + occurrence.id,
+      occurrence,
+    })),
+  ]);
+}
+
+const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const today = useToday();
+  const rows = useMemo(
+    () => listRows(dates, occurrences),
+    [dates, occurrences],
+  );
+
+  const renderRow = ({ item: { occurrence, date, isEmpty } }) =>
+    occurrence ? (
+      <OccurrenceRow occurrence={occurrence} onSelect={onSelect} />
+    ) : (
+      <Row isSpread wraps style={styles.day}>
+        <Row>
+          <AppText role="heading" aria-level={2} variant="heading">
+            {format.toDay(date)}
+          </AppText>
+          {date === today && (
+            <StatusPill tone="brand" label={t('common.today')} />
+          )}
+        </Row>
+        {isEmpty && (
+          <AppText variant="caption">
+            {t('scheduleTerms.nothingPlanned')}
+          </AppText>
+        )}
+      </Row>
+    );
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      refreshControl={refreshControl}
+      windowSize={7}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, padding: space.lg },
+  day: { paddingTop: space.md },
+});
+
+export default Agenda;

@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { describeTimes } from '../../../../rules/occurrences';
+import AppText from '../../../components/common/AppText';
+import Icon from '../../../components/common/Icon';
+import Row from '../../../components/common/Row';
+import Touchable from '../../../components/common/Touchable';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useProfile } from '../../../hooks/useProfile';
+import { fonts, palette, sizes, space, tones } from '../../../styles/theme';
+import { joinLines, joinText } from '../../../utils/joinText';
+import {
+  coverAppearance,
+  getOccurrenceDetail,
+  getOccurrenceTitle,
+  statusAppearances,
+} from '../describeOccurrence';
+
+/** An occurrence in a grid. `isCompact` keeps it to its time and one line. */
+const OccurrenceBlock = ({ occurrence, isCompact, onSelect }) => {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { user } = useProfile();
+  const { status, needsCover } = occurrence;
+  const { tone, icon } = needsCover
+    ? coverAppearance
+    : statusAppearances[status];
+  const title = getOccurrenceTitle(occurrence);
+  const detail = getOccurrenceDetail(occurrence, user.id);
+  const statusText = t(
+    needsCover ? 'schedule.needsCover' : `scheduleTerms.statuses.${status}`,
+  );
+
+  return (
+    <Touchable
+      aria-label={joinText(
+        title,
+        format.toDay(occurrence.date),
+        describeTimes(format, occurrence),
+        detail,
+        statusText,
+      )}
+      onPress={() => onSelect(occurrence.id)}
+      style={[
+        styles.block,
+        { backgroundColor: tones[tone].tint, borderColor: tones[tone].color },
+      ]}
+    >
+      <Row gap="xs">
+        <Icon name={icon} size={13} color={tones[tone].color} />
+        <AppText variant="small" tone={tone} numberOfLines={1}>
+          {format.toTime(occurrence.start)}
+        </AppText>
+      </Row>
+      <AppText
+        variant="small"
+        numberOfLines={isCompact ? 1 : 2}
+        style={[styles.title, status === 'cancelled' && styles.cancelled]}
+      >
+        {title}
+      </AppText>
+      {!isCompact && (
+        <AppText variant="small" numberOfLines={3} style={styles.detail}>
+          {joinLines(statusText, detail)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    overflow: 'hidden',
+    padding: space.xs,
+    borderLeftWidth: 3,
+    borderRadius: space.sm,
+  },
+  title: { flexShrink: 0, color: palette.ink },
+  cancelled: { textDecorationLine: 'line-through' },
+  detail: { fontFamily: fonts.medium },
+});
+
+export default memo(OccurrenceBlock);

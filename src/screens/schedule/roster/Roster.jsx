@@ -1,0 +1,101 @@
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+import { useTranslation } from 'react-i18next';
+import { describeTimes } from '../../../../rules/occurrences';
+import Button from '../../../components/common/Button';
+import ButtonRow from '../../../components/common/ButtonRow';
+import Card from '../../../components/common/Card';
+import IconText from '../../../components/common/IconText';
+import Screen from '../../../components/common/Screen';
+import Stack from '../../../components/common/Stack';
+import { useFieldData } from '../../../hooks/useFieldData';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { locateFix } from '../../../sync/shiftWrites';
+import LocationCheck from '../../shifts/components/LocationCheck';
+import { useLocationFix } from '../../shifts/useLocationFix';
+import { toVisit } from '../../shifts/visitPlans';
+import { listMembers } from './listMembers';
+import MemberCard from './MemberCard';
+import { useRosterActions } from './useRosterActions';
+
+const Roster = ({ occurrence }) => {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { data: fieldData, refetch } = useFieldData();
+  const fix = useLocationFix();
+  const actions = useRosterActions(occurrence, fix);
+  const members = listMembers(occurrence);
+  const { present = [], clockedIn = [] } = groupBy(members, 'state');
+  const coworkerNames = occurrence.coworkers
+    .map(each => each.staffName)
+    .join(', ');
+  const farthest = maxBy(
+    present.map(({ client }) =>
+      locateFix(fieldData, toVisit(occurrence, client), fix),
+    ),
+    'distanceM',
+  );
+
+  const footer = (
+    <ButtonRow>
+      {clockedIn.length > 0 && (
+        <Button
+          variant={present.length > 0 ? 'secondary' : 'primary'}
+          icon="stop"
+          label={t('roster.clockOutAll')}
+          onPress={() => actions.clockOutMembers(clockedIn)}
+        />
+      )}
+      {present.length > 0 && (
+        <Button
+          icon="play"
+          label={t('roster.clockInPresent', { count: present.length })}
+          onPress={() => actions.clockInMembers(present)}
+        />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={t('roster.title')}
+      subtitle={describeTimes(format, occurrence)}
+      footer={present.length + clockedIn.length > 0 && footer}
+      onRefresh={refetch}
+    >
+      <Card title={occurrence.serviceName} icon="account-group-outline">
+        <Stack gap="xs">
+          <IconText
+            icon="account-check-outline"
+            text={t('roster.headcount', {
+              clockedIn: clockedIn.length,
+              total: members.length,
+            })}
+          />
+          <IconText icon="map-marker-outline" text={occurrence.siteName} />
+          <IconText icon="note-text-outline" text={occurrence.note} />
+          <IconText
+            icon="account-multiple-outline"
+            text={
+              coworkerNames && t('roster.sharedWith', { names: coworkerNames })
+            }
+          />
+        </Stack>
+      </Card>
+      {present.length > 0 && (
+        <LocationCheck fix={fix} nearest={farthest ?? null} />
+      )}
+      <Stack gap="sm">
+        {members.map(member => (
+          <MemberCard
+            key={member.client.id}
+            member={member}
+            actions={actions}
+          />
+        ))}
+      </Stack>
+    </Screen>
+  );
+};
+
+export default Roster;

@@ -1,0 +1,1 @@
+export const taskType = { name: 'task', path: '/tasks' };
