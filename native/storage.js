@@ -6,16 +6,18 @@ const MAX_KEYS_PER_QUERY = 999;
 
 const database = createAsyncStorage('kithline');
 
+const mapBatches = (keys, runQuery) =>
+  Promise.all(chunk(keys, MAX_KEYS_PER_QUERY).map(runQuery));
+
 export const storage = {
   getItem: key => database.getItem(key),
   setItem: (key, value) => database.setItem(key, value),
   removeItem: key => database.removeItem(key),
   getAllKeys: () => database.getAllKeys(),
+  removeMany: keys => mapBatches(keys, batch => database.removeMany(batch)),
 
   async getMany(keys) {
-    const batches = await Promise.all(
-      chunk(keys, MAX_KEYS_PER_QUERY).map(batch => database.getMany(batch)),
-    );
+    const batches = await mapBatches(keys, batch => database.getMany(batch));
     return Object.assign({}, ...batches);
   },
 };

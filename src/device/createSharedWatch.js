@@ -34,6 +34,7 @@ export function createSharedWatch(startWatch) {
     clearTimeout(stallTimer);
     stopWatch?.();
     stopWatch = null;
+    latestFix = null;
     if (subscribers.size > 0) {
       stopWatch = startWatch(publishFix);
       resetStallTimer();
@@ -42,7 +43,7 @@ export function createSharedWatch(startWatch) {
 
   function subscribe(onFix) {
     subscribers.add(onFix);
-    if (stopWatch && isCurrentFix(latestFix)) {
+    if (isCurrentFix(latestFix)) {
       onFix(latestFix);
     } else {
       restartWatch();

@@ -13,6 +13,8 @@ import { useServices } from '../hooks/useServices';
  * @property {Share} share
  * @property {Biometrics} biometrics
  * @property {Alerts} alerts
+ * @property {(onLost: Function) => void} [claimStorage] Browser only. Takes the
+ *   storage from other tabs, and calls `onLost` when one takes it back.
  * @property {Function} DateTimeInput A component that takes `mode` (`date` or
  *   `time`), `value` (`YYYY-MM-DD`, `HH:mm` or null), `onChange(value)`,
  *   `label`, `displayText` and `textStyle`.
@@ -25,7 +27,7 @@ import { useServices } from '../hooks/useServices';
 
 /**
  * @typedef {object} Storage AsyncStorage's `getItem`, `setItem`,
- *   `removeItem`, `getAllKeys` and `getMany`. It isn't encrypted.
+ *   `removeItem`, `getAllKeys`, `getMany` and `removeMany`. It isn't encrypted.
  *
  * @typedef {object} SecureStore Strings under the platform's key protection.
  * @property {(key: string) => Promise<string|null>} getItem

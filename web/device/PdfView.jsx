@@ -51,9 +51,13 @@ const PdfView = ({ bytes, page = 1, onPageChange, onError }) => {
   }, [bytes]);
 
   useEffect(() => {
-    if (loadedViewer && loadedViewer.currentPageNumber !== page) {
+    if (!loadedViewer) {
+      return;
+    }
+    if (loadedViewer.currentPageNumber !== page) {
       loadedViewer.scrollPageIntoView({ pageNumber: page });
     }
+    reportPage(loadedViewer);
   }, [loadedViewer, page]);
 
   return (

@@ -33,7 +33,7 @@ const ShiftAlerts = () => {
     if (fieldData.runningShifts.some(isOfOccurrence)) {
       return [buildOverrunAlert(occurrence)];
     }
-    return fieldData.shifts.some(isOfOccurrence)
+    return occurrence.cancelled || fieldData.shifts.some(isOfOccurrence)
       ? []
       : [buildStartAlert(occurrence)];
   };
