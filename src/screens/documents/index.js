@@ -1,1 +1,32 @@
-export default {};
+import { lazy } from 'react';
+import en from './locales/en.json';
+import es from './locales/es.json';
+
+export default {
+  messages: { en, es },
+  slots: {
+    screens: [
+      {
+        name: 'Document',
+        path: 'documents/:id',
+        parent: 'Clients',
+        component: lazy(() => import('./DocumentScreen')),
+      },
+      {
+        name: 'DocumentDetails',
+        path: 'documents/:id/details',
+        parent: 'Clients',
+        component: lazy(() => import('./DocumentDetailsScreen')),
+      },
+    ],
+    'client.tabs': [
+      {
+        name: 'documents',
+        labelKey: 'documents.title',
+        order: 40,
+        scrolls: false,
+        component: lazy(() => import('./DocumentsTab')),
+      },
+    ],
+  },
+};

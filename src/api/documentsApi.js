@@ -1,0 +1,23 @@
+import {
+  createMutationHook,
+  createPagedQueryHook,
+  createQueryHook,
+} from './createHooks';
+
+export const useDocumentPages = createPagedQueryHook(
+  'documents',
+  ({ clientId, ...params }) => ({
+    url: `/clients/${clientId}/documents`,
+    params,
+  }),
+);
+
+export const useDocumentQuery = createQueryHook(
+  'document',
+  ({ id, ...params }) => ({ url: `/documents/${id}`, params }),
+);
+
+export const useUpdateDocument = createMutationHook(
+  'updateDocument',
+  ({ id, ...data }) => ({ method: 'PATCH', url: `/documents/${id}`, data }),
+);

@@ -1,0 +1,32 @@
+import { Suspense, useState } from 'react';
+import LoadingState from '../../../components/common/LoadingState';
+import QueryState from '../../../components/common/QueryState';
+import { useDevice } from '../../../device/useDevice';
+import { usePdfBytes } from '../usePdfBytes';
+import UnviewableState from './UnviewableState';
+
+const DocumentPages = ({ documentId, initialPage, onPageChange }) => {
+  const { PdfView } = useDevice();
+  const query = usePdfBytes(documentId);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (hasFailed) {
+    return <UnviewableState problem="damaged" />;
+  }
+  return (
+    <QueryState query={query}>
+      {bytes => (
+        <Suspense fallback={<LoadingState />}>
+          <PdfView
+            bytes={bytes}
+            page={initialPage}
+            onPageChange={onPageChange}
+            onError={() => setHasFailed(true)}
+          />
+        </Suspense>
+      )}
+    </QueryState>
+  );
+};
+
+export default DocumentPages;
