@@ -11,7 +11,7 @@ function countSharedMinutes(firstShift, secondShift) {
   return Math.max(0, countMinutes(start, end));
 }
 
-const isSameGroup = (first, second) =>
+export const isSameGroup = (first, second) =>
   Boolean(first.groupId) && first.groupId === second.groupId;
 
 const isPlannedTwoToOne = (first, second) =>

@@ -37,7 +37,19 @@ export const reasonCodeSchema = z.object({
   label: nameSchema,
 });
 
-const commonShape = {
+/** The values that most states use. */
+export const aggregatorDefaults = {
+  providerQualifier: 'MedicaidID',
+  clientQualifier: 'ClientMedicaidID',
+  staffQualifier: 'EmployeeCustomID',
+  apiVersion: 1,
+  scope: 'write:aggregator',
+};
+
+const createQualifierSchema = name =>
+  createCodeSchema(20).default(aggregatorDefaults[name]);
+
+const accessSchema = z.object({
   baseUrl: z
     .string()
     .trim()
@@ -46,37 +58,59 @@ const commonShape = {
   /** Blank credentials keep the stored ones. */
   username: z.string().trim().max(500).default(''),
   secret: z.string().max(500).default(''),
-  reasonCodes: z.array(reasonCodeSchema).min(1).max(200),
-  defaultReasonCode: createCodeSchema(4),
-};
+});
 
-const createKindSchema = (kind, shape) =>
-  z.object({
-    kind: z.literal(kind),
-    serviceCodes: z.array(serviceCodesSchemas[kind]).min(1).max(500),
-    ...commonShape,
-    ...shape,
-  });
+const sandataSchema = accessSchema.extend({
+  kind: z.literal('sandata'),
+  providerId: createCodeSchema(64),
+  accountNumber: createCodeSchema(64).regex(/^[\w-]+$/),
+  providerQualifier: createQualifierSchema('providerQualifier'),
+  clientQualifier: createQualifierSchema('clientQualifier'),
+  staffQualifier: createQualifierSchema('staffQualifier'),
+});
+
+const hhaExchangeSchema = accessSchema.extend({
+  kind: z.literal('hhaexchange'),
+  providerId: createDigitsSchema(9),
+  officeNpi: createDigitsSchema(10).or(z.literal('')).default(''),
+  officeState: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/),
+  officeZip: createDigitsSchema(5),
+  apiVersion: z.literal([1, 2]).default(aggregatorDefaults.apiVersion),
+  scope: createCodeSchema(200).default(aggregatorDefaults.scope),
+});
+
+export const aggregatorConnectionSchema = z.discriminatedUnion('kind', [
+  sandataSchema,
+  hhaExchangeSchema,
+]);
+
+const createListSchema = (entrySchema, getKey) =>
+  z
+    .array(entrySchema)
+    .min(1)
+    .max(500)
+    .refine(
+      entries => new Set(entries.map(getKey)).size === entries.length,
+      'validation.duplicate',
+    );
+
+const createCodesShape = kind => ({
+  serviceCodes: createListSchema(
+    serviceCodesSchemas[kind],
+    entry => entry.serviceId + entry.programCode,
+  ),
+  reasonCodes: createListSchema(reasonCodeSchema, entry => entry.code),
+  defaultReasonCode: createCodeSchema(4),
+});
 
 export const aggregatorSettingsSchema = z
   .discriminatedUnion('kind', [
-    createKindSchema('sandata', {
-      providerId: createCodeSchema(64),
-      accountNumber: createCodeSchema(64).regex(/^[\w-]+$/),
-      providerQualifier: createCodeSchema(20).default('MedicaidID'),
-      clientQualifier: createCodeSchema(20).default('ClientMedicaidID'),
-      staffQualifier: createCodeSchema(20).default('EmployeeCustomID'),
-    }),
-    createKindSchema('hhaexchange', {
-      providerId: createDigitsSchema(9),
-      officeNpi: createDigitsSchema(10).or(z.literal('')).default(''),
-      officeState: z
-        .string()
-        .toUpperCase()
-        .regex(/^[A-Z]{2}$/),
-      officeZip: createDigitsSchema(5),
-      apiVersion: z.literal([1, 2]).default(1),
-      scope: createCodeSchema(200).default('write:aggregator'),
+    sandataSchema.extend(createCodesShape('sandata')),
+    hhaExchangeSchema.extend({
+      ...createCodesShape('hhaexchange'),
       actionCode: createCodeSchema(4),
     }),
   ])

@@ -12,13 +12,7 @@ import { selectSendableLogs } from './queueTransfers.js';
 
 const isVisit = item => item.type === 'visit';
 
-function checkVisit(visit, account) {
-  const problems = account ? findVisitProblems(visit, account.kind) : [];
-  const message = problems
-    .map(({ field, code }) => `${field}: ${code}`)
-    .join('\n');
-  return message ? { result: 'rejected', cause: 'checks', message } : null;
-}
+const FAILED_CHECKS = { result: 'rejected', cause: 'checks' };
 
 /** Reads the batch's logs as they are now. One that fails the checks isn't sent. */
 export async function buildItems(context, connection, batch) {
@@ -30,19 +24,18 @@ export async function buildItems(context, connection, batch) {
     connection,
     await serviceLogs.findAll({ where, fields: visitLogFields }),
   );
-  const [refused, passed] = partition(
-    (await loadVisits(context, connection, logs)).map(visit => ({
-      visit,
-      outcome: checkVisit(visit, connection.account),
-    })),
-    'outcome',
+  const { account } = connection;
+  const [failed, passed] = partition(
+    await loadVisits(context, connection, logs),
+    visit => account && findVisitProblems(visit, account.kind).length > 0,
   );
-  await finishAttempts(context, batch, refused);
+  await finishAttempts(
+    context,
+    batch,
+    failed.map(visit => ({ visit, outcome: FAILED_CHECKS })),
+  );
   // A void goes before the visit that replaces it.
-  const visits = sortBy(
-    passed.map(({ visit }) => visit),
-    visit => !visit.isVoid,
-  );
+  const visits = sortBy(passed, visit => !visit.isVoid);
   const people = (connection.client?.personTypes ?? []).flatMap(type =>
     uniqBy(visits, `${type}.id`).map(visit => ({ type, record: visit[type] })),
   );

@@ -1,5 +1,8 @@
 import omit from 'lodash/omit.js';
-import { aggregatorSettingsSchema } from '../../../rules/schemas/evv.js';
+import {
+  aggregatorConnectionSchema,
+  aggregatorSettingsSchema,
+} from '../../../rules/schemas/evv.js';
 import {
   AggregatorError,
   isAllowedAddress,
@@ -112,7 +115,7 @@ export const settingsRoutes = [
     method: 'POST',
     url: '/evv/settings/test',
     summary: 'Try aggregator settings without saving them',
-    body: aggregatorSettingsSchema,
+    body: aggregatorConnectionSchema,
     transaction: false,
     audit: 'aggregator.test',
     handler: testConnection,

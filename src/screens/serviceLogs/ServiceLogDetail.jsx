@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { canEditDraft } from '../../../rules/recordAccess';
 import QueryScreen from '../../components/common/QueryScreen';
 import { useFieldData } from '../../hooks/useFieldData';
-import { usePolling } from '../../hooks/usePolling';
 import { useProfile } from '../../hooks/useProfile';
 import { useRecord } from '../../hooks/useRecord';
 import ServiceLogEditor from './components/ServiceLogEditor';
 import ServiceLogView from './components/ServiceLogView';
-import { getTransferPollInterval, serviceLogType } from './serviceLogType';
+import { serviceLogType } from './serviceLogType';
+import { useTransferPolling } from './useTransferPolling';
 
 const ServiceLogDetail = ({ id }) => {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ const ServiceLogDetail = ({ id }) => {
   // The device's copy of a shift includes what hasn't been sent yet.
   const shift =
     fieldData?.shifts.find(each => each.id === log?.shiftId) ?? log?.shift;
-  usePolling(query.refetch, log && getTransferPollInterval([log]));
+  useTransferPolling(log ? [log] : [], query);
 
   const renderLog = () => {
     const isEditable =
@@ -26,7 +26,7 @@ const ServiceLogDetail = ({ id }) => {
       !log.voidedAt &&
       canEditDraft(user, log, serviceLogType.reviewPermission);
     return isEditable ? (
-      <ServiceLogEditor log={log} shift={shift} />
+      <ServiceLogEditor key={id} log={log} shift={shift} />
     ) : (
       <ServiceLogView log={log} shift={shift} />
     );

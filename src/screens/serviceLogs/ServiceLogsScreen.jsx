@@ -7,11 +7,11 @@ import SplitView from '../../components/common/SplitView';
 import ApproveManyButton from '../../components/records/ApproveManyButton';
 import RecordFilters from '../../components/records/RecordFilters';
 import { useRecordList } from '../../components/records/useRecordList';
-import { usePolling } from '../../hooks/usePolling';
 import { useSelection } from '../../hooks/useSelection';
 import ServiceLogRow from './components/ServiceLogRow';
 import ServiceLogDetail from './ServiceLogDetail';
-import { getTransferPollInterval, serviceLogType } from './serviceLogType';
+import { serviceLogType } from './serviceLogType';
+import { useTransferPolling } from './useTransferPolling';
 
 const statuses = ['draft', 'submitted', 'approved'];
 const ICON = 'clipboard-text-clock-outline';
@@ -20,7 +20,7 @@ const ServiceLogsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const selection = useSelection('ServiceLog');
   const { query, items, filters, isFiltered } = useRecordList(serviceLogType);
-  usePolling(query.refetch, getTransferPollInterval(items));
+  useTransferPolling(items, query);
 
   return (
     <SplitView

@@ -5,22 +5,18 @@ import Screen from '../../components/common/Screen';
 import { useFieldData } from '../../hooks/useFieldData';
 import ClockInForm from './components/ClockInForm';
 import LocationGate from './components/LocationGate';
-import { toVisit } from './visitPlans';
+import { findVisitPlan } from './visitPlans';
 
+/** The params are `occurrenceId`, or `clientId` and `serviceId` if unscheduled. */
 const StartShiftScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useFieldData();
 
-  const renderVisit = ({ occurrences }) => {
-    const occurrence = occurrences.find(
-      ({ id }) => id === route.params?.occurrenceId,
-    );
-    return occurrence ? (
+  const renderVisit = fieldData => {
+    const { visit, occurrence } = findVisitPlan(fieldData, route.params);
+    return visit ? (
       <LocationGate>
-        <ClockInForm
-          visit={toVisit(occurrence, occurrence.clients[0])}
-          occurrence={occurrence}
-        />
+        <ClockInForm visit={visit} occurrence={occurrence} />
       </LocationGate>
     ) : (
       <Screen title={t('shifts.start')}>

@@ -1,8 +1,11 @@
+import { withRouteParams } from '../../navigation/withRouteParams';
 import ActiveShiftScreen from './ActiveShiftScreen';
 import RunningShiftBar from './components/RunningShiftBar';
 import TodaySection from './components/TodaySection';
+import UnscheduledVisitButton from './components/UnscheduledVisitButton';
 import en from './locales/en.json';
 import es from './locales/es.json';
+import ShiftDetail from './ShiftDetail';
 import StartShiftScreen from './StartShiftScreen';
 
 export default {
@@ -22,10 +25,21 @@ export default {
         parent: 'Home',
         component: ActiveShiftScreen,
       },
+      {
+        name: 'Shift',
+        path: 'shifts/:id',
+        parent: 'ServiceLogs',
+        component: withRouteParams(ShiftDetail),
+      },
     ],
     'screen.banner': [{ component: RunningShiftBar }],
     'home.main': [
       { order: 10, permission: 'work-record', component: TodaySection },
+      {
+        order: 11,
+        permission: 'work-record',
+        component: UnscheduledVisitButton,
+      },
     ],
   },
 };

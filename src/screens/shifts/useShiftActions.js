@@ -7,6 +7,7 @@ import {
   buildActivityWrite,
   buildClockInWrite,
   buildClockOutWrite,
+  buildCorrectionWrite,
   locateFix,
 } from '../../sync/shiftWrites';
 
@@ -41,6 +42,23 @@ export function useShiftActions() {
     /** Resolves to the ended shift. */
     async clockOut(shift, event) {
       const write = buildClockOutWrite(shift, describeEvent(shift, event));
+      await outbox.enqueue(write);
+      return { ...shift, ...write.preview };
+    },
+
+    /** Resolves to the shift, which has ended once `clockOutAt` is stated. */
+    async requestCorrection(shift, { clockInAt, clockOutAt, reason }) {
+      const write = buildCorrectionWrite(
+        shift,
+        {
+          id: createId(),
+          requestedAt: getNow(),
+          clockInAt,
+          clockOutAt,
+          reason,
+        },
+        organization.timezone,
+      );
       await outbox.enqueue(write);
       return { ...shift, ...write.preview };
     },

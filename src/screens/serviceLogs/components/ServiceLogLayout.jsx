@@ -1,4 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { hasUnconfirmedTimes } from '../../../../rules/shiftReview';
+import Banner from '../../../components/common/Banner';
+import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
@@ -11,6 +15,7 @@ import { joinText } from '../../../utils/joinText';
 import ActivityList from '../../shifts/components/ActivityList';
 import VisitFactsCard from '../../shifts/components/VisitFactsCard';
 import { serviceLogType } from '../serviceLogType';
+import EvvProblemsBanner from './EvvProblemsBanner';
 import ServiceLogPills from './ServiceLogPills';
 import TransferCard from './TransferCard';
 
@@ -23,6 +28,7 @@ const ServiceLogLayout = ({
   ...screenProps
 }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormatter();
   return (
     <Screen
@@ -31,7 +37,26 @@ const ServiceLogLayout = ({
       subtitle={joinText(t('serviceLogs.one'), format.toDate(log.serviceDate))}
     >
       <RecordNotice record={log} />
-      <VisitFactsCard shift={shift}>
+      {log.evvProblems?.length > 0 && <EvvProblemsBanner log={log} />}
+      {hasUnconfirmedTimes(shift) && !log.voidedAt && (
+        <Banner
+          icon="clock-edit-outline"
+          message={t('serviceLogs.unconfirmedTimes')}
+        />
+      )}
+      <VisitFactsCard
+        shift={shift}
+        action={
+          <Button
+            variant="text"
+            icon="clock-edit-outline"
+            label={t('serviceLogs.openVisit')}
+            onPress={() =>
+              navigation.navigate('Shift', { id: shift.id }, { pop: true })
+            }
+          />
+        }
+      >
         <Row gap="xs" wraps>
           <ServiceLogPills log={log} />
         </Row>

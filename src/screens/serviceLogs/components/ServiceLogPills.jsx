@@ -6,7 +6,7 @@ import EvvBadge from './EvvBadge';
 const ServiceLogPills = ({ log }) => (
   <>
     <RecordStatusPill record={log} />
-    {log.status === 'approved' && !log.voidedAt && (
+    {log.status === 'approved' && !log.voidedAt && log.evvStatus && (
       <EvvBadge evvStatus={log.evvStatus} />
     )}
     {log.flagged && <FlaggedPill />}

@@ -4,55 +4,49 @@ import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import Card from '../../../components/common/Card';
-import IconTile from '../../../components/common/IconTile';
-import ListRow from '../../../components/common/ListRow';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { usePermission } from '../../../hooks/useProfile';
+import { usePermission, useProfile } from '../../../hooks/useProfile';
 import { serviceLogType } from '../serviceLogType';
+import TransferAttempt from './TransferAttempt';
+
+function getSummaryKey({ evvNotice, evvStatus, voidedAt }) {
+  if (evvNotice) {
+    return `transfer.notices.${evvNotice}`;
+  }
+  return `transfer.${voidedAt ? 'voidStatuses' : 'statuses'}.${evvStatus}`;
+}
 
 const TransferCard = ({ log }) => {
   const { t } = useTranslation();
-  const format = useFormatter();
+  const { organization } = useProfile();
   const isReviewer = usePermission(serviceLogType.reviewPermission);
   const sendAction = useRecordAction();
   const createHandler = action => () =>
     sendAction({ path: serviceLogType.path, id: log.id, action });
+  const isRejected = log.evvStatus === 'rejected';
+  const isNoLongerExempt =
+    ['evv_disabled', 'service_exempt'].includes(log.evvNotice) &&
+    organization.evvEnabled &&
+    log.evvRequired;
 
   return (
     <Card title={t('transfer.title')} icon="bank-transfer-out" tone="notice">
-      <AppText>
-        {t(
-          log.evvNotice
-            ? `transfer.notices.${log.evvNotice}`
-            : `transfer.statuses.${log.evvStatus}`,
-        )}
-      </AppText>
-      {log.evvAttempts.map(({ at, result, message }, index) => (
-        <ListRow
-          key={index}
-          isPlain
-          leading={
-            result === 'accepted' ? (
-              <IconTile icon="check" tone="good" size={34} />
-            ) : (
-              <IconTile icon="close" tone="bad" size={34} />
-            )
-          }
-          title={t(`transfer.attempts.${result}`, { number: index + 1 })}
-          subtitle={`${format.toDateTime(at)}\n${message}`}
-        />
+      <AppText>{t(getSummaryKey(log))}</AppText>
+      {log.evvAttempts.map((attempt, index) => (
+        <TransferAttempt key={index} attempt={attempt} number={index + 1} />
       ))}
-      {log.evvStatus === 'rejected' && !log.voidedAt && (
+      {(isRejected || isNoLongerExempt) && (
         <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('transfer.correct')}
-            onPress={createHandler('reopen')}
-          />
+          {isRejected && !log.voidedAt && (
+            <Button
+              variant="secondary"
+              label={t('transfer.correct')}
+              onPress={createHandler('reopen')}
+            />
+          )}
           {isReviewer && (
             <Button
               variant="secondary"
-              label={t('transfer.resend')}
+              label={t(isRejected ? 'transfer.resend' : 'transfer.sendNow')}
               onPress={createHandler('resend')}
             />
           )}

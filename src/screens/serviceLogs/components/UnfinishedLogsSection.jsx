@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { needsLog } from '../../../../rules/shiftReview';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
 import Section from '../../../components/common/Section';
@@ -29,9 +30,7 @@ const UnfinishedLogsSection = () => {
   const drafts = serviceLogs.filter(log => log.status === 'draft');
   const unloggedShifts = shifts.filter(
     shift =>
-      shift.effectiveEnd &&
-      shift.logStatus === 'none' &&
-      !serviceLogs.some(log => log.shiftId === shift.id),
+      needsLog(shift) && !serviceLogs.some(log => log.shiftId === shift.id),
   );
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/common/AppText';
+import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import Card from '../../../components/common/Card';
@@ -15,6 +16,7 @@ import { useShiftLog } from '../../serviceLogs/useShiftLog';
 import { useShiftActions } from '../useShiftActions';
 import ActivityList from './ActivityList';
 import ActivitySheet from './ActivitySheet';
+import CorrectionSheet from './CorrectionSheet';
 import TimerCard from './TimerCard';
 import VisitHeaderCard from './VisitHeaderCard';
 
@@ -26,6 +28,14 @@ const ActiveShift = ({ shift, occurrence }) => {
   const { clockOut } = useShiftActions();
   const findOrCreateLogId = useShiftLog();
   const [isAddingActivity, setIsAddingActivity] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+
+  const openLogIfEnded = async updatedShift => {
+    if (updatedShift.effectiveEnd) {
+      const id = await findOrCreateLogId(updatedShift);
+      navigation.replace('ServiceLog', { id });
+    }
+  };
 
   const writeLog = async () =>
     navigation.navigate('ServiceLog', { id: await findOrCreateLogId(shift) });
@@ -40,9 +50,7 @@ const ActiveShift = ({ shift, occurrence }) => {
           at: getNow(),
           fix: await readCurrentFix(location),
         });
-        navigation.replace('ServiceLog', {
-          id: await findOrCreateLogId(endedShift),
-        });
+        await openLogIfEnded(endedShift);
       },
     });
 
@@ -68,6 +76,20 @@ const ActiveShift = ({ shift, occurrence }) => {
           onPress={writeLog}
         />
       </ButtonRow>
+      {shift.groupId && occurrence && (
+        <Button
+          variant="secondary"
+          icon="account-group-outline"
+          label={t('shifts.openRoster')}
+          onPress={() =>
+            navigation.navigate(
+              'Roster',
+              { occurrenceId: occurrence.id },
+              { pop: true },
+            )
+          }
+        />
+      )}
       <VisitHeaderCard visit={shift} occurrence={occurrence} />
       <Card title={t('terms.labels.activities')}>
         <ActivityList activities={shift.activities} />
@@ -76,6 +98,22 @@ const ActiveShift = ({ shift, occurrence }) => {
         )}
       </Card>
       <Slot name="activeShift.section" shift={shift} />
+      {shift.hasPendingCorrection && (
+        <Banner message={t('corrections.awaitsManager')} />
+      )}
+      <Button
+        variant="text"
+        icon="clock-edit-outline"
+        label={t('corrections.forgot')}
+        onPress={() => setIsCorrecting(true)}
+      />
+      {isCorrecting && (
+        <CorrectionSheet
+          shift={shift}
+          onRequested={openLogIfEnded}
+          onClose={() => setIsCorrecting(false)}
+        />
+      )}
       {isAddingActivity && (
         <ActivitySheet
           shift={shift}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { isAccurateFix, isTooFar } from '../../../../rules/location';
@@ -12,12 +13,14 @@ import { locateFix } from '../../../sync/shiftWrites';
 import { useLocationFix } from '../useLocationFix';
 import { useShiftActions } from '../useShiftActions';
 import LocationCheck from './LocationCheck';
+import ManualVisitSheet from './ManualVisitSheet';
 import VisitHeaderCard from './VisitHeaderCard';
 
 const ClockInForm = ({ visit, occurrence }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clockIn } = useShiftActions();
+  const [isManual, setIsManual] = useState(false);
   const fix = useLocationFix();
   const nearest = locateFix(useFieldData().data, visit, fix);
   const hasGoodFix = fix !== null && isAccurateFix(fix);
@@ -52,6 +55,17 @@ const ClockInForm = ({ visit, occurrence }) => {
           label={t('shifts.distanceReason')}
           rows={2}
         />
+      )}
+      {!hasGoodFix && (
+        <Button
+          variant="text"
+          icon="pencil-outline"
+          label={t('manualVisit.title')}
+          onPress={() => setIsManual(true)}
+        />
+      )}
+      {isManual && (
+        <ManualVisitSheet visit={visit} onClose={() => setIsManual(false)} />
       )}
     </Screen>
   );

@@ -5,9 +5,13 @@ import { useDevice } from '../../../device/useDevice';
 import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
 import { usePreference } from '../../../hooks/usePreference';
 import LocationExplainer from './LocationExplainer';
+import RunningShiftGate from './RunningShiftGate';
 
-/** Shows the explainer before the first shift, and whenever permission is missing. */
-const LocationGate = ({ children }) => {
+/**
+ * What comes before a clock-in: the explainer, before the first shift and whenever
+ * permission is missing, and then the `RunningShiftGate` for `groupId`.
+ */
+const LocationGate = ({ groupId, children }) => {
   const { t } = useTranslation();
   const { location } = useDevice();
   const [permission, setPermission] = useState(null);
@@ -31,7 +35,7 @@ const LocationGate = ({ children }) => {
     return <Screen title={t('shifts.start')} />;
   }
   if (isExplained && permission !== 'denied') {
-    return children;
+    return <RunningShiftGate groupId={groupId}>{children}</RunningShiftGate>;
   }
   return (
     <LocationExplainer isDenied={isExplained} onContinue={requestPermission} />

@@ -10,6 +10,7 @@ import Icon from '../../../components/common/Icon';
 import Touchable from '../../../components/common/Touchable';
 import { useFieldData } from '../../../hooks/useFieldData';
 import { palette, sizes, space } from '../../../styles/theme';
+import { isShiftOfOccurrence } from '../visitPlans';
 import ShiftTimer from './ShiftTimer';
 
 /** Leads back to the running shift from every other screen. */
@@ -18,18 +19,27 @@ const RunningShiftBar = () => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const route = useRoute();
-  const shift = useFieldData().data?.runningShifts[0];
-  if (!shift || !isFocused || route.name === 'ActiveShift') {
+  const { runningShifts = [], occurrences } = useFieldData().data ?? {};
+  const shift = runningShifts.at(-1);
+  const group =
+    shift?.groupId &&
+    occurrences.find(occurrence => isShiftOfOccurrence(shift, occurrence));
+  const isOnRoster =
+    route.name === 'Roster' && route.params?.occurrenceId === group?.id;
+  if (!shift || !isFocused || route.name === 'ActiveShift' || isOnRoster) {
     return null;
   }
-  const label = t('shifts.runningWith', { name: shift.clientName });
+  const label = group
+    ? t('shifts.runningGroup')
+    : t('shifts.runningWith', { name: shift.clientName });
+  const target = group
+    ? ['Roster', { occurrenceId: group.id }]
+    : ['ActiveShift', { id: shift.id }];
 
   return (
     <Touchable
       aria-label={label}
-      onPress={() =>
-        navigation.navigate('ActiveShift', { id: shift.id }, { pop: true })
-      }
+      onPress={() => navigation.navigate(...target, { pop: true })}
       style={styles.bar}
     >
       <Icon name="record-circle-outline" color={palette.surface} />

@@ -1,37 +1,40 @@
 import { useTranslation } from 'react-i18next';
+import { isAdjusted } from '../../../../rules/shiftTimes';
 import { countUnits } from '../../../../rules/units';
-import Banner from '../../../components/common/Banner';
 import Card from '../../../components/common/Card';
 import FactList from '../../../components/common/FactList';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { describeShiftSpan } from '../describeSpan';
+import FlagBanners from './FlagBanners';
 
 /** A shift's times, distances, units and flags. `children` go above them. */
-const VisitFactsCard = ({ shift, children }) => {
+const VisitFactsCard = ({ shift, action, children }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const describeDistance = meters =>
     Number.isFinite(meters) &&
     t('terms.fromAddress', { distance: format.toDistance(meters) });
-  const isAdjusted = shift.adjustedClockInAt || shift.adjustedClockOutAt;
+  const describeTime = at =>
+    format.toDate(at) === format.toDate(shift.serviceDate)
+      ? format.toTime(at)
+      : format.toDateTime(at);
 
   const facts = [
     {
       label: t('terms.labels.clockIn'),
-      value: format.toTime(shift.clockInAt),
+      value: describeTime(shift.clockInAt),
       detail: describeDistance(shift.clockInDistanceM),
     },
     {
       label: t('terms.labels.clockOut'),
       value: shift.clockOutAt
-        ? format.toTime(shift.clockOutAt)
-        : t('shifts.stillRunning'),
+        ? describeTime(shift.clockOutAt)
+        : t(shift.effectiveEnd ? 'shifts.notCaptured' : 'shifts.stillRunning'),
       detail: describeDistance(shift.clockOutDistanceM),
     },
     {
       label: t('terms.labels.adjustedTimes'),
-      value:
-        isAdjusted &&
-        format.toTimeRange(shift.effectiveStart, shift.effectiveEnd),
+      value: isAdjusted(shift) && describeShiftSpan(format, shift),
       isWide: true,
     },
     {
@@ -46,21 +49,20 @@ const VisitFactsCard = ({ shift, children }) => {
       value: shift.serviceName,
       detail: shift.staffName,
     },
+    {
+      label: t('terms.labels.confirmedBy'),
+      value: shift.confirmerName,
+      detail: shift.confirmedAt && format.toDateTime(shift.confirmedAt),
+    },
+    { label: t('terms.labels.reasonCode'), value: shift.reasonCode },
   ];
 
   return (
     <Card>
       {children}
       <FactList facts={facts} />
-      {shift.flags.map(({ code, reason }) => (
-        <Banner
-          key={code}
-          tone="caution"
-          icon="flag-outline"
-          title={t(`terms.flags.${code}`)}
-          message={reason}
-        />
-      ))}
+      <FlagBanners shift={shift} />
+      {action}
     </Card>
   );
 };

@@ -1,0 +1,15 @@
+import { createMutationHook, createPagedQueryHook } from './createHooks';
+
+export const usePingPages = createPagedQueryHook('shiftPings', shiftId => ({
+  url: `/shifts/${shiftId}/pings`,
+}));
+
+/** Sends a reviewer's action on a shift, which needs a connection. */
+export const useShiftReview = createMutationHook(
+  'shiftReview',
+  ({ shiftId, action, ...data }) => ({
+    method: 'POST',
+    url: `/shifts/${shiftId}/${action}`,
+    data,
+  }),
+);

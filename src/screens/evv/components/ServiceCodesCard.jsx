@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { serviceCodesSchemas } from '../../../../rules/schemas/evv';
+import AppText from '../../../components/common/AppText';
+import Banner from '../../../components/common/Banner';
+import Card from '../../../components/common/Card';
+import FormField from '../../../components/fields/FormField';
+import SelectField from '../../../components/fields/SelectField';
+import { joinText } from '../../../utils/joinText';
+import { toServiceOptions } from '../../shifts/pickerOptions';
+import CodeField from './CodeField';
+import CodeListField from './CodeListField';
+
+const codeFields = [
+  'payerId',
+  'payerProgram',
+  'procedureCode',
+  'modifiers',
+  'programCode',
+];
+
+const ServiceCodesCard = ({ form, kind, services }) => {
+  const { t } = useTranslation();
+  const entries = form.watch('serviceCodes');
+  const uncodedServices = services.filter(
+    ({ id, active, evvRequired }) =>
+      active && evvRequired && entries.every(entry => entry.serviceId !== id),
+  );
+  // Most services share a payer, so a new entry starts from the last one.
+  const newEntry = {
+    ...entries.at(-1),
+    serviceId: uncodedServices[0]?.id,
+    procedureCode: uncodedServices[0]?.code,
+    modifiers: '',
+  };
+
+  const describeEntry = entry => ({
+    title: joinText(
+      services.find(({ id }) => id === entry.serviceId)?.name,
+      entry.programCode,
+    ),
+    subtitle: joinText(
+      entry.payerId,
+      entry.payerProgram,
+      `${entry.procedureCode} ${entry.modifiers}`,
+    ),
+  });
+
+  const renderFields = entryForm => (
+    <>
+      <SelectField
+        label={t('terms.labels.service')}
+        options={toServiceOptions(services)}
+        error={entryForm.formState.errors.serviceId?.message}
+        value={entryForm.watch('serviceId')}
+        onChange={serviceId => {
+          const { code } = services.find(({ id }) => id === serviceId);
+          entryForm.setValue('serviceId', serviceId);
+          entryForm.setValue('procedureCode', code);
+        }}
+      />
+      {codeFields.map(name => (
+        <FormField
+          key={name}
+          form={entryForm}
+          name={name}
+          as={CodeField}
+          label={t(`aggregator.codes.${name}`)}
+        />
+      ))}
+    </>
+  );
+
+  return (
+    <Card title={t('aggregator.serviceCodes')} icon="hand-heart-outline">
+      <AppText tone="neutral">{t('aggregator.serviceCodesHint')}</AppText>
+      <FormField
+        form={form}
+        name="serviceCodes"
+        as={CodeListField}
+        title={t('aggregator.serviceCodes')}
+        addLabel={t('aggregator.addServiceCodes')}
+        schema={serviceCodesSchemas[kind]}
+        newEntry={newEntry}
+        describeEntry={describeEntry}
+        renderFields={renderFields}
+      />
+      {uncodedServices.length > 0 && (
+        <Banner
+          tone="caution"
+          title={t('aggregator.uncoded')}
+          message={uncodedServices.map(({ name }) => name).join(', ')}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default ServiceCodesCard;
