@@ -35,6 +35,11 @@ export function createIdleLock({ device: { storage }, store }) {
     }
   }
 
+  function resetIdleTime() {
+    activityTime = Date.now();
+    return saveActivity();
+  }
+
   function engageLock() {
     store.dispatch(sessionLocked());
     return removeSavedActivity();
@@ -48,6 +53,7 @@ export function createIdleLock({ device: { storage }, store }) {
 
   return {
     lockIfIdle,
+    resetIdleTime,
 
     /** Reads the saved activity, and returns whether `profile` has been idle since. */
     async restore(profile) {
@@ -76,10 +82,9 @@ export function createIdleLock({ device: { storage }, store }) {
       return removeSavedActivity();
     },
 
-    unlock() {
-      activityTime = Date.now();
+    async unlock() {
+      await resetIdleTime();
       store.dispatch(sessionUnlocked());
-      return saveActivity();
     },
   };
 }

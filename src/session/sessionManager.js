@@ -1,6 +1,5 @@
 import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
-import sum from 'lodash/sum';
 import { ApiError } from '../api/httpClient';
 import { profileReloaded, sessionClosed } from '../store/sessionSlice';
 import { BIOMETRIC_LOCK_PREFERENCE } from './idleLock';
@@ -35,8 +34,8 @@ export function createSessionManager(services) {
   /** The caller has checked who is holding the device. */
   async function enterSession(profile, status) {
     await vault.writeActiveUserId(profile.user.id);
+    await idleLock.resetIdleTime();
     await lifecycle.activateSession(profile, { status });
-    await idleLock.unlock();
   }
 
   function createPasswordError(messageKey) {
@@ -146,13 +145,14 @@ export function createSessionManager(services) {
       });
     },
 
-    /** Counts the account's unsent work on this device, in every organization. */
+    /** Returns the account's unsent work on this device, as `{ orgId, count }`s. */
     async countUnsentWork() {
       const users = await vault.listAccountUsers(getActiveUser());
-      return sum(
-        await Promise.all(
-          users.map(user => countUnsentEntries(device, user.id)),
-        ),
+      return Promise.all(
+        users.map(async ({ id, orgId }) => ({
+          orgId,
+          count: await countUnsentEntries(device, id),
+        })),
       );
     },
 

@@ -53,19 +53,20 @@ const RefusalSheet = ({ entry, entries, onClose }) => {
     onClose();
   }
 
+  // Stacked, so that a double tap on Discard lands on Keep.
   const footer = isDiscarding ? (
-    <ButtonRow>
-      <Button
-        variant="text"
-        label={t('queue.keep')}
-        onPress={() => setIsDiscarding(false)}
-      />
+    <>
       <Button
         variant="danger"
         label={t('queue.discardForGood')}
         onPress={discard}
       />
-    </ButtonRow>
+      <Button
+        variant="text"
+        label={t('queue.keep')}
+        onPress={() => setIsDiscarding(false)}
+      />
+    </>
   ) : (
     <ButtonRow>
       <Button

@@ -1,29 +1,34 @@
+import filter from 'lodash/filter';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import Section from '../../../components/common/Section';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useProfile } from '../../../hooks/useProfile';
 import { useServices } from '../../../hooks/useServices';
-import { useWorkspace } from '../../../hooks/useWorkspace';
-import { countQueueEntries } from '../../../sync/queueEntries';
 import OrganizationList from '../../auth/components/OrganizationList';
 
 const SessionActions = ({ runningShift }) => {
   const { t } = useTranslation();
   const askConfirmation = useConfirmation();
   const { sessions } = useServices();
-  const { outbox } = useWorkspace();
   const { organization, organizations } = useProfile();
   const otherOrganizations = organizations.filter(
     ({ id }) => id !== organization.id,
   );
 
+  const describeUnsent = ({ orgId, count }) =>
+    count > 0 &&
+    t('settings.leavingUnsent', {
+      count,
+      name: organizations.find(({ id }) => id === orgId)?.name ?? 'Kithline',
+    });
+
   /** Asks only if a running shift or unsent work would be left behind. */
-  function confirmLeaving(unsentCount, question) {
+  function confirmLeaving(unsentCounts, question) {
     const warnings = [
       runningShift &&
         t('settings.leavingShift', { name: runningShift.clientName }),
-      unsentCount > 0 && t('settings.leavingUnsent', { count: unsentCount }),
+      ...unsentCounts.map(describeUnsent),
     ].filter(Boolean);
     return (
       warnings.length === 0 ||
@@ -31,11 +36,14 @@ const SessionActions = ({ runningShift }) => {
     );
   }
 
-  const confirmSwitch = () =>
-    confirmLeaving(countQueueEntries(outbox.getSnapshot().pending), {
-      title: t('settings.leaveTitle', { name: organization.name }),
-      confirmLabel: t('settings.switchAnyway'),
-    });
+  const confirmSwitch = async () =>
+    confirmLeaving(
+      filter(await sessions.countUnsentWork(), { orgId: organization.id }),
+      {
+        title: t('settings.leaveTitle', { name: organization.name }),
+        confirmLabel: t('settings.switchAnyway'),
+      },
+    );
 
   async function signOut() {
     const isConfirmed = await confirmLeaving(await sessions.countUnsentWork(), {

@@ -14,11 +14,11 @@ const SyncStatusButton = () => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { pending } = useOutboxItems();
-  // Pings aren't work that the user did, and count only when they need fixing.
-  const unsentCount = countQueueEntries(
-    pending.filter(item => !item.batchField || item.refusal),
-  );
-  if (isOnline && unsentCount === 0) {
+  const unsentCount = countQueueEntries(pending);
+  const hasRefusal = pending.some(item => item.refusal);
+  const icon = isOnline ? 'cloud-upload-outline' : 'cloud-off-outline';
+  // Online, a ping that is on its way isn't worth the user's attention.
+  if (isOnline && !hasRefusal && pending.every(item => item.batchField)) {
     return null;
   }
   return (
@@ -27,8 +27,8 @@ const SyncStatusButton = () => {
       style={styles.button}
     >
       <StatusPill
-        icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
-        tone={pending.some(item => item.refusal) ? 'bad' : 'caution'}
+        icon={hasRefusal ? 'cloud-alert' : icon}
+        tone={hasRefusal ? 'bad' : 'caution'}
         label={
           unsentCount > 0
             ? t('sync.unsent', { count: unsentCount })
