@@ -19,6 +19,11 @@ const MAX_RETRY_DELAY_MS = 60000;
 const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
+// The server refuses a live clock-out that it keeps and flags as late work, such
+// as one from a clock that jumped back. Its author can't mend it, and parking it
+// would leave the shift running, so it is sent again as late.
+const isAcceptedLate = item => item.reportsOffline && !item.isCreate;
+
 const mergeIntoItem = (item, { data, preview }) => ({
   ...item,
   request: { ...item.request, data: { ...item.request.data, ...data } },
@@ -107,6 +112,9 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
     } catch (error) {
       if (isStopped || !isRefusal(error)) {
         throw error;
+      }
+      if (!isLate && isAcceptedLate(batch[0])) {
+        return;
       }
       const refusal = { ...error, message: error.message };
       await saveOutcome(() => queue.markRefused(batch, refusal));

@@ -163,6 +163,19 @@ describe('the outbox', () => {
     expect(log.narrative).toBe(NARRATIVE);
   });
 
+  test('ends a shift whose clock jumped back while online, flagged', async () => {
+    const visit = createVisitWrites(app.agency.client.id);
+    const clockOutAt = getMinutesAgo(app.agency, 60);
+    await enqueueWrites(app.getOutbox(), [
+      visit.clockIn(getMinutesAgo(app.agency, 0)),
+      visit.clockOut(clockOutAt),
+    ]);
+    await flushOutbox();
+    expect(await listItems('/shifts')).toMatchObject([
+      { clockOutAt, flags: [{ code: 'device_clock' }] },
+    ]);
+  });
+
   test('delivers a visit recorded before the client left the caseload, flagged', async () => {
     const { dsp, today } = app.agency;
     await workVisitOffline({ minutesAgo: 3 * MINUTES_PER_DAY });
