@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { toSearchText } from '../../../../rules/searchText.js';
-import { detectRotation } from './detectRotation.js';
 import { openPdf } from './openPdf.js';
+import { probePage } from './probePage.js';
 import { recognizeParagraphs } from './tesseract.js';
 
 // About 230 dots per inch on a letter page, whatever size the page claims.
@@ -33,8 +33,11 @@ async function renderPage(pdf, pageNumber) {
  */
 export async function recognizePage({ bytes, pageNumber, layerText }) {
   const image = await openPdf(bytes, pdf => renderPage(pdf, pageNumber));
-  const rotation = await detectRotation(image);
-  const paragraphs = await recognizeParagraphs(image.rotate(rotation));
+  const { rotation, language } = await probePage(image);
+  const paragraphs = await recognizeParagraphs(
+    image.rotate(rotation),
+    language,
+  );
   const knownText = toSearchText(layerText);
   const isNewText = ({ text, confidence }) =>
     confidence >= MIN_LINE_CONFIDENCE &&

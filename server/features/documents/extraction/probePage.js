@@ -1,9 +1,10 @@
 // Reading a whole page the wrong way up takes many seconds, so the rotations
 // are compared on small tiles.
+import { franc } from 'franc';
 import orderBy from 'lodash/orderBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
-import { recognizeParagraphs } from './tesseract.js';
+import { OCR_LANGUAGES, recognizeParagraphs } from './tesseract.js';
 
 const ROTATIONS = [0, 270, 90, 180];
 const TILE_SIDE = 480;
@@ -59,10 +60,7 @@ const isLegibleWord = ({ text, confidence, bbox }) =>
 
 const countLetters = words => sumBy(words, word => word.text.length);
 
-async function isUpright(tile) {
-  const words = (await recognizeParagraphs(tile))
-    .flatMap(paragraph => paragraph.lines)
-    .flatMap(line => line.words);
+function isUprightText(words) {
   const legibleCount = countLetters(words.filter(isLegibleWord));
   return (
     legibleCount >= MIN_LEGIBLE_LETTERS &&
@@ -70,14 +68,26 @@ async function isUpright(tile) {
   );
 }
 
-/** Returns the clockwise degrees that make the print of a sharp `image` upright. */
-export async function detectRotation(image) {
+const recognizeWords = async tile =>
+  (await recognizeParagraphs(tile))
+    .flatMap(paragraph => paragraph.lines)
+    .flatMap(line => line.words);
+
+/**
+ * Returns the clockwise `rotation` that makes the print of a sharp `image`
+ * upright and, if any was legible, its `language`.
+ */
+export async function probePage(image) {
   for (const region of await findBusiestTiles(image)) {
     for (const rotation of ROTATIONS) {
-      if (await isUpright(image.clone().extract(region).rotate(rotation))) {
-        return rotation;
+      const words = await recognizeWords(
+        image.clone().extract(region).rotate(rotation),
+      );
+      if (isUprightText(words)) {
+        const text = words.map(word => word.text).join(' ');
+        return { rotation, language: franc(text, { only: OCR_LANGUAGES }) };
       }
     }
   }
-  return 0;
+  return { rotation: 0 };
 }
