@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { limits } from '../limits.js';
+import { caseNoteTypes } from './caseNotes.js';
+import {
+  contentLanguageSchema,
+  dateSchema,
+  idSchema,
+  pageQuerySchema,
+} from './common.js';
+
+const promptTextSchema = z.string().trim().max(limits.promptLength);
+const languageSchema = contentLanguageSchema.optional();
+
+export const questionSchema = z.object({ question: promptTextSchema.min(1) });
+
+export const askRequestSchema = questionSchema.extend({
+  clientId: idSchema,
+  language: languageSchema,
+});
+
+export const questionListQuerySchema = pageQuerySchema
+  .omit({ q: true })
+  .extend({ clientId: idSchema });
+
+const createPresenceCheck = (field, isNeeded) =>
+  z.refine(request => !isNeeded(request.type) || Boolean(request[field]), {
+    path: [field],
+    message: 'validation.required',
+  });
+
+/**
+ * `id` names the draft to update, or else the one to create. A service log must
+ * exist, and needs no prompt, since its shift has the facts.
+ */
+export const draftRequestSchema = z
+  .object({
+    id: idSchema.optional(),
+    clientId: idSchema,
+    type: z
+      .enum([...caseNoteTypes, 'incident', 'service_log'])
+      .default('case_note'),
+    prompt: promptTextSchema.default(''),
+    language: languageSchema,
+  })
+  .check(
+    createPresenceCheck('prompt', type => type !== 'service_log'),
+    createPresenceCheck('id', type => type === 'service_log'),
+  );
+
+export const generationQuerySchema = z.object({ recordId: idSchema });
+
+export const summaryRequestSchema = z.object({
+  clientId: idSchema,
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+});
+
+export const translationRequestSchema = z.object({
+  recordType: z.enum(['caseNote', 'incident', 'serviceLog']),
+  recordId: idSchema,
+  language: contentLanguageSchema,
+});

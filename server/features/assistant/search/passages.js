@@ -1,0 +1,64 @@
+import { collapseWhitespace } from '../quotes.js';
+
+const MAX_QUOTE_COUNT = 3;
+const MIN_QUOTE_LENGTH = 120;
+const MIN_SCORE_RATIO = 0.4;
+// About 2,300 tokens, which leaves room for the reply in a context of 4,096.
+const PASSAGE_BUDGET_BYTES = 8800;
+
+const sliceSentences = ({ text, starts, ends }, first, last) =>
+  collapseWhitespace(text.slice(starts[first], ends[last]));
+
+/** A form has no pages, so its citations have none. */
+const locateResult = ({ source, pageIndex }) => ({
+  documentId: source.id,
+  page: source.type === 'form' ? null : pageIndex + 1,
+});
+
+/** Reads on past a short window, since a heading's facts come after it. */
+function quoteWindow({ page, window: { first, last } }) {
+  let end = last;
+  while (
+    end + 1 < page.ends.length &&
+    page.ends[end] - page.starts[last] < MIN_QUOTE_LENGTH
+  ) {
+    end += 1;
+  }
+  return sliceSentences(page, first, end);
+}
+
+/** Grows the window by a sentence on each side in turn, up to `maxBytes`. */
+function widenWindow({ page, window }, maxBytes) {
+  let { first, last } = window;
+  const fits = (from, to) =>
+    from >= 0 &&
+    to < page.ends.length &&
+    Buffer.byteLength(sliceSentences(page, from, to)) <= maxBytes;
+  while (fits(first, last + 1) || fits(first - 1, last)) {
+    last += fits(first, last + 1) ? 1 : 0;
+    first -= fits(first - 1, last) ? 1 : 0;
+  }
+  return sliceSentences(page, first, last);
+}
+
+/** Returns citations for the best `results`, or none if none is relevant. */
+export function quoteClosestPassages(results) {
+  const closest = results
+    .slice(0, MAX_QUOTE_COUNT)
+    .filter(result => result.score >= results[0].score * MIN_SCORE_RATIO);
+  return closest.some(result => result.isRelevant)
+    ? closest.map(result => ({
+        ...locateResult(result),
+        quote: quoteWindow(result),
+      }))
+    : [];
+}
+
+/** Returns what a model reads: `{ documentId, page, text }`, with `date` and `pageText`. */
+export const selectModelPassages = results =>
+  results.map(result => ({
+    ...locateResult(result),
+    date: result.source.date,
+    text: widenWindow(result, PASSAGE_BUDGET_BYTES / results.length),
+    pageText: result.page.text,
+  }));

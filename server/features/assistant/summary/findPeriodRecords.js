@@ -1,0 +1,56 @@
+import sortBy from 'lodash/sortBy.js';
+import { FieldError } from '../../../http/errors.js';
+import { createRangeFilter } from '../../../store/filters.js';
+
+const MAX_RECORD_COUNT = 2000;
+
+/** Where each type of record keeps its prose. */
+export const proseLocations = {
+  serviceLog: { table: 'serviceLogs', textFields: ['narrative'] },
+  caseNote: { table: 'caseNotes', textFields: ['body'] },
+  incident: { table: 'incidents', textFields: ['narrative', 'followUp'] },
+};
+
+// A summary of summaries would count the same events twice.
+const extraFilters = { caseNote: { type: 'case_note' } };
+
+async function findSubmittedRecords({ store }, type, clientId, period) {
+  const { table, textFields } = proseLocations[type];
+  const records = await store[table].findAll({
+    where: {
+      clientId,
+      submittedAt: { ne: null },
+      voidedAt: null,
+      ...createRangeFilter('serviceDate', period),
+      ...extraFilters[type],
+    },
+    fields: ['serviceDate', ...textFields],
+    sort: 'serviceDate',
+    limit: MAX_RECORD_COUNT + 1,
+  });
+  return records.map(record => ({
+    type,
+    id: record.id,
+    date: record.serviceDate,
+    text: textFields
+      .map(field => record[field])
+      .join('\n')
+      .trim(),
+  }));
+}
+
+/** Returns the records that the caller may read, as `{ type, id, date, text }` by date. */
+export async function findPeriodRecords(context, clientId, period) {
+  const records = [];
+  for (const type of Object.keys(proseLocations)) {
+    records.push(
+      ...(await findSubmittedRecords(context, type, clientId, period)),
+    );
+  }
+  if (records.length > MAX_RECORD_COUNT) {
+    throw new FieldError('to', 'too_many_to_summarize', {
+      limit: MAX_RECORD_COUNT,
+    });
+  }
+  return sortBy(records, 'date');
+}
