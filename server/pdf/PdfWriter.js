@@ -22,6 +22,8 @@ const COLUMN_GAP = 10;
 const BLOCK_GAP = 8;
 // A heading moves to the next page unless this much fits under it.
 const HEADING_KEEP_HEIGHT = 70;
+// A table's header and first line. It fits under a heading that was kept.
+const TABLE_KEEP_HEIGHT = 44;
 
 /**
  * Lays out blocks from top to bottom, over as many pages as they need. For
@@ -101,8 +103,8 @@ export class PdfWriter {
       pdfStyles.tableHeader,
     );
     rows.forEach((row, index) => {
-      if (index === 0 || !this.#hasSpace(HEADING_KEEP_HEIGHT)) {
-        this.ensureSpace(HEADING_KEEP_HEIGHT);
+      if (index === 0 || !this.#hasSpace(TABLE_KEEP_HEIGHT)) {
+        this.ensureSpace(TABLE_KEEP_HEIGHT);
         this.#addRow(header);
         this.addRule();
       }

@@ -159,6 +159,12 @@ describeOnEachStore('a group that two staff share', server => {
     ]);
   });
 
+  test("gives one client's visits without the other members'", async () => {
+    const query = { from: TODAY, to: TODAY, clientId: marcus.id };
+    const { items } = await manager.ok.get('/attendance/visits', query);
+    expect(items).toMatchObject([{ clientName: 'Marcus Bell' }]);
+  });
+
   test('is exported as CSV, beside an unscheduled visit', async () => {
     await workShift(agency, {
       clockInAt: toAgencyInstant(TODAY, '11:15'),

@@ -25,10 +25,19 @@ const [MON, TUE, WED, THU, FRI, SAT] = [12, 13, 14, 15, 16, 17].map(
 describeOnEachStore('the schedule', server => {
   let agency, admin, manager, dsp, client;
 
-  beforeEach(async () => {
+  const setClock = () =>
     server.parts.clock.setTime(toAgencyInstant(WED, '12:00'));
-    agency = await createAgency(server);
-    ({ admin, manager, dsp, client } = agency);
+
+  beforeAll(async () => {
+    setClock();
+    ({ admin, manager } = await createAgency(server));
+  });
+
+  beforeEach(async () => {
+    setClock();
+    client = await addClient(admin, [manager]);
+    dsp = await addColleague({ server, admin }, [client]);
+    agency = { server, admin, manager, dsp, client };
   });
 
   const getStart = date => toAgencyInstant(date, '09:00');
@@ -51,7 +60,7 @@ describeOnEachStore('the schedule', server => {
       ...values,
     });
   const listField = async (field, from = MON, to = SAT) =>
-    (await listOccurrences(admin, from, to, { everyone: true })).map(
+    (await listOccurrences(admin, from, to, { clientId: client.id })).map(
       each => each[field],
     );
   const listStartTimes = async (from, to) =>
@@ -288,7 +297,8 @@ describeOnEachStore('the schedule', server => {
     test("a manager gets today's late and missed visits", async () => {
       await scheduleDaily();
       await scheduleOn(agency, WED, buildTimes(WED, '11:30', '13:00'));
-      expect((await manager.ok.get('/schedule/late')).items).toMatchObject([
+      const { items } = await manager.ok.get('/schedule/late');
+      expect(items.filter(item => item.staffId === dsp.id)).toMatchObject([
         { status: 'missed' },
         { status: 'late' },
       ]);
@@ -311,6 +321,22 @@ describeOnEachStore('the schedule', server => {
       });
       expect(occurrences).toMatchObject([{ clients: [{ id: client.id }] }]);
       expect(JSON.stringify(occurrences)).not.toContain(otherClient.id);
+    });
+
+    test('a discharged client has no later visits', async () => {
+      await scheduleDaily();
+      await admin.ok.post(`/clients/${client.id}/discharge`, {
+        dischargedOn: TUE,
+      });
+      expect(await listField('date')).toEqual([MON, TUE]);
+    });
+
+    test("a manager can't change a group with a client outside their caseload", async () => {
+      const otherClient = await addClient(admin, [dsp]);
+      const series = await scheduleDaily({
+        clientIds: [client.id, otherClient.id],
+      });
+      expect((await cancel(series, 'this', FRI)).status).toBe(403);
     });
 
     test('`findOccurrences` leaves out cancelled occurrences', async () => {

@@ -42,11 +42,15 @@ async function readRows(context, { from, to }) {
       'serviceDate',
     ],
   });
+  const chosenId = query[`${query.by}Id`];
   return buildAttendanceRows(
     query.by,
     occurrences.filter(isVisit),
     shifts,
-  ).filter(({ date }) => date >= from && date <= to);
+  ).filter(
+    ({ date, personId }) =>
+      date >= from && date <= to && (!chosenId || personId === chosenId),
+  );
 }
 
 async function* readParts(context) {

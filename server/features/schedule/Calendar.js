@@ -2,6 +2,8 @@ import max from 'lodash/max.js';
 import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { LRUCache } from 'lru-cache';
 import { getOccurrenceId, touchesRange } from '../../../rules/occurrences.js';
 import {
   addDays,
@@ -12,24 +14,44 @@ import {
   toLocalDate,
   toLocalTime,
 } from '../../../rules/time.js';
+import { FieldError } from '../../http/errors.js';
 import { advanceAnchor, listRuleDates } from './ruleDates.js';
 
 const memoizeByArguments = compute =>
   memoize(compute, (...values) => values.join());
 
+const MAX_CACHED_INSTANTS = 20000;
+
+// Every read converts the same stored starts and ends.
+const getWallClockCache = memoize(
+  timeZone =>
+    new LRUCache({
+      max: MAX_CACHED_INSTANTS,
+      memoMethod: instant => ({
+        date: toLocalDate(instant, timeZone),
+        time: toLocalTime(instant, timeZone),
+      }),
+    }),
+);
+
 /**
- * Turns periods and exceptions into occurrences in one time zone. It caches
- * every conversion, so create one for each request.
+ * Turns periods and exceptions into occurrences in one time zone. Its own caches
+ * have no bound, so create one for each request.
  */
 export class Calendar {
   #listRuleDates = memoizeByArguments(listRuleDates);
+  #addDays = memoizeByArguments(addDays);
   #toInstant = memoizeByArguments((date, time) =>
     toInstant(date, time, this.timeZone),
   );
-  #toWallClock = memoize(instant => ({
-    date: toLocalDate(instant, this.timeZone),
-    time: toLocalTime(instant, this.timeZone),
-  }));
+  #toWallClock = instant => getWallClockCache(this.timeZone).memo(instant);
+
+  /** An end at exactly midnight doesn't touch the next date. */
+  #countNights = memoize(plan => {
+    const end = this.#toWallClock(plan.end);
+    const dayCount = countDays(this.getDate(plan.start), end.date);
+    return end.time === '00:00' ? Math.max(0, dayCount - 1) : dayCount;
+  });
 
   constructor(timeZone) {
     this.timeZone = timeZone;
@@ -48,7 +70,7 @@ export class Calendar {
     const planEnd = this.#toWallClock(plan.end);
     const start = this.#toInstant(date, planStart.time);
     const end = this.#toInstant(
-      addDays(date, countDays(planStart.date, planEnd.date)),
+      this.#addDays(date, countDays(planStart.date, planEnd.date)),
       planEnd.time,
     );
     // A clock change can leave no time between the two wall-clock times.
@@ -60,22 +82,17 @@ export class Calendar {
   /** Lists the dates `from` through `to` on which an occurrence of `period` starts. */
   listStartDates(period, from, to) {
     const anchorDate = this.getDate(period.start);
+    const { recurrence } = period;
+    if (!recurrence) {
+      return anchorDate >= from && anchorDate <= to ? [anchorDate] : [];
+    }
     const firstDate = max([from, anchorDate, period.firstDate]);
-    const lastDate = min([
-      to,
-      period.recurrence ? period.lastDate : anchorDate,
-    ]);
+    const lastDate = min([to, period.lastDate]);
     if (firstDate > lastDate) {
       return [];
     }
-    return period.recurrence
-      ? this.#listRuleDates(
-          period.recurrence,
-          advanceAnchor(period.recurrence, anchorDate, firstDate),
-          firstDate,
-          lastDate,
-        )
-      : [anchorDate];
+    const nearAnchorDate = advanceAnchor(recurrence, anchorDate, firstDate);
+    return this.#listRuleDates(recurrence, nearAnchorDate, firstDate, lastDate);
   }
 
   /** Returns the occurrence that the rule gives on `ruleDate`, as changed, or null. */
@@ -93,34 +110,34 @@ export class Calendar {
   /**
    * Lists the occurrences that touch the dates `from` through `to`, in order.
    * `replaced` are the exceptions whose original occurrences are left out.
+   * Throws a 400 if the periods give more than `limit`.
    */
   listOccurrences(
     { periods, exceptions, replaced = exceptions },
-    { from, to },
+    { from, to, limit = Infinity },
   ) {
     const replacedKeys = new Set(
       replaced.map(each => each.assignmentId + each.ruleDate),
     );
+    const startDates = periods.map(period =>
+      this.listStartDates(
+        period,
+        this.#addDays(from, -this.#countNights(period)),
+        to,
+      ),
+    );
+    if (sumBy(startDates, 'length') > limit) {
+      throw new FieldError('to', 'schedule_too_large', { limit });
+    }
     const occurrences = [
       ...exceptions.map(exception => this.#expandException(exception)),
-      ...periods.flatMap(period =>
-        this.listStartDates(
-          period,
-          addDays(from, -this.#countNights(period)),
-          to,
-        )
+      ...periods.flatMap((period, index) =>
+        startDates[index]
           .filter(date => !replacedKeys.has(period.assignmentId + date))
           .map(date => this.#expandPeriod(period, date)),
       ),
     ].filter(occurrence => touchesRange(occurrence, from, to));
     return sortBy(occurrences, ({ start, id }) => start + id);
-  }
-
-  /** An end at exactly midnight doesn't touch the next date. */
-  #countNights(plan) {
-    const end = this.#toWallClock(plan.end);
-    const dayCount = countDays(this.getDate(plan.start), end.date);
-    return end.time === '00:00' ? Math.max(0, dayCount - 1) : dayCount;
   }
 
   #expandPeriod(period, date) {
@@ -149,7 +166,7 @@ export class Calendar {
       start,
       end,
       date,
-      endDate: addDays(date, this.#countNights(plan)),
+      endDate: this.#addDays(date, this.#countNights(plan)),
       staffId: plan.staffId,
       staffName: plan.staffName,
       clientIds: plan.clientIds,

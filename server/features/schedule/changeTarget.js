@@ -1,5 +1,6 @@
 // Which occurrences a change or a cancellation applies to. Worked ones never change.
 import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import { addDays } from '../../../rules/time.js';
 import {
   ConflictError,
@@ -8,6 +9,7 @@ import {
 } from '../../http/errors.js';
 import { Calendar } from './Calendar.js';
 import { loadSeries } from './series.js';
+import { reachesDate } from './seriesChanges.js';
 
 async function findLastWorkedDate({ orgStore }, calendar, assignmentId) {
   const shift = await orgStore.shifts.find(
@@ -52,7 +54,12 @@ async function findFromDate(context, { calendar, series, scope, occurrence }) {
   return occurrence.ruleDate;
 }
 
-function requireWholeGroup({ actor }, plans) {
+/** The caller must have every client whom `series` names from `fromDate` on. */
+function requireWholeGroup({ actor }, series, fromDate) {
+  const plans = [
+    ...series.periods.filter(period => reachesDate(period, fromDate)),
+    ...series.exceptions.filter(exception => exception.ruleDate >= fromDate),
+  ];
   const isOnCaseload = id => actor.clientIds.includes(id);
   if (
     actor.role !== 'admin' &&
@@ -84,7 +91,8 @@ export async function loadChangeTarget(context, request) {
   if (occurrenceStart && !occurrence) {
     throw new ConflictError('occurrence_gone');
   }
-  requireWholeGroup(context, [record, occurrence].filter(Boolean));
   const target = { calendar, series, scope, occurrence };
-  return { ...target, fromDate: await findFromDate(context, target) };
+  const fromDate = await findFromDate(context, target);
+  requireWholeGroup(context, series, min([fromDate, context.today]));
+  return { ...target, fromDate };
 }

@@ -1,6 +1,6 @@
 // How routes and other features read the schedule.
 import { hasPermission } from '../../../rules/permissions.js';
-import { FieldError, ForbiddenError } from '../../http/errors.js';
+import { ForbiddenError } from '../../http/errors.js';
 import { createPersonFilter, loadOccurrences } from './loadOccurrences.js';
 import { presentOccurrences } from './presentOccurrences.js';
 
@@ -40,10 +40,11 @@ export async function readSchedule(
   limit = MAX_LISTED_OCCURRENCES,
 ) {
   const where = await createScheduleFilter(context, query);
-  const occurrences = await loadOccurrences(context, query, where);
-  if (occurrences.length > limit) {
-    throw new FieldError('to', 'schedule_too_large', { limit });
-  }
+  const occurrences = await loadOccurrences(
+    context,
+    { ...query, limit },
+    where,
+  );
   return presentOccurrences(context, occurrences);
 }
 

@@ -100,7 +100,10 @@ function getOverrides(calendar, periods, exception) {
   const { ruleDate } = exception;
   const usual = calendar.findOccurrence({ periods }, ruleDate);
   const actual = calendar.findOccurrence({ exceptions: [exception] }, ruleDate);
-  const overrides = pickBy(actual, (value, key) => !isEqual(value, usual[key]));
+  const overrides = pickBy(
+    actual,
+    (value, key) => !isEqual(value, usual?.[key]),
+  );
   return overrides.start || overrides.end
     ? { ...overrides, ...pick(actual, 'start', 'end') }
     : overrides;

@@ -1,10 +1,12 @@
 import minBy from 'lodash/minBy.js';
 import { MAX_OCCURRENCE_DAYS } from '../../../rules/occurrences.js';
-import { addDays, countMinutes } from '../../../rules/time.js';
+import { addDays, addMinutes, countMinutes } from '../../../rules/time.js';
 import { ConflictError, FieldError, NotFoundError } from '../../http/errors.js';
 import { Calendar } from './Calendar.js';
 import { loadGroups } from './loadOccurrences.js';
 import { loadSeries } from './series.js';
+
+const EARLY_CLOCK_IN_MINUTES = 120;
 
 /** Finds an occurrence by the date of `occurrenceStart`, which survives a change of time. */
 export async function findNamedOccurrence(
@@ -29,7 +31,10 @@ async function findNearestStart(context, assignment, instant) {
   const earliestDate = addDays(date, -MAX_OCCURRENCE_DAYS);
   const series = await loadSeries(context, assignment, earliestDate);
   const nearest = minBy(
-    calendar.listOccurrences(series, { from: date, to: addDays(date, 1) }),
+    calendar.listOccurrences(series, {
+      from: date,
+      to: calendar.getDate(addMinutes(instant, EARLY_CLOCK_IN_MINUTES)),
+    }),
     ({ start, end }) =>
       Math.max(countMinutes(instant, start), countMinutes(end, instant)),
   );

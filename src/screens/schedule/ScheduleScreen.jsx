@@ -3,11 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { addDays, getWeekStart } from '../../../rules/time';
-import Banner from '../../components/common/Banner';
-import Button from '../../components/common/Button';
-import EmptyState from '../../components/common/EmptyState';
 import IconButton from '../../components/common/IconButton';
-import QueryState from '../../components/common/QueryState';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import Tabs from '../../components/common/Tabs';
@@ -22,8 +18,8 @@ import StaffBoard from './calendar/StaffBoard';
 import TimeGrid from './calendar/TimeGrid';
 import DateBar from './components/DateBar';
 import DownloadButton from './components/DownloadButton';
+import ScheduleOverview from './components/ScheduleOverview';
 import SubjectFilters from './components/SubjectFilters';
-import SummaryPanel from './components/SummaryPanel';
 import OccurrenceSheetHost from './details/OccurrenceSheetHost';
 import { useSchedule } from './useSchedule';
 
@@ -35,8 +31,8 @@ const toFilters = ({ isOther, staff, client }) =>
   isOther ? { everyone: true, staffId: staff?.id, clientId: client?.id } : null;
 
 /** A whole agency doesn't fit a time grid, so its week is a row for each person. */
-function chooseCalendar({ contentWidth, view, subject }) {
-  if (contentWidth < GRID_MIN_WIDTH) {
+function chooseCalendar({ fitsGrid, view, subject }) {
+  if (!fitsGrid) {
     return Agenda;
   }
   if (subject.isOther && !subject.staff && !subject.client) {
@@ -49,7 +45,7 @@ const ScheduleScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormatter();
-  const { contentWidth } = useLayout();
+  const fitsGrid = useLayout().contentWidth >= GRID_MIN_WIDTH;
   const { weekStartDay } = useProfile().organization;
   const mayManage = usePermission('schedule-manage');
   const [date, setDate] = useState(useToday());
@@ -66,47 +62,36 @@ const ScheduleScreen = () => {
   const to = isWeek ? addDays(from, 6) : date;
   const query = useSchedule({ from, to }, toFilters(subject));
   const [refresh, isRefreshing] = useAction(query.refetch);
-  const { occurrences, dates = [], isPartial } = query.data ?? {};
+  const { occurrences, dates } = query.data ?? {};
   const selected = occurrences?.find(({ id }) => id === selectedId);
-  const Calendar = chooseCalendar({ contentWidth, view, subject });
+  const Calendar = chooseCalendar({ fitsGrid, view, subject });
 
   const openEditor = () => navigation.navigate('AssignmentEditor', { date });
 
   const header = (
     <Stack>
       {mayManage && <SubjectFilters subject={subject} onChange={setSubject} />}
-      {isPartial && (
-        <Banner
-          icon="cloud-off-outline"
-          message={t('schedule.savedDaysOnly')}
-        />
-      )}
-      <QueryState query={query}>
-        {() =>
-          occurrences.length > 0 ? (
-            <SummaryPanel occurrences={occurrences} />
-          ) : (
-            <EmptyState
-              icon="calendar-blank-outline"
-              title={t('scheduleTerms.nothingPlanned')}
-              message={t(
-                mayManage
-                  ? 'schedule.emptyForManager'
-                  : 'schedule.emptyForStaff',
-              )}
-            >
-              {mayManage && (
-                <Button
-                  icon="plus"
-                  label={t('schedule.planFirst')}
-                  onPress={openEditor}
-                />
-              )}
-            </EmptyState>
-          )
-        }
-      </QueryState>
+      <ScheduleOverview query={query} onPlan={openEditor} />
     </Stack>
+  );
+
+  const actions = mayManage && (
+    <>
+      <IconButton
+        icon="account-check-outline"
+        label={t('attendance.title')}
+        onPress={() => navigation.navigate('Attendance')}
+      />
+      <IconButton icon="plus" label={t('schedule.new')} onPress={openEditor} />
+    </>
+  );
+
+  const downloadButton = isWeek && (
+    <DownloadButton
+      label={t('schedule.downloadPdf')}
+      url="/schedule/week.pdf"
+      params={{ weekStart: from, ...toFilters(subject) }}
+    />
   );
 
   const toolbar = (
@@ -119,7 +104,12 @@ const ScheduleScreen = () => {
         value={view}
         onChange={setView}
       />
-      <DateBar date={date} stepDays={isWeek ? 7 : 1} onChange={setDate} />
+      <DateBar
+        date={date}
+        stepDays={isWeek ? 7 : 1}
+        onChange={setDate}
+        action={fitsGrid && downloadButton}
+      />
     </>
   );
 
@@ -133,25 +123,9 @@ const ScheduleScreen = () => {
         subtitle={
           isWeek ? format.toDateRange(from, to) : format.toLongDay(date)
         }
-        actions={
-          mayManage && (
-            <IconButton
-              icon="plus"
-              label={t('schedule.new')}
-              onPress={openEditor}
-            />
-          )
-        }
+        actions={actions}
         toolbar={toolbar}
-        footer={
-          isWeek && (
-            <DownloadButton
-              label={t('schedule.downloadPdf')}
-              url="/schedule/week.pdf"
-              params={{ weekStart: from, ...toFilters(subject) }}
-            />
-          )
-        }
+        footer={!fitsGrid && downloadButton}
         scrolls={false}
       >
         <Calendar

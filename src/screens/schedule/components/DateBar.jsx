@@ -13,7 +13,7 @@ import { useToday } from '../../../hooks/useNow';
 import { inputTextStyle, palette, space } from '../../../styles/theme';
 
 /** A toolbar that picks a date, or moves it by `stepDays`. */
-const DateBar = ({ date, stepDays, onChange }) => {
+const DateBar = ({ date, stepDays, action, onChange }) => {
   const { t } = useTranslation();
   const { DateTimeInput } = useDevice();
   const format = useFormatter();
@@ -57,6 +57,7 @@ const DateBar = ({ date, stepDays, onChange }) => {
         label={t('common.today')}
         onPress={() => changeDate(today)}
       />
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 };
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
+  action: { flexShrink: 1, marginLeft: 'auto', marginRight: space.sm },
   picker: { flex: 1, maxWidth: 200 },
 });
 

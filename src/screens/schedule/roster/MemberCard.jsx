@@ -55,7 +55,11 @@ const MemberCard = ({ member, actions }) => {
           subtitle={
             shift &&
             joinText(
-              format.toTimeRange(shift.effectiveStart, shift.effectiveEnd),
+              isClockedIn
+                ? t('roster.since', {
+                    time: format.toTime(shift.effectiveStart),
+                  })
+                : format.toTimeRange(shift.effectiveStart, shift.effectiveEnd),
               !isOwnShift && shift.staffName,
             )
           }

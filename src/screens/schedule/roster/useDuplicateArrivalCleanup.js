@@ -4,33 +4,35 @@ import { useNotifier } from '../../../hooks/useNotifier';
 import { useOutboxItems } from '../../../hooks/useOutbox';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
+/** Returns the first refused duplicate with its pings, if nothing else depends on it. */
+function findDuplicateItems(pendingItems) {
+  const listDependents = ({ id, recordId }) =>
+    pendingItems.filter(
+      item =>
+        item.id !== id && [item.recordId, ...item.dependsOn].includes(recordId),
+    );
+  const clockIn = pendingItems.find(
+    item =>
+      item.refusal?.code === 'already_clocked_in' &&
+      listDependents(item).every(dependent => dependent.batchField === 'pings'),
+  );
+  return clockIn ? [clockIn, ...listDependents(clockIn)] : [];
+}
+
 /**
  * When two staff clock a client in at the same moment, the server refuses the
- * second. This drops that clock-in, unless more work has been recorded on it.
+ * second. This drops that clock-in, so that the roster shows the coworker's shift.
  */
 export function useDuplicateArrivalCleanup() {
   const { outbox } = useWorkspace();
-  const { pending } = useOutboxItems();
   const { refetch } = useFieldData();
   const { notifyError } = useNotifier();
-
-  const listShiftItems = shiftId =>
-    pending.filter(item =>
-      [item.recordId, ...item.dependsOn].includes(shiftId),
-    );
-  const duplicate = pending.find(
-    item =>
-      item.refusal?.code === 'already_clocked_in' &&
-      listShiftItems(item.recordId).every(
-        each => each === item || each.batchField,
-      ),
-  );
-  // Its location pings go first, so that none is sent for a shift that doesn't exist.
-  const nextItemId = duplicate && listShiftItems(duplicate.recordId).at(-1).id;
+  const clockInId = findDuplicateItems(useOutboxItems().pending)[0]?.id;
 
   useEffect(() => {
-    if (nextItemId) {
-      outbox.discardItem(nextItemId).then(refetch).catch(notifyError);
+    if (clockInId) {
+      const items = findDuplicateItems(outbox.getSnapshot().pending);
+      outbox.discardItems(items).then(refetch).catch(notifyError);
     }
-  }, [nextItemId, outbox, refetch, notifyError]);
+  }, [clockInId, outbox, refetch, notifyError]);
 }
