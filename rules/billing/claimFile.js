@@ -5,6 +5,8 @@ import { toClaimText } from './claimData.js';
 const VERSION = '005010X222A1';
 const TRANSACTION_NUMBER = '0001';
 const ORIGINAL_CLAIM = 1;
+// The offset of ISA15, which is `P` for production or `T` for a test.
+const USAGE_INDICATOR_INDEX = 102;
 
 const toX12Date = date => date.replace(/-/g, '');
 const toDollars = cents => String(cents / 100);
@@ -95,7 +97,7 @@ function wrapInEnvelope({ payer, controlNumber, date, time }, transaction) {
       ...['ISA', ...unusedCredential, ...unusedCredential],
       ...['ZZ', submitterId.padEnd(15), 'ZZ', receiverId.padEnd(15)],
       ...[date.slice(2), time, '^', '00501', interchangeNumber, 0],
-      ...[payer.testMode ? 'T' : 'P', ':'],
+      ...['P', ':'],
     ],
     [
       ...['GS', 'HC', submitterId, receiverId],
@@ -154,3 +156,7 @@ export function createClaimFile({ date, time, ...parties }) {
     },
   };
 }
+
+/** Marks the claim file `text` as a test, which a payer checks but doesn't pay. */
+export const toTestCopy = text =>
+  `${text.slice(0, USAGE_INDICATOR_INDEX)}T${text.slice(USAGE_INDICATOR_INDEX + 1)}`;

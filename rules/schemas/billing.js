@@ -44,6 +44,10 @@ export const cycleVisitQuerySchema = pageQuerySchema.extend({
   holdCode: z.enum(holdCodes).optional(),
 });
 
+export const billingFileQuerySchema = z.object({
+  testCopy: z.stringbool().default(false),
+});
+
 export const holdReleaseSchema = reasonBodySchema.extend({
   code: z.enum(releasableHoldCodes),
 });

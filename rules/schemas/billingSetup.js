@@ -81,7 +81,6 @@ export const payerDefaults = {
   payerCode: '',
   submitterId: '',
   receiverId: '',
-  testMode: false,
 };
 
 const payerShape = {
@@ -93,7 +92,6 @@ const payerShape = {
   payerCode: tradingIdSchema.optional(),
   submitterId: tradingIdSchema.optional(),
   receiverId: tradingIdSchema.optional(),
-  testMode: z.boolean().optional(),
 };
 
 export const payerSchema = z

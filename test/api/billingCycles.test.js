@@ -47,9 +47,10 @@ describeOnEachStore('billing cycles', server => {
   const listAdjustments = async () =>
     (await admin.ok.get('/billing-adjustments')).items;
 
-  const downloadFile = (cycle, format) =>
+  const downloadFile = (cycle, format, query) =>
     admin.ok.get(
       `/billing-files/${cycle.files.find(file => file.format === format).id}`,
+      query,
     );
 
   const voidLog = log =>
@@ -257,6 +258,15 @@ describeOnEachStore('billing cycles', server => {
     expect(
       await downloadFile(await sendAction(cycle, 'export'), '837p'),
     ).toEqual(expected);
+  });
+
+  test('a test copy of a claim file differs only in its usage indicator', async () => {
+    await setUpPayer(agency);
+    await approveVisit(DATE, 60);
+    const cycle = await exportCycle();
+    const original = await downloadFile(cycle, '837p');
+    const copy = await downloadFile(cycle, '837p', { testCopy: true });
+    expect(copy.toString()).toBe(original.toString().replace('*P*:~', '*T*:~'));
   });
 
   test("exporting is refused if a client's claim data was removed after locking", async () => {

@@ -63,6 +63,17 @@ describeOnEachStore('timesheets', server => {
     expect((await readWeek(dsp, NEXT_MONDAY)).totalMinutes).toBe(360);
   });
 
+  test('a visit recorded by hand counts, and is marked as unconfirmed', async () => {
+    await workShift(agency, {
+      ...buildTimes(MONDAY, 60),
+      manual: true,
+      reason: 'No GPS.',
+    });
+    expect((await readWeek(dsp)).entries).toMatchObject([
+      { minutes: 60, unconfirmed: true },
+    ]);
+  });
+
   test('a manual entry follows the live timesheet-create permission', async () => {
     expect((await dsp.post('/timesheet-entries', buildEntry())).status).toBe(
       403,

@@ -13,7 +13,6 @@ import {
   getSheet,
   getText,
   openLink,
-  pickOption,
   signIn,
 } from './support/actions.js';
 import { expect, TABLET, test } from './support/fixtures.js';
@@ -157,7 +156,8 @@ test.describe('in the office', () => {
     await getButton(page, 'Save').click();
 
     await getButton(page, 'Add service').click();
-    await pickOption(page, 'Service', 'Respite');
+    await page.getByRole('button', { name: /^Service:/ }).click();
+    await getText(getSheet(page), 'Respite').click();
     await getField(page, 'Modifiers').fill('u1 tf');
     await page.getByRole('radio', { name: 'Day' }).click();
     await getField(page, 'Amount for one unit').fill('180');

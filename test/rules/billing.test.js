@@ -9,7 +9,10 @@ import {
 import { assessVisit } from '../../rules/billing/holds.js';
 import { createLedger } from '../../rules/billing/ledger.js';
 import { parseCents, toDollarText } from '../../rules/billing/money.js';
-import { suggestNextPeriod } from '../../rules/billing/nextPeriod.js';
+import {
+  addPrecedingGaps,
+  suggestNextPeriod,
+} from '../../rules/billing/periods.js';
 import { addToTotals, createTotals } from '../../rules/billing/totals.js';
 import { billingUnits, roundingRules } from '../../rules/billing/units.js';
 import { addMinutes, countMinutes, toInstant } from '../../rules/time.js';
@@ -206,3 +209,16 @@ test.each([
     );
   },
 );
+
+test('dates between two cycles are a gap before the later one', () => {
+  const cycles = addPrecedingGaps([
+    { periodStart: '2027-03-02', periodEnd: '2027-03-31' },
+    { periodStart: '2027-02-01', periodEnd: '2027-02-28' },
+    { periodStart: '2027-01-01', periodEnd: '2027-01-31' },
+  ]);
+  expect(cycles.map(cycle => cycle.gap)).toEqual([
+    { from: '2027-03-01', to: '2027-03-01' },
+    null,
+    null,
+  ]);
+});

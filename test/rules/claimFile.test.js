@@ -37,7 +37,7 @@ const buildLine = (dayOffset, units, rateCents, modifiers = '') => ({
 function writeFile({ lines = [buildLine(0, 8, 650)], client, profile }) {
   const file = createClaimFile({
     profile: { ...BILLING_PROFILE, ...profile },
-    payer: { ...PAYER, testMode: true },
+    payer: PAYER,
     controlNumber: 1,
     date: '2027-01-05',
     time: '09:00',
@@ -55,7 +55,7 @@ const readSegments = async (text, name) =>
 test('a claim file has the segments of 005010X222A1 in order', () => {
   const lines = [buildLine(0, 8, 650), buildLine(1, 5, 390, 'UN')];
   expect(writeFile({ lines }).split('~\n')).toEqual([
-    'ISA*00*          *00*          *ZZ*SUB123         *ZZ*MCD01          *270105*0900*^*00501*000000001*0*T*:',
+    'ISA*00*          *00*          *ZZ*SUB123         *ZZ*MCD01          *270105*0900*^*00501*000000001*0*P*:',
     'GS*HC*SUB123*MCD01*20270105*0900*1*X*005010X222A1',
     'ST*837*0001*005010X222A1',
     'BHT*0019*00*1*20270105*0900*CH',

@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
+import { hasUnconfirmedTimes } from '../../../rules/shiftReview.js';
 import { addDays, getStartOfDay } from '../../../rules/time.js';
 import {
   buildShiftEntries,
@@ -73,7 +74,12 @@ export async function readSheetContent(context, sheet) {
 }
 
 /** A client outside the caller's caseload has neither a name nor an id. */
-async function nameVisibleClients({ store }, shiftEntries) {
+async function presentShiftEntries({ store, orgStore }, shiftEntries) {
+  const shifts = await orgStore.shifts.findAll({
+    where: { id: { in: shiftEntries.map(entry => entry.shiftId) } },
+    fields: ['manual', 'confirmedAt', 'hasPendingCorrection'],
+  });
+  const shiftsById = keyBy(shifts, 'id');
   const clients = await store.clients.findAll({
     where: { id: { in: shiftEntries.map(entry => entry.clientId) } },
     fields: ['displayName'],
@@ -83,17 +89,18 @@ async function nameVisibleClients({ store }, shiftEntries) {
     ...entry,
     clientId: clientsById[entry.clientId]?.id ?? null,
     clientName: clientsById[entry.clientId]?.displayName ?? null,
+    unconfirmed: hasUnconfirmedTimes(shiftsById[entry.shiftId]),
   }));
 }
 
 export async function presentSheet(context, sheet) {
   const { shiftEntries, manualEntries, adjustments, totals } =
     await readSheetContent(context, sheet);
-  const namedEntries = await nameVisibleClients(context, shiftEntries);
+  const presentedEntries = await presentShiftEntries(context, shiftEntries);
   return {
     ...addApproverId(sheet),
     ...totals,
-    entries: [...namedEntries, ...manualEntries],
+    entries: [...presentedEntries, ...manualEntries],
     adjustments,
   };
 }

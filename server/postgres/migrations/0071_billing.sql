@@ -30,7 +30,6 @@ CREATE TABLE payers (
   payer_code text NOT NULL,
   submitter_id text NOT NULL,
   receiver_id text NOT NULL,
-  test_mode boolean NOT NULL,
   PRIMARY KEY (org_id, id),
   CONSTRAINT payers_name UNIQUE (org_id, name)
 );

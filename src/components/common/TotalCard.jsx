@@ -19,7 +19,7 @@ const TotalCard = ({ label, value, pill, figures }) => (
         {value}
       </AppText>
     </Stack>
-    <Row wraps style={styles.figures}>
+    <Row gap="xl" wraps>
       {figures.map(figure => (
         <Stack key={figure.label} accessible gap="none">
           <AppText variant="heading" isNumeric style={styles.value}>
@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
   },
   label: { color: palette.brandTint },
   value: { color: palette.surface },
-  figures: { columnGap: space.xl },
 });
 
 export default TotalCard;

@@ -68,20 +68,17 @@ const PayerEditor = ({ record: payer }) => {
       <Card>
         {renderSwitch('electronicClaims')}
         {form.watch('electronicClaims') && (
-          <>
-            <Columns minWidth={180}>
-              {payerIdFields.map(name => (
-                <FormField
-                  key={name}
-                  form={form}
-                  name={name}
-                  as={CodeField}
-                  label={t(`payers.${name}`)}
-                />
-              ))}
-            </Columns>
-            {renderSwitch('testMode')}
-          </>
+          <Columns minWidth={180}>
+            {payerIdFields.map(name => (
+              <FormField
+                key={name}
+                form={form}
+                name={name}
+                as={CodeField}
+                label={t(`payers.${name}`)}
+              />
+            ))}
+          </Columns>
         )}
       </Card>
     </ResourceEditor>

@@ -16,7 +16,7 @@ import Section from '../../components/common/Section';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { joinText } from '../../utils/joinText';
-import PayerPills from './components/PayerPills';
+import ClaimFormatPill from './components/ClaimFormatPill';
 
 const PayerScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -82,7 +82,7 @@ const PayerScreen = ({ navigation, route }) => {
     >
       <Card>
         <Row gap="xs" wraps>
-          <PayerPills payer={payer} />
+          <ClaimFormatPill payer={payer} />
         </Row>
         <FactList facts={listFacts(payer)} />
       </Card>

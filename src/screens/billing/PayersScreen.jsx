@@ -8,7 +8,7 @@ import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import Stack from '../../components/common/Stack';
-import PayerPills from './components/PayerPills';
+import ClaimFormatPill from './components/ClaimFormatPill';
 import { billingIcons } from './icons';
 
 const PayersScreen = ({ navigation }) => {
@@ -64,7 +64,7 @@ const PayersScreen = ({ navigation }) => {
             subtitle={t(`payers.roundings.${payer.rounding}`)}
             onPress={() => navigation.navigate('Payer', { id: payer.id })}
           >
-            <PayerPills payer={payer} />
+            <ClaimFormatPill payer={payer} />
           </ListRow>
         )}
       />

@@ -63,7 +63,7 @@ export async function createClaimExport(context, { payers, authorizations }) {
         payerId: payer.id,
         format: '837p',
         fileName: `837p-${kebabCase(payer.name)}-${periodName}.txt`,
-        text: file.toText(),
+        bytes: Buffer.from(file.toText()),
       })),
   };
 }

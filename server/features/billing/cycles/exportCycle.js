@@ -3,8 +3,9 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import { toTestCopy } from '../../../../rules/billing/claimFile.js';
 import { toDollarText } from '../../../../rules/billing/money.js';
-import { createCsvResponse } from '../../../http/csv.js';
+import { createCsvStreamResponse } from '../../../http/csv.js';
 import { FileResponse } from '../../../http/FileResponse.js';
 import {
   readEncryptedFile,
@@ -62,37 +63,43 @@ async function* readClientLines(context, cycle) {
   }
 }
 
-async function buildFiles(context, cycle) {
-  const { store } = context;
-  const readById = async (repository, fields) =>
-    keyBy(await repository.findAll({ fields }), 'id');
-  const payers = await readById(store.payers);
-  const services = await readById(store.services);
-  const authorizations = await readById(store.authorizations, ['number']);
-  const claims = await createClaimExport(context, { payers, authorizations });
-
-  const rows = [Object.keys(csvColumns)];
-  for await (const { client, lines } of readClientLines(context, cycle)) {
+/** Yields the CSV's rows, and adds each client's claims to `claims` on the way. */
+async function* generateCsvRows(clientLines, claims, lookups) {
+  yield Object.keys(csvColumns);
+  for await (const { client, lines } of clientLines) {
     const claimIds = claims.addClient(client, lines);
     for (const line of lines) {
       const source = {
         line,
         client,
-        payer: payers[line.payerId],
-        service: services[line.serviceId],
-        authorization: authorizations[line.authorizationId],
+        payer: lookups.payers[line.payerId],
+        service: lookups.services[line.serviceId],
+        authorization: lookups.authorizations[line.authorizationId],
         claimId: claimIds.get(line),
       };
-      rows.push(Object.values(csvColumns).map(getCell => getCell(source)));
+      yield Object.values(csvColumns).map(getCell => getCell(source));
     }
   }
+}
+
+async function buildFiles(context, cycle) {
+  const { store } = context;
+  const readById = async (repository, fields) =>
+    keyBy(await repository.findAll({ fields }), 'id');
+  const lookups = {
+    payers: await readById(store.payers),
+    services: await readById(store.services),
+    authorizations: await readById(store.authorizations, ['number']),
+  };
+  const claims = await createClaimExport(context, lookups);
   const periodName = `${cycle.periodStart}-${cycle.periodEnd}`;
-  const { fileName, body } = createCsvResponse(
+  const { fileName, body } = createCsvStreamResponse(
     `billing-${periodName}.csv`,
-    rows,
+    generateCsvRows(readClientLines(context, cycle), claims, lookups),
   );
+  const bytes = Buffer.concat(await body.toArray());
   return [
-    { format: 'csv', fileName, text: body, amountCents: cycle.totalCents },
+    { format: 'csv', fileName, bytes, amountCents: cycle.totalCents },
     ...claims.listFiles(periodName),
   ];
 }
@@ -104,8 +111,7 @@ export async function exportCycle(context) {
   }
   requireCycleStatus(cycle, 'locked');
   await store.acquireLock('claim-control-numbers');
-  for (const { text, ...file } of await buildFiles(context, cycle)) {
-    const bytes = Buffer.from(text);
+  for (const { bytes, ...file } of await buildFiles(context, cycle)) {
     const storagePath = await writeEncryptedFile(runtime, store.orgId, bytes);
     await store.billingFiles.insert({
       ...file,
@@ -116,13 +122,15 @@ export async function exportCycle(context) {
   return updateCycle(context, { status: 'exported' }, { action: 'export' });
 }
 
-export async function downloadBillingFile({ store, runtime, record }) {
+export async function downloadBillingFile({ store, runtime, record, query }) {
   const { storagePath } = await store.billingFiles.get(record.id, {
     fields: ['storagePath'],
   });
+  const bytes = await readEncryptedFile(runtime, storagePath);
+  const isTestCopy = query.testCopy && record.format === '837p';
   return new FileResponse({
-    fileName: record.fileName,
+    fileName: isTestCopy ? `test-${record.fileName}` : record.fileName,
     contentType: contentTypes[record.format],
-    body: await readEncryptedFile(runtime, storagePath),
+    body: isTestCopy ? toTestCopy(bytes.toString()) : bytes,
   });
 }

@@ -1,4 +1,5 @@
 import {
+  billingFileQuerySchema,
   cycleVisitQuerySchema,
   newBillingCycleSchema,
 } from '../../../../rules/schemas/billing.js';
@@ -101,6 +102,7 @@ export const cycleRoutes = [
     url: '/billing-files/:id',
     summary: "Download one of an exported cycle's files",
     table: 'billingFiles',
+    query: billingFileQuerySchema,
     audit: 'billingCycle.download',
     handler: downloadBillingFile,
   },

@@ -18,6 +18,7 @@ const CycleActions = ({ cycle }) => {
   const { notifySuccess } = useNotifier();
   const sendAction = useCycleAction();
   const deleteResource = useDeleteResource();
+  const unpricedUnits = cycle.byPayer.find(row => row.id === null)?.units;
 
   const confirmAction = (action, question) =>
     askConfirmation({
@@ -36,6 +37,8 @@ const CycleActions = ({ cycle }) => {
         t('billing.lock.ready', { count: cycle.visitCount }),
         cycle.heldCount > 0 &&
           t('billing.lock.held', { count: cycle.heldCount }),
+        unpricedUnits > 0 &&
+          t('billing.lock.noPayer', { count: unpricedUnits }),
         t('billing.lock.entries'),
         cycle.periodEnd >= today && t('billing.lock.early'),
       ),

@@ -28,7 +28,7 @@ const HoldNotice = ({ visit, code }) => {
       case 'no_approved_log':
         return t(`billing.logStatuses.${visit.logStatus}`);
       case 'evv_not_accepted':
-        return t(`terms.evvStatuses.${visit.evvStatus}`);
+        return t(`billing.evvStatuses.${visit.evvStatus}`);
       case 'missing_client_data':
         return visit.missingClientFields
           .map(field => t(`billing.clientFields.${field}`))

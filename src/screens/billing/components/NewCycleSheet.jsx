@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { suggestNextPeriod } from '../../../../rules/billing/nextPeriod';
+import { suggestNextPeriod } from '../../../../rules/billing/periods';
 import { newBillingCycleSchema } from '../../../../rules/schemas/billing';
 import { useCreateResource } from '../../../api/resourceApi';
 import AppText from '../../../components/common/AppText';

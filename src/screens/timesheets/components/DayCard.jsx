@@ -6,6 +6,7 @@ import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
+import StatusPill from '../../../components/common/StatusPill';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinLines } from '../../../utils/joinText';
 import { entryIcons } from '../timesheetType';
@@ -55,7 +56,15 @@ const DayCard = ({ date, entries, onEntryPress }) => {
             {format.toDuration(entry.minutes)}
           </AppText>
         }
-      />
+      >
+        {entry.unconfirmed && (
+          <StatusPill
+            icon="clock-edit-outline"
+            tone="caution"
+            label={t('timesheets.unconfirmed')}
+          />
+        )}
+      </ListRow>
     );
   };
 

@@ -22,3 +22,12 @@ export function suggestNextPeriod(latestCycle, today) {
       : addDays(periodStart, dayCount),
   };
 }
+
+/** Adds to each of `cycles`, newest first, the uncovered `gap` before it, or null. */
+export const addPrecedingGaps = cycles =>
+  cycles.map((cycle, index) => {
+    const previous = cycles[index + 1];
+    const from = previous ? addDays(previous.periodEnd, 1) : cycle.periodStart;
+    const to = addDays(cycle.periodStart, -1);
+    return { ...cycle, gap: from <= to ? { from, to } : null };
+  });
