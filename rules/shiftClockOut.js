@@ -5,7 +5,7 @@ import {
   mergeFlags,
   omitFlag,
 } from './shiftFlags.js';
-import { MAX_SHIFT_MINUTES } from './shiftTimes.js';
+import { isPossibleLength } from './shiftTimes.js';
 import { countMinutes } from './time.js';
 
 // A whole day, on the night when the clocks go back.
@@ -18,7 +18,6 @@ const LONG_SHIFT_MINUTES = 25 * 60;
  */
 export function getClockOutChanges(shift, { at, fix, nearest, reason }) {
   const minutes = countMinutes(shift.effectiveStart, at);
-  const isImpossible = minutes < 0 || minutes > MAX_SHIFT_MINUTES;
   const confirmedEnd = hasUnconfirmedEnd(shift) ? null : shift.effectiveEnd;
   return {
     clockOutAt: at,
@@ -27,7 +26,7 @@ export function getClockOutChanges(shift, { at, fix, nearest, reason }) {
     clockOutAccuracyM: fix?.accuracyM,
     clockOutDistanceM: nearest?.distanceM ?? null,
     adjustedClockOutAt:
-      confirmedEnd ?? (isImpossible ? shift.effectiveStart : null),
+      confirmedEnd ?? (isPossibleLength(minutes) ? null : shift.effectiveStart),
     flags: mergeFlags(omitFlag(shift, 'no_clock_out'), [
       ...getClockOutFlags({ shift, fix, nearest, reason }),
       ...(minutes < 0 ? [createFlag('device_clock')] : []),

@@ -2,7 +2,12 @@
 // null time is left as it is. Its status is `pending`, `confirmed`, `declined`,
 // or `replaced` by a later request.
 import { createFlag, mergeFlags } from './shiftFlags.js';
-import { getEffectiveTimes, MAX_SHIFT_MINUTES } from './shiftTimes.js';
+import {
+  getEffectiveTimes,
+  isPossibleLength,
+  MAX_SHIFT_MINUTES,
+} from './shiftTimes.js';
+import { countMinutes } from './time.js';
 
 export const MAX_CORRECTIONS = 50;
 
@@ -58,10 +63,11 @@ export function getCorrectionRequestChanges(shift, request) {
     corrections: [...earlierCorrections, { ...request, status: 'pending' }],
     hasPendingCorrection: true,
     ...(endsShift && {
-      adjustedClockOutAt:
-        request.clockOutAt > shift.effectiveStart
-          ? request.clockOutAt
-          : shift.effectiveStart,
+      adjustedClockOutAt: isPossibleLength(
+        countMinutes(shift.effectiveStart, request.clockOutAt),
+      )
+        ? request.clockOutAt
+        : shift.effectiveStart,
       flags: mergeFlags(shift.flags, [createFlag('no_clock_out')]),
     }),
   };

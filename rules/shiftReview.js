@@ -4,8 +4,8 @@ import { hasFlag } from './shiftFlags.js';
 import { countMinutes } from './time.js';
 
 const FORGOTTEN_AFTER_MINUTES = 16 * 60;
-const LOG_DUE_MINUTES = 2 * 60;
-const APPROVAL_DUE_MINUTES = 24 * 60;
+export const LOG_DUE_MINUTES = 2 * 60;
+export const APPROVAL_DUE_MINUTES = 24 * 60;
 
 export const hasUnconfirmedFlags = shift =>
   shift.status === 'flagged' && !shift.confirmedAt;

@@ -3,6 +3,9 @@ import { countUnits } from './units.js';
 
 export const MAX_SHIFT_MINUTES = 7 * MINUTES_PER_DAY;
 
+export const isPossibleLength = minutes =>
+  minutes >= 0 && minutes <= MAX_SHIFT_MINUTES;
+
 export const isAdjusted = shift =>
   Boolean(shift.adjustedClockInAt || shift.adjustedClockOutAt);
 

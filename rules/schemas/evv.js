@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { idSchema, nameSchema, shortTextSchema } from './common.js';
+import {
+  createPatchSchema,
+  idSchema,
+  nameSchema,
+  shortTextSchema,
+} from './common.js';
 
 const createCodeSchema = maxLength => z.string().trim().min(1).max(maxLength);
 
@@ -104,6 +109,7 @@ const createCodesShape = kind => ({
   ),
   reasonCodes: createListSchema(reasonCodeSchema, entry => entry.code),
   defaultReasonCode: createCodeSchema(4),
+  ...createPatchSchema({}).shape,
 });
 
 export const aggregatorSettingsSchema = z

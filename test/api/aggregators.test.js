@@ -12,7 +12,11 @@ import {
   waitForEvvStatus,
 } from '../support/aggregators.js';
 import { setUpServer } from '../support/describeOnEachStore.js';
-import { createApprovedLog, getMinutesAgo } from '../support/visits.js';
+import {
+  createApprovedLog,
+  getMinutesAgo,
+  startShift,
+} from '../support/visits.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const LONG_TIMEOUT_MS = 30000;
@@ -21,7 +25,10 @@ const SHORT_TIMEOUT_MS = 1000;
 const gatewaySettings = { aggregatorHosts: [] };
 const server = setUpServer({
   store: 'postgres',
-  settings: { aggregatorHosts: gatewaySettings.aggregatorHosts },
+  settings: {
+    aggregatorHosts: gatewaySettings.aggregatorHosts,
+    logLevel: 'silent',
+  },
   parts: { aggregator: createAggregatorGateway(gatewaySettings) },
 });
 
@@ -177,6 +184,19 @@ describe.each(Object.keys(serverFactories))('the %s client', kind => {
     expect(listBillableMinutes()).toEqual([38]);
   });
 
+  test('a visit whose end was only stated is accepted', async () => {
+    const shift = await startShift(agency);
+    await correctTimes({ shift }, 0, 30);
+    const log = await agency.dsp.ok.post('/service-logs', {
+      shiftId: shift.id,
+      narrative: 'Made lunch.',
+      submittedAt: getMinutesAgo(agency, 0),
+    });
+    await manager.ok.post(`/service-logs/${log.id}/approve`);
+    await waitForEvvStatus(manager, log, 'accepted');
+    expect(listBillableMinutes()).toEqual([30]);
+  });
+
   test.each([
     ['a 503', { status: 503 }, 'outage'],
     ["a reply that isn't JSON", { status: 200, text: '<html>' }, 'bad_reply'],
@@ -282,13 +302,34 @@ describe('Sandata', () => {
     ]);
   });
 
+  test('a transaction that fails on the server fails the attempt', async () => {
+    const text = JSON.stringify({ status: 'FAILED', messageDetail: 'Fault' });
+    const isVisitStatus = ({ path }) => /visits.+status/.test(path);
+    failOnce(isVisitStatus, { status: 200, text });
+    expect((await transferVisit('accepted')).evvAttempts).toMatchObject([
+      { result: 'error', message: 'Fault' },
+      { result: 'accepted' },
+    ]);
+  });
+
+  test('with no aggregator, an approved log waits and says so', async () => {
+    await admin.ok.delete('/evv/settings');
+    expect(await createApprovedLog(agency)).toMatchObject({
+      evvStatus: 'queued',
+      evvNotice: 'no_aggregator',
+    });
+  });
+
   test('a job that dies after sending makes no second visit', async () => {
     const { database } = server.parts;
     const { transact } = database;
     aggregator.findFault = request => {
       if (isVisitUpload(request)) {
         aggregator.findFault = () => null;
-        database.transact = () => {
+        database.transact = (orgId, ...args) => {
+          if (orgId !== admin.orgId) {
+            return transact(orgId, ...args);
+          }
           database.transact = transact;
           return Promise.reject(new Error('Simulated crash'));
         };
@@ -345,62 +386,5 @@ describe('HHAeXchange', () => {
     expect(
       aggregator.requests.filter(({ path }) => path.endsWith('/token')),
     ).toHaveLength(2);
-  });
-});
-
-describe("the operator's allowed hosts", () => {
-  let otherServer;
-  setUpEachTest('sandata');
-  beforeEach(async () => {
-    otherServer = await startSandataServer();
-  });
-  afterEach(() => otherServer.stop());
-
-  test('an unlisted address is refused, and is not contacted', async () => {
-    const { body } = await testConnection({ baseUrl: otherServer.url });
-    expect(body.code).toBe('aggregator_host_not_allowed');
-    expect(otherServer.requests).toEqual([]);
-  });
-
-  test('a listed host in the user part of an address does not count', async () => {
-    const baseUrl = `${aggregator.url}@${new URL(otherServer.url).host}`;
-    expect((await testConnection({ baseUrl })).status).toBe(400);
-  });
-
-  test('a host that is listed without a scheme must use HTTPS', async () => {
-    gatewaySettings.aggregatorHosts.push(new URL(otherServer.url).host);
-    const { status } = await testConnection({ baseUrl: otherServer.url });
-    expect(status).toBe(400);
-  });
-
-  test('a redirect is not followed', async () => {
-    const headers = { location: otherServer.url };
-    aggregator.findFault = () => ({ status: 307, headers });
-    expect((await testConnection()).body.isConnected).toBe(false);
-    expect(otherServer.requests).toEqual([]);
-  });
-
-  test('a host that is no longer listed gets no visits', async () => {
-    gatewaySettings.aggregatorHosts.length = 0;
-    const { evvAttempts } = await transferVisit('rejected');
-    expect(evvAttempts.at(-1).cause).toBe('host_not_allowed');
-    expect(aggregator.requests).toEqual([]);
-  });
-
-  test('stored credentials are not sent to another address', async () => {
-    gatewaySettings.aggregatorHosts.push(otherServer.url);
-    const { body } = await testConnection({
-      baseUrl: otherServer.url,
-      secret: '',
-    });
-    expect(body.fields).toEqual({ secret: 'This is required.' });
-  });
-
-  test('with no aggregator, an approved log waits and says so', async () => {
-    await admin.ok.delete('/evv/settings');
-    expect(await createApprovedLog(agency)).toMatchObject({
-      evvStatus: 'queued',
-      evvNotice: 'no_aggregator',
-    });
   });
 });

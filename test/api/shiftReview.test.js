@@ -98,7 +98,7 @@ describeOnEachStore('shift review', server => {
       [400, "The clock-out can't be before the clock-in."],
       [400, "This time hasn't come yet."],
       [400, 'A shift can last at most 7 days.'],
-      [400, 'Give a new start or end time.'],
+      [400, 'Enter the real time.'],
     ]);
   });
 
@@ -163,6 +163,32 @@ describeOnEachStore('shift review', server => {
     await postCorrection(manager, first, 45, { confirm: true });
     const shifts = await Promise.all([first, second].map(readShift));
     expect(shifts.map(getFlagCodes)).toEqual([[], []]);
+  });
+
+  test('overlapping shifts that end at once are both flagged', async () => {
+    const workers = [dsp, manager];
+    const shifts = await Promise.all(
+      workers.map(worker => startShift({ ...agency, dsp: worker })),
+    );
+    await Promise.all(
+      shifts.map((shift, index) =>
+        workers[index].ok.post(
+          `/shifts/${shift.id}/clock-out`,
+          buildClockOut(shift, 50),
+        ),
+      ),
+    );
+    const saved = await Promise.all(shifts.map(readShift));
+    expect(saved.map(getFlagCodes)).toEqual([['overlap'], ['overlap']]);
+  });
+
+  test('a late second clock-out is not refused, and overwrites nothing', async () => {
+    const shift = await workShift(agency);
+    const saved = await dsp.ok.post(`/shifts/${shift.id}/clock-out`, {
+      ...buildClockOut(shift, 10),
+      offline: true,
+    });
+    expect(saved.clockOutAt).toBe(shift.clockOutAt);
   });
 
   test('a manager confirms a manual visit', async () => {

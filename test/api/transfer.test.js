@@ -149,6 +149,32 @@ describeOnEachStore('EVV transfer', server => {
     expect(text).not.toContain(TEST_SECRET);
   });
 
+  test('the second of two edits of one setting gets a 409', async () => {
+    const { settings } = await setUpAggregator(agency.admin);
+    const saveProviderId = providerId =>
+      agency.admin.put('/evv/settings', {
+        ...settings,
+        providerId,
+        base: { providerId: settings.providerId },
+      });
+    expect((await saveProviderId('111')).status).toBe(200);
+    expect((await saveProviderId('222')).body.current).toEqual({
+      providerId: '111',
+    });
+  });
+
+  test('a visit that is corrected to zero minutes is withdrawn', async () => {
+    const log = await createApprovedLog(agency);
+    await waitForEvvStatus(manager, log, 'accepted');
+    await manager.ok.post(`/shifts/${log.shiftId}/corrections`, {
+      clockOutAt: log.shift.clockInAt,
+      reason: 'Ana was in hospital.',
+      confirm: true,
+    });
+    const { evvAttempts } = await waitForEvvStatus(manager, log, 'accepted');
+    expect(evvAttempts.map(attempt => attempt.kind)).toEqual(['visit', 'void']);
+  });
+
   test("with an aggregator, a confirmation takes one of the state's codes", async () => {
     await setUpAggregator(agency.admin);
     const shift = await workShift(agency, MANUAL_VISIT);

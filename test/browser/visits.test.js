@@ -16,6 +16,7 @@ import {
   getText,
   getTitle,
   openClockIn,
+  openLink,
   pickOption,
   signIn,
 } from './support/actions.js';
@@ -159,8 +160,10 @@ test('an admin tests and saves the aggregator settings', async ({
   page,
   agency,
 }) => {
+  await page.setViewportSize(TABLET);
   await signIn(page, agency.admin);
-  await page.goto('/app/admin/aggregator');
+  await openLink(page, 'Admin Panel');
+  await openLink(page, 'EVV aggregator');
   await pickOption(page, 'Address', `https://${STAND_IN_HOST}`);
   await getField(page, 'User name').fill('maple');
   await getField(page, 'Password').fill('secret');
@@ -170,7 +173,7 @@ test('an admin tests and saves the aggregator settings', async ({
   await expect(getText(page, 'accepted these credentials')).toBeVisible();
   await getButton(page, "Add a service's codes").click();
   await getField(page, 'Payer code').fill('ODM');
-  await getField(page, 'Program code (Sandata)').fill('IO');
+  await getField(page, 'Program code').fill('IO');
   await getButton(getSheet(page), 'Done').click();
   await getButton(page, 'Add a reason code').click();
   await getField(page, 'Code').fill('99');

@@ -25,9 +25,11 @@ const clientFactories = {
  *
  * @typedef {object} Outcome
  * @property {string} id The record's id.
- * @property {'pending'|'accepted'|'rejected'} result
+ * @property {'pending'|'accepted'|'rejected'|'error'} result
  * @property {string} [receipt] With `pending`, what to pass to `readResults`.
  * @property {string} [message] The aggregator's own words.
+ * @property {string} [cause] With `error`, a code as in `AggregatorError`.
+ * @property {boolean} [mayExist] With `error`, whether the record may be stored.
  * @property {object} [remoteState] With `accepted`, what an amendment will need.
  */
 

@@ -101,8 +101,11 @@ export function createHhaExchangeClient(account, requestJson) {
       const path = `/visits/transactions/${encodeURIComponent(receipt)}`;
       const { body } = await callApi('GET', path);
       const detailsById = keyBy(body.evvDetails, 'externalVisitId');
+      // A void is alone in its transaction, and sends no `externalVisitId`.
+      const findDetail = visit =>
+        visit.isVoid ? body.evvDetails?.[0] : detailsById[toVisitId(visit)];
       return visits.map(visit =>
-        toVisitOutcome(visit, detailsById[toVisitId(visit)], receipt),
+        toVisitOutcome(visit, findDetail(visit), receipt),
       );
     },
   };

@@ -1,10 +1,11 @@
 // Sandata answers HTTP 200 with the status SUCCESS for a receipt, for an
 // acceptance and for a refusal. Only the rest of the body tells them apart.
 import groupBy from 'lodash/groupBy.js';
-import { AggregatorError } from './http.js';
+import partition from 'lodash/partition.js';
 import { getRemoteState, recordTypes } from './sandataRecords.js';
 
 const ACCEPTED_SUMMARY = 'All records updated successfully.';
+const NOT_READY_SUMMARY = /not ready/;
 const UNUSED_RECEIPT = '00000000-0000-0000-0000-000000000000';
 
 const getPath = type =>
@@ -39,28 +40,25 @@ export function createSandataClient(account, requestJson) {
   /** Returns the error messages of each of `records`, in the same order. */
   function attributeErrors(type, records, body) {
     const { idField, build } = recordTypes[type];
-    const echoesById = groupBy([body.data].flat(), idField);
-    const errorLists = records.map(record =>
-      collectErrors(
+    const [named, unnamed] = partition([body.data].flat(), idField);
+    const echoesById = groupBy(named, idField);
+    // An error that names no record may concern any of them.
+    return records.map(record =>
+      collectErrors([
+        unnamed,
         build(account, record).map(each => echoesById[each[idField]]),
-      ),
+      ]),
     );
-    const allErrors = collectErrors(body.data);
-    // An error that names none of the records may concern any of them.
-    return errorLists.flat().length < allErrors.length
-      ? records.map(() => allErrors)
-      : errorLists;
   }
 
   function toOutcomes(type, records, { body, receipt, isStatusReply }) {
-    const summary = String(body.messageDetail ?? body.messageSummary);
     const hasErrors = collectErrors(body.data).length > 0;
-    if (!hasErrors && (body.status === 'FAILED' || !receipt)) {
-      throw new AggregatorError('outage', summary);
-    }
+    // An upload can fail for some records and go on with the others.
+    const hasFailed =
+      !receipt || (body.status === 'FAILED' && (isStatusReply || !hasErrors));
     // A finished transaction lists its rejected records, and stores the others.
     const isFinished = hasErrors
-      ? isStatusReply && body.status === 'SUCCESS'
+      ? isStatusReply && !NOT_READY_SUMMARY.test(body.messageSummary)
       : body.messageSummary === ACCEPTED_SUMMARY;
     const errorLists = attributeErrors(type, records, body);
     return records.map((record, index) => {
@@ -68,6 +66,16 @@ export function createSandataClient(account, requestJson) {
       if (errorLists[index].length > 0) {
         const message = [...new Set(errorLists[index])].join('\n');
         return { id, result: 'rejected', message };
+      }
+      if (hasFailed) {
+        const message = String(body.messageDetail ?? body.messageSummary ?? '');
+        return {
+          id,
+          result: 'error',
+          cause: 'outage',
+          message,
+          mayExist: true,
+        };
       }
       if (!isFinished) {
         return { id, result: 'pending', receipt: String(receipt) };

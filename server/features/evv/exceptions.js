@@ -1,6 +1,11 @@
 import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
-import { getExceptionKinds } from '../../../rules/shiftReview.js';
+import {
+  APPROVAL_DUE_MINUTES,
+  getExceptionKinds,
+  LOG_DUE_MINUTES,
+} from '../../../rules/shiftReview.js';
+import { addMinutes } from '../../../rules/time.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
 import { createClientNameFilter } from '../clients/queries.js';
 
@@ -24,12 +29,19 @@ async function findExceptions({ orgStore, actor, now }, filter = {}) {
     fields: ['shiftId'],
   });
   const rejectedByShiftId = keyBy(rejectedLogs, 'shiftId');
+  const createAgeFilter = minutes => ({
+    effectiveStart: { lte: addMinutes(now, -minutes) },
+  });
   // Every alternative has an index, so settled shifts are never read.
   const unsettledShifts = await orgStore.shifts.findAll({
     where: {
       ...scope,
       or: [
-        { logStatus: { in: ['none', 'draft', 'submitted'] } },
+        { logStatus: 'none', ...createAgeFilter(LOG_DUE_MINUTES) },
+        {
+          logStatus: { in: ['draft', 'submitted'] },
+          ...createAgeFilter(APPROVAL_DUE_MINUTES),
+        },
         { status: 'flagged', confirmedAt: null },
         { hasPendingCorrection: true },
         { id: { in: Object.keys(rejectedByShiftId) } },

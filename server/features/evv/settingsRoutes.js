@@ -1,4 +1,5 @@
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import {
   aggregatorConnectionSchema,
   aggregatorSettingsSchema,
@@ -8,6 +9,8 @@ import {
   isAllowedAddress,
 } from '../../adapters/aggregators/http.js';
 import { FieldError } from '../../http/errors.js';
+import { extractChanges } from '../../http/patch.js';
+import { parseInput } from '../../http/requestInput.js';
 import { findAccount } from './accounts.js';
 import { queueMatchingLogs } from './queueTransfers.js';
 
@@ -50,11 +53,29 @@ async function resolveAccount(context, { username, secret, ...values }) {
   return { ...settings, credentials };
 }
 
+/** With `base`, only the fields that it names replace the stored settings. */
+async function mergeEdit(context) {
+  const { base, ...values } = context.body;
+  const stored = await findAccount(context);
+  if (!base || stored?.kind !== values.kind) {
+    return values;
+  }
+  const touched = pick(values, Object.keys(base), 'username', 'secret');
+  const changes = extractChanges(stored, { ...touched, base });
+  return parseInput(
+    aggregatorSettingsSchema,
+    { ...stored, ...changes },
+    context.translate,
+  );
+}
+
 async function saveSettings(context) {
-  const { orgStore, body } = context;
+  const { orgStore } = context;
   const accounts = orgStore.aggregatorAccounts;
   const id = orgStore.orgId;
-  const { credentials, ...settings } = await resolveAccount(context, body);
+  await orgStore.acquireLock('aggregator-settings');
+  const values = await mergeEdit(context);
+  const { credentials, ...settings } = await resolveAccount(context, values);
   if ((await accounts.count({ id })) > 0) {
     await accounts.update(id, { settings, credentials });
   } else {

@@ -66,6 +66,8 @@ async function clearResolvedOverlap(context, shiftId) {
 }
 
 async function updateOverlapFlags(context, previous, shift) {
+  // Two shifts that end at once would otherwise each see the other as running.
+  await context.orgStore.acquireLock(`overlaps:${shift.clientId}`);
   const formerlyOverlapping = await findOverlappingShifts(context, previous);
   if (formerlyOverlapping.length > 0) {
     for (const { id } of [shift, ...formerlyOverlapping]) {

@@ -7,10 +7,20 @@ import DateField from './DateField';
 import FieldFrame from './FieldFrame';
 
 /** The value is an instant, or null. It is picked in the organization's zone. */
-const DateTimeField = ({ label, hint, error, value = null, onChange }) => {
+const DateTimeField = ({
+  label,
+  hint,
+  error,
+  defaultDate = null,
+  value = null,
+  onChange,
+}) => {
   const { t } = useTranslation();
   const { timezone } = useProfile().organization;
-  const [typedParts, setTypedParts] = useState({ date: null, time: null });
+  const [typedParts, setTypedParts] = useState({
+    date: defaultDate,
+    time: null,
+  });
   const joinParts = ({ date, time }) =>
     date && time ? toInstant(date, time, timezone) : null;
   // Half-typed parts stay as they are, until the value is changed from outside.

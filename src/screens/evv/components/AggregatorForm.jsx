@@ -14,6 +14,7 @@ import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import Screen from '../../../components/common/Screen';
 import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNotifier } from '../../../hooks/useNotifier';
 import AggregatorStatus from './AggregatorStatus';
@@ -40,6 +41,7 @@ const AggregatorForm = ({ setup }) => {
   const { t } = useTranslation();
   const askConfirmation = useConfirmation();
   const { notifySuccess } = useNotifier();
+  const saveEdit = useConflictPrompt();
   const saveAggregator = useSaveAggregator();
   const testAggregator = useTestAggregator();
   const removeAggregator = useRemoveAggregator();
@@ -58,8 +60,11 @@ const AggregatorForm = ({ setup }) => {
     setTestResult(await testAggregator({ ...values, ...credentials }));
   }, aggregatorConnectionSchema);
 
-  const save = form.createSubmitHandler(async values => {
-    await saveAggregator({ ...values, ...credentials });
+  const save = form.createSubmitHandler(async (values, { base }) => {
+    await saveEdit(saveAggregator, {
+      changes: { ...values, ...credentials },
+      base,
+    });
     setCredentials({});
     notifySuccess(t('common.saved'));
   });

@@ -10,13 +10,11 @@ import { toServiceOptions } from '../../shifts/pickerOptions';
 import CodeField from './CodeField';
 import CodeListField from './CodeListField';
 
-const codeFields = [
-  'payerId',
-  'payerProgram',
-  'procedureCode',
-  'modifiers',
-  'programCode',
-];
+const commonFields = ['procedureCode', 'modifiers', 'programCode'];
+const fieldsByKind = {
+  sandata: ['payerId', 'payerProgram', ...commonFields],
+  hhaexchange: ['payerId', ...commonFields],
+};
 
 const ServiceCodesCard = ({ form, kind, services }) => {
   const { t } = useTranslation();
@@ -58,7 +56,7 @@ const ServiceCodesCard = ({ form, kind, services }) => {
           entryForm.setValue('procedureCode', code);
         }}
       />
-      {codeFields.map(name => (
+      {fieldsByKind[kind].map(name => (
         <FormField
           key={name}
           form={entryForm}

@@ -9,6 +9,7 @@ import { clientSource } from '../../../components/fields/pickerSources';
 import RecordPicker from '../../../components/fields/RecordPicker';
 import SelectField from '../../../components/fields/SelectField';
 import { useFieldData } from '../../../hooks/useFieldData';
+import { toServiceOptions } from '../pickerOptions';
 
 /** Lists the clients whose addresses are on the device, for the 500 m rule. */
 const faceSheetSource = {
@@ -39,14 +40,14 @@ const UnscheduledVisitSheet = ({ fieldData, onClose }) => {
   const [client, setClient] = useState(
     clients.length === 1 ? clients[0] : null,
   );
-  const [pickedService, setPickedService] = useState(null);
-  const service = pickedService ?? findUsualService(fieldData, client);
+  const [pickedServiceId, setPickedServiceId] = useState(null);
+  const serviceId = pickedServiceId ?? findUsualService(fieldData, client)?.id;
 
   const startVisit = () => {
     onClose();
     navigation.navigate('StartShift', {
       clientId: client.id,
-      serviceId: service.id,
+      serviceId,
     });
   };
 
@@ -57,7 +58,7 @@ const UnscheduledVisitSheet = ({ fieldData, onClose }) => {
       footer={
         <Button
           label={t('common.next')}
-          disabled={!client || !service}
+          disabled={!client || !serviceId}
           onPress={startVisit}
         />
       }
@@ -71,13 +72,9 @@ const UnscheduledVisitSheet = ({ fieldData, onClose }) => {
       <SelectField
         icon="hand-heart-outline"
         label={t('terms.labels.service')}
-        options={fieldData.services.map(({ id, name, code }) => ({
-          value: id,
-          label: name,
-          detail: code,
-        }))}
-        value={service?.id}
-        onChange={id => setPickedService({ id })}
+        options={toServiceOptions(fieldData.services)}
+        value={serviceId}
+        onChange={setPickedServiceId}
       />
     </Sheet>
   );
