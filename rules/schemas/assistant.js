@@ -22,6 +22,19 @@ export const questionListQuerySchema = pageQuerySchema
   .omit({ q: true })
   .extend({ clientId: idSchema });
 
+const newRecordTypes = [...caseNoteTypes, 'incident'];
+
+export const promptFormSchema = z.object({
+  prompt: promptTextSchema.default(''),
+  language: languageSchema,
+});
+
+export const composeFormSchema = promptFormSchema.extend({
+  client: z.object({ id: idSchema }),
+  type: z.enum(newRecordTypes),
+  prompt: promptTextSchema.min(1),
+});
+
 const createPresenceCheck = (field, isNeeded) =>
   z.refine(request => !isNeeded(request.type) || Boolean(request[field]), {
     path: [field],
@@ -32,15 +45,11 @@ const createPresenceCheck = (field, isNeeded) =>
  * `id` names the draft to update, or else the one to create. A service log must
  * exist, and needs no prompt, since its shift has the facts.
  */
-export const draftRequestSchema = z
-  .object({
+export const draftRequestSchema = promptFormSchema
+  .extend({
     id: idSchema.optional(),
     clientId: idSchema,
-    type: z
-      .enum([...caseNoteTypes, 'incident', 'service_log'])
-      .default('case_note'),
-    prompt: promptTextSchema.default(''),
-    language: languageSchema,
+    type: z.enum([...newRecordTypes, 'service_log']).default('case_note'),
   })
   .check(
     createPresenceCheck('prompt', type => type !== 'service_log'),

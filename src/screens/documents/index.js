@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import DocumentsTab from './DocumentsTab';
 import en from './locales/en.json';
 import es from './locales/es.json';
 
@@ -25,7 +26,7 @@ export default {
         labelKey: 'documents.title',
         order: 40,
         scrolls: false,
-        component: lazy(() => import('./DocumentsTab')),
+        component: DocumentsTab,
       },
     ],
   },

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/common/Banner';
+import AppText from '../../../components/common/AppText';
+import { joinText } from '../../../utils/joinText';
+
+/** Points out the numbers and names that the model wrote and wasn't given. */
+const UnsupportedDetails = ({ details }) => {
+  const { t } = useTranslation();
+  return (
+    details.length > 0 && (
+      <Banner
+        tone="caution"
+        title={t('assistant.checkTitle')}
+        message={t('assistant.checkMessage')}
+      >
+        <AppText variant="strong">{joinText(...details)}</AppText>
+      </Banner>
+    )
+  );
+};
+
+export default UnsupportedDetails;

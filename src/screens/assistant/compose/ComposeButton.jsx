@@ -1,0 +1,26 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/common/Button';
+import { getRecordType } from './getRecordType';
+
+const ComposeButton = ({ type, client }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  // The generated draft takes the place of an editor for a new record.
+  const isInEditor = route.name === getRecordType(type).screens.create;
+  const openScreen = isInEditor ? navigation.replace : navigation.navigate;
+
+  return (
+    <Button
+      variant="assistant"
+      icon="creation"
+      label={t('assistant.compose.open')}
+      onPress={() =>
+        openScreen('Compose', { type, ...(client && { clientId: client.id }) })
+      }
+    />
+  );
+};
+
+export default ComposeButton;

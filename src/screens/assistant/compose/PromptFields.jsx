@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import FormField from '../../../components/fields/FormField';
+import SelectField from '../../../components/fields/SelectField';
+import PromptField from '../components/PromptField';
+import { languageOptions } from '../languageOptions';
+
+const PromptFields = ({ form, placeholder }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormField
+        form={form}
+        name="prompt"
+        as={PromptField}
+        label={t('assistant.compose.prompt')}
+        placeholder={placeholder ?? t('assistant.compose.placeholder')}
+        rows={5}
+      />
+      <FormField
+        form={form}
+        name="language"
+        as={SelectField}
+        icon="translate"
+        label={t('assistant.compose.language')}
+        options={languageOptions}
+      />
+    </>
+  );
+};
+
+export default PromptFields;

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/common/Banner';
+import Card from '../../../components/common/Card';
+import Columns from '../../../components/common/Columns';
+import EmptyState from '../../../components/common/EmptyState';
+import StatTile from '../../../components/common/StatTile';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { usePermission } from '../../../hooks/useProfile';
+import FigureRow from './FigureRow';
+import SummaryActions from './SummaryActions';
+import SummaryPart from './SummaryPart';
+
+const SummaryResult = ({ result }) => {
+  const { clientId, from, to, recordCounts, figures, parts } = result;
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const canSave = usePermission(['work-record', 'record-review']);
+
+  if (figures.length + parts.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('assistant.summary.emptyTitle')}
+        message={t('assistant.summary.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Card title={format.toDateRange(from, to)}>
+        <Columns minWidth={100} gap="sm">
+          {Object.entries(recordCounts).map(([type, count]) => (
+            <StatTile
+              key={type}
+              tone={type === 'incident' && count > 0 ? 'caution' : 'neutral'}
+              label={t(`assistantTerms.sourceCounts.${type}`)}
+              value={format.toNumber(count)}
+            />
+          ))}
+        </Columns>
+        {figures.map(figure => (
+          <FigureRow
+            key={figure.id ?? figure.type}
+            clientId={clientId}
+            figure={figure}
+          />
+        ))}
+        {canSave && <SummaryActions result={result} />}
+      </Card>
+      {!result.usedModel && (
+        <Banner message={t('assistant.summary.excerptsOnly')} />
+      )}
+      {parts.map((part, index) => (
+        <SummaryPart key={index} part={part} />
+      ))}
+    </>
+  );
+};
+
+export default SummaryResult;
