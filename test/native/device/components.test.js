@@ -1,0 +1,143 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { createRef } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { NativeModules } from 'react-native';
+import { Provider as StoreProvider } from 'react-redux';
+import DateTimeInput from '../../../native/DateTimeInput';
+import PdfView from '../../../native/PdfView';
+import SignaturePad from '../../../native/SignaturePad';
+import { createI18n } from '../../../src/i18n';
+import { createStore } from '../../../src/store';
+import { phone } from '../standIns/phone';
+import { injectJavaScript } from '../standIns/webView';
+import { describeOnPlatform } from '../support/describeOnPlatform';
+
+const onChange = jest.fn();
+
+const renderWithProviders = element =>
+  render(
+    <StoreProvider store={createStore({})}>
+      <I18nextProvider i18n={createI18n([])}>{element}</I18nextProvider>
+    </StoreProvider>,
+  );
+
+describe('PdfView', () => {
+  const onError = jest.fn();
+
+  /** Resolves to the props of the native view. */
+  async function renderPdf() {
+    renderWithProviders(
+      <PdfView
+        bytes={Uint8Array.of(1, 2).buffer}
+        page={2}
+        onPageChange={onChange}
+        onError={onError}
+      />,
+    );
+    return waitFor(
+      () => screen.UNSAFE_root.find(node => node.props.path).props,
+    );
+  }
+
+  test('the native view opens a file of the bytes at the page', async () => {
+    const { path, page } = await renderPdf();
+    expect([...phone.files.get(path)]).toEqual([1, 2]);
+    expect(page).toBe(2);
+  });
+
+  test('a page change reports the page and the page count', async () => {
+    const nativeProps = await renderPdf();
+    nativeProps.onChange({ nativeEvent: { message: 'pageChanged|3|7' } });
+    expect(onChange).toHaveBeenCalledWith(3, 7);
+  });
+
+  test('a native error reaches onError', async () => {
+    const nativeProps = await renderPdf();
+    nativeProps.onChange({ nativeEvent: { message: 'error|Load failed' } });
+    expect(onError).toHaveBeenCalledWith(new Error('Load failed'));
+  });
+
+  test('unmounting removes the unencrypted file', async () => {
+    await renderPdf();
+    screen.unmount();
+    await waitFor(() => expect(phone.files.size).toBe(0));
+  });
+});
+
+describe('SignaturePad', () => {
+  const PNG_URL = 'data:image/png;base64,AAAA';
+  const padRef = createRef();
+
+  const postMessage = data =>
+    screen.getByTestId('web-view').props.onMessage({ nativeEvent: { data } });
+
+  beforeEach(() => {
+    const repliesByScript = {
+      'readSignature();true;': PNG_URL,
+      'clearSignature();true;': 'CLEAR',
+    };
+    injectJavaScript.mockImplementation(script =>
+      postMessage(repliesByScript[script]),
+    );
+    render(<SignaturePad ref={padRef} onChange={onChange} />);
+  });
+
+  test('the end of a stroke reports a PNG data URL', () => {
+    postMessage('END');
+    expect(onChange).toHaveBeenCalledWith(PNG_URL);
+  });
+
+  test('clear reports null', () => {
+    padRef.current.clear();
+    expect(onChange).toHaveBeenCalledWith(null);
+  });
+});
+
+describe('DateTimeInput', () => {
+  const PICKED_DATE = new Date(2027, 2, 9, 23, 45);
+  const cases = [
+    { mode: 'date', moduleName: 'RNCDatePicker', expected: '2027-03-09' },
+    { mode: 'time', moduleName: 'RNCTimePicker', expected: '23:45' },
+  ];
+
+  function openPicker(mode) {
+    renderWithProviders(
+      <DateTimeInput mode={mode} value={null} onChange={onChange} />,
+    );
+    fireEvent.press(screen.getByRole('button'));
+  }
+
+  describeOnPlatform('android', () => {
+    test.each(cases)(
+      'the $mode dialog reports $expected',
+      async ({ mode, moduleName, expected }) => {
+        NativeModules[moduleName].open.mockResolvedValueOnce({
+          action: `${mode}SetAction`,
+          timestamp: PICKED_DATE.getTime(),
+        });
+        openPicker(mode);
+        await waitFor(() => expect(onChange).toHaveBeenCalledWith(expected));
+      },
+    );
+  });
+
+  describeOnPlatform('ios', () => {
+    test.each(cases)(
+      'Done on the $mode wheel reports $expected',
+      ({ mode, expected }) => {
+        openPicker(mode);
+        const { props } = screen.UNSAFE_getByType(DateTimePicker);
+        act(() => props.onValueChange({}, PICKED_DATE));
+        fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+        expect(onChange).toHaveBeenCalledWith(expected);
+      },
+    );
+  });
+});
