@@ -9,7 +9,7 @@ import { useWorkspace } from './useWorkspace';
 
 /**
  * Keeps exactly `alerts` (`{ id, at, title, body }`) scheduled under `group`,
- * until the user's session closes. While `alerts` is undefined, nothing changes.
+ * until sign-out or a change of user. An undefined `alerts` changes nothing.
  * A locked screen shows an alert's text, so it must name no client.
  */
 export function useScheduledAlerts(group, alerts) {
@@ -40,7 +40,8 @@ export function useScheduledAlerts(group, alerts) {
   useEffect(
     () => () => {
       // Android also unmounts the app when it is closed, which must keep alerts.
-      if (store.getState().session.profile?.user.id !== userId) {
+      const { status, profile } = store.getState().session;
+      if (status === 'signedOut' || (profile && profile.user.id !== userId)) {
         replaceGroup(group, []).catch(notifyError);
       }
     },

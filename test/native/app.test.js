@@ -1,0 +1,227 @@
+import { act, configure, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
+import { addMinutes } from '../../rules/time';
+import { changeAppState, emitPosition, phone } from './standIns/phone';
+import {
+  enterServerAddress,
+  fillField,
+  launchAndSignIn,
+  launchApp,
+  pressButton,
+  signOutDuringShift,
+} from './support/app';
+import { forkServer } from './support/forkServer';
+
+configure({ asyncUtilTimeout: 20000 });
+
+const { runCommand, stop: stopServer } = forkServer();
+let agency;
+
+const getTimeInMinutes = minutes =>
+  addMinutes(new Date().toISOString(), minutes);
+const listPings = shift => runCommand('listItems', `/shifts/${shift.id}/pings`);
+const getPendingAlerts = () => [...phone.pendingAlerts.values()];
+
+const waitForTracking = () =>
+  waitFor(() => expect(phone.serviceNotification).not.toBeNull());
+
+const waitForPingCount = (shift, count) =>
+  waitFor(async () => expect(await listPings(shift)).toHaveLength(count));
+
+async function reportPosition(accuracy) {
+  await waitFor(() => expect(phone.watchOptions).not.toBeNull());
+  await act(async () => emitPosition({ ...agency.address, accuracy }));
+}
+
+/** Reports a position while the device's clock reads the instant `at`. */
+const reportPositionAt = at =>
+  act(async () => {
+    jest.useFakeTimers({
+      now: new Date(at),
+      doNotFake: ['setTimeout', 'clearTimeout', 'queueMicrotask'],
+    });
+    emitPosition(agency.address);
+    jest.useRealTimers();
+  });
+
+async function clockOut() {
+  await pressButton('End shift');
+  await reportPosition();
+  await pressButton('Clock out');
+  await screen.findByLabelText('Narrative');
+}
+
+beforeEach(async () => {
+  // Real responses update the app at any time, not only inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  agency = await runCommand('createAgency');
+});
+
+afterAll(() => {
+  stopServer();
+});
+
+test('the release entry point refuses a plain HTTP address', async () => {
+  launchApp();
+  await enterServerAddress(agency.serverUrl);
+  expect(await screen.findByText(/must be secure/)).toBeOnTheScreen();
+});
+
+describe('with a visit that starts in an hour', () => {
+  let visit;
+
+  beforeEach(async () => {
+    visit = await runCommand('scheduleVisit', { start: getTimeInMinutes(60) });
+    await launchAndSignIn(agency);
+  });
+
+  test('a shift worked on the phone reaches the case manager with its log', async () => {
+    phone.locationPromptAnswer = 'background';
+    await pressButton('Start shift');
+    await pressButton('Continue');
+    await reportPosition();
+    await pressButton('Clock in');
+    await clockOut();
+    await fillField('Narrative', 'Ana made soup.');
+    await pressButton('Submit for approval');
+
+    await waitFor(async () =>
+      expect(await runCommand('listItems', '/service-logs')).toMatchObject([
+        { status: 'submitted' },
+      ]),
+    );
+    const { lat } = agency.address;
+    expect(await runCommand('listItems', '/shifts')).toMatchObject([
+      { status: 'ended', clockInLat: lat, clockOutLat: lat },
+    ]);
+  });
+
+  test("without permission, Start shift explains and opens the device's settings", async () => {
+    await pressButton('Start shift');
+    await screen.findByText('Why Kithline needs your location');
+    await pressButton('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("Android's back button returns to the previous screen", async () => {
+    await pressButton('Start shift');
+    await screen.findByText('Why Kithline needs your location');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(await screen.findByText("Today's shifts")).toBeOnTheScreen();
+  });
+
+  test('an alert is scheduled 30 minutes before it', () =>
+    waitFor(() =>
+      expect(getPendingAlerts()).toMatchObject([
+        { trigger: { timestamp: Date.parse(addMinutes(visit.start, -30)) } },
+      ]),
+    ));
+
+  test('closing the app keeps the alert', async () => {
+    await waitFor(() => expect(getPendingAlerts()).toHaveLength(1));
+    await screen.unmountAsync();
+    expect(getPendingAlerts()).toHaveLength(1);
+  });
+});
+
+describe('with background permission and a shift that began 6 minutes ago', () => {
+  let visit;
+  let shift;
+
+  beforeEach(async () => {
+    phone.locationPermission = 'background';
+    visit = await runCommand('scheduleVisit');
+    shift = await runCommand('startShift', {
+      assignmentId: visit.id,
+      occurrenceStart: visit.start,
+      clockInAt: getTimeInMinutes(-6),
+    });
+    await launchAndSignIn(agency);
+    await waitForTracking();
+    await waitFor(() => expect(getPendingAlerts()).toHaveLength(1));
+  });
+
+  const waitForIdlePhone = () =>
+    waitFor(() =>
+      expect(phone).toMatchObject({
+        watchOptions: null,
+        serviceNotification: null,
+        pendingAlerts: new Map(),
+      }),
+    );
+
+  test('fixes in the background become one ping every 5 minutes', async () => {
+    const getShiftTime = minutes => addMinutes(shift.clockInAt, minutes);
+    act(() => changeAppState('background'));
+    for (const minutes of [4, 5, 6, 9, 10, 11]) {
+      await reportPositionAt(getShiftTime(minutes));
+    }
+    await waitFor(async () =>
+      expect(await listPings(shift)).toMatchObject([
+        { at: getShiftTime(5) },
+        { at: getShiftTime(10) },
+      ]),
+    );
+  });
+
+  test('pings resume after a restart', async () => {
+    await screen.unmountAsync();
+    launchApp();
+    await reportPosition();
+    await waitForPingCount(shift, 1);
+  });
+
+  test('an alert is scheduled 15 minutes after the planned end', () => {
+    expect(getPendingAlerts()).toMatchObject([
+      { trigger: { timestamp: Date.parse(addMinutes(visit.end, 15)) } },
+    ]);
+  });
+
+  test('no notification names the client', () => {
+    expect(
+      JSON.stringify([phone.serviceNotification, getPendingAlerts()]),
+    ).not.toMatch(/Ana|Rivera/);
+  });
+
+  test('clocking out stops tracking and cancels the alert', async () => {
+    await pressButton('Open shift');
+    await clockOut();
+    await waitForIdlePhone();
+  });
+
+  test('signing out stops tracking and cancels the alert', async () => {
+    await signOutDuringShift();
+    await waitForIdlePhone();
+  });
+});
+
+test('each shift of a group gets the ping', async () => {
+  phone.locationPermission = 'background';
+  const shifts = await runCommand('startGroup', {
+    clockInAt: getTimeInMinutes(-6),
+  });
+  await launchAndSignIn(agency);
+  await reportPosition();
+  await waitForPingCount(shifts[0], 1);
+  await waitForPingCount(shifts[1], 1);
+});
+
+test('pings begin only once background permission is granted', async () => {
+  phone.locationPermission = 'foreground';
+  const shift = await runCommand('startShift', {
+    clockInAt: getTimeInMinutes(-6),
+  });
+  await launchAndSignIn(agency);
+  await pressButton(/On shift with/);
+  await screen.findByText(/allow location all the time/);
+  await reportPosition(11);
+
+  act(() => changeAppState('background'));
+  phone.locationPermission = 'background';
+  act(() => changeAppState('active'));
+  await waitForTracking();
+  await reportPosition(22);
+  await waitFor(async () =>
+    expect(await listPings(shift)).toMatchObject([{ accuracyM: 22 }]),
+  );
+});

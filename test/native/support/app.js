@@ -1,0 +1,48 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { AppRegistry } from 'react-native';
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../../index');
+const Root = registerComponent.mock.lastCall[1]();
+
+// Stands in for the proxy that terminates TLS, since `index.js` requires HTTPS.
+axios.interceptors.request.use(config => ({
+  ...config,
+  baseURL: config.baseURL.replace('https:', 'http:'),
+}));
+
+/** Renders the component that `index.js` registers, as a launch does. */
+export const launchApp = () => render(<Root />);
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export const fillField = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function enterServerAddress(url) {
+  await fillField('Server address', url);
+  await pressButton('Continue');
+}
+
+export async function launchAndSignIn({ serverUrl, dsp }) {
+  launchApp();
+  await enterServerAddress(serverUrl.replace('http:', 'https:'));
+  await fillField('E-mail address', dsp.email);
+  await fillField('Password', dsp.password);
+  await pressButton('Sign in');
+  await screen.findByText("Today's shifts");
+}
+
+/** Confirms the warning that a running shift causes. */
+export async function signOutDuringShift() {
+  await pressButton('Open menu');
+  // Reanimated reveals the drawer outside React, so it still reads as hidden.
+  fireEvent.press(
+    screen.getByText('Settings', { includeHiddenElements: true }),
+  );
+  await pressButton('Sign out');
+  await pressButton('Sign out anyway');
+}

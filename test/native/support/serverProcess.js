@@ -1,0 +1,39 @@
+// The real routes over the in-memory store. The React Native preset can't load
+// the server, so it runs in this child process, which takes commands by IPC.
+import { randomUUID } from 'node:crypto';
+import { addClient, createAgency, HOME_ADDRESS } from '../../support/agency.js';
+import { startTestServer } from '../../support/startTestServer.js';
+import { scheduleVisit, startShift } from '../../support/visits.js';
+
+const server = await startTestServer({ store: 'memory' });
+let agency;
+
+// Every command but `createAgency` acts on the latest agency.
+const commands = {
+  async createAgency() {
+    agency = await createAgency(server);
+    return { serverUrl: server.url, dsp: agency.dsp, address: HOME_ADDRESS };
+  },
+  scheduleVisit: values => scheduleVisit(agency, values),
+  startShift: values => startShift(agency, values),
+  async startGroup(values) {
+    const { id: clientId } = await addClient(agency.admin, [
+      agency.dsp,
+      agency.manager,
+    ]);
+    const groupValues = { ...values, groupId: randomUUID() };
+    return [
+      await startShift(agency, groupValues),
+      await startShift(agency, { ...groupValues, clientId }),
+    ];
+  },
+  listItems: async path => (await agency.manager.ok.get(path)).items,
+};
+
+process.on('disconnect', () => process.exit());
+process.on('message', ({ id, name, argument }) =>
+  commands[name](argument).then(
+    result => process.send({ id, result }),
+    error => process.send({ id, errorMessage: error.message }),
+  ),
+);
