@@ -242,6 +242,21 @@ describeOnEachStore("the client's record", server => {
       expect(text).not.toContain(body);
     });
 
+    test('more than 2,000 records are refused', async () => {
+      const note = {
+        clientId: agency.client.id,
+        authorId: dsp.id,
+        serviceDate: agency.today,
+        language: 'en',
+        status: 'submitted',
+        submittedAt: server.parts.clock.now(),
+      };
+      await server.runtime.transact(admin.orgId, ({ store }) =>
+        store.caseNotes.insertMany(times(2001, () => note)),
+      );
+      expect((await getPacket(manager)).body.code).toBe('packet_too_large');
+    });
+
     test("a DSP can't export it", async () => {
       expect((await getPacket(dsp)).status).toBe(403);
     });

@@ -265,6 +265,16 @@ describeOnEachStore('incidents', server => {
       });
     });
 
+    test("a report can't be dated before the incident", async () => {
+      const incident = await createSubmittedIncident(agency, {
+        severity: 'high',
+      });
+      const { body } = await manager.post(toPath(incident, 'report'), {
+        at: getMinutesAgo(agency, 60),
+      });
+      expect(body.code).toBe('report_before_incident');
+    });
+
     test("a rule can't be left with no time limit", async () => {
       const { items } = await admin.ok.get('/deadline-rules');
       const reply = await admin.patch(`/deadline-rules/${items[0].id}`, {

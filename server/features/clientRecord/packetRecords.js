@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { FieldError } from '../../http/errors.js';
 import { createRangeFilter } from '../../store/filters.js';
 import { findObservations } from '../goals/observations.js';
@@ -9,7 +10,20 @@ import { attachActivities } from '../shifts/activities.js';
 import { computeClientFigures } from './figures.js';
 
 const MAX_PACKET_RECORDS = 2000;
+const MAX_PACKET_CHARACTERS = 5000000;
 const recordTables = ['serviceLogs', 'caseNotes', 'incidents'];
+
+function requireWithinLimit(size, limit) {
+  if (size > limit) {
+    throw new FieldError('to', 'packet_too_large', {
+      records: MAX_PACKET_RECORDS,
+      characters: MAX_PACKET_CHARACTERS,
+    });
+  }
+}
+
+const countCharacters = ({ narrative = '', body = '', followUp = '' }) =>
+  narrative.length + body.length + followUp.length;
 
 async function countRecords(store, where) {
   let count = 0;
@@ -42,15 +56,15 @@ export async function loadPacketRecords(context, clientId, range) {
   const { store } = context;
   const inPeriod = { clientId, ...createRangeFilter('serviceDate', range) };
   const where = { ...inPeriod, submittedAt: { ne: null }, voidedAt: null };
-  if ((await countRecords(store, where)) > MAX_PACKET_RECORDS) {
-    throw new FieldError('to', 'packet_too_large', {
-      limit: MAX_PACKET_RECORDS,
-    });
-  }
+  requireWithinLimit(await countRecords(store, where), MAX_PACKET_RECORDS);
   const findRecords = table => store[table].findAll({ where });
   const logs = await attachVisits(context, await findRecords('serviceLogs'));
   const notes = await findRecords('caseNotes');
   const incidents = await findRecords('incidents');
+  requireWithinLimit(
+    sumBy([...logs, ...notes, ...incidents], countCharacters),
+    MAX_PACKET_CHARACTERS,
+  );
   return {
     logs: sortBy(logs, 'shift.effectiveStart'),
     notes: sortBy(notes, 'serviceDate', 'createdAt'),

@@ -1,5 +1,5 @@
 import { MAX_INCIDENT_LIST_LENGTH } from '../../../rules/schemas/incidents.js';
-import { ConflictError } from '../../http/errors.js';
+import { ConflictError, FieldError } from '../../http/errors.js';
 import { authorizeClientRecord } from '../review/clientRecords.js';
 import {
   applyTransition,
@@ -57,6 +57,9 @@ export function addNotification(context) {
 export async function recordReport(context) {
   const { store, actor, record, body } = context;
   requireSubmitted(record);
+  if (body.at < record.occurredAt) {
+    throw new FieldError('at', 'report_before_incident');
+  }
   const { deadlines } = await incidentType.present(context, record);
   const newReports = deadlines
     .filter(({ ruleId }) => !body.ruleId || ruleId === body.ruleId)

@@ -5,6 +5,7 @@ import Card from '../../../components/common/Card';
 import ListRow from '../../../components/common/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow, useToday } from '../../../hooks/useNow';
+import { usePermission } from '../../../hooks/useProfile';
 import { joinText } from '../../../utils/joinText';
 import { useClientFieldData } from '../useClientFieldData';
 import CardList from './CardList';
@@ -15,6 +16,7 @@ const MAX_VISIT_COUNT = 3;
 const NextVisitsCard = ({ clientId }) => {
   const { t } = useTranslation();
   const format = useFormatter();
+  const seesAllStaff = usePermission('schedule-manage');
   const now = useNow();
   const today = useToday();
   const query = useRecordPages({
@@ -31,7 +33,7 @@ const NextVisitsCard = ({ clientId }) => {
 
   return (
     <Card
-      title={t('clients.nextVisits')}
+      title={t(seesAllStaff ? 'clients.nextVisits' : 'clients.ownNextVisits')}
       icon="calendar-clock-outline"
       tone="notice"
     >

@@ -8,7 +8,7 @@ import AppText from '../../../components/common/AppText';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import { useLocale } from '../../../hooks/useLocale';
-import { palette, radii } from '../../../styles/theme';
+import { palette, radii, space } from '../../../styles/theme';
 
 /** `figures` is one of the trends' goals. The bar is its share of days on target. */
 const GoalProgress = ({ figures }) => {
@@ -24,7 +24,7 @@ const GoalProgress = ({ figures }) => {
       <View style={styles.track}>
         <View style={[styles.bar, { width }]} />
       </View>
-      <Row isSpread wraps gap="none">
+      <Row isSpread wraps gap="none" style={styles.captions}>
         <AppText variant="label">
           {describeGoalProgress(locale, figures)}
         </AppText>
@@ -39,6 +39,7 @@ const GoalProgress = ({ figures }) => {
 };
 
 const styles = StyleSheet.create({
+  captions: { columnGap: space.md },
   track: { borderRadius: radii.pill, backgroundColor: palette.line },
   bar: { height: 8, borderRadius: radii.pill, backgroundColor: palette.good },
 });

@@ -21,7 +21,7 @@ const MIN_DAYS_FOR_AVERAGE = 10;
 
 /**
  * A dot for each of `days`, and a line that breaks at each date of `period` with
- * no data. With enough days, the line is their moving average.
+ * no data. With enough consecutive days, the line is their moving average.
  * `ticks` are evenly spaced `{ value, label }`, from the bottom up.
  */
 const DailyChart = ({
@@ -46,7 +46,8 @@ const DailyChart = ({
       daysByDate[date] ? { value: daysByDate[date][field] - baseValue } : {},
     );
   const { color } = tones[tone];
-  const showsAverage = days.length >= MIN_DAYS_FOR_AVERAGE;
+  const consecutiveDays = days.filter(day => daysByDate[addDays(day.date, 1)]);
+  const showsAverage = consecutiveDays.length >= MIN_DAYS_FOR_AVERAGE;
 
   function renderChart(width) {
     const plotWidth = width - TICK_WIDTH;

@@ -48,6 +48,7 @@ const IncidentFields = ({ form, clientId, textTool }) => {
             options={severityOptions}
           />
         </Columns>
+        <IncidentTimeFields form={form} />
         <FormField
           {...getFieldProps('narrative')}
           placeholder={t('incidents.narrativePlaceholder')}
@@ -60,8 +61,7 @@ const IncidentFields = ({ form, clientId, textTool }) => {
           rows={3}
         />
       </Card>
-      <Card title={t('incidents.circumstances')} icon="clock-outline">
-        <IncidentTimeFields form={form} />
+      <Card title={t('incidents.circumstances')} icon="account-group-outline">
         <FormField {...getFieldProps('location')} icon="map-marker-outline" />
         <FormField
           {...getFieldProps('involvedStaff')}
