@@ -223,11 +223,14 @@ describeOnEachStore("the client's record", server => {
 
     test("it shows a visit's corrections", async () => {
       const { shift } = await createSubmittedLog(agency);
-      await manager.ok.post(`/shifts/${shift.id}/corrections`, {
+      const correction = await dsp.ok.post(`/shifts/${shift.id}/corrections`, {
         clockInAt: addMinutes(shift.clockInAt, -10),
         clockOutAt: shift.clockOutAt,
         reason: 'Clocked in late',
       });
+      await manager.ok.post(
+        `/shifts/${shift.id}/corrections/${correction.id}/confirm`,
+      );
       expect(await readPacketText()).toMatch(/Adjusted times.*Clocked in late/);
     });
 

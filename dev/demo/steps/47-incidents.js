@@ -83,6 +83,12 @@ export default async function seedIncidents(demo) {
     'Agency nurse',
   );
   await sendAction(reviewed, 'review');
+  await users.manager.ok.post('/tasks', {
+    incidentId: reviewed.id,
+    clientId: reviewed.clientId,
+    title: 'Ask the pharmacy for blister packs',
+    dueAt: toInstant(addDays(today, 3), '17:00', timeZone),
+  });
 
   const submitted = await fileIncident(
     users.dsp,

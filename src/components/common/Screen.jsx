@@ -13,7 +13,7 @@ import ScreenHeader from './ScreenHeader';
 /**
  * The frame of a working screen. `actions` go in the header, `toolbar` stays
  * under it, and `footer` stays above the keyboard. A screen whose content is a
- * `PagedList` sets `scrolls={false}`.
+ * `PagedList` sets `scrolls={false}`. A new `contentKey` resets the scroll position.
  */
 const Screen = ({
   title,
@@ -22,6 +22,7 @@ const Screen = ({
   toolbar,
   footer,
   scrolls = true,
+  contentKey,
   isWide,
   onRefresh,
   children,
@@ -36,6 +37,7 @@ const Screen = ({
         {toolbar}
         {scrolls ? (
           <ScrollView
+            key={contentKey}
             tabIndex={0}
             style={styles.body}
             contentContainerStyle={[widthStyle, styles.content]}

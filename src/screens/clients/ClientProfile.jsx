@@ -35,6 +35,7 @@ const ClientProfile = ({ id, tab: routeTabName }) => {
       title={client.displayName}
       isWide
       scrolls={scrolls}
+      contentKey={name}
       toolbar={
         <Tabs
           options={tabs.map(tab => ({

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { addDays } from '../../../../rules/time';
-import { useRecordPages } from '../../../api/recordsApi';
+import { useScheduleQuery } from '../../../api/scheduleApi';
 import Card from '../../../components/common/Card';
 import ListRow from '../../../components/common/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -19,8 +19,7 @@ const NextVisitsCard = ({ clientId }) => {
   const seesAllStaff = usePermission('schedule-manage');
   const now = useNow();
   const today = useToday();
-  const query = useRecordPages({
-    path: '/schedule',
+  const query = useScheduleQuery({
     clientId,
     from: today,
     to: addDays(today, DAYS_AHEAD),

@@ -1,45 +1,43 @@
 import { useTranslation } from 'react-i18next';
-import { useDeleteDeadlineRule } from '../../../api/clientRecordApi';
-import IconButton from '../../../components/common/IconButton';
+import { getFormatter } from '../../../../rules/formatter';
+import { describeIncidentType } from '../../../../rules/incidents';
 import ListRow from '../../../components/common/ListRow';
 import StatusPill from '../../../components/common/StatusPill';
-import { useConfirmation } from '../../../hooks/useConfirmation';
 import SeverityPill from '../components/SeverityPill';
-import { useRuleDescription } from './useRuleDescription';
 
-const DeadlineRuleRow = ({ rule, onPress }) => {
-  const { t } = useTranslation();
-  const askConfirmation = useConfirmation();
-  const deleteRule = useDeleteDeadlineRule();
-  const { describeLimit, describeTypes } = useRuleDescription();
+const DeadlineRuleRow = ({ rule, ...rowProps }) => {
+  const { name, types, severities, hours, nextWorkdayTime, countsFrom } = rule;
+  const { t, i18n } = useTranslation();
 
-  const confirmDelete = () =>
-    askConfirmation({
-      title: t('deadlineRules.deleteTitle'),
-      message: t('deadlineRules.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteRule(rule.id),
-    });
+  function describeLimit() {
+    const start = t(`deadlineRules.starts.${countsFrom}`);
+    if (!nextWorkdayTime) {
+      return hours === 0
+        ? t('deadlineRules.immediately')
+        : t('deadlineRules.withinHours', { count: hours, start });
+    }
+    const time = getFormatter(i18n.language, 'UTC').toTime(
+      `2000-01-01T${nextWorkdayTime}Z`,
+    );
+    return hours
+      ? t('deadlineRules.laterOfBoth', { hours, time, start })
+      : t('deadlineRules.nextWorkday', { time, start });
+  }
 
   return (
     <ListRow
-      title={rule.name}
-      subtitle={describeTypes(rule)}
-      onPress={onPress}
-      action={
-        <IconButton
-          icon="trash-can-outline"
-          label={t('common.removeItem', { name: rule.name })}
-          onPress={confirmDelete}
-        />
+      {...rowProps}
+      title={name}
+      subtitle={
+        types.map(type => describeIncidentType(t, type)).join(', ') ||
+        t('deadlineRules.everyType')
       }
     >
-      <StatusPill icon="timer-sand" tone="brand" label={describeLimit(rule)} />
-      {rule.severities.map(severity => (
+      <StatusPill icon="timer-sand" tone="brand" label={describeLimit()} />
+      {severities.map(severity => (
         <SeverityPill key={severity} severity={severity} />
       ))}
-      {rule.severities.length === 0 && (
+      {severities.length === 0 && (
         <StatusPill label={t('deadlineRules.everySeverity')} />
       )}
     </ListRow>

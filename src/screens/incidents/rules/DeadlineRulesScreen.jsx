@@ -1,41 +1,67 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeleteDeadlineRule } from '../../../api/clientRecordApi';
 import { useRecordPages } from '../../../api/recordsApi';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
+import ButtonRow from '../../../components/common/ButtonRow';
 import EmptyState from '../../../components/common/EmptyState';
+import IconButton from '../../../components/common/IconButton';
 import PagedList from '../../../components/common/PagedList';
-import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
-import Stack from '../../../components/common/Stack';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import DeadlineRuleRow from './DeadlineRuleRow';
 import DeadlineRuleSheet from './DeadlineRuleSheet';
-import PresetPicker from './PresetPicker';
+import PresetSheet from './PresetSheet';
 
 const DeadlineRulesScreen = () => {
   const { t } = useTranslation();
+  const askConfirmation = useConfirmation();
   const query = useRecordPages({ path: '/deadline-rules' });
+  const deleteRule = useDeleteDeadlineRule();
   const [editedRule, setEditedRule] = useState(null);
+  const [showsPresets, setShowsPresets] = useState(false);
 
-  const header = (
-    <Stack>
-      <Banner message={t('deadlineRules.intro')} />
-      <Row isSpread wraps>
-        <PresetPicker />
-        <Button
-          icon="plus"
-          label={t('deadlineRules.add')}
-          onPress={() => setEditedRule({})}
+  const confirmDelete = rule =>
+    askConfirmation({
+      title: t('deadlineRules.deleteTitle'),
+      message: t('deadlineRules.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteRule(rule.id),
+    });
+  const renderRule = rule => (
+    <DeadlineRuleRow
+      rule={rule}
+      onPress={() => setEditedRule(rule)}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('common.removeItem', { name: rule.name })}
+          onPress={() => confirmDelete(rule)}
         />
-      </Row>
-    </Stack>
+      }
+    />
+  );
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('deadlineRules.usePreset')}
+        onPress={() => setShowsPresets(true)}
+      />
+      <Button
+        label={t('deadlineRules.add')}
+        onPress={() => setEditedRule({})}
+      />
+    </ButtonRow>
   );
 
   return (
-    <Screen title={t('deadlineRules.title')} scrolls={false}>
+    <Screen title={t('deadlineRules.title')} scrolls={false} footer={footer}>
       <PagedList
         query={query}
-        header={header}
+        header={<Banner message={t('deadlineRules.intro')} />}
         empty={
           <EmptyState
             icon="timer-alert-outline"
@@ -43,9 +69,7 @@ const DeadlineRulesScreen = () => {
             message={t('deadlineRules.emptyMessage')}
           />
         }
-        renderItem={rule => (
-          <DeadlineRuleRow rule={rule} onPress={() => setEditedRule(rule)} />
-        )}
+        renderItem={renderRule}
       />
       {editedRule && (
         <DeadlineRuleSheet
@@ -53,6 +77,7 @@ const DeadlineRulesScreen = () => {
           onClose={() => setEditedRule(null)}
         />
       )}
+      {showsPresets && <PresetSheet onClose={() => setShowsPresets(false)} />}
     </Screen>
   );
 };

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v7 as createId } from 'uuid';
+import { deadlinePresets } from '../../../../rules/deadlinePresets';
+import { useCreateItem } from '../../../api/clientRecordApi';
+import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
+import Sheet from '../../../components/common/Sheet';
+import ChoiceField from '../../../components/fields/ChoiceField';
+import DeadlineRuleRow from './DeadlineRuleRow';
+
+/** Previews and adds the example rules of a state. */
+const PresetSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const createItem = useCreateItem();
+  const [{ state, rules }, setPreset] = useState({ state: null, rules: [] });
+
+  // The ids make a retry after a partial failure add only the missing rules.
+  const toRule = ({ recipient, ...rule }) => ({
+    id: createId(),
+    name: t(`deadlineRules.recipients.${recipient}`),
+    types: [],
+    severities: [],
+    countsFrom: 'discovery',
+    ...rule,
+  });
+
+  async function addRules() {
+    for (const rule of rules) {
+      await createItem({ path: '/deadline-rules', ...rule });
+    }
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('deadlineRules.usePreset')}
+      onClose={onClose}
+      footer={
+        <Button label={t('common.add')} disabled={!state} onPress={addRules} />
+      }
+    >
+      <AppText>{t('deadlineRules.presetMessage')}</AppText>
+      <ChoiceField
+        label={t('deadlineRules.state')}
+        options={Object.keys(deadlinePresets).map(value => ({
+          value,
+          label: value,
+        }))}
+        value={state}
+        onChange={value =>
+          setPreset({ state: value, rules: deadlinePresets[value].map(toRule) })
+        }
+      />
+      {rules.map(rule => (
+        <DeadlineRuleRow key={rule.id} rule={rule} />
+      ))}
+    </Sheet>
+  );
+};
+
+export default PresetSheet;
