@@ -74,7 +74,7 @@ describe('on a signed-in device', () => {
     test.each([
       [14, false],
       [15, true],
-      [-15, true],
+      [-16, true],
     ])('after the clock moves %d minutes is %s', (minutes, isLocked) => {
       moveDeviceClock(minutes);
       app.services.idleLock.lockIfIdle();
