@@ -1,8 +1,11 @@
 import { browserDevice } from './device';
-import { registerServiceWorker } from './registerServiceWorker';
 import { renderApp } from './renderApp';
+import { applyWaitingUpdate, registerServiceWorker } from './serviceWorker';
 
-renderApp(browserDevice);
-window.addEventListener('load', () =>
-  registerServiceWorker().catch(console.error),
-);
+async function startApp() {
+  await applyWaitingUpdate().catch(console.error);
+  renderApp(browserDevice);
+  await registerServiceWorker();
+}
+
+startApp().catch(console.error);

@@ -24,7 +24,8 @@ export function createSessionLifecycle(services, vault) {
     transitions.add(async () => {
       try {
         await steps();
-      } catch {
+      } catch (error) {
+        console.error(error);
         await haltSession('storageFailed');
       }
     });

@@ -243,6 +243,7 @@ describe('on a signed-in device', () => {
   test.each(['storage', 'secureStore'])(
     'a start at which the %s fails can be tried again',
     async storeName => {
+      jest.spyOn(console, 'error').mockImplementation(noop);
       jest
         .spyOn(app.device[storeName], 'getItem')
         .mockRejectedValueOnce(new Error('Unavailable'));
