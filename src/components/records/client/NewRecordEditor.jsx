@@ -22,7 +22,7 @@ const pickedClientSchema = z.object({
 /**
  * Writes a record with `<FieldsComponent form clientId isNew />`.
  * `getPreview(values)` returns the fields that the server will add, which screens
- * need until then. Without `clientName`, the name of `clientId` is looked up.
+ * need until then. `clientName` stands in until the client `clientId` has loaded.
  */
 const NewRecordEditor = ({
   recordType,
