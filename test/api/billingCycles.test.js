@@ -209,6 +209,15 @@ describeOnEachStore('billing cycles', server => {
     });
   });
 
+  test('a billed day whose only visit is voided can be billed by another visit', async () => {
+    await setUpPayer(agency, {}, { unit: 'day' });
+    const log = await approveVisit(DATE, 60);
+    await exportCycle();
+    await voidLog(log);
+    await approveVisit(DATE, 60, '15:00');
+    expect((await openCycle(NOVEMBER)).totalUnits).toBe(1);
+  });
+
   test('two admins locking at once bill once', async () => {
     await admin.ok.patch(`/staff/${agency.manager.id}`, { role: 'admin' });
     await approveVisit(DATE, 60);

@@ -23,6 +23,7 @@ async function recountUnits({ orgStore }, lines, days) {
       ...pick(line, 'clientId', 'serviceId'),
       serviceDate: { in: dates },
       shiftId: { ne: line.shiftId },
+      reversed: false,
     })) > 0;
   return sharesDate ? null : countVisitUnits(days, line);
 }
@@ -38,6 +39,13 @@ export async function recordAdjustment(context, shift, lines, cause) {
       : [];
   const billedUnits = sumBy(lines, 'units');
   const currentUnits = await recountUnits(context, lines, days);
+  await orgStore.billingLines.updateWhere(
+    { shiftId: shift.id },
+    {
+      visitDate: shift.serviceDate,
+      reversed: days.length === 0 && currentUnits === 0,
+    },
+  );
 
   await billingAdjustments.removeWhere({ shiftId: shift.id, resolvedAt: null });
   const resolvedAdjustments = await billingAdjustments.findAll({

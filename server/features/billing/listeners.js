@@ -14,7 +14,6 @@ async function adjustOrCarry(context, shift, cause) {
   const where = { shiftId: id };
   const lines = await billingLines.findAll({ where, sort: 'dayIndex' });
   if (lines.length > 0) {
-    await billingLines.updateWhere(where, { visitDate: serviceDate });
     await recordAdjustment(context, shift, lines, cause);
     return false;
   }

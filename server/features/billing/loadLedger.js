@@ -34,6 +34,7 @@ const readLinesCountedByDate = ({ orgStore }, { from, to }, clientFilter) =>
     where: {
       ...clientFilter,
       serviceDate: { gte: from, lte: addDays(to, MAX_VISIT_DAYS) },
+      reversed: false,
       or: [{ unit: 'day' }, { rounding: 'daily_total' }],
     },
     groupBy: [

@@ -116,6 +116,7 @@ CREATE TABLE billing_lines (
   modifiers text NOT NULL,
   place_of_service text,
   claimable boolean NOT NULL,
+  reversed boolean NOT NULL,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, cycle_id) REFERENCES billing_cycles,
   FOREIGN KEY (org_id, shift_id) REFERENCES shifts,

@@ -51,6 +51,8 @@ const billingLinesTable = defineTable({
     placeOfService: optional('text'),
     /** Whether the line goes into an 837P as well as the CSV. */
     claimable: required('boolean'),
+    /** Set if an adjustment takes back the whole visit, which frees its date. */
+    reversed: optional('boolean', false),
   },
   scope: billingRecords,
 });
