@@ -9,6 +9,7 @@ import { createMemoryDatabase } from './memory/database.js';
 import { createMemoryFiles } from './memory/files.js';
 import { createMemoryMailer } from './memory/mailer.js';
 import { createMemoryQueue } from './memory/queue.js';
+import { createModelStandIn } from './modelStandIn.js';
 
 export const DEVELOPMENT_DATA_KEY = Buffer.alloc(32, 'kithline-development');
 
@@ -25,6 +26,7 @@ export async function createStandInParts({ databaseUrl, settings }) {
     files: createMemoryFiles(),
     mailer: createMemoryMailer(),
     aggregator: createAggregatorStandIn(),
+    model: createModelStandIn(),
     clock: createAdjustableClock(),
     settings: {
       ...fixedSettings,

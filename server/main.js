@@ -1,5 +1,6 @@
 import { createAggregatorGateway } from './adapters/aggregators/gateway.js';
 import { createDiskFiles } from './adapters/diskFiles.js';
+import { createModelClient } from './adapters/modelClient.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { buildServer } from './app.js';
 import { readServerSettings } from './settings.js';
@@ -11,6 +12,7 @@ await runEntryPoint(async () => {
     ...(await createCoreParts(settings)),
     files: await createDiskFiles(settings.filesDirectory),
     mailer: createSmtpMailer(settings),
+    model: createModelClient(settings),
     aggregator: createAggregatorGateway(settings),
   });
   const address = await app.listen({
