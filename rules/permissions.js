@@ -1,4 +1,5 @@
-export const roles = ['dsp', 'case_manager', 'admin', 'signer'];
+export const staffRoles = ['dsp', 'case_manager', 'admin'];
+export const roles = [...staffRoles, 'signer'];
 
 const fieldPermissions = ['work-record', 'assistant-use'];
 
@@ -28,11 +29,13 @@ export const adminPanelPermissions = [
   ...administrationPermissions,
 ];
 
-export const allPermissions = [
-  ...fieldPermissions,
-  'timesheet-create',
-  ...adminPanelPermissions,
-];
+export const permissionGroups = {
+  fieldWork: [...fieldPermissions, 'timesheet-create'],
+  caseManagement: caseManagementPermissions,
+  administration: administrationPermissions,
+};
+
+export const allPermissions = Object.values(permissionGroups).flat();
 
 /** Admins can't lose these, so that an organization can't lock itself out. */
 export const fixedAdminPermissions = ['staff-manage', 'role-manage'];
@@ -78,6 +81,14 @@ export function getMemberPermissions(member, rolePermissions) {
 export const PUBLIC = 'public';
 export const ANY_USER = 'any-user';
 export const ANY_STAFF = 'any-staff';
+export const CLIENT_IMPORT = 'admin with client-manage';
+export const STAFF_IMPORT = 'admin with staff-manage';
+
+// An import reads and writes every caseload, which only an admin may see.
+const importPermissions = {
+  [CLIENT_IMPORT]: 'client-manage',
+  [STAFF_IMPORT]: 'staff-manage',
+};
 
 /** `requirement` is an access level, a permission, or a list of alternatives. */
 export function hasPermission(user, requirement) {
@@ -86,6 +97,12 @@ export function hasPermission(user, requirement) {
   }
   if (requirement === ANY_STAFF) {
     return user.role !== 'signer';
+  }
+  if (requirement in importPermissions) {
+    return (
+      user.role === 'admin' &&
+      user.permissions.includes(importPermissions[requirement])
+    );
   }
   return (
     [PUBLIC, ANY_USER].includes(requirement) ||

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { limits } from '../limits.js';
 import {
   createPatchSchema,
   dateSchema,
@@ -6,8 +7,10 @@ import {
   pageQuerySchema,
 } from './common.js';
 
-const caseloadShape = {
-  role: z.enum(['primary', 'support']).optional(),
+export const caseloadRoles = ['primary', 'support'];
+
+export const caseloadShape = {
+  role: z.enum(caseloadRoles).optional(),
   startDate: dateSchema.optional(),
   endDate: dateSchema.nullish(),
 };
@@ -19,9 +22,22 @@ export const newCaseloadSchema = z.object({
   ...caseloadShape,
 });
 
+export const caseloadAssignmentSchema = z.object({
+  staffId: idSchema,
+  clientIds: z.array(idSchema).min(1).max(limits.maxPageSize),
+  ...caseloadShape,
+});
+
+export const caseloadTransferSchema = z.object({
+  fromStaffId: idSchema,
+  toStaffId: idSchema,
+  startDate: dateSchema.optional(),
+});
+
 export const caseloadPatchSchema = createPatchSchema(caseloadShape);
 
 export const caseloadQuerySchema = pageQuerySchema.extend({
   staffId: idSchema.optional(),
   clientId: idSchema.optional(),
+  ended: z.stringbool().optional(),
 });

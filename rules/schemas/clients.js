@@ -23,11 +23,13 @@ export const contactSchema = z.object({
   emergency: z.boolean().default(false),
 });
 
+export const sexes = ['female', 'male', 'unknown'];
+
 const clientShape = {
   displayName: nameSchema,
   firstName: shortTextSchema.optional(),
   lastName: shortTextSchema.optional(),
-  sex: z.enum(['female', 'male', 'unknown']).optional(),
+  sex: z.enum(sexes).optional(),
   dob: dateSchema.nullish(),
   medicaidId: shortTextSchema.optional(),
   language: contentLanguageSchema.optional(),
@@ -46,6 +48,30 @@ export const newClientSchema = z.object({
 });
 
 export const clientPatchSchema = createPatchSchema(clientShape);
+
+export const clientIdentitySchema = newClientSchema.pick({
+  id: true,
+  displayName: true,
+  firstName: true,
+  lastName: true,
+  dob: true,
+  medicaidId: true,
+});
+
+export const dischargeSchema = z.object({
+  dischargedOn: dateSchema.optional(),
+});
+
+export const rosterViews = [
+  'current',
+  'incomplete',
+  'unassigned',
+  'discharged',
+];
+
+export const rosterQuerySchema = pageQuerySchema.extend({
+  view: z.enum(rosterViews).default('current'),
+});
 
 export const clientQuerySchema = pageQuerySchema.extend({
   discharged: z.stringbool().default(false),

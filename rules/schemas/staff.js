@@ -14,8 +14,11 @@ import {
 export const roleSchema = z.enum(roles);
 export const permissionListSchema = z.array(z.enum(allPermissions)).max(100);
 
+export const staffStatuses = ['joined', 'invited', 'uninvited', 'deactivated'];
+
 const staffShape = {
   displayName: nameSchema,
+  email: emailSchema,
   role: roleSchema,
   language: interfaceLanguageSchema.optional(),
   firstName: shortTextSchema.optional(),
@@ -28,7 +31,6 @@ const staffShape = {
 
 export const newStaffSchema = z.object({
   id: idSchema.optional(),
-  email: emailSchema,
   ...staffShape,
 });
 
@@ -38,6 +40,10 @@ export const staffPatchSchema = createPatchSchema({
   active: z.boolean(),
 });
 
+export const rolePatchSchema = createPatchSchema({
+  permissions: permissionListSchema,
+});
+
 export const ownProfilePatchSchema = z.object({
   language: interfaceLanguageSchema,
 });
@@ -45,5 +51,6 @@ export const ownProfilePatchSchema = z.object({
 export const staffQuerySchema = pageQuerySchema.extend({
   role: roleSchema.optional(),
   active: z.stringbool().optional(),
+  status: z.enum(staffStatuses).optional(),
   signers: z.stringbool().default(true),
 });

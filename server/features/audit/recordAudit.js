@@ -1,6 +1,10 @@
 /**
- * Appends `{ action, recordId?, clientId?, fields?, details? }` to the audit
+ * Appends each `{ action, recordId?, clientId?, fields?, details? }` to the audit
  * trail. An entry holds ids and field names, never a record's text.
  */
-export const recordAudit = ({ orgStore, actor }, entry) =>
-  orgStore.auditEntries.insertMany([{ staffId: actor?.id, ...entry }]);
+export const recordAudits = ({ orgStore, actor }, entries) =>
+  orgStore.auditEntries.insertMany(
+    entries.map(entry => ({ staffId: actor?.id, ...entry })),
+  );
+
+export const recordAudit = (context, entry) => recordAudits(context, [entry]);

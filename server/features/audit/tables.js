@@ -17,6 +17,11 @@ export const auditEntriesTable = defineTable({
     fields: optional('json', []),
     details: optional('json', {}),
   },
-  joins: { staffName: joinStaffName('staffId'), clientName: joinedClientName },
+  joins: {
+    staffName: joinStaffName('staffId'),
+    clientName: joinedClientName,
+    /** Null unless the record is a staff member. */
+    subjectName: joinStaffName('recordId'),
+  },
   scope: actor => [{ or: [{ clientId: null }, createCaseloadFilter(actor)] }],
 });

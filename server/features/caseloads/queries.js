@@ -1,7 +1,12 @@
+/** Matches the caseloads that haven't ended before `date`. */
+export const createUnendedCaseloadFilter = date => ({
+  or: [{ endDate: null }, { endDate: { gte: date } }],
+});
+
 /** Matches the caseloads that are active on `date`. */
 export const createActiveCaseloadFilter = date => ({
   startDate: { lte: date },
-  or: [{ endDate: null }, { endDate: { gte: date } }],
+  ...createUnendedCaseloadFilter(date),
 });
 
 export async function findCaseloadClientIds(store, staffId, date) {

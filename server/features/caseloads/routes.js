@@ -1,45 +1,41 @@
 import pick from 'lodash/pick.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import {
+  caseloadAssignmentSchema,
   caseloadPatchSchema,
   caseloadQuerySchema,
+  caseloadTransferSchema,
   newCaseloadSchema,
 } from '../../../rules/schemas/caseloads.js';
-import { addDays } from '../../../rules/time.js';
-import { FieldError } from '../../http/errors.js';
-import { extractChanges } from '../../http/patch.js';
 import { createClientNameFilter } from '../clients/queries.js';
+import {
+  assignClients,
+  createCaseload,
+  transferCaseload,
+  updateCaseload,
+} from './changes.js';
+import { createUnendedCaseloadFilter } from './queries.js';
 
-async function listCaseloads({ store, query }) {
-  const nameFilter = await createClientNameFilter(store, query.q);
+function createEndFilter(ended, today) {
+  if (ended === undefined) {
+    return {};
+  }
+  return ended
+    ? { endDate: { lt: today } }
+    : createUnendedCaseloadFilter(today);
+}
+
+async function listCaseloads({ store, query, today }) {
+  const filters = [
+    pick(query, 'staffId', 'clientId'),
+    createEndFilter(query.ended, today),
+    await createClientNameFilter(store, query.q),
+  ];
   return store.caseloads.list({
     ...query,
-    where: { and: [pick(query, 'staffId', 'clientId'), nameFilter] },
+    where: { and: filters },
     direction: 'desc',
   });
-}
-
-async function createCaseload({ store, body, today }) {
-  const caseload = { startDate: today, ...body };
-  await store.clients.get(body.clientId, { fields: [] });
-  const member = await store.staff.get(body.staffId, { fields: ['role'] });
-  if (member.role === 'signer') {
-    throw new FieldError('staffId', 'signer_caseload');
-  }
-  if (caseload.endDate && caseload.endDate < caseload.startDate) {
-    throw new FieldError('endDate', 'end_before_start');
-  }
-  return store.caseloads.insert(caseload);
-}
-
-/** Ending a caseload on the day before its start cancels it. */
-function updateCaseload({ store, record, body }) {
-  const changes = extractChanges(record, body);
-  const { startDate, endDate } = { ...record, ...changes };
-  if (endDate && endDate < addDays(startDate, -1)) {
-    throw new FieldError('endDate', 'end_before_start');
-  }
-  return store.caseloads.update(record.id, changes);
 }
 
 export const caseloadRoutes = [
@@ -61,6 +57,24 @@ export const caseloadRoutes = [
     body: newCaseloadSchema,
     audit: 'caseload.create',
     handler: createCaseload,
+  },
+  {
+    method: 'POST',
+    url: '/caseloads/assign',
+    summary: "Put several clients on a staff member's caseload",
+    permission: 'caseload-manage',
+    body: caseloadAssignmentSchema,
+    audit: false,
+    handler: assignClients,
+  },
+  {
+    method: 'POST',
+    url: '/caseloads/transfer',
+    summary: 'Move a whole caseload to a colleague',
+    permission: 'caseload-manage',
+    body: caseloadTransferSchema,
+    audit: false,
+    handler: transferCaseload,
   },
   {
     method: 'PATCH',

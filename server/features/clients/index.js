@@ -1,4 +1,9 @@
+import { rosterCounters } from './roster.js';
 import { clientRoutes } from './routes.js';
 import { clientsTable } from './tables.js';
 
-export default { tables: [clientsTable], routes: clientRoutes };
+export default {
+  tables: [clientsTable],
+  routes: clientRoutes,
+  counters: rosterCounters,
+};

@@ -1,12 +1,25 @@
+import pick from 'lodash/pick.js';
+import { isLikelyDuplicate } from '../../../rules/clientDetails.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import {
+  clientIdentitySchema,
   clientPatchSchema,
   clientQuerySchema,
+  dischargeSchema,
   newClientSchema,
+  rosterQuerySchema,
 } from '../../../rules/schemas/clients.js';
-import { extractChanges } from '../../http/patch.js';
 import { createSearchFilter } from '../../store/filters.js';
-import { getClientSearchText } from './queries.js';
+import { findAllInPages } from '../../store/readPages.js';
+import {
+  createClient,
+  dischargeClient,
+  readmitClient,
+  updateClient,
+} from './changes.js';
+import { listRoster } from './roster.js';
+
+const MAX_DUPLICATE_COUNT = 10;
 
 const listClients = ({ store, query }) =>
   store.clients.list({
@@ -19,14 +32,19 @@ const listClients = ({ store, query }) =>
     sort: 'searchText',
   });
 
-const createClient = ({ store, body }) =>
-  store.clients.insert({ ...body, searchText: getClientSearchText(body) });
-
-function updateClient({ store, record, body }) {
-  const changes = extractChanges(record, body);
-  const searchText = getClientSearchText({ ...record, ...changes });
-  return store.clients.update(record.id, { ...changes, searchText });
+async function listDuplicates({ store, body }) {
+  const clients = await findAllInPages(store.clients, {
+    fields: [...Object.keys(clientIdentitySchema.shape), 'dischargedOn'],
+    sort: 'searchText',
+  });
+  const items = clients
+    .filter(client => client.id !== body.id && isLikelyDuplicate(client, body))
+    .slice(0, MAX_DUPLICATE_COUNT)
+    .map(client => pick(client, 'id', 'displayName', 'dob', 'dischargedOn'));
+  return { items, nextCursor: null };
 }
+
+const manageRoute = { permission: 'client-manage', table: 'clients' };
 
 export const clientRoutes = [
   {
@@ -38,11 +56,27 @@ export const clientRoutes = [
     handler: listClients,
   },
   {
+    method: 'GET',
+    url: '/clients/roster',
+    summary: 'List clients with what their records lack for EVV and billing',
+    permission: 'client-manage',
+    query: rosterQuerySchema,
+    handler: listRoster,
+  },
+  {
+    method: 'POST',
+    url: '/clients/duplicates',
+    summary: 'Find the clients who are likely the same person as the one given',
+    permission: 'client-manage',
+    body: clientIdentitySchema,
+    audit: false,
+    handler: listDuplicates,
+  },
+  {
+    ...manageRoute,
     method: 'POST',
     url: '/clients',
     summary: 'Add a client',
-    permission: 'client-manage',
-    table: 'clients',
     status: 201,
     body: newClientSchema,
     audit: 'client.create',
@@ -57,13 +91,29 @@ export const clientRoutes = [
     audit: 'client.open',
   },
   {
+    ...manageRoute,
     method: 'PATCH',
     url: '/clients/:id',
     summary: 'Change a client',
-    permission: 'client-manage',
-    table: 'clients',
     body: clientPatchSchema,
     audit: 'client.update',
     handler: updateClient,
+  },
+  {
+    ...manageRoute,
+    method: 'POST',
+    url: '/clients/:id/discharge',
+    summary: 'Discharge a client, keeping their record',
+    body: dischargeSchema,
+    audit: 'client.discharge',
+    handler: dischargeClient,
+  },
+  {
+    ...manageRoute,
+    method: 'POST',
+    url: '/clients/:id/readmit',
+    summary: 'Readmit a discharged client',
+    audit: 'client.readmit',
+    handler: readmitClient,
   },
 ];

@@ -5,13 +5,18 @@
 
 const JOB_NAME = 'send-mail';
 
-/** `data` is passed to the template, and must hold only ids. */
-export async function queueMail(context, template, data) {
-  const [mailId] = await context.orgStore.mails.insertMany([
-    { template, data },
-  ]);
-  await context.enqueueJob(JOB_NAME, { mailId });
+/** Each of `dataList` is passed to the template, and must hold only ids. */
+export async function queueMails(context, template, dataList) {
+  const mailIds = await context.orgStore.mails.insertMany(
+    dataList.map(data => ({ template, data })),
+  );
+  await Promise.all(
+    mailIds.map(mailId => context.enqueueJob(JOB_NAME, { mailId })),
+  );
 }
+
+export const queueMail = (context, template, data) =>
+  queueMails(context, template, [data]);
 
 async function composeMail(context, mailId) {
   const { store, runtime, now } = context;

@@ -1,10 +1,10 @@
+import { isAdmin } from '../../../rules/accessChanges.js';
 import {
   defineTable,
   encrypted,
   optional,
   required,
 } from '../../store/defineTable.js';
-import { createPermissionScope } from '../../store/scopes.js';
 
 export const mailsTable = defineTable({
   name: 'mails',
@@ -17,5 +17,6 @@ export const mailsTable = defineTable({
     recipient: encrypted(optional('text')),
     lastError: encrypted(optional('text')),
   },
-  scope: createPermissionScope('staff-manage'),
+  // Other mail may name the family of a client outside the reader's caseload.
+  scope: actor => [isAdmin(actor) ? {} : { template: 'invitation' }],
 });

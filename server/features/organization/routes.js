@@ -8,7 +8,33 @@ async function updateOrganization({ store, body }) {
   return store.organizations.update(organization.id, changes);
 }
 
+/** Tells which of a new organization's first steps are done. */
+async function readSetupProgress({ orgStore, actor }) {
+  const organization = await orgStore.organizations.get(orgStore.orgId);
+  const hasRecord = async (repository, where) =>
+    (await repository.find(where, { fields: [] })) !== null;
+  const isColleague = { id: { ne: actor.id } };
+  return {
+    organization:
+      !organization.evvEnabled || organization.aggregatorStateCode !== '',
+    staff: await hasRecord(orgStore.staff, isColleague),
+    clients: await hasRecord(orgStore.clients),
+    caseloads: await hasRecord(orgStore.caseloads),
+    invitations: await hasRecord(orgStore.staff, {
+      ...isColleague,
+      invitedAt: { ne: null },
+    }),
+  };
+}
+
 export const organizationRoutes = [
+  {
+    method: 'GET',
+    url: '/organization/setup',
+    summary: 'Tell which steps of setting up are done',
+    permission: 'organization-manage',
+    handler: readSetupProgress,
+  },
   {
     method: 'GET',
     url: '/organization',

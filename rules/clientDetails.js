@@ -1,0 +1,54 @@
+import { hasCoordinates } from './location.js';
+import { toSearchText } from './searchText.js';
+
+const isPostalAddress = ({ line1, city, state, zip }) =>
+  [line1, city, state, zip].every(Boolean);
+
+// What an EVV transfer or a claim needs to know of a client.
+const requiredDetails = {
+  legalName: client => Boolean(client.firstName && client.lastName),
+  dob: client => Boolean(client.dob),
+  medicaidId: client => Boolean(client.medicaidId),
+  address: client => client.addresses.some(isPostalAddress),
+  coordinates: client => client.addresses.some(hasCoordinates),
+  diagnosisCodes: client => client.diagnosisCodes.length > 0,
+};
+
+export const listMissingDetails = client =>
+  Object.keys(requiredDetails).filter(name => !requiredDetails[name](client));
+
+/** Ignores case, accents, punctuation and word order, as in "Núñez, José". */
+export const toNameKey = (...names) =>
+  toSearchText(...names)
+    .replace(/['.]/g, '')
+    .split(/[ ,\-\u2010-\u2015]/)
+    .filter(Boolean)
+    .sort()
+    .join(' ');
+
+/** Returns the keys of a person's display name and of their legal name. */
+export function listNameKeys({ displayName, firstName, lastName }) {
+  const legalNameKey = firstName && lastName && toNameKey(firstName, lastName);
+  return [...new Set([toNameKey(displayName), legalNameKey])].filter(Boolean);
+}
+
+export const toIdKey = identifier =>
+  toSearchText(identifier).replace(/[ -]/g, '');
+
+const areEqual = (first, second) => Boolean(first) && first === second;
+
+export function isLikelyDuplicate(first, second) {
+  if (areEqual(toIdKey(first.medicaidId), toIdKey(second.medicaidId))) {
+    return true;
+  }
+  if (first.dob && second.dob) {
+    const [firstWords, secondWords] = [first, second].map(client =>
+      listNameKeys(client).flatMap(key => key.split(' ')),
+    );
+    return (
+      first.dob === second.dob &&
+      firstWords.some(word => secondWords.includes(word))
+    );
+  }
+  return listNameKeys(first).some(key => listNameKeys(second).includes(key));
+}

@@ -1,0 +1,40 @@
+import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
+import { matchesSearch, toSearchText } from '../../../rules/searchText.js';
+import { createDayRangeFilter } from '../../store/filters.js';
+
+const flattenActions = (messages, prefix = '') =>
+  Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? { id: prefix + key, description: value }
+      : flattenActions(value, `${prefix}${key}.`),
+  );
+
+/** Returns `{ id, description }` for the actions whose text matches `q`. */
+export function findActions(translate, q) {
+  const actions = flattenActions(translate('audit', { returnObjects: true }));
+  return sortBy(
+    actions.filter(action => matchesSearch(action.description, q)),
+    action => toSearchText(action.description),
+  );
+}
+
+export async function listEntries({ store, organization, translate }, query) {
+  const searchFilter = query.q
+    ? { action: { in: findActions(translate, query.q).map(({ id }) => id) } }
+    : {};
+  const page = await store.auditEntries.list({
+    ...query,
+    where: {
+      ...pick(query, 'staffId', 'clientId', 'action'),
+      ...createDayRangeFilter('createdAt', query, organization.timezone),
+      and: [searchFilter],
+    },
+    direction: 'desc',
+  });
+  const items = page.items.map(entry => ({
+    ...entry,
+    description: translate(`audit.${entry.action}`),
+  }));
+  return { ...page, items };
+}

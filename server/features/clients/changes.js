@@ -1,0 +1,54 @@
+import { isAdmin } from '../../../rules/accessChanges.js';
+import { ConflictError, FieldError } from '../../http/errors.js';
+import { extractChanges } from '../../http/patch.js';
+import { getClientSearchText } from './queries.js';
+
+function refuseFutureDate(field, date, today) {
+  if (date && date > today) {
+    throw new FieldError(field, 'date_in_future');
+  }
+}
+
+/** Whoever adds a client without being an admin gets them on their caseload. */
+export async function createClient({ store, actor, body, today }) {
+  refuseFutureDate('dob', body.dob, today);
+  const client = await store.clients.insert({
+    ...body,
+    searchText: getClientSearchText(body),
+  });
+  if (!isAdmin(actor)) {
+    await store.caseloads.insert({
+      staffId: actor.id,
+      clientId: client.id,
+      startDate: today,
+    });
+  }
+  return client;
+}
+
+export function updateClient({ store, record, body, today }) {
+  const changes = extractChanges(record, body);
+  refuseFutureDate('dob', changes.dob, today);
+  const searchText = getClientSearchText({ ...record, ...changes });
+  return store.clients.update(record.id, { ...changes, searchText });
+}
+
+/** Caseloads stay as they are, so that the care team can finish its records. */
+export async function dischargeClient(context) {
+  const { store, record, body, today } = context;
+  const { dischargedOn = today } = body;
+  if (record.dischargedOn) {
+    throw new ConflictError('already_discharged');
+  }
+  refuseFutureDate('dischargedOn', dischargedOn, today);
+  const client = await store.clients.update(record.id, { dischargedOn });
+  await context.emitEvent('client.discharged', { client });
+  return client;
+}
+
+export function readmitClient({ store, record }) {
+  if (!record.dischargedOn) {
+    throw new ConflictError('not_discharged');
+  }
+  return store.clients.update(record.id, { dischargedOn: null });
+}

@@ -1,0 +1,89 @@
+// The administrator's view of the clients: what each record still lacks.
+import pick from 'lodash/pick.js';
+import { listMissingDetails } from '../../../rules/clientDetails.js';
+import { createSearchFilter } from '../../store/filters.js';
+import { findAllInPages } from '../../store/readPages.js';
+import { createActiveCaseloadFilter } from '../caseloads/queries.js';
+
+const isCurrent = { dischargedOn: null };
+const listedFields = ['id', 'displayName', 'programCodes', 'dischargedOn'];
+const checkedFields = [
+  'firstName',
+  'lastName',
+  'dob',
+  'medicaidId',
+  'addresses',
+  'diagnosisCodes',
+];
+
+/** Returns the ids of the clients who are on an active member's caseload today. */
+async function findAssignedIds({ store, today }, where) {
+  const links = await store.caseloads.findAll({
+    where: { ...where, ...createActiveCaseloadFilter(today) },
+    fields: ['clientId', 'staffActive'],
+  });
+  return new Set(
+    links.filter(link => link.staffActive).map(link => link.clientId),
+  );
+}
+
+async function findUnassignedClients(context) {
+  const assignedIds = await findAssignedIds(context);
+  const clients = await context.store.clients.findAll({
+    where: isCurrent,
+    fields: [],
+  });
+  return clients.filter(client => !assignedIds.has(client.id));
+}
+
+/** The checked fields are encrypted, so the database can't filter on them. */
+async function findIncompleteClients({ store }) {
+  const clients = await findAllInPages(store.clients, {
+    where: isCurrent,
+    fields: checkedFields,
+    sort: 'searchText',
+  });
+  return clients.filter(client => listMissingDetails(client).length > 0);
+}
+
+const toIdFilter = clients => ({ id: { in: clients.map(({ id }) => id) } });
+
+const viewFilters = {
+  current: () => isCurrent,
+  incomplete: context => findIncompleteClients(context).then(toIdFilter),
+  unassigned: context => findUnassignedClients(context).then(toIdFilter),
+  discharged: () => ({ dischargedOn: { ne: null } }),
+};
+
+export async function listRoster(context) {
+  const { store, query } = context;
+  const page = await store.clients.list({
+    ...query,
+    where: {
+      ...(await viewFilters[query.view](context)),
+      ...createSearchFilter(query.q),
+    },
+    fields: [...listedFields, ...checkedFields],
+    sort: 'searchText',
+  });
+  const assignedIds = await findAssignedIds(context, {
+    clientId: toIdFilter(page.items).id,
+  });
+  const items = page.items.map(client => ({
+    ...pick(client, listedFields, 'dob'),
+    missingDetails: listMissingDetails(client),
+    isAssigned: assignedIds.has(client.id),
+  }));
+  return { ...page, items };
+}
+
+export const rosterCounters = {
+  incompleteClients: {
+    permission: 'client-manage',
+    count: async context => (await findIncompleteClients(context)).length,
+  },
+  unassignedClients: {
+    permission: 'client-manage',
+    count: async context => (await findUnassignedClients(context)).length,
+  },
+};
