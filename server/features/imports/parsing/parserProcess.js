@@ -1,0 +1,19 @@
+// The child process of `parseInChildProcess.js`. It answers one message.
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { HttpError } from '../../../http/errors.js';
+import { parseRoster } from './parseRoster.js';
+
+// Node 20 decodes Windows-1252 as ISO 8859-1, which lacks ’, – and Š.
+globalThis.TextDecoder = TextDecoder;
+
+process.once('message', async request => {
+  try {
+    process.send({ roster: await parseRoster(request) });
+  } catch (error) {
+    if (!(error instanceof HttpError)) {
+      throw error;
+    }
+    process.send({ refusal: { ...error } });
+  }
+});
+process.once('disconnect', () => process.exit());

@@ -1,0 +1,44 @@
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import { recordAudits } from '../audit/recordAudit.js';
+import { saveLinks } from '../caseloads/links.js';
+
+// Other requests run between one batch's encryption and the next.
+const BATCH_SIZE = 250;
+
+export async function savePlan(context, rosterType, plan) {
+  const { kind, toRow, auditActions } = rosterType;
+  const repository = context.store[kind];
+  const toRows = entries => entries.map(({ record }) => toRow(record));
+  const auditEntries = (action, entries) =>
+    recordAudits(
+      context,
+      entries.map(({ record, changedFields }) => ({
+        action,
+        recordId: record.id,
+        clientId: kind === 'clients' ? record.id : null,
+        fields: changedFields,
+        details: { imported: true },
+      })),
+    );
+
+  for (const entries of chunk(plan.creates, BATCH_SIZE)) {
+    await repository.insertMany(toRows(entries));
+    await auditEntries(auditActions.create, entries);
+  }
+  // Only the changed fields are written, so a colleague's edit of others stands.
+  const updateGroups = groupBy(plan.updates, entry =>
+    entry.changedFields.join(),
+  );
+  for (const entries of Object.values(updateGroups).flatMap(group =>
+    chunk(group, BATCH_SIZE),
+  )) {
+    await repository.updateMany(toRows(entries), [
+      ...entries[0].changedFields,
+      'searchText',
+    ]);
+    await auditEntries(auditActions.update, entries);
+  }
+  await saveLinks(context, plan.caseloads);
+  await rosterType.afterSave(context, plan);
+}
