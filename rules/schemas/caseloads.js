@@ -9,7 +9,7 @@ import {
 
 export const caseloadRoles = ['primary', 'support'];
 
-export const caseloadShape = {
+const caseloadShape = {
   role: z.enum(caseloadRoles).optional(),
   startDate: dateSchema.optional(),
   endDate: dateSchema.nullish(),

@@ -74,5 +74,5 @@ export const rosterQuerySchema = pageQuerySchema.extend({
 });
 
 export const clientQuerySchema = pageQuerySchema.extend({
-  discharged: z.stringbool().default(false),
+  discharged: z.union([z.stringbool(), z.literal('any')]).default(false),
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { allPermissions, roles } from '../permissions.js';
+import { allPermissions, roles, staffRoles } from '../permissions.js';
 import {
   createPatchSchema,
   dateSchema,
@@ -43,6 +43,11 @@ export const staffPatchSchema = createPatchSchema({
 export const rolePatchSchema = createPatchSchema({
   permissions: permissionListSchema,
 });
+
+export const roleGridSchema = z.record(
+  z.enum(staffRoles),
+  permissionListSchema,
+);
 
 export const ownProfilePatchSchema = z.object({
   language: interfaceLanguageSchema,

@@ -19,6 +19,17 @@ export function findActions(translate, q) {
   );
 }
 
+/** A caseload's entries name its staff member in `details`. */
+async function findDetailNames(store, entries) {
+  const members = await store.staff.findAll({
+    where: {
+      id: { in: entries.flatMap(({ details }) => details.staffId ?? []) },
+    },
+    fields: ['displayName'],
+  });
+  return new Map(members.map(member => [member.id, member.displayName]));
+}
+
 export async function listEntries({ store, organization, translate }, query) {
   const searchFilter = query.q
     ? { action: { in: findActions(translate, query.q).map(({ id }) => id) } }
@@ -32,8 +43,10 @@ export async function listEntries({ store, organization, translate }, query) {
     },
     direction: 'desc',
   });
+  const namesById = await findDetailNames(store, page.items);
   const items = page.items.map(entry => ({
     ...entry,
+    subjectName: namesById.get(entry.details.staffId) ?? entry.subjectName,
     description: translate(`audit.${entry.action}`),
   }));
   return { ...page, items };

@@ -21,11 +21,17 @@ import { listRoster } from './roster.js';
 
 const MAX_DUPLICATE_COUNT = 10;
 
+const dischargeFilters = {
+  false: { dischargedOn: null },
+  true: { dischargedOn: { ne: null } },
+  any: {},
+};
+
 const listClients = ({ store, query }) =>
   store.clients.list({
     ...query,
     where: {
-      dischargedOn: query.discharged ? { ne: null } : null,
+      ...dischargeFilters[query.discharged],
       ...createSearchFilter(query.q),
     },
     fields: ['displayName', 'language', 'programCodes', 'dischargedOn'],

@@ -4,7 +4,7 @@ import {
   staffImportQuerySchema,
 } from '../../../rules/schemas/imports.js';
 import { HttpError } from '../../http/errors.js';
-import { readUpload } from '../../http/readUpload.js';
+import { readUpload } from '../documents/readUpload.js';
 import { clientRoster } from './clientRoster.js';
 import { describePlan } from './describePlan.js';
 import { parseInChildProcess } from './parsing/parseInChildProcess.js';

@@ -26,6 +26,7 @@ async function listExceptions({ store, organization: { rolePermissions } }) {
       id: member.id,
       displayName: member.displayName,
       role: member.role,
+      permissions: getMemberPermissions(member, rolePermissions),
       ...diffPermissions(
         getRolePermissions(member.role, rolePermissions),
         getMemberPermissions(member, rolePermissions),

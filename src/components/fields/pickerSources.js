@@ -28,6 +28,15 @@ export const staffSource = {
   getDetail: (member, t) => t(`terms.roles.${member.role}`),
 };
 
+/** Includes discharged clients. */
+export const anyClientSource = {
+  ...clientSource,
+  filters: { discharged: 'any' },
+};
+
+/** Includes deactivated staff. */
+export const anyStaffSource = { ...staffSource, filters: { signers: false } };
+
 export const serviceSource = {
   icon: 'hand-heart-outline',
   usePages: params =>

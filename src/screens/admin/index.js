@@ -1,17 +1,108 @@
 import { lazy } from 'react';
 import { adminPanelPermissions } from '../../../rules/permissions';
+import { withRouteParams } from '../../navigation/withRouteParams';
 import en from './locales/en.json';
 import es from './locales/es.json';
+
+const staffPermissions = ['staff-manage', 'role-manage'];
+
+// Each module is a screen with a link in the Admin Panel's sidebar.
+const modules = [
+  {
+    name: 'AdminPanel',
+    path: 'admin',
+    labelKey: 'admin.dashboard',
+    icon: 'view-dashboard-outline',
+    order: 0,
+    permission: adminPanelPermissions,
+    component: lazy(() => import('./dashboard/AdminPanelScreen')),
+  },
+  {
+    name: 'Staff',
+    path: 'admin/staff',
+    labelKey: 'admin.staff.title',
+    icon: 'account-group-outline',
+    order: 1,
+    permission: staffPermissions,
+    component: lazy(() => import('./staff/StaffScreen')),
+  },
+  {
+    name: 'ClientRoster',
+    path: 'admin/clients',
+    labelKey: 'admin.clients.title',
+    icon: 'card-account-details-outline',
+    order: 2,
+    permission: 'client-manage',
+    component: lazy(() => import('./clients/ClientRosterScreen')),
+  },
+  {
+    name: 'Caseloads',
+    path: 'admin/caseloads',
+    labelKey: 'admin.caseloads.title',
+    icon: 'account-switch-outline',
+    order: 3,
+    permission: 'caseload-manage',
+    component: lazy(() => import('./caseloads/CaseloadsScreen')),
+  },
+  {
+    name: 'Roles',
+    path: 'admin/roles',
+    labelKey: 'admin.roles.title',
+    icon: 'shield-key-outline',
+    order: 190,
+    permission: 'role-manage',
+    component: lazy(() => import('./roles/RolesScreen')),
+  },
+  {
+    name: 'Organization',
+    path: 'admin/organization',
+    labelKey: 'admin.organization.title',
+    icon: 'domain',
+    order: 191,
+    permission: 'organization-manage',
+    component: lazy(() => import('./organization/OrganizationScreen')),
+  },
+  {
+    name: 'FailedMail',
+    path: 'admin/mail',
+    labelKey: 'admin.mail.title',
+    icon: 'email-alert-outline',
+    order: 192,
+    counter: 'failedMails',
+    permission: 'staff-manage',
+    component: lazy(() => import('./mail/FailedMailScreen')),
+  },
+  {
+    name: 'Audit',
+    path: 'admin/audit',
+    labelKey: 'admin.audit.title',
+    icon: 'history',
+    order: 193,
+    permission: 'audit-read',
+    component: lazy(() => import('./audit/AuditScreen')),
+  },
+];
 
 export default {
   messages: { en, es },
   slots: {
     screens: [
+      ...modules,
       {
-        name: 'AdminPanel',
-        path: 'admin',
-        permission: adminPanelPermissions,
-        component: lazy(() => import('./dashboard/AdminPanelScreen')),
+        name: 'StaffMember',
+        path: 'admin/staff-member/:id?',
+        parent: 'Staff',
+        permission: staffPermissions,
+        component: withRouteParams(lazy(() => import('./staff/StaffMember'))),
+      },
+      {
+        name: 'ClientEditor',
+        path: 'admin/client/:id?',
+        parent: 'ClientRoster',
+        permission: 'client-manage',
+        component: withRouteParams(
+          lazy(() => import('./clients/ClientEditor')),
+        ),
       },
     ],
     links: [
@@ -23,13 +114,87 @@ export default {
         permission: adminPanelPermissions,
       },
     ],
-    'admin.links': [
+    'admin.links': modules.map(entry => ({ ...entry, screen: entry.name })),
+    'admin.quickActions': [
       {
-        screen: 'AdminPanel',
-        labelKey: 'admin.dashboard',
-        icon: 'view-dashboard-outline',
+        screen: 'ClientEditor',
+        labelKey: 'admin.clients.add',
+        icon: 'account-plus-outline',
+        order: 1,
+        permission: 'client-manage',
+      },
+      {
+        screen: 'StaffMember',
+        labelKey: 'admin.staff.invite',
+        icon: 'email-plus-outline',
+        order: 2,
+        permission: 'staff-manage',
+      },
+      {
+        screen: 'Caseloads',
+        params: { sheet: 'assign' },
+        labelKey: 'admin.caseloads.assign',
+        icon: 'account-multiple-plus-outline',
+        order: 3,
+        permission: 'caseload-manage',
+      },
+    ],
+    'admin.attention': [
+      {
+        counter: 'failedMails',
+        screen: 'FailedMail',
+        labelKey: 'admin.mail.attention',
+        icon: 'email-alert-outline',
+        tone: 'bad',
+        order: 190,
+        permission: 'staff-manage',
+      },
+      {
+        counter: 'uninvitedStaff',
+        screen: 'Staff',
+        params: { status: 'uninvited' },
+        labelKey: 'admin.staff.attention',
+        icon: 'email-outline',
+        tone: 'notice',
+        order: 191,
+        permission: 'staff-manage',
+      },
+      {
+        counter: 'unassignedClients',
+        screen: 'ClientRoster',
+        params: { view: 'unassigned' },
+        labelKey: 'admin.clients.unassignedAttention',
+        icon: 'account-question-outline',
+        order: 192,
+        permission: 'client-manage',
+      },
+      {
+        counter: 'incompleteClients',
+        screen: 'ClientRoster',
+        params: { view: 'incomplete' },
+        labelKey: 'admin.clients.incompleteAttention',
+        icon: 'card-account-details-outline',
+        order: 193,
+        permission: 'client-manage',
+      },
+    ],
+    'admin.dashboard': [
+      {
         order: 0,
+        permission: 'organization-manage',
+        component: lazy(() => import('./dashboard/SetupChecklist')),
+      },
+    ],
+    'client.overview': [
+      {
+        order: 0,
+        permission: 'client-manage',
+        component: lazy(() => import('./clients/ProfileDetailsNotice')),
+      },
+      {
+        order: 90,
         permission: adminPanelPermissions,
+        component: lazy(() => import('./caseloads/CaseloadCard')),
       },
     ],
   },

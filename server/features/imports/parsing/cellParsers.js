@@ -134,8 +134,8 @@ export const parseRole = createKeywordParser('role', [
       'apoyo directo',
     ],
   ],
-  ['case_manager', ['case manager', 'gestor de casos']],
-  ['admin', ['admin', 'administrator', 'administrador']],
+  ['case_manager', ['case manager', 'gestor de casos', 'gestión de casos']],
+  ['admin', ['admin', 'administrator', 'administrador', 'administración']],
   ['signer', ['signer', 'firmante']],
 ]);
 

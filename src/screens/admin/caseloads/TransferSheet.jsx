@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { caseloadTransferSchema } from '../../../../rules/schemas/caseloads';
+import { useTransferCaseload } from '../../../api/adminApi';
+import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
+import Sheet from '../../../components/common/Sheet';
+import DateField from '../../../components/fields/DateField';
+import {
+  anyStaffSource,
+  staffSource,
+} from '../../../components/fields/pickerSources';
+import { useNotifier } from '../../../hooks/useNotifier';
+import { useToday } from '../../../hooks/useNow';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import LabelledField from '../components/LabelledField';
+import IdPicker from './IdPicker';
+
+const TransferSheet = ({ member, onClose }) => {
+  const { t } = useTranslation();
+  const { notifySuccess } = useNotifier();
+  const transferCaseload = useTransferCaseload();
+  const form = useValidatedForm({
+    schema: caseloadTransferSchema,
+    defaultValues: { fromStaffId: member?.id, startDate: useToday() },
+  });
+  const transfer = form.createSubmitHandler(async values => {
+    const { moved } = await transferCaseload(values);
+    notifySuccess(t('admin.caseloads.moved', { count: moved }));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('admin.caseloads.transfer')}
+      footer={
+        <Button
+          label={t('admin.caseloads.confirmTransfer')}
+          onPress={transfer}
+        />
+      }
+      onClose={onClose}
+    >
+      <AppText>{t('admin.caseloads.transferMessage')}</AppText>
+      <LabelledField
+        form={form}
+        name="fromStaffId"
+        as={IdPicker}
+        source={anyStaffSource}
+        initialSelection={member}
+      />
+      <LabelledField
+        form={form}
+        name="toStaffId"
+        as={IdPicker}
+        source={staffSource}
+      />
+      <LabelledField form={form} name="startDate" as={DateField} />
+    </Sheet>
+  );
+};
+
+export default TransferSheet;

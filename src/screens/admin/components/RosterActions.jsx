@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/common/Button';
+import Row from '../../../components/common/Row';
+import { useDownload } from '../../../hooks/useDownload';
+import { usePermission } from '../../../hooks/useProfile';
+
+/** The buttons that import and export the list of `kind`: clients or staff. */
+const RosterActions = ({ kind, importScreen, importPermission }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const download = useDownload();
+  const canImport = usePermission(importPermission);
+
+  return (
+    <Row gap="lg" wraps>
+      {canImport && (
+        <Button
+          variant="text"
+          icon="tray-arrow-up"
+          label={t('admin.import')}
+          onPress={() => navigation.navigate(importScreen)}
+        />
+      )}
+      <Button
+        variant="text"
+        icon="tray-arrow-down"
+        label={t('common.exportCsv')}
+        onPress={() => download({ url: `/exports/${kind}` })}
+      />
+    </Row>
+  );
+};
+
+export default RosterActions;

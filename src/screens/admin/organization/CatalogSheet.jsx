@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/common/Button';
+import Sheet from '../../../components/common/Sheet';
+import FormField from '../../../components/fields/FormField';
+import SwitchField from '../../../components/fields/SwitchField';
+import { useNotifier } from '../../../hooks/useNotifier';
+import LabelledField from '../components/LabelledField';
+import { useRecordForm } from '../components/useRecordForm';
+
+/** The editor of a site or a service. `renderFields(form)` adds its own fields. */
+const CatalogSheet = ({
+  name,
+  record,
+  renderFields,
+  onClose,
+  ...formOptions
+}) => {
+  const { t } = useTranslation();
+  const { notifySuccess } = useNotifier();
+  const { form, save } = useRecordForm({
+    ...formOptions,
+    name,
+    record,
+    onSaved() {
+      notifySuccess(t('common.saved'));
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title={record?.name ?? t(`admin.${name}.add`)}
+      footer={<Button label={t('common.save')} onPress={save} />}
+      onClose={onClose}
+    >
+      <LabelledField form={form} name="name" />
+      {renderFields(form)}
+      {record && (
+        <FormField
+          form={form}
+          name="active"
+          as={SwitchField}
+          label={t('admin.organization.inUse')}
+          hint={t('admin.organization.inUseHint')}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default CatalogSheet;

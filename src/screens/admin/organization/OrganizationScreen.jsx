@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrganizationQuery } from '../../../api/adminApi';
+import QueryScreen from '../../../components/common/QueryScreen';
+import Screen from '../../../components/common/Screen';
+import Tabs from '../../../components/common/Tabs';
+import {
+  serviceSource,
+  siteSource,
+} from '../../../components/fields/pickerSources';
+import { toOptions } from '../components/options';
+import CatalogList from './CatalogList';
+import ServicePills from './ServicePills';
+import ServiceSheet from './ServiceSheet';
+import SettingsForm from './SettingsForm';
+import SitePills from './SitePills';
+import SiteSheet from './SiteSheet';
+
+const catalogs = {
+  sites: { source: siteSource, EditorSheet: SiteSheet, Pills: SitePills },
+  services: {
+    source: serviceSource,
+    EditorSheet: ServiceSheet,
+    Pills: ServicePills,
+  },
+};
+const tabNames = ['settings', ...Object.keys(catalogs)];
+
+const OrganizationScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = useOrganizationQuery();
+  const [tab, setTab] = useState(route.params?.tab ?? 'settings');
+  const frame = {
+    title: t('admin.organization.title'),
+    toolbar: (
+      <Tabs
+        options={toOptions(t, 'admin.organization.tabs', tabNames)}
+        value={tab}
+        onChange={setTab}
+      />
+    ),
+  };
+
+  return catalogs[tab] ? (
+    <Screen {...frame} scrolls={false}>
+      <CatalogList key={tab} name={tab} {...catalogs[tab]} />
+    </Screen>
+  ) : (
+    <QueryScreen title={frame.title} query={query}>
+      {organization => (
+        <SettingsForm frame={frame} organization={organization} />
+      )}
+    </QueryScreen>
+  );
+};
+
+export default OrganizationScreen;

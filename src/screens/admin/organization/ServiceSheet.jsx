@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { newServiceSchema } from '../../../../rules/schemas/organization';
+import { useCreateService, useUpdateService } from '../../../api/adminApi';
+import FactList from '../../../components/common/FactList';
+import SwitchField from '../../../components/fields/SwitchField';
+import LabelledField from '../components/LabelledField';
+import CatalogSheet from './CatalogSheet';
+
+const emptyValues = { name: '', code: '', evvRequired: true, active: true };
+
+const ServiceSheet = ({ record, onClose }) => {
+  const { t } = useTranslation();
+  const renderFields = form => (
+    <>
+      {record ? (
+        <FactList
+          facts={[{ label: t('admin.fields.code'), value: record.code }]}
+        />
+      ) : (
+        <LabelledField
+          form={form}
+          name="code"
+          hint={t('admin.hints.code')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      <LabelledField
+        form={form}
+        name="evvRequired"
+        as={SwitchField}
+        hint={t('admin.hints.evvRequired')}
+      />
+    </>
+  );
+
+  return (
+    <CatalogSheet
+      name="services"
+      record={record}
+      schema={newServiceSchema}
+      emptyValues={emptyValues}
+      createRecord={useCreateService()}
+      updateRecord={useUpdateService()}
+      renderFields={renderFields}
+      onClose={onClose}
+    />
+  );
+};
+
+export default ServiceSheet;

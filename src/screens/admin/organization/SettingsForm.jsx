@@ -1,0 +1,128 @@
+import times from 'lodash/times';
+import { useTranslation } from 'react-i18next';
+import { interfaceLanguages } from '../../../../rules/languages';
+import { organizationPatchSchema } from '../../../../rules/schemas/organization';
+import { addDays } from '../../../../rules/time';
+import { useUpdateOrganization } from '../../../api/adminApi';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import Columns from '../../../components/common/Columns';
+import Screen from '../../../components/common/Screen';
+import NumberField from '../../../components/fields/NumberField';
+import SelectField from '../../../components/fields/SelectField';
+import SwitchField from '../../../components/fields/SwitchField';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useNotifier } from '../../../hooks/useNotifier';
+import { useServices } from '../../../hooks/useServices';
+import LabelledField from '../components/LabelledField';
+import { toLanguageOptions } from '../components/options';
+import StateField from '../components/StateField';
+import { useRecordForm } from '../components/useRecordForm';
+import TimeZoneField from './TimeZoneField';
+
+const emptyValues = {
+  name: '',
+  timezone: '',
+  defaultLanguage: 'en',
+  weekStartDay: 1,
+  evvEnabled: true,
+  aggregatorStateCode: '',
+  signInCodeRequired: false,
+  idleLockMinutes: null,
+};
+const A_SUNDAY = '2023-01-01';
+
+const SettingsForm = ({ frame, organization }) => {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { sessions } = useServices();
+  const { notifySuccess } = useNotifier();
+  const { form, save } = useRecordForm({
+    name: 'organization',
+    schema: organizationPatchSchema,
+    emptyValues,
+    record: organization,
+    updateRecord: useUpdateOrganization(),
+    onSaved() {
+      notifySuccess(t('common.saved'));
+      return sessions.reloadProfile();
+    },
+  });
+  const weekdays = times(7, value => ({
+    value,
+    label: format.toLongWeekday(addDays(A_SUNDAY, value)),
+  }));
+
+  return (
+    <Screen
+      {...frame}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <Card title={t('admin.organization.general')} icon="domain">
+        <LabelledField form={form} name="name" autoCapitalize="words" />
+        <Columns>
+          <LabelledField
+            form={form}
+            name="aggregatorStateCode"
+            as={StateField}
+          />
+          <LabelledField
+            form={form}
+            name="timezone"
+            as={TimeZoneField}
+            hint={t('admin.hints.timezone')}
+          />
+        </Columns>
+        <Columns>
+          <LabelledField
+            form={form}
+            name="weekStartDay"
+            as={SelectField}
+            options={weekdays}
+            hint={t('admin.hints.weekStartDay')}
+          />
+          <LabelledField
+            form={form}
+            name="defaultLanguage"
+            as={SelectField}
+            options={toLanguageOptions(interfaceLanguages)}
+            hint={t('admin.hints.defaultLanguage')}
+          />
+        </Columns>
+      </Card>
+      <Card
+        title={t('admin.organization.evv')}
+        icon="map-marker-check-outline"
+        tone="good"
+      >
+        <LabelledField
+          form={form}
+          name="evvEnabled"
+          as={SwitchField}
+          hint={t('admin.hints.evvEnabled')}
+        />
+      </Card>
+      <Card
+        title={t('admin.organization.security')}
+        icon="shield-lock-outline"
+        tone="notice"
+      >
+        <LabelledField
+          form={form}
+          name="signInCodeRequired"
+          as={SwitchField}
+          hint={t('admin.hints.signInCodeRequired')}
+        />
+        <LabelledField
+          form={form}
+          name="idleLockMinutes"
+          as={NumberField}
+          keyboardType="number-pad"
+          hint={t('admin.hints.idleLockMinutes')}
+        />
+      </Card>
+    </Screen>
+  );
+};
+
+export default SettingsForm;

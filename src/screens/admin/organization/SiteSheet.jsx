@@ -1,0 +1,27 @@
+import { addressSchema } from '../../../../rules/schemas/address';
+import { newSiteSchema } from '../../../../rules/schemas/organization';
+import { useCreateSite, useUpdateSite } from '../../../api/adminApi';
+import AddressFields from '../components/AddressFields';
+import CatalogSheet from './CatalogSheet';
+
+const emptyValues = {
+  name: '',
+  address: addressSchema.parse({}),
+  active: true,
+};
+
+const renderFields = form => <AddressFields form={form} name="address" />;
+
+const SiteSheet = props => (
+  <CatalogSheet
+    {...props}
+    name="sites"
+    schema={newSiteSchema}
+    emptyValues={emptyValues}
+    createRecord={useCreateSite()}
+    updateRecord={useUpdateSite()}
+    renderFields={renderFields}
+  />
+);
+
+export default SiteSheet;
