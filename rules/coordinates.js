@@ -1,4 +1,4 @@
-const DEGREES = String.raw`([-+]?\d{1,3}(?:\.\d+)?)°?`;
+const DEGREES = String.raw`([-+]?\d{1,3}\.\d+)°?`;
 const PAIR_PATTERN = new RegExp(
   String.raw`^\(?${DEGREES} ?([NS])?[,; ]+${DEGREES} ?([EW])?\)?$`,
   'i',
