@@ -20,12 +20,9 @@ const runParser = request =>
       timeout: TIMEOUT_MS,
     });
     child.on('error', reject);
-    child.once('message', reply => {
-      resolve(reply);
-      child.disconnect();
-    });
+    child.once('message', resolve);
     // The heap limit and the timeout each end the process with a signal.
-    child.once('exit', (exitCode, signal) =>
+    child.once('close', (exitCode, signal) =>
       reject(
         signal
           ? new HttpError(413, 'import_too_complex')

@@ -6,14 +6,18 @@ import { parseRoster } from './parseRoster.js';
 // Node 20 decodes Windows-1252 as ISO 8859-1, which lacks ’, – and Š.
 globalThis.TextDecoder = TextDecoder;
 
-process.once('message', async request => {
+async function buildReply(request) {
   try {
-    process.send({ roster: await parseRoster(request) });
+    return { roster: await parseRoster(request) };
   } catch (error) {
     if (!(error instanceof HttpError)) {
       throw error;
     }
-    process.send({ refusal: { ...error } });
+    return { refusal: { ...error } };
   }
-});
-process.once('disconnect', () => process.exit());
+}
+
+// Exiting also stops the unpacking of a refused workbook.
+process.once('message', async request =>
+  process.send(await buildReply(request), () => process.exit()),
+);

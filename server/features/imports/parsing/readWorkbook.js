@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import max from 'lodash/max.js';
 import readExcelFile from 'read-excel-file/node';
 import { Parse as createUnzipStream } from 'unzipper-esm';
@@ -11,31 +10,32 @@ const STYLES_PATH = 'xl/styles.xml';
  * Returns the workbook's styles. It streams through every entry first, because
  * the reader unpacks into buffers, which the heap limit doesn't count.
  */
-async function scanArchive(bytes) {
-  const entries = Readable.from(bytes).pipe(
-    createUnzipStream({ forceStream: true }),
-  );
-  const styleChunks = [];
-  let declaredSize = 0;
-  let actualSize = 0;
-  const checkSize = () => {
-    if (Math.max(declaredSize, actualSize) > MAX_UNPACKED_BYTES) {
-      throw new HttpError(413, 'import_too_complex');
-    }
-  };
-  for await (const entry of entries) {
-    declaredSize += entry.vars.uncompressedSize;
-    checkSize();
-    for await (const chunk of entry) {
-      actualSize += chunk.length;
-      checkSize();
-      if (entry.path === STYLES_PATH) {
-        styleChunks.push(chunk);
+const scanArchive = bytes =>
+  new Promise((resolve, reject) => {
+    const unzipStream = createUnzipStream();
+    const styleChunks = [];
+    const sizes = { declared: 0, actual: 0 };
+    const addSize = (name, byteCount) => {
+      sizes[name] += byteCount;
+      if (sizes[name] > MAX_UNPACKED_BYTES) {
+        reject(new HttpError(413, 'import_too_complex'));
       }
-    }
-  }
-  return Buffer.concat(styleChunks).toString();
-}
+    };
+    unzipStream.on('entry', entry => {
+      addSize('declared', entry.vars.uncompressedSize);
+      entry.on('error', reject).on('data', chunk => {
+        addSize('actual', chunk.length);
+        if (entry.path === STYLES_PATH) {
+          styleChunks.push(chunk);
+        }
+      });
+    });
+    unzipStream.on('error', reject);
+    unzipStream.on('finish', () =>
+      resolve(Buffer.concat(styleChunks).toString()),
+    );
+    unzipStream.end(bytes);
+  });
 
 /** Returns the width of the widest number format such as 00000, or 0. */
 const findZeroPaddedWidth = stylesXml =>
