@@ -1,5 +1,4 @@
 import {
-  addMember,
   createEmail,
   foundOrganization,
   readLink,

@@ -9,7 +9,7 @@ export function buildClientRoster(rowCount, city = 'Columbus') {
   const rows = Array.from(
     { length: rowCount },
     (value, index) =>
-      `Ana,Rivera ${index},4/12/1990,F,${100000000000 + index},F84.0,${index} Oak Avenue,${city},OH,43215,39.9671,-83.0045`,
+      `Ana,Rivera ${index},4/12/1990,F,${200000000000 + index},F84.0,${index} Oak Avenue,${city},OH,43215,39.9671,-83.0045`,
   );
   return [
     'First,Last,DOB,Sex,Medicaid ID,ICD-10,Address,City,State,ZIP,Lat,Lon',
