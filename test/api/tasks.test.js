@@ -55,6 +55,29 @@ describeOnEachStore('tasks', server => {
     ]);
   });
 
+  describe('that follow up an incident', () => {
+    let incidentId;
+
+    beforeEach(async () => {
+      ({ id: incidentId } = await manager.ok.post('/incidents', {
+        clientId: client.id,
+      }));
+      await createTask({ title: 'Fix the rail', incidentId });
+    });
+
+    test('are listed by that incident', async () => {
+      await createTask();
+      expect(await listTitles(manager, { incidentId })).toEqual([
+        'Fix the rail',
+      ]);
+    });
+
+    test("don't reveal the incident to their assignee", async () => {
+      const { items } = await dsp.ok.get('/tasks');
+      expect(items).toEqual([expect.not.objectContaining({ incidentId })]);
+    });
+  });
+
   test('the creator can delete a task', async () => {
     await manager.ok.delete(`/tasks/${(await createTask()).id}`);
     expect(await listTitles(dsp)).toEqual([]);

@@ -31,12 +31,12 @@ const toFilters = ({ isOther, staff, client }) =>
   isOther ? { everyone: true, staffId: staff?.id, clientId: client?.id } : null;
 
 /** A whole agency doesn't fit a time grid, so its week is a row for each person. */
-function chooseCalendar({ fitsGrid, view, subject }) {
+function chooseCalendar({ fitsGrid, isWide, view, subject }) {
   if (!fitsGrid) {
     return Agenda;
   }
   if (subject.isOther && !subject.staff && !subject.client) {
-    return view === 'week' ? StaffBoard : Agenda;
+    return isWide && view === 'week' ? StaffBoard : Agenda;
   }
   return TimeGrid;
 }
@@ -45,7 +45,8 @@ const ScheduleScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormatter();
-  const fitsGrid = useLayout().contentWidth >= GRID_MIN_WIDTH;
+  const { contentWidth, isWide } = useLayout();
+  const fitsGrid = contentWidth >= GRID_MIN_WIDTH;
   const { weekStartDay } = useProfile().organization;
   const mayManage = usePermission('schedule-manage');
   const [date, setDate] = useState(useToday());
@@ -64,7 +65,7 @@ const ScheduleScreen = () => {
   const [refresh, isRefreshing] = useAction(query.refetch);
   const { occurrences, dates } = query.data ?? {};
   const selected = occurrences?.find(({ id }) => id === selectedId);
-  const Calendar = chooseCalendar({ fitsGrid, view, subject });
+  const Calendar = chooseCalendar({ fitsGrid, isWide, view, subject });
 
   const openEditor = () => navigation.navigate('AssignmentEditor', { date });
 

@@ -5,6 +5,7 @@ import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
 import Stack from '../../../components/common/Stack';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { describeHours } from '../describeHours';
 import OutcomePill from './OutcomePill';
 
 const AttendanceRow = ({ totals, onPress }) => {
@@ -15,10 +16,7 @@ const AttendanceRow = ({ totals, onPress }) => {
     <ListRow
       leading={<Monogram name={totals.name} />}
       title={totals.name}
-      subtitle={t('schedule.summaryTotals', {
-        planned: format.toDuration(totals.plannedMinutes),
-        worked: format.toDuration(totals.workedMinutes),
-      })}
+      subtitle={describeHours({ t, format }, totals)}
       trailing={
         rate === null ? undefined : (
           <Stack gap="none">

@@ -3,6 +3,7 @@ import AppText from '../../../components/common/AppText';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { palette, radii, space } from '../../../styles/theme';
+import { joinLines } from '../../../utils/joinText';
 
 /** The top row of a grid whose first column is `gutterWidth` wide. */
 const DayHeadings = ({ dates, gutterWidth }) => {
@@ -18,7 +19,7 @@ const DayHeadings = ({ dates, gutterWidth }) => {
             tone={date === today ? 'brand' : 'neutral'}
             isCentered
           >
-            {format.toDay(date)}
+            {joinLines(format.toWeekday(date), format.toMonthDay(date))}
           </AppText>
         </View>
       ))}
@@ -38,7 +39,7 @@ const styles = StyleSheet.create({
   },
   day: {
     flex: 1,
-    paddingVertical: space.md,
+    paddingVertical: space.xs,
     borderLeftWidth: 1,
     borderColor: palette.line,
   },

@@ -17,8 +17,8 @@ import {
   statusAppearances,
 } from '../describeOccurrence';
 
-/** An occurrence in a grid. `isCompact` keeps it to its time and one line. */
-const OccurrenceBlock = ({ occurrence, isCompact, onSelect }) => {
+/** An occurrence in a grid. `isCompact` gives it one line, and `isNarrow` only its title. */
+const OccurrenceBlock = ({ occurrence, isCompact, isNarrow, onSelect }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const { user } = useProfile();
@@ -49,9 +49,11 @@ const OccurrenceBlock = ({ occurrence, isCompact, onSelect }) => {
     >
       <Row gap="xs">
         <Icon name={icon} size={13} color={tones[tone].color} />
-        <AppText variant="small" tone={tone} numberOfLines={1}>
-          {format.toTime(occurrence.start)}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="small" tone={tone} numberOfLines={1}>
+            {format.toTime(occurrence.start)}
+          </AppText>
+        )}
       </Row>
       <AppText
         variant="small"
@@ -60,7 +62,7 @@ const OccurrenceBlock = ({ occurrence, isCompact, onSelect }) => {
       >
         {title}
       </AppText>
-      {!isCompact && (
+      {!isCompact && !isNarrow && (
         <AppText variant="small" numberOfLines={3} style={styles.detail}>
           {joinLines(statusText, detail)}
         </AppText>

@@ -1,10 +1,12 @@
 import range from 'lodash/range';
+import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getFormatter } from '../../../../rules/formatter';
 import { groupByDate } from '../../../../rules/occurrences';
 import { addMinutes } from '../../../../rules/time';
 import AppText from '../../../components/common/AppText';
+import { useLayout } from '../../../hooks/useLayout';
 import { useProfile } from '../../../hooks/useProfile';
 import { palette, space } from '../../../styles/theme';
 import DayHeadings from './DayHeadings';
@@ -16,6 +18,7 @@ const GUTTER_WIDTH = 72;
 // A block is never shorter than this, so that it can be tapped.
 const MIN_BLOCK_MINUTES = 60;
 const DETAILED_BLOCK_MINUTES = 120;
+const DETAILED_BLOCK_WIDTH = 88;
 const USUAL_FIRST_HOUR = 8;
 const USUAL_LAST_HOUR = 18;
 
@@ -50,7 +53,13 @@ const TimeGrid = ({
   const { i18n } = useTranslation();
   const { timezone: timeZone } = useProfile().organization;
   const clockFormat = getFormatter(i18n.language, 'UTC');
-  const occurrencesByDate = groupByDate(occurrences);
+  const { contentWidth } = useLayout();
+  const columnWidth =
+    (contentWidth - 2 * space.lg - GUTTER_WIDTH) / dates.length;
+  // A group that several staff share is one block.
+  const occurrencesByDate = groupByDate(
+    uniqBy(occurrences, each => (!each.cancelled && each.groupId) || each.id),
+  );
   const columns = dates.map(date =>
     layoutDay(occurrencesByDate.get(date) ?? [], {
       date,
@@ -79,6 +88,7 @@ const TimeGrid = ({
       <OccurrenceBlock
         occurrence={block.occurrence}
         isCompact={block.endMinute - block.startMinute < DETAILED_BLOCK_MINUTES}
+        isNarrow={columnWidth / block.laneCount < DETAILED_BLOCK_WIDTH}
         onSelect={onSelect}
       />
     </View>

@@ -12,6 +12,7 @@ import Touchable from '../../../components/common/Touchable';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { usePreference } from '../../../hooks/usePreference';
 import { sizes, space } from '../../../styles/theme';
+import { describeHours } from '../describeHours';
 import HoursList from './HoursList';
 
 const SummaryPanel = ({ occurrences }) => {
@@ -34,10 +35,7 @@ const SummaryPanel = ({ occurrences }) => {
         <Stack gap="none" fills>
           <AppText variant="heading">{t('schedule.summary')}</AppText>
           <AppText variant="caption">
-            {t('schedule.summaryTotals', {
-              planned: format.toDuration(summary.plannedMinutes),
-              worked: format.toDuration(summary.workedMinutes),
-            })}
+            {describeHours({ t, format }, summary)}
           </AppText>
         </Stack>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={24} />

@@ -28,7 +28,7 @@ export function useRosterActions(occurrence, fix) {
         title: t('roster.noFixTitle'),
         message: t('roster.noFixMessage'),
         reasonLabel: t('terms.labels.reason'),
-        confirmLabel: t('roster.recordByHand'),
+        confirmLabel: t('manualVisit.title'),
       });
       return answer && { ...answer, fix: null };
     }
