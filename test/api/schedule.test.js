@@ -1,3 +1,4 @@
+import { addDays } from '../../rules/time.js';
 import { findOccurrences } from '../../server/features/schedule/occurrences.js';
 import { addClient, TIME_ZONE } from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
@@ -79,9 +80,9 @@ describeOnEachStore('the schedule', server => {
 
     test('a discharged client has no later visits', async () => {
       await scheduleDaily();
-      await admin.ok.post(`/clients/${client.id}/discharge`, {
-        dischargedOn: TUE,
-      });
+      await server.runtime.transact(admin.orgId, ({ store }) =>
+        store.clients.update(client.id, { dischargedOn: TUE }),
+      );
       expect(await listField('date')).toEqual([MON, TUE]);
     });
 
@@ -91,6 +92,23 @@ describeOnEachStore('the schedule', server => {
         clientIds: [client.id, otherClient.id],
       });
       expect((await cancelSeries(series, 'this', FRI)).status).toBe(403);
+    });
+
+    test('a period with over 20,000 occurrences gets a 400', async () => {
+      const plan = {
+        staffId: dsp.id,
+        clientIds: [client.id],
+        ...buildTimes(THU),
+        recurrence: 'FREQ=DAILY',
+      };
+      await server.runtime.transact(admin.orgId, ({ store }) =>
+        store.assignments.insertMany(Array(55).fill(plan)),
+      );
+      const reply = await dsp.get('/schedule', {
+        from: THU,
+        to: addDays(THU, 365),
+      });
+      expect(reply.body.code).toBe('schedule_too_large');
     });
 
     test('`findOccurrences` leaves out cancelled occurrences', async () => {

@@ -16,7 +16,8 @@ export const createPersonFilter = ({ staffId, clientId }) => ({
   ...(clientId && { clientIds: { includesAny: [clientId] } }),
 });
 
-async function expandPlans({ orgStore, organization }, { from, to }, where) {
+async function expandPlans({ orgStore, organization }, range, where) {
+  const { from, to } = range;
   const { timezone } = organization;
   const earliestDate = addDays(from, -MAX_OCCURRENCE_DAYS);
   const touchesRange = {
@@ -52,7 +53,7 @@ async function expandPlans({ orgStore, organization }, { from, to }, where) {
   });
   return new Calendar(timezone).listOccurrences(
     { periods, exceptions, replaced },
-    { from, to },
+    range,
   );
 }
 
@@ -99,7 +100,7 @@ async function removeDischargedClients({ orgStore }, occurrences) {
   );
 }
 
-/** Returns the occurrences that touch `range` and whose plan matches `where`. */
+/** Returns the occurrences in `range`, `{ from, to, limit? }`, whose plan matches `where`. */
 export async function loadOccurrences(context, range, where = {}) {
   const occurrences = await expandPlans(context, range, where);
   return removeDischargedClients(
