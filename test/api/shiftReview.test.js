@@ -217,6 +217,15 @@ describeOnEachStore('shift review', server => {
     expect(addresses).toMatchObject([getPointFromHome(50)]);
   });
 
+  test('a clock-out far from the adopted address is flagged', async () => {
+    const client = await addClient(agency.admin, [dsp, manager], {
+      addresses: [],
+    });
+    const shift = await workShift({ ...agency, client }, { distanceM: 5000 });
+    const saved = await manager.ok.post(`/shifts/${shift.id}/adopt-location`);
+    expect(getFlagCodes(saved)).toEqual(['clock_out_far']);
+  });
+
   test("a visit can't move an address that is already pinned", async () => {
     const shift = await workShift(agency, { distanceM: 2000, reason: 'Park' });
     const reply = await manager.post(`/shifts/${shift.id}/adopt-location`);

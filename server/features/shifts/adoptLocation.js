@@ -4,7 +4,7 @@ import {
   isTooFar,
 } from '../../../rules/location.js';
 import { addressSchema } from '../../../rules/schemas/address.js';
-import { hasFlag, omitFlag } from '../../../rules/shiftFlags.js';
+import { createFlag, hasFlag, omitFlag } from '../../../rules/shiftFlags.js';
 import { hasAdoptableFix } from '../../../rules/shiftReview.js';
 import { ConflictError } from '../../http/errors.js';
 import { requireReviewer } from './confirmation.js';
@@ -29,7 +29,7 @@ export async function findAdoptableAddresses({ orgStore }, shift) {
     .filter(address => !hasCoordinates(address));
 }
 
-/** Unflags the client's unconfirmed visits that took place at `address`. */
+/** Unflags the client's unconfirmed visits that began at `address`. */
 async function clearUnpinnedFlags(context, clientId, address) {
   const shifts = await context.orgStore.shifts.findAll({
     where: { clientId, status: 'flagged', confirmedAt: null },
@@ -40,15 +40,22 @@ async function clearUnpinnedFlags(context, clientId, address) {
     lat === null ? null : findNearestPlace({ lat, lng }, [address]);
   for (const shift of shifts) {
     const clockIn = locate(shift.clockInLat, shift.clockInLng);
-    const clockOut = locate(shift.clockOutLat, shift.clockOutLng);
-    const isAtAddress = !isTooFar(clockIn) && !isTooFar(clockOut);
-    if (hasFlag(shift, 'address_not_pinned') && isAtAddress) {
-      await updateShift(context, shift, {
-        flags: omitFlag(shift, 'address_not_pinned'),
-        clockInDistanceM: clockIn.distanceM,
-        clockOutDistanceM: clockOut?.distanceM,
-      });
+    if (!hasFlag(shift, 'address_not_pinned') || isTooFar(clockIn)) {
+      continue;
     }
+    // A clock-out that already has a distance was at one of the sites.
+    const clockOut =
+      shift.clockOutDistanceM === null
+        ? locate(shift.clockOutLat, shift.clockOutLng)
+        : null;
+    await updateShift(context, shift, {
+      flags: [
+        ...omitFlag(shift, 'address_not_pinned'),
+        ...(isTooFar(clockOut) ? [createFlag('clock_out_far')] : []),
+      ],
+      clockInDistanceM: clockIn.distanceM,
+      clockOutDistanceM: clockOut?.distanceM,
+    });
   }
 }
 
