@@ -52,7 +52,7 @@ const DocumentScreen = ({ navigation, route }) => {
           <DocumentViewer
             key={`${id}:${page}`}
             document={document}
-            initialPage={Number(page) || 1}
+            initialPage={parseInt(page, 10) || 1}
           />
         </Screen>
       )}

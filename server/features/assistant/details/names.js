@@ -5,7 +5,7 @@ import { stopwords as spanishStopwords } from '@orama/stopwords/spanish';
 
 const CAPITALIZED_WORD = String.raw`\p{Lu}(?:['’]\p{Lu})?\p{Ll}[\p{Ll}\p{Lu}]*`;
 const CAPITALIZED_RUN = new RegExp(
-  String.raw`(?<![\p{Ll}\p{Lu}])(?<title>(?:Dra?|Mrs?|Ms|Sra?)\.? )?(?<run>${CAPITALIZED_WORD}(?: ${CAPITALIZED_WORD})*)`,
+  String.raw`(?<![\p{Ll}\p{Lu}\p{N}])(?<title>(?:Dra?|Mrs?|Ms|Sra?)\.? )?(?<run>${CAPITALIZED_WORD}(?: ${CAPITALIZED_WORD})*)`,
   'gu',
 );
 const SENTENCE_START = /(?<=(?:^|[.!?:\n])[\s"“«¿¡(•*-]{0,8})/y;

@@ -1,48 +1,77 @@
 import { francAll } from 'franc';
-import findKey from 'lodash/findKey.js';
+import mapValues from 'lodash/mapValues.js';
 
-const francCodes = {
-  en: 'eng',
-  es: 'spa',
-  vi: 'vie',
-  zh: 'cmn',
-  ru: 'rus',
-  tl: 'tgl',
-  ht: 'hat',
+// French and Portuguese are listed so that they can't pass for Creole and Spanish.
+const languagesByFrancCode = {
+  eng: 'en',
+  spa: 'es',
+  vie: 'vi',
+  tgl: 'tl',
+  hat: 'ht',
+  fra: 'fr',
+  por: 'pt',
 };
-const MIN_LETTER_COUNT = 24;
-const MIN_HAN_RATIO = 0.2;
-// The best language scores 1. Names and drug names blur a short text.
-const MIN_SCORE = 0.92;
+const scriptsByLanguage = {
+  zh: /\p{Script=Han}/gu,
+  ru: /\p{Script=Cyrillic}/gu,
+};
+
+// Below this length, names and drug names outweigh franc's letter statistics.
+const MIN_FRANC_LETTER_COUNT = 160;
+const MIN_FRANC_SCORE = 0.97;
+// A few Latin names can have more letters than the Chinese around them.
+const MIN_SCRIPT_RATIO = 0.2;
+
+const functionWordsByLanguage = mapValues(
+  {
+    en: 'the and of to in on at with for is was were has had have she her his they it this that not',
+    es: 'el la los las y de del en con por para un una su sus que se es fue está al',
+    vi: 'và của đã là có không với trong được cho các một này',
+    tl: 'ang ng mga sa si ay na at kanyang siya ni hindi',
+    ht: 'te li yo nan ak epi avèk pou yon pa ki mwen nou',
+  },
+  words => new Set(words.split(' ')),
+);
 
 const englishNames = new Intl.DisplayNames('en', { type: 'language' });
 
 export const getEnglishName = language => englishNames.of(language);
 
-const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
-
-function scoreLanguages(text) {
-  // A few Latin names can have more letters than the Chinese around them.
-  const hanRatio =
-    countMatches(text, /\p{Script=Han}/gu) / countMatches(text, /\p{L}/gu);
-  return hanRatio >= MIN_HAN_RATIO
-    ? [[francCodes.zh, 1]]
-    : francAll(text, { only: Object.values(francCodes) });
+function voteByFunctionWords(text) {
+  const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
+  const counts = mapValues(
+    functionWordsByLanguage,
+    known => words.filter(word => known.has(word)).length,
+  );
+  const topCount = Math.max(...Object.values(counts));
+  return Object.keys(counts).filter(language => counts[language] === topCount);
 }
 
-export function detectLanguage(text) {
-  const [[bestCode]] = scoreLanguages(text);
-  return findKey(francCodes, code => code === bestCode) ?? 'en';
+/** Returns the languages that `text` may be in, the likeliest first. */
+function listLikelyLanguages(text) {
+  const countMatches = pattern => text.match(pattern)?.length ?? 0;
+  const letterCount = countMatches(/\p{L}/gu);
+  const scriptLanguages = Object.keys(scriptsByLanguage).filter(
+    language =>
+      countMatches(scriptsByLanguage[language]) >
+      letterCount * MIN_SCRIPT_RATIO,
+  );
+  if (scriptLanguages.length > 0) {
+    return scriptLanguages;
+  }
+  if (letterCount < MIN_FRANC_LETTER_COUNT) {
+    return voteByFunctionWords(text);
+  }
+  return francAll(text, { only: Object.keys(languagesByFrancCode) })
+    .filter(([, score]) => score >= MIN_FRANC_SCORE)
+    .map(([code]) => languagesByFrancCode[code]);
 }
 
-/** Quotations may be in any language, and a few words pass as any. */
+export const detectLanguage = text => listLikelyLanguages(text)[0] ?? 'en';
+
+/** Quotations inside `text` may be in any language. */
 export function isInLanguage(text, language) {
   const unquoted = text.replace(/"[^"]*"|“[^“”]*”|«[^«»]*»/g, ' ');
-  const [sample] = [unquoted, text].filter(each => /\p{L}/u.test(each));
-  return (
-    countMatches(sample ?? '', /\p{L}/gu) < MIN_LETTER_COUNT ||
-    scoreLanguages(sample).some(
-      ([code, score]) => code === francCodes[language] && score >= MIN_SCORE,
-    )
-  );
+  const sample = [unquoted, text].find(each => /\p{L}{3}/u.test(each));
+  return !sample || listLikelyLanguages(sample).includes(language);
 }

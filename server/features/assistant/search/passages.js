@@ -1,13 +1,13 @@
-import { collapseWhitespace } from '../quotes.js';
+import { reflowText } from '../../../../rules/reflowText.js';
 
 const MAX_QUOTE_COUNT = 3;
-const MIN_QUOTE_LENGTH = 120;
+const MAX_QUOTE_LENGTH = 500;
 const MIN_SCORE_RATIO = 0.4;
 // About 2,300 tokens, which leaves room for the reply in a context of 4,096.
 const PASSAGE_BUDGET_BYTES = 8800;
 
 const sliceSentences = ({ text, starts, ends }, first, last) =>
-  collapseWhitespace(text.slice(starts[first], ends[last]));
+  reflowText(text.slice(starts[first], ends[last]));
 
 /** A form has no pages, so its citations have none. */
 const locateResult = ({ source, pageIndex }) => ({
@@ -15,12 +15,13 @@ const locateResult = ({ source, pageIndex }) => ({
   page: source.type === 'form' ? null : pageIndex + 1,
 });
 
-/** Reads on past a short window, since a heading's facts come after it. */
+/** Reads on past a heading, a label or a question, whose facts come after it. */
 function quoteWindow({ page, window: { first, last } }) {
+  const { text, starts, ends } = page;
   let end = last;
   while (
-    end + 1 < page.ends.length &&
-    page.ends[end] - page.starts[last] < MIN_QUOTE_LENGTH
+    !/[.!。]/.test(text[ends[end] - 1]) &&
+    ends[end + 1] - starts[first] <= MAX_QUOTE_LENGTH
   ) {
     end += 1;
   }

@@ -1,13 +1,14 @@
 import sum from 'lodash/sum.js';
 
 const MAX_WINDOW_LENGTH = 360;
+const COST_PER_SENTENCE = 0.03;
 // BM25's usual constants.
 const SATURATION = 1.2;
 const LENGTH_NORMALIZATION = 0.75;
 
 /** Returns the run of nearby sentences that covers most of the question. */
 function findBestWindow({ starts, ends }, hits, conceptShares) {
-  let best = { first: 0, last: 0, coverage: 0 };
+  let best = { first: 0, last: 0, coverage: 0, merit: 0 };
   for (const first of hits.keys()) {
     const weights = new Map();
     let coverage = 0;
@@ -18,10 +19,9 @@ function findBestWindow({ starts, ends }, hits, conceptShares) {
         weights.set(conceptIndex, (weights.get(conceptIndex) ?? 0) + gain);
         coverage += gain * conceptShares[conceptIndex];
       }
-      const isTighter =
-        coverage === best.coverage && last - first < best.last - best.first;
-      if (coverage > best.coverage || isTighter) {
-        best = { first, last, coverage };
+      const merit = coverage - (last - first) * COST_PER_SENTENCE;
+      if (merit > best.merit) {
+        best = { first, last, coverage, merit };
       }
       last += 1;
     } while (ends[last] - starts[first] <= MAX_WINDOW_LENGTH);

@@ -28,8 +28,8 @@ const CitationChip = ({ citation }) => {
         isSelected
         icon={icon}
         label={joinText(
-          title ?? t(`assistantTerms.sources.${type}`),
           page && t('documents.page', { page }),
+          title ?? t(`assistantTerms.sources.${type}`),
           format.toDate(date),
           isCurrent === false && t('assistant.outdated'),
         )}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/common/Banner';
-import AppText from '../../../components/common/AppText';
 import { joinText } from '../../../utils/joinText';
 
 /** Points out the numbers and names that the model wrote and wasn't given. */
@@ -10,11 +9,9 @@ const UnsupportedDetails = ({ details }) => {
     details.length > 0 && (
       <Banner
         tone="caution"
-        title={t('assistant.checkTitle')}
+        title={t('assistant.checkTitle', { details: joinText(...details) })}
         message={t('assistant.checkMessage')}
-      >
-        <AppText variant="strong">{joinText(...details)}</AppText>
-      </Banner>
+      />
     )
   );
 };

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +14,10 @@ import UnviewableState from './UnviewableState';
 
 const DocumentViewer = ({ document, initialPage }) => {
   const { t } = useTranslation();
-  const [page, setPage] = useState(initialPage);
+  const [openingPage, setOpeningPage] = useState(
+    clamp(initialPage, 1, document.pages ?? 1),
+  );
+  const [page, setPage] = useState(openingPage);
   const [showsText, setShowsText] = useState(false);
 
   if (['locked', 'damaged'].includes(document.textProblem)) {
@@ -22,19 +26,23 @@ const DocumentViewer = ({ document, initialPage }) => {
 
   const toggleText = () => {
     setShowsText(!showsText);
-    setPage(initialPage);
+    setOpeningPage(page);
   };
 
   return (
     <>
       <Stack fills>
         {showsText ? (
-          <DocumentText documentId={document.id} />
+          <DocumentText
+            document={document}
+            page={page}
+            onPageChange={setPage}
+          />
         ) : (
           <DocumentPages
             key={document.renditionPath}
             documentId={document.id}
-            initialPage={initialPage}
+            initialPage={openingPage}
             onPageChange={pageNumber => setPage(pageNumber)}
           />
         )}
