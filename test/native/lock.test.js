@@ -1,0 +1,55 @@
+import {
+  configure,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { launchAndSignIn, launchApp, pressButton } from './support/app';
+import { forkServer } from './support/forkServer';
+
+configure({ asyncUtilTimeout: 20000 });
+
+const sensor = NativeModules.ReactNativeBiometrics;
+const { runCommand, stop: stopServer } = forkServer();
+
+afterAll(() => {
+  stopServer();
+});
+
+describe('after a restart with the biometric lock on', () => {
+  beforeEach(async () => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    sensor.isSensorAvailable.mockResolvedValue({ available: true });
+    sensor.simplePrompt.mockResolvedValue({ success: true });
+    await launchAndSignIn(await runCommand('createAgency'));
+    await pressButton('Open menu');
+    fireEvent.press(
+      screen.getByText('Settings', { includeHiddenElements: true }),
+    );
+    await screen.findByText(/Also lock at every start/);
+    fireEvent(screen.getByLabelText('Biometric lock'), 'valueChange', true);
+    await waitFor(() =>
+      expect(screen.getByLabelText('Biometric lock')).toHaveProp('on', true),
+    );
+    await screen.unmountAsync();
+    launchApp();
+    await screen.findByText('Kithline is locked');
+  });
+
+  test('a recognized fingerprint unlocks the app', async () => {
+    await pressButton('Use face or fingerprint');
+    expect(await screen.findByText("Today's shifts")).toBeOnTheScreen();
+  });
+
+  test('a cancelled prompt leaves Home hidden', async () => {
+    sensor.simplePrompt.mockClear().mockResolvedValue({ success: false });
+    await pressButton('Use face or fingerprint');
+    await waitFor(() => expect(sensor.simplePrompt).toHaveBeenCalled());
+    await screen.findByRole('button', {
+      name: 'Use face or fingerprint',
+      busy: false,
+    });
+    expect(screen.queryByText("Today's shifts")).toBeNull();
+  });
+});
