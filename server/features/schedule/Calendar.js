@@ -44,7 +44,9 @@ export class Calendar {
   #toInstant = memoizeByArguments((date, time) =>
     toInstant(date, time, this.timeZone),
   );
-  #toWallClock = instant => getWallClockCache(this.timeZone).memo(instant);
+  #toWallClock = memoize(instant =>
+    getWallClockCache(this.timeZone).memo(instant),
+  );
 
   /** An end at exactly midnight doesn't touch the next date. */
   #countNights = memoize(plan => {
@@ -142,8 +144,8 @@ export class Calendar {
 
   #expandPeriod(period, date) {
     const { start, end } = this.moveTimes(period, date);
-    const identity = { occurrenceStart: start, ruleDate: date };
-    return this.#toOccurrence(period, { ...identity, start, end }, date);
+    const times = { occurrenceStart: start, ruleDate: date, start, end };
+    return this.#toOccurrence(period, times, date);
   }
 
   #expandException(exception) {
@@ -181,6 +183,7 @@ export class Calendar {
       recurrence: plan.recurrence,
       cancelled: Boolean(plan.cancelled),
       groupId: null,
+      coworkers: [],
     };
   }
 }

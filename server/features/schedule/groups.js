@@ -54,10 +54,13 @@ export function formGroups(occurrences) {
 export const attachGroups = (occurrences, groupsByOccurrenceId) =>
   occurrences.map(occurrence => {
     const group = groupsByOccurrenceId.get(occurrence.id);
-    const members = group && !occurrence.cancelled ? group.members : [];
+    if (!group) {
+      return occurrence;
+    }
+    const members = occurrence.cancelled ? [] : group.members;
     return {
       ...occurrence,
-      groupId: group?.id ?? null,
+      groupId: group.id,
       coworkers: members
         .filter(({ id, cancelled }) => id !== occurrence.id && !cancelled)
         .map(({ id, assignmentId, occurrenceStart, staffId, staffName }) => ({

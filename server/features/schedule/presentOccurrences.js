@@ -81,22 +81,21 @@ export async function presentOccurrences(context, loadedOccurrences) {
   const shiftsById = await loadShiftsByOccurrenceId(context, occurrences);
   const absenceKeys = await loadAbsenceKeys(context, occurrences);
 
-  return occurrences.map(occurrence => {
+  // The occurrences belong to this request, and copying thousands of them is slow.
+  for (const occurrence of occurrences) {
     const { staffId, clientIds, groupId, date } = occurrence;
-    const shifts = [occurrence, ...occurrence.coworkers]
+    occurrence.clients = clientIds.map(id => clientsById[id]);
+    occurrence.shifts = [occurrence, ...occurrence.coworkers]
       .flatMap(({ id }) => shiftsById[id] ?? [])
       .filter(shift => clientIds.includes(shift.clientId));
-    const presented = {
-      ...occurrence,
-      clients: clientIds.map(id => clientsById[id]),
-      shifts,
-      absentClientIds: clientIds.filter(id => absenceKeys.has(groupId + id)),
-    };
-    presented.status = getOccurrenceStatus(presented, context.now);
-    presented.needsCover =
-      ['upcoming', 'late'].includes(presented.status) &&
+    occurrence.absentClientIds = clientIds.filter(id =>
+      absenceKeys.has(groupId + id),
+    );
+    occurrence.status = getOccurrenceStatus(occurrence, context.now);
+    occurrence.needsCover =
+      ['upcoming', 'late'].includes(occurrence.status) &&
       staffId !== null &&
       !clientIds.every(id => isCovered(staffId, id, date));
-    return presented;
-  });
+  }
+  return occurrences;
 }
