@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isCancelled } from '../../../../rules/shiftReview';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
+import RecordStatusPill from '../../../components/records/RecordStatusPill';
 import { useAction } from '../../../hooks/useAction';
 import { useFieldData } from '../../../hooks/useFieldData';
 import ServiceLogPills from '../../serviceLogs/components/ServiceLogPills';
@@ -32,6 +33,14 @@ const ShiftLogRow = ({ shift, isOwn }) => {
         onPress={() => openLog(log.id)}
       >
         <ServiceLogPills log={{ ...log, flagged: false }} />
+      </ListRow>
+    );
+  }
+  // Billing staff see that a log exists, but may not read it.
+  if (['submitted', 'approved'].includes(shift.logStatus)) {
+    return (
+      <ListRow leading={leading} title={t('serviceLogs.one')}>
+        <RecordStatusPill record={{ status: shift.logStatus }} />
       </ListRow>
     );
   }
