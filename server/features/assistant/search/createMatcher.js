@@ -58,12 +58,15 @@ export function createMatcher(concepts) {
       .filter(phrase => phrase.weight >= MIN_HIT_WEIGHT),
   );
 
-  return function findHits({ vocabulary, pages }) {
+  const findHits = memoize(({ vocabulary, pages }) => {
     const phrasesByWordId = vocabulary.map(word =>
       phrasesByPrefix.has(getPrefix(word))
         ? findPhrasesStartingWith(word)
         : null,
     );
     return pages.map(page => findPageHits(page, vocabulary, phrasesByWordId));
-  };
+  });
+  // The hits are kept only as long as their index is.
+  findHits.cache = new WeakMap();
+  return findHits;
 }

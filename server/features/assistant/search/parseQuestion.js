@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { stopwords as englishStopwords } from '@orama/stopwords/english';
 import { stopwords as spanishStopwords } from '@orama/stopwords/spanish';
-import { compareWords, MIN_PREFIX_LENGTH, splitIntoWords } from './words.js';
+import { compareWords, splitIntoWords } from './words.js';
 
 const MAX_CONCEPT_COUNT = 48;
 const COMMON_WORD_IMPORTANCE = 0.2;
@@ -18,6 +18,12 @@ const toWordSet = texts => new Set(texts.flatMap(splitIntoWords));
 const synonymGroups = readLines('thesaurus.txt').map(line =>
   line.split(',').map(splitIntoWords),
 );
+const singleWordTerms = new Set(
+  synonymGroups
+    .flat()
+    .filter(phrase => phrase.length === 1)
+    .flat(),
+);
 const commonWords = toWordSet(readLines('commonWords.txt'));
 const stopwordSets = [['a', ...englishStopwords], spanishStopwords].map(
   toWordSet,
@@ -32,8 +38,7 @@ function chooseStopwords(words) {
 }
 
 const isInflection = (word, entry) =>
-  word?.startsWith(entry.slice(0, MIN_PREFIX_LENGTH)) &&
-  compareWords(word, entry) >= MIN_INFLECTION_SIMILARITY;
+  compareWords(word ?? '', entry) >= MIN_INFLECTION_SIMILARITY;
 
 /** Tells whether `phrase` stands in `words` over the position `index`. */
 const coversPosition = (phrase, words, index) =>
@@ -65,15 +70,13 @@ export function parseQuestion(texts, clientName = '') {
       ) {
         continue;
       }
-      const synonyms = findSynonyms(words, index);
-      const isTerm = synonyms.some(phrase => phrase.join(' ') === word);
-      if (isTerm || !stopwords.has(word)) {
+      if (singleWordTerms.has(word) || !stopwords.has(word)) {
         const isCommon = commonWords.has(word) || nameWords.includes(word);
         conceptsByWord.set(word, {
           importance: isCommon ? COMMON_WORD_IMPORTANCE : 1,
           phrases: [
             { words: [word], weight: 1 },
-            ...synonyms.map(phrase => ({
+            ...findSynonyms(words, index).map(phrase => ({
               words: phrase,
               weight: SYNONYM_WEIGHT,
             })),

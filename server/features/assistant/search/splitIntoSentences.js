@@ -6,7 +6,7 @@ const SENTENCE_BREAK = new RegExp(
     String.raw`(?<=[.!?]["”)]?)(?<!(?:\b(?:Dra?|Mrs?|Ms|Sra?|St|No|[A-Z])|^\d+)\.)\s+(?![\s\p{Ll}])`,
     String.raw`(?<=[。！？])\s*`,
     // The end of a short line, such as a heading or a field.
-    String.raw`\n(?<=^.{0,55}\n)(?!\n*\p{Ll})`,
+    String.raw`\n(?<=^.{0,55}\n)(?!\n?\p{Ll})`,
     String.raw`\n(?=[•●▪*-])`,
   ].join('|'),
   'gmu',

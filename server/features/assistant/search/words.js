@@ -25,13 +25,13 @@ export function compareWords(first, second) {
   if (first === second) {
     return 1;
   }
-  if (/\d/.test(first)) {
+  const prefixLength = countSharedPrefix(first, second);
+  if (prefixLength < MIN_PREFIX_LENGTH || /\d/.test(first)) {
     return 0;
   }
   if ([stemEnglish, stemSpanish].some(stem => stem(first) === stem(second))) {
     return 0.9;
   }
-  const prefixLength = countSharedPrefix(first, second);
   const isRelated =
     prefixLength >= MIN_RELATED_PREFIX_LENGTH &&
     prefixLength >=
