@@ -1,4 +1,5 @@
 import { hasCoordinates } from './location.js';
+import { listNameKeys } from './names.js';
 import { toSearchText } from './searchText.js';
 
 const isPostalAddress = ({ line1, city, state, zip }) =>
@@ -16,21 +17,6 @@ const requiredDetails = {
 
 export const listMissingDetails = client =>
   Object.keys(requiredDetails).filter(name => !requiredDetails[name](client));
-
-/** Ignores case, accents, punctuation and word order, as in "Núñez, José". */
-export const toNameKey = (...names) =>
-  toSearchText(...names)
-    .replace(/['.]/g, '')
-    .split(/[ ,\-\u2010-\u2015]/)
-    .filter(Boolean)
-    .sort()
-    .join(' ');
-
-/** Returns the keys of a person's display name and of their legal name. */
-export function listNameKeys({ displayName, firstName, lastName }) {
-  const legalNameKey = firstName && lastName && toNameKey(firstName, lastName);
-  return [...new Set([toNameKey(displayName), legalNameKey])].filter(Boolean);
-}
 
 export const toIdKey = identifier =>
   toSearchText(identifier).replace(/[ -]/g, '');

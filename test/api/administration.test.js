@@ -1,4 +1,6 @@
+import times from 'lodash/times.js';
 import Papa from 'papaparse';
+import { limits } from '../../rules/limits.js';
 import { addDays } from '../../rules/time.js';
 import {
   addClient,
@@ -7,6 +9,9 @@ import {
   HOME_ADDRESS,
 } from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
+
+// Folding splits each of these syllables into as many as three letters.
+const FIRST_HANGUL_SYLLABLE = 0xac00;
 
 describeOnEachStore('administration', server => {
   let agency, admin, manager, dsp, client, today;
@@ -87,6 +92,25 @@ describeOnEachStore('administration', server => {
   describe('a client', () => {
     const findDuplicates = async (user, identity) =>
       (await user.ok.post('/clients/duplicates', identity)).items;
+
+    test('with the longest names still fits the search index', async () => {
+      const [displayName, firstName, lastName] = [0, 1, 2].map(offset =>
+        String.fromCodePoint(
+          ...times(
+            limits.nameLength,
+            index =>
+              FIRST_HANGUL_SYLLABLE +
+              (((index * 3 + offset) ** 2 * 7919) % 11171),
+          ),
+        ),
+      );
+      const { status } = await admin.post('/clients', {
+        displayName,
+        firstName,
+        lastName,
+      });
+      expect(status).toBe(201);
+    });
 
     test("can't be born in the future", async () => {
       const { body } = await admin.patch(`/clients/${client.id}`, {

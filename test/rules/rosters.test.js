@@ -69,6 +69,7 @@ describe('a CSV roster', () => {
       'US dates': clean
         .replace('1979-06-05', '6/5/1979')
         .replace('1967-11-17', '11/17/1967 12:00:00 AM'),
+      'whole numbers with a point': clean.replace('77,43206', '77.0,43206.0'),
       'a ZIP code that lost its zero': clean.replace('02118', '2118'),
     }),
   )('with %s gives the same values', async (name, content) => {

@@ -34,16 +34,13 @@ export function updateClient({ store, record, body, today }) {
 }
 
 /** Caseloads stay as they are, so that the care team can finish its records. */
-export async function dischargeClient(context) {
-  const { store, record, body, today } = context;
+export function dischargeClient({ store, record, body, today }) {
   const { dischargedOn = today } = body;
   if (record.dischargedOn) {
     throw new ConflictError('already_discharged');
   }
   refuseFutureDate('dischargedOn', dischargedOn, today);
-  const client = await store.clients.update(record.id, { dischargedOn });
-  await context.emitEvent('client.discharged', { client });
-  return client;
+  return store.clients.update(record.id, { dischargedOn });
 }
 
 export function readmitClient({ store, record }) {

@@ -1,8 +1,6 @@
-import { toSearchText } from '../../../rules/searchText.js';
 import { createSearchFilter } from '../../store/filters.js';
 
-export const getClientSearchText = ({ displayName, firstName, lastName }) =>
-  toSearchText(displayName, firstName, lastName);
+export { getPersonSearchText as getClientSearchText } from '../../../rules/names.js';
 
 /** Returns a filter on `clientId` for the clients whose name matches `query`. */
 export async function createClientNameFilter(store, query) {

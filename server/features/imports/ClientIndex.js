@@ -1,4 +1,5 @@
-import { listNameKeys, toIdKey } from '../../../rules/clientDetails.js';
+import { toIdKey } from '../../../rules/clientDetails.js';
+import { listNameKeys } from '../../../rules/names.js';
 import { MultiMap } from './MultiMap.js';
 
 const ANY = 'any';

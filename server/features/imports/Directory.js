@@ -1,8 +1,5 @@
-import {
-  listNameKeys,
-  toIdKey,
-  toNameKey,
-} from '../../../rules/clientDetails.js';
+import { toIdKey } from '../../../rules/clientDetails.js';
+import { listNameKeys, toNameKey } from '../../../rules/names.js';
 import { MultiMap } from './MultiMap.js';
 import { RowError } from './RowError.js';
 

@@ -1,4 +1,4 @@
-import { listNameKeys } from '../../../rules/clientDetails.js';
+import { listNameKeys } from '../../../rules/names.js';
 import { newClientSchema } from '../../../rules/schemas/clients.js';
 import { dateSchema } from '../../../rules/schemas/common.js';
 import { findAllInPages } from '../../store/readPages.js';
@@ -84,18 +84,9 @@ async function createPlanner({ store, translate }) {
   };
 }
 
-async function announceDischarges(context, { updates }) {
-  for (const { record, changedFields } of updates) {
-    if (changedFields.includes('dischargedOn')) {
-      await context.emitEvent('client.discharged', { client: record });
-    }
-  }
-}
-
 export const clientRoster = {
   kind: 'clients',
   auditActions: { create: 'client.create', update: 'client.update' },
   toRow: client => ({ ...client, searchText: getClientSearchText(client) }),
   createPlanner,
-  afterSave: announceDischarges,
 };

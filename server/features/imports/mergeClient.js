@@ -3,7 +3,7 @@ import isEmpty from 'lodash/isEmpty.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { toNameKey } from '../../../rules/clientDetails.js';
+import { toNameKey } from '../../../rules/names.js';
 import { toSearchText } from '../../../rules/searchText.js';
 import { ITEM_SEPARATOR, PHRASE_SEPARATOR } from './parsing/separators.js';
 import { RowError } from './RowError.js';

@@ -1,3 +1,6 @@
+// A `rosterType` is `clientRoster` or `staffRoster`. Its planner has
+// `findStored(identity, rowNumber)`, `buildRecord(base, values)` and
+// `buildLinks(record, values)`, and each may throw a `RowError`.
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import isEqual from 'lodash/isEqual.js';
 import uniqBy from 'lodash/uniqBy.js';

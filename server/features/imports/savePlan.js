@@ -40,5 +40,5 @@ export async function savePlan(context, rosterType, plan) {
     await auditEntries(auditActions.update, entries);
   }
   await saveLinks(context, plan.caseloads);
-  await rosterType.afterSave(context, plan);
+  await rosterType.afterSave?.(context, plan);
 }

@@ -1,5 +1,5 @@
+import { getPersonSearchText } from '../../../rules/names.js';
 import { getMemberPermissions } from '../../../rules/permissions.js';
-import { toSearchText } from '../../../rules/searchText.js';
 import { getStaffStatus, staffStatusFilters } from './statuses.js';
 
 export const accessFields = [
@@ -10,11 +10,7 @@ export const accessFields = [
 
 export const toStaffRow = member => ({
   ...member,
-  searchText: toSearchText(
-    member.displayName,
-    member.firstName,
-    member.lastName,
-  ),
+  searchText: getPersonSearchText(member),
 });
 
 export const presentMember = ({ organization }, { accountId, ...member }) => ({

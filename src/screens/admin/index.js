@@ -141,6 +141,16 @@ export default {
     ],
     'admin.attention': [
       {
+        counter: 'logsToApprove',
+        screen: 'ServiceLogs',
+        params: { status: 'submitted' },
+        labelKey: 'admin.logsToApprove',
+        icon: 'clipboard-text-clock-outline',
+        tone: 'notice',
+        order: 35,
+        permission: 'record-review',
+      },
+      {
         counter: 'failedMails',
         screen: 'FailedMail',
         labelKey: 'admin.mail.attention',

@@ -15,6 +15,8 @@ import { toSearchText } from '../../../../rules/searchText.js';
 import { CellError } from './CellError.js';
 
 const EXCEL_PRECISION_DIGITS = 15;
+// Some exports write every number with a decimal point.
+const ZERO_FRACTION = /^(\d+)\.0$/;
 
 export const toKeyword = text =>
   toSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
@@ -62,7 +64,7 @@ export function parseIdentifier(text, { isNumber, zeroPaddedWidth }) {
   if (isNumber && text.length < zeroPaddedWidth) {
     throw new CellError('paddedIdentifier');
   }
-  return text;
+  return text.replace(ZERO_FRACTION, '$1');
 }
 
 /** A word such as "pending" would make different clients look like one. */
@@ -75,7 +77,9 @@ export function parseMedicaidId(text, facts) {
 
 /** Restores the leading zeros that a spreadsheet drops from a number. */
 export function parseZip(text) {
-  const match = text.match(/^(\d{3,5})(?:[-\u2010-\u2015 ]?(\d{4}))?$/);
+  const match = text
+    .replace(ZERO_FRACTION, '$1')
+    .match(/^(\d{3,5})(?:[-\u2010-\u2015 ]?(\d{4}))?$/);
   if (!match) {
     throw new CellError('zip');
   }

@@ -14,6 +14,9 @@ const CaseloadRow = ({ link, name, detail, ...rowProps }) => {
     if (isCaseloadCancelled(link)) {
       return t('admin.caseloads.cancelled');
     }
+    if (startDate === endDate) {
+      return format.toDate(startDate);
+    }
     return endDate
       ? format.toDateRange(startDate, endDate)
       : t('admin.caseloads.from', { date: format.toDate(startDate) });

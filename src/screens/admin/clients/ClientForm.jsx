@@ -21,6 +21,7 @@ import CaseloadCard from '../caseloads/CaseloadCard';
 import AddressFields from '../components/AddressFields';
 import LabelledField from '../components/LabelledField';
 import NameFields from '../components/NameFields';
+import NewRecordBar from '../components/NewRecordBar';
 import { toLanguageOptions, toOptions } from '../components/options';
 import TextListField from '../components/TextListField';
 import { useRecordForm } from '../components/useRecordForm';
@@ -75,7 +76,17 @@ const ClientForm = ({ client }) => {
   return (
     <Screen
       title={client?.displayName ?? t('admin.clients.add')}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      footer={
+        client ? (
+          <Button label={t('common.save')} onPress={save} />
+        ) : (
+          <NewRecordBar
+            form={form}
+            saveLabel={t('common.save')}
+            onSave={save}
+          />
+        )
+      }
     >
       {client && <MissingDetailsBanner client={client} />}
       <Card title={t('admin.clients.person')} icon="account-heart-outline">

@@ -21,6 +21,7 @@ import { useServices } from '../../../hooks/useServices';
 import CaseloadCard from '../caseloads/CaseloadCard';
 import LabelledField from '../components/LabelledField';
 import NameFields from '../components/NameFields';
+import NewRecordBar from '../components/NewRecordBar';
 import { toLanguageOptions, toOptions } from '../components/options';
 import { useRecordForm } from '../components/useRecordForm';
 import EmploymentCard from './EmploymentCard';
@@ -76,10 +77,15 @@ const MemberForm = ({ member }) => {
     <Screen
       title={member?.displayName ?? t('admin.staff.invite')}
       footer={
-        (canEditDetails || canEditRole) && (
-          <Button
-            label={member ? t('common.save') : t('admin.staff.sendInvitation')}
-            onPress={save}
+        member ? (
+          (canEditDetails || canEditRole) && (
+            <Button label={t('common.save')} onPress={save} />
+          )
+        ) : (
+          <NewRecordBar
+            form={form}
+            saveLabel={t('admin.staff.sendInvitation')}
+            onSave={save}
           />
         )
       }
