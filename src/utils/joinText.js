@@ -3,5 +3,4 @@ export const joinText = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const joinLines = (...lines) => lines.filter(Boolean).join('\n');
 
-export const describeAddress = ({ line1, line2, city, state, zip }) =>
-  [line1, line2, city, `${state} ${zip}`.trim()].filter(Boolean).join(', ');
+export { describeAddress } from '../../rules/describeAddress';

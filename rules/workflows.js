@@ -1,0 +1,37 @@
+import { addDays } from './time.js';
+
+const EXPIRY_NOTICE_DAYS = 30;
+
+export const workflowTransitions = {
+  send: { from: ['draft'], to: 'sent' },
+  remind: { from: ['sent'], to: 'sent' },
+  resend: { from: ['sent'], to: 'sent' },
+  mailCopies: { from: ['completed'], to: 'completed' },
+  void: { from: ['sent', 'completed'], to: 'voided' },
+};
+
+/** The statuses of a signer who has been asked, and hasn't answered. */
+export const pendingSignerStatuses = ['sent', 'opened'];
+
+export const isPendingSigner = signer =>
+  pendingSignerStatuses.includes(signer.status);
+
+/** The fields of a signer that the workflow builder edits. */
+export const signerInputFields = [
+  'userId',
+  'name',
+  'email',
+  'language',
+  'inPerson',
+  'answersFields',
+];
+
+/** Returns the expiry dates for which a consent needs attention on `today`. */
+export const getExpiryWindow = today => ({
+  from: addDays(today, -EXPIRY_NOTICE_DAYS),
+  to: addDays(today, EXPIRY_NOTICE_DAYS),
+});
+
+/** A consent holds through the whole of its `expiresOn`. */
+export const hasExpired = ({ expiresOn }, today) =>
+  expiresOn !== null && expiresOn < today;
