@@ -155,6 +155,16 @@ describe('planning an import', () => {
     ).toEqual([createProblem(2, 'Medicaid', 'belongs to Ana Rivera')]);
   });
 
+  test('a known client with another Medicaid ID is a problem', async () => {
+    expect(
+      await listProblems(
+        'clients',
+        'Name,DOB,Medicaid',
+        'Ana Rivera,4/12/1990,555',
+      ),
+    ).toEqual([createProblem(2, 'Medicaid', 'another Medicaid ID')]);
+  });
+
   test('a person on two rows is a problem', async () => {
     expect(await listProblems('clients', 'Name', 'Sam Lee', 'SAM LEE')).toEqual(
       [createProblem(3, 'Name', 'row 2')],

@@ -28,6 +28,16 @@ const isSamePerson = (client, identity) =>
   (Boolean(client.dob) && client.dob === identity.dob) ||
   listNameKeys(client).some(key => listNameKeys(identity).includes(key));
 
+/** The same name and birth date under another Medicaid ID is likely a typo. */
+function refuseLikelyDuplicate(storedClients, identity) {
+  const [namesake] = storedClients.findMatches({ ...identity, medicaidId: '' });
+  if (identity.dob && namesake?.dob === identity.dob) {
+    throw new RowError('medicaidId', 'otherMedicaidId', {
+      name: namesake.displayName,
+    });
+  }
+}
+
 function findStoredClient(storedClients, identity) {
   const [client, otherClient] = storedClients.findMatches(identity);
   if (otherClient) {
@@ -35,7 +45,9 @@ function findStoredClient(storedClients, identity) {
       value: identity.displayName,
     });
   }
-  if (client && !isSamePerson(client, identity)) {
+  if (!client) {
+    refuseLikelyDuplicate(storedClients, identity);
+  } else if (!isSamePerson(client, identity)) {
     throw new RowError('medicaidId', 'medicaidIdTaken', {
       name: client.displayName,
     });

@@ -34,8 +34,8 @@ export const anyClientSource = {
   filters: { discharged: 'any' },
 };
 
-/** Includes deactivated staff. */
-export const anyStaffSource = { ...staffSource, filters: { signers: false } };
+/** Includes deactivated staff and signers. */
+export const anyStaffSource = { ...staffSource, filters: {} };
 
 export const serviceSource = {
   icon: 'hand-heart-outline',

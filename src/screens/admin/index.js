@@ -195,6 +195,13 @@ export default {
         component: lazy(() => import('./dashboard/SetupChecklist')),
       },
     ],
+    'home.main': [
+      {
+        order: 0,
+        permission: 'organization-manage',
+        component: lazy(() => import('./dashboard/HomeSetupChecklist')),
+      },
+    ],
     'client.overview': [
       {
         order: 0,
