@@ -1,5 +1,6 @@
 import { createTokenService } from './features/auth/tokenService.js';
 import { checkDataKey } from './features/dataKeys/checkDataKey.js';
+import { createCallerTransactions } from './http/callerTransactions.js';
 import { defineRoute } from './http/defineRoute.js';
 import { receiptsTable } from './http/receipts.js';
 import { loadFeatures } from './loadFeatures.js';
@@ -62,7 +63,7 @@ export async function assembleRuntime(parts, cipher) {
         return work(createTransactionContext(runtime, store));
       }),
   };
-  return runtime;
+  return Object.assign(runtime, createCallerTransactions(runtime.transact));
 }
 
 /** Refuses to start unless DATA_KEY is the key that the data is encrypted with. */

@@ -2,7 +2,6 @@
 // store, `:id` record, validation, handler, audit entry and receipt.
 import { hasPermission, PUBLIC } from '../../rules/permissions.js';
 import { recordAudit } from '../features/audit/recordAudit.js';
-import { loadActor } from '../features/auth/loadActor.js';
 import { ForbiddenError, HttpError } from './errors.js';
 import { findRepeatedResult, saveReceipt } from './receipts.js';
 import { parseRouteInput, readClockSkewMs } from './requestInput.js';
@@ -26,9 +25,13 @@ function createRequestContext(runtime, request, reply) {
 function createActorTransactor(route, requestContext) {
   const { runtime, request } = requestContext;
   const claims = runtime.tokens.verifyBearer(request.headers.authorization);
+  const isPlainRead = route.method === 'GET' && route.transaction;
+  const transact = isPlainRead
+    ? runtime.readAsCaller
+    : runtime.transactAsCaller;
   return work =>
-    runtime.transact(claims.orgId, async context => {
-      Object.assign(context, requestContext, await loadActor(context, claims));
+    transact(claims, async (context, caller) => {
+      Object.assign(context, requestContext, caller);
       if (!hasPermission(context.actor, route.permission)) {
         throw new ForbiddenError();
       }
@@ -69,10 +72,10 @@ function auditRequest(route, context, result) {
 }
 
 async function finishRequest(route, context, result) {
-  if (route.audit) {
-    await auditRequest(route, context, result);
-  }
-  await saveReceipt(route, context, result?.id);
+  await Promise.all([
+    route.audit && auditRequest(route, context, result),
+    saveReceipt(route, context, result?.id),
+  ]);
   return route.present(context, result);
 }
 
