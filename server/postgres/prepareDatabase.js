@@ -19,6 +19,14 @@ async function installJobSchema(databaseUrl) {
   await boss.stop({ graceful: false });
 }
 
+/** In another encoding, a name outside its character set would fail to save. */
+async function requireUtf8(client) {
+  const { rows } = await client.query('SHOW server_encoding');
+  if (rows[0].server_encoding !== 'UTF8') {
+    throw new Error("the database's encoding must be UTF8");
+  }
+}
+
 async function bypassesRowSecurity(client) {
   const { rows } = await client.query(
     'SELECT rolsuper OR rolbypassrls AS bypasses FROM pg_roles WHERE rolname = current_user',
@@ -45,6 +53,7 @@ export async function prepareDatabase(databaseUrl) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
+    await requireUtf8(client);
     // Servers that start together take turns. Disconnecting releases the lock.
     await client.query("SELECT pg_advisory_lock(hashtext('kithline:prepare'))");
     await runMigrations({
