@@ -1,3 +1,4 @@
+import { canExportAllData } from '../../../rules/dataExport.js';
 import { PUBLIC } from '../../../rules/permissions.js';
 import { ForbiddenError } from '../../http/errors.js';
 import { FileResponse } from '../../http/FileResponse.js';
@@ -8,20 +9,21 @@ import {
   revokeLinkTokens,
 } from '../auth/linkTokens.js';
 import { loadActor } from '../auth/loadActor.js';
-import { createArchiveStream } from './archive.js';
+import { listArchiveEntries } from './archiveEntries.js';
+import { createZipStream } from './createZipStream.js';
 
 const PURPOSE = 'data-export';
 const LINK_LIFETIME_MINUTES = 5;
 
-function requireAdmin({ actor }) {
-  if (actor.role !== 'admin') {
+function requireFullAccess({ actor }) {
+  if (!canExportAllData(actor)) {
     throw new ForbiddenError();
   }
 }
 
 /** The archive may be gigabytes, so a browser streams it to disk from a link. */
 async function createExportLink(context) {
-  requireAdmin(context);
+  requireFullAccess(context);
   const token = await createLinkToken(context, {
     purpose: PURPOSE,
     subjectId: context.actor.sessionId,
@@ -30,18 +32,34 @@ async function createExportLink(context) {
   return { url: `${context.parts.settings.publicUrl}/exports/${token}` };
 }
 
-async function downloadExport({ runtime, params: { token } }) {
-  const orgId = readLinkOrgId(token);
-  const caller = await runtime.transact(orgId, async context => {
-    const sessionId = await getLinkSubjectId(context, PURPOSE, token);
-    await revokeLinkTokens(context, PURPOSE, sessionId);
-    return loadActor(context, { orgId, sessionId });
+/** Each page checks the session again, so revoking access ends a download. */
+const createSessionTransactor = (runtime, session) => work =>
+  runtime.transact(session.orgId, async context => {
+    const caller = await loadActor(context, session);
+    requireFullAccess(caller);
+    const store = context.orgStore.scopeTo(caller.actor);
+    return work({ ...context, ...caller, store });
   });
-  requireAdmin(caller);
+
+async function redeemLink(context, token) {
+  const sessionId = await getLinkSubjectId(context, PURPOSE, token);
+  await revokeLinkTokens(context, PURPOSE, sessionId);
+  return sessionId;
+}
+
+async function downloadExport({ runtime, request, params: { token } }) {
+  const orgId = readLinkOrgId(token);
+  const sessionId = await runtime.transact(orgId, context =>
+    redeemLink(context, token),
+  );
+  const transact = createSessionTransactor(runtime, { orgId, sessionId });
+  const today = await transact(context => context.today);
   return new FileResponse({
-    fileName: `kithline-export-${caller.today}.zip`,
+    fileName: `kithline-export-${today}.zip`,
     contentType: 'application/zip',
-    body: createArchiveStream(runtime, orgId, caller.actor),
+    body: createZipStream(
+      listArchiveEntries({ runtime, transact, log: request.log }),
+    ),
   });
 }
 

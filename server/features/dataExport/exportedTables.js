@@ -1,0 +1,36 @@
+// A table is exported through the admin's own scope, unless it is named here.
+
+/** These hold credentials and delivery state, not the organization's records. */
+export const internalTables = [
+  'aggregatorAccounts',
+  'aggregatorPeople',
+  'linkTokens',
+  'mails',
+  'receipts',
+  'sessions',
+  'transferBatches',
+];
+
+/** A row of these is exported if the admin may read the parent that it names. */
+export const parentKeys = {
+  absences: { table: 'clients', field: 'clientId' },
+  assignmentExceptions: { table: 'assignments', field: 'assignmentId' },
+  assignmentPeriods: { table: 'assignments', field: 'assignmentId' },
+  documentPages: { table: 'documents', field: 'documentId' },
+  locationPings: { table: 'shifts', field: 'shiftId' },
+  shiftActivities: { table: 'shifts', field: 'shiftId' },
+  timesheetAdjustments: { table: 'timesheets', field: 'timesheetId' },
+  timesheetEntries: { table: 'staff', field: 'staffId' },
+};
+
+/** The column that holds the storage path of each row's file. */
+export const fileFields = {
+  billingFiles: 'storagePath',
+  documents: 'storagePath',
+};
+
+/** The hidden columns that are part of a record. */
+export const extraFields = { timesheets: ['shiftEntries'] };
+
+export const listExportedTables = ({ tables }) =>
+  tables.filter(table => !table.global && !internalTables.includes(table.name));
