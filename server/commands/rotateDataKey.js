@@ -3,25 +3,22 @@ import {
   createRotationCipher,
   rotateDataKey,
 } from '../features/dataKeys/rotateDataKey.js';
-import { hasRunningWorkers } from '../postgres/jobQueue.js';
 import { assembleRuntime } from '../runtime.js';
-import { readRotationSettings, StartupError } from '../settings.js';
+import { readRotationSettings } from '../settings.js';
 import { createCoreParts, runEntryPoint } from '../startup.js';
 
 await runEntryPoint(async () => {
   const settings = readRotationSettings(process.env);
+  const cipher = createRotationCipher(settings.dataKey, settings.newDataKey);
   const parts = {
     ...(await createCoreParts(settings)),
     files: await createDiskFiles(settings.filesDirectory),
   };
-  // A running server would go on writing with the old key.
-  if (await hasRunningWorkers(parts.database)) {
-    throw new StartupError(
-      'Stop every Kithline server before rotating the key.',
-    );
-  }
-  const cipher = createRotationCipher(settings.dataKey, settings.newDataKey);
-  await rotateDataKey(await assembleRuntime(parts, cipher));
+  const runtime = await assembleRuntime(parts, cipher);
+  const { damagedPaths } = await rotateDataKey(runtime);
   await parts.database.close();
+  for (const storagePath of damagedPaths) {
+    console.error(`Skipped ${storagePath}: neither key decrypts it.`);
+  }
   console.log('Rotated. Set DATA_KEY to the new key, and start the servers.');
 });
