@@ -23,7 +23,7 @@ export function startJobWorkers(runtime, log) {
       try {
         await run(createJobContext(runtime, log, payload));
       } catch (error) {
-        log.error({ err: error, job: name }, 'job failed');
+        log.error({ err: error, job: name, payload }, 'job failed');
         // The queue stores this error, so it must not carry the original text.
         throw new Error(`Job ${name} failed`);
       }

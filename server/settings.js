@@ -20,6 +20,23 @@ const keySchema = z
   .transform(text => Buffer.from(text, 'base64'))
   .refine(key => key.length === 32, 'must be 32 bytes in base64');
 
+const splitList = text => text.trim().split(/\s*,\s*/);
+
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const proxyListSchema = z
+  .string()
+  .transform(splitList)
+  .refine(
+    addresses => z.array(proxyAddressSchema).safeParse(addresses).success,
+    'must be IP addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -39,8 +56,8 @@ const environmentSchema = z.object({
   AI_URL: createUrlSchema(/^https?$/, 'http://127.0.0.1:8080/v1').optional(),
   AI_MODEL: z.string().optional(),
   AI_KEY: z.string().optional(),
-  AGGREGATOR_HOSTS: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  AGGREGATOR_HOSTS: z.string().transform(splitList).default([]),
+  TRUST_PROXY: proxyListSchema.optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('warn'),
 });
 
@@ -77,7 +94,7 @@ function parseSettings(schema, environment) {
     aiUrl: data.AI_URL,
     aiModel: data.AI_MODEL,
     aiKey: data.AI_KEY,
-    aggregatorHosts: data.AGGREGATOR_HOSTS?.split(/\s*,\s*/) ?? [],
+    aggregatorHosts: data.AGGREGATOR_HOSTS,
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
   };

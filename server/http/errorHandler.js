@@ -1,5 +1,6 @@
 import { limits } from '../../rules/limits.js';
 import { HttpError } from './errors.js';
+import { setResponseHeaders } from './responseHeaders.js';
 
 const frameworkErrorCodes = {
   404: 'not_found',
@@ -22,15 +23,27 @@ function toHttpError(error, request) {
       ? new HttpError(error.statusCode, code, { params })
       : new HttpError(400, 'malformed_request');
   }
-  request.log.error({ err: error }, 'request failed');
   return new HttpError(500, 'server_error');
 }
 
 /** Creates the Fastify handler that answers `{ code, message, fields? }`. */
 export const createErrorHandler = runtime => (error, request, reply) => {
   const { status, code, params, field, details } = toHttpError(error, request);
+  if (status >= 500) {
+    request.log.error({ req: request, status, err: error }, 'request failed');
+  }
   const translate = runtime.getTranslator(request.headers['accept-language']);
   const message = translate(`errors.${code}`, params);
   const fields = field && { [field]: message };
   return reply.code(status).send({ code, message, fields, ...details });
 };
+
+/** Handles a URL that the router can't parse, for which no hook has run. */
+export const createRouterErrorHandler = runtime => (error, request, reply) =>
+  setResponseHeaders(request, reply, () =>
+    createErrorHandler(runtime)(
+      new HttpError(error.statusCode, 'malformed_request'),
+      request,
+      reply,
+    ),
+  );
