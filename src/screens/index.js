@@ -5,6 +5,7 @@ import auth from './auth';
 import billing from './billing';
 import caseNotes from './caseNotes';
 import clients from './clients';
+import dataExport from './dataExport';
 import documents from './documents';
 import evv from './evv';
 import forms from './forms';
@@ -29,6 +30,7 @@ export const areas = [
   billing,
   caseNotes,
   clients,
+  dataExport,
   documents,
   evv,
   forms,

@@ -1,0 +1,7 @@
+import { createMutationHook } from './createHooks';
+
+export const useCreateExportLink = createMutationHook(
+  'createExportLink',
+  () => ({ method: 'POST', url: '/exports' }),
+  { isReadOnly: true },
+);
