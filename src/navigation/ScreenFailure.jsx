@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
+import RetryRenderButton from '../components/common/RetryRenderButton';
 import { palette } from '../styles/theme';
 
-const ScreenFailure = ({ resetErrorBoundary }) => {
+const ScreenFailure = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canGoHome = navigation.getState().routeNames.includes('Home');
   return (
     <View style={styles.page}>
       <EmptyState
@@ -16,15 +18,13 @@ const ScreenFailure = ({ resetErrorBoundary }) => {
         title={t('errors.screenFailed')}
         message={t('errors.screenFailedHint')}
       >
-        <Button
-          label={t('errors.goHome')}
-          onPress={() => navigation.reset({ routes: [{ name: 'Home' }] })}
-        />
-        <Button
-          variant="text"
-          label={t('common.retry')}
-          onPress={resetErrorBoundary}
-        />
+        {canGoHome && (
+          <Button
+            label={t('errors.goHome')}
+            onPress={() => navigation.reset({ routes: [{ name: 'Home' }] })}
+          />
+        )}
+        <RetryRenderButton />
       </EmptyState>
     </View>
   );

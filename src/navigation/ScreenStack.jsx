@@ -1,17 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
-import LoadingState from '../components/common/LoadingState';
 import { useSlotEntries } from '../hooks/useSlotEntries';
-import ScreenFailure from './ScreenFailure';
+import { renderScreenLayout } from './renderScreenLayout';
 
 const Stack = createNativeStackNavigator();
-
-const renderScreenLayout = ({ children }) => (
-  <ErrorBoundary FallbackComponent={ScreenFailure}>
-    <Suspense fallback={<LoadingState />}>{children}</Suspense>
-  </ErrorBoundary>
-);
 
 const ScreenStack = () => {
   const screens = useSlotEntries('screens');

@@ -4,6 +4,7 @@ import { loadLazily } from './loadLazily';
 import { location } from './location';
 import { network } from './network';
 import { pickers } from './pickers';
+import { reloadAfterChunkError } from './reloadAfterChunkError';
 import { secureStore } from './secureStore';
 import { share } from './share';
 
@@ -14,6 +15,7 @@ export const browserDevice = {
   location,
   pickers,
   share,
+  reloadAfterChunkError,
   biometrics: {
     isAvailable: async () => false,
     authenticate: async () => false,
