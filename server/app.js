@@ -4,7 +4,10 @@ import Fastify from 'fastify';
 import { limits } from '../rules/limits.js';
 import { PUBLIC } from '../rules/permissions.js';
 import { registerBrowserApp } from './http/browserApp.js';
-import { createErrorHandler } from './http/errorHandler.js';
+import {
+  createErrorHandler,
+  createRouterErrorHandler,
+} from './http/errorHandler.js';
 import { FileResponse } from './http/FileResponse.js';
 import { handleRequest } from './http/handleRequest.js';
 import { registerOpenApi } from './http/openapi.js';
@@ -57,6 +60,7 @@ export async function buildServer(parts) {
     logger: createLoggerOptions(parts.settings.logLevel),
     bodyLimit: limits.jsonBodyBytes,
     trustProxy: parts.settings.trustProxy,
+    frameworkErrors: createRouterErrorHandler(runtime),
   });
   app.decorate('runtime', runtime);
   app.setErrorHandler(createErrorHandler(runtime));

@@ -3,8 +3,8 @@
  * interpolated with `params`, and the properties of `details` beside it.
  */
 export class HttpError extends Error {
-  constructor(status, code, { params, field, details } = {}) {
-    super(`${status} ${code}`);
+  constructor(status, code, { params, field, details, cause } = {}) {
+    super(`${status} ${code}`, { cause });
     this.status = status;
     this.code = code;
     this.params = params;

@@ -27,7 +27,8 @@ function getStatementName(text) {
   return name;
 }
 
-export const createUnavailableError = () => new HttpError(503, 'unavailable');
+export const createUnavailableError = cause =>
+  new HttpError(503, 'unavailable', { cause });
 
 function translateError(error, table) {
   if (table && error.code === UNIQUE_VIOLATION) {
@@ -36,7 +37,7 @@ function translateError(error, table) {
   const isTransient =
     !(error instanceof pg.DatabaseError) ||
     TRANSIENT_ERROR_CODE.test(error.code);
-  return isTransient ? createUnavailableError() : error;
+  return isTransient ? createUnavailableError(error) : error;
 }
 
 const compileOrganizationSetting = orgId =>

@@ -59,8 +59,8 @@ export function createPostgresDatabase(databaseUrl, role) {
   const pool = createPool(databaseUrl, role);
   return {
     async transact(orgId, work) {
-      const client = await pool.connect().catch(() => {
-        throw createUnavailableError();
+      const client = await pool.connect().catch(error => {
+        throw createUnavailableError(error);
       });
       const transaction = new PostgresTransaction(client, orgId);
       let rollbackError;
