@@ -5,7 +5,7 @@
 
 const JOB_NAME = 'send-mail';
 
-/** Each of `dataList` is passed to the template, and must hold only ids. */
+/** Returns the mails' ids. Each of `dataList` goes to the template, and holds only ids. */
 export async function queueMails(context, template, dataList) {
   const mailIds = await context.orgStore.mails.insertMany(
     dataList.map(data => ({ template, data })),
@@ -13,6 +13,7 @@ export async function queueMails(context, template, dataList) {
   await Promise.all(
     mailIds.map(mailId => context.enqueueJob(JOB_NAME, { mailId })),
   );
+  return mailIds;
 }
 
 export const queueMail = (context, template, data) =>
