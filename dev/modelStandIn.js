@@ -14,6 +14,7 @@ const cannedTexts = {
       `${name} was in good spirits during the visit. ${name} took part in the planned activities with verbal prompts, and chose what to do next. No health or safety concerns were observed.`,
     writeIncident: name =>
       `${name} slipped and fell while staff were present. Staff checked for injuries and helped ${name} to a chair.`,
+    writeAnswer: name => `${name} enjoys cooking and music.`,
     answerLead: 'The documents have this to say about it:',
     summaryLead: 'The staff wrote this in the record of that day:',
     translation: 'This is the sample text that stands in for the translation.',
@@ -23,6 +24,7 @@ const cannedTexts = {
       `${name} estuvo de buen ánimo durante la visita. Participó en las actividades previstas con indicaciones verbales y eligió qué hacer después. No se observaron problemas de salud ni de seguridad.`,
     writeIncident: name =>
       `${name} se resbaló y se cayó en presencia del personal. El personal comprobó si había lesiones y le ayudó a sentarse.`,
+    writeAnswer: name => `A ${name} le gustan la cocina y la música.`,
     answerLead: 'Los documentos dicen lo siguiente al respecto:',
     summaryLead: 'El personal escribió esto en el registro de ese día:',
     translation: 'Este es el texto de muestra que sustituye a la traducción.',
@@ -63,6 +65,15 @@ const replyBuilders = {
     peopleInvolved: '',
     followUp: '',
   }),
+  form: ({ fields, clientFirstName }, texts) => {
+    const filledField = fields.findLast(field => field.type === 'text');
+    return Object.fromEntries(
+      fields.map(field => [
+        field.key,
+        field === filledField ? texts.writeAnswer(clientFirstName) : null,
+      ]),
+    );
+  },
   summary: ({ records }, texts) => ({
     statements: records
       .slice(0, SUMMARY_STATEMENT_COUNT)

@@ -6,7 +6,13 @@ const isSessionRoute = ({ url }) => url.startsWith('/auth/') || url === '/me';
 
 /** Adds the dev panel's routes, and applies its switches to every API route. */
 export function registerSwitches(app, parts) {
-  const switches = { latencyMs: 0, outcome: 'normal', aggregator: 'accept' };
+  const switches = {
+    latencyMs: 0,
+    outcome: 'normal',
+    aggregator: 'accept',
+    hasModel: true,
+  };
+  const { model } = parts;
 
   app.addHook('onRequest', async request => {
     const { route } = request.routeOptions.config;
@@ -34,6 +40,7 @@ export function registerSwitches(app, parts) {
   app.patch('/dev/switches', async request => {
     Object.assign(switches, request.body);
     parts.aggregator.mode = switches.aggregator;
+    parts.model = switches.hasModel ? model : null;
     return switches;
   });
 }

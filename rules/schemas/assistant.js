@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { formLimits } from '../forms.js';
 import { limits } from '../limits.js';
 import { caseNoteTypes } from './caseNotes.js';
 import {
@@ -36,7 +37,7 @@ export const composeFormSchema = promptFormSchema.extend({
 });
 
 const createPresenceCheck = (field, isNeeded) =>
-  z.refine(request => !isNeeded(request.type) || Boolean(request[field]), {
+  z.refine(request => !isNeeded(request) || Boolean(request[field]), {
     path: [field],
     message: 'validation.required',
   });
@@ -49,11 +50,15 @@ export const draftRequestSchema = promptFormSchema
   .extend({
     id: idSchema.optional(),
     clientId: idSchema,
-    type: z.enum([...newRecordTypes, 'service_log']).default('case_note'),
+    templateId: idSchema.optional(),
+    type: z
+      .enum([...newRecordTypes, 'service_log', 'form'])
+      .default('case_note'),
   })
   .check(
-    createPresenceCheck('prompt', type => type !== 'service_log'),
-    createPresenceCheck('id', type => type === 'service_log'),
+    createPresenceCheck('prompt', ({ type }) => type !== 'service_log'),
+    createPresenceCheck('id', ({ type }) => type === 'service_log'),
+    createPresenceCheck('templateId', ({ type, id }) => type === 'form' && !id),
   );
 
 export const generationQuerySchema = z.object({ recordId: idSchema });
@@ -67,5 +72,19 @@ export const summaryRequestSchema = z.object({
 export const translationRequestSchema = z.object({
   recordType: z.enum(['caseNote', 'incident', 'serviceLog']),
   recordId: idSchema,
+  language: contentLanguageSchema,
+});
+
+const MAX_WORDING_LENGTH = formLimits.wordingLength + limits.nameLength;
+
+/** `texts` are a template's name and its labels. */
+export const wordingTranslationRequestSchema = z.object({
+  texts: z
+    .array(z.string())
+    .max(formLimits.fieldCount + 1)
+    .refine(texts => texts.join('').length <= MAX_WORDING_LENGTH, {
+      message: 'validation.tooLong',
+      params: { limit: MAX_WORDING_LENGTH },
+    }),
   language: contentLanguageSchema,
 });

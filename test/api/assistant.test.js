@@ -473,6 +473,112 @@ describeOnEachStore('the assistant', server => {
     });
   });
 
+  describe('forms', () => {
+    let templateId;
+    beforeAll(async () => {
+      const template = await agency.admin.ok.post('/form-templates', {
+        name: 'Home safety check',
+        fields: [
+          { key: 'name', label: 'Name', type: 'text', prefill: 'displayName' },
+          { key: 'pets', label: 'Pets', type: 'text' },
+          { key: 'neighbor', label: 'Neighbor', type: 'text' },
+          {
+            key: 'agrees',
+            label: 'I agree',
+            type: 'checkbox',
+            filledBy: 'signer',
+          },
+        ],
+      });
+      templateId = template.id;
+    });
+
+    const completeForm = () =>
+      manager.ok.post('/forms', {
+        templateId,
+        clientId: client.id,
+        status: 'completed',
+        values: { pets: 'A parrot', neighbor: 'Sam' },
+      });
+
+    const fillForm = async values =>
+      (
+        await post(dsp, 'draft', {
+          type: 'form',
+          templateId,
+          prompt: 'has a parrot',
+          ...values,
+        })
+      ).body;
+
+    test('a question is answered from a completed form', async () => {
+      const { id } = await completeForm();
+      expect(
+        (await post(dsp, 'ask', { question: 'Any pets?' })).body.citations,
+      ).toMatchObject([
+        {
+          type: 'form',
+          documentId: id,
+          page: null,
+          quote: expect.stringContaining('Pets: A parrot'),
+        },
+      ]);
+    });
+
+    test("a voided form isn't searched", async () => {
+      const { id } = await completeForm();
+      await manager.ok.post(`/forms/${id}/void`, { reason: 'Wrong client' });
+      expect(
+        (await post(manager, 'ask', { question: 'Any pets?' })).body.kind,
+      ).toBe('not_found');
+    });
+
+    test('a summary cites a recent form', async () => {
+      await completeForm();
+      expect((await post(manager, 'summary')).body.summary).toMatch(
+        /Pets: A parrot.*\(Home safety check, /,
+      );
+    });
+
+    test('a prompt fills the fields that it answers', async () => {
+      scriptModel(buildReply({ pets: 'A parrot', neighbor: null }));
+      const form = await fillForm();
+      expect(form).toMatchObject({ status: 'draft', aiGenerated: true });
+      expect(form.values).toEqual({ name: 'Ana Rivera', pets: 'A parrot' });
+    });
+
+    test("the model can't tick a signer's box or change a prefilled field", async () => {
+      scriptModel(
+        buildReply({ pets: null, neighbor: null, agrees: true, name: 'Bo' }),
+      );
+      expect((await fillForm()).values).toEqual({ name: 'Ana Rivera' });
+    });
+
+    test('an invented answer stays pointed out after a second prompt', async () => {
+      scriptModel(
+        buildReply({ pets: null, neighbor: 'Sam' }),
+        buildReply({ pets: 'A parrot', neighbor: null }),
+      );
+      const { id } = await fillForm();
+      expect((await fillForm({ id })).unsupportedDetails).toEqual(['Sam']);
+    });
+
+    test("a template's wording is translated text by text", async () => {
+      const translations = ['Revisión de la casa', 'Mascotas'];
+      scriptModel(
+        buildReply({ translations: translations.slice(1) }),
+        buildReply({ translations }),
+      );
+      const texts = ['Home check', 'Pets'];
+      expect(
+        await agency.admin.ok.post('/ai/translate-wording', {
+          texts,
+          language: 'es',
+        }),
+      ).toMatchObject({ translations });
+    });
+  });
+
   describe('translation', () => {
     const translate = ({ id }) =>
       manager.post('/ai/translate', {

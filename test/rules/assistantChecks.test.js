@@ -59,6 +59,7 @@ describe('findUnsupportedDetails', () => {
     ['took 2.5 mg', 'She took 25 mg.', ['25 mg']],
     ['took .5 mg', 'She took 5 mg.', ['5 mg']],
     ['took 2.5 mg', 'Tomó 2,5 mg.', []],
+    ['bp 120/80', 'It was 130/80.', ['130/80']],
     ['saw jose', 'She visited José.', []],
     [
       'went shopping',

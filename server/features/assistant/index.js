@@ -9,6 +9,7 @@ export default {
   routes: assistantRoutes,
   listeners: {
     'caseNote.deleting': removeGeneration,
+    'form.deleting': removeGeneration,
     'incident.deleting': removeGeneration,
     'serviceLog.deleting': removeGeneration,
   },

@@ -6,6 +6,7 @@ import {
   questionListQuerySchema,
   summaryRequestSchema,
   translationRequestSchema,
+  wordingTranslationRequestSchema,
 } from '../../../rules/schemas/assistant.js';
 import { askQuestion } from './ask/askQuestion.js';
 import { listQuestions, presentQuestion } from './ask/history.js';
@@ -13,7 +14,10 @@ import { generateDraft } from './compose/generateDraft.js';
 import { checkModel } from './model/checkModel.js';
 import { createModelRoute } from './model/createModelRoute.js';
 import { summarizeProgress } from './summary/summarizeProgress.js';
-import { translateRecord } from './translation/translateRecord.js';
+import {
+  translateRecord,
+  translateWording,
+} from './translation/translateRecord.js';
 
 export const assistantRoutes = [
   createModelRoute({
@@ -61,6 +65,13 @@ export const assistantRoutes = [
     body: translationRequestSchema,
     audit: 'assistant.translate',
     handler: translateRecord,
+  }),
+  createModelRoute({
+    url: '/ai/translate-wording',
+    summary: "Draft the translation of a form template's wording",
+    body: wordingTranslationRequestSchema,
+    audit: 'assistant.translateWording',
+    handler: translateWording,
   }),
   {
     method: 'GET',

@@ -5,6 +5,7 @@ import AskTab from './ask/AskTab';
 import CitedQuoteBanner from './citations/CitedQuoteBanner';
 import ComposeButton from './compose/ComposeButton';
 import ComposeScreen from './compose/ComposeScreen';
+import FormTool from './compose/FormTool';
 import RegenerateTool from './compose/RegenerateTool';
 import ServiceLogTool from './compose/ServiceLogTool';
 import en from './locales/en.json';
@@ -51,6 +52,13 @@ export default {
       { order: 20, permission, component: TranslateTool },
     ],
     'serviceLog.editorTool': [{ permission, component: ServiceLogTool }],
+    'form.editorTool': [{ permission, component: FormTool }],
+    'template.translationTool': [
+      {
+        permission,
+        component: lazy(() => import('./translation/TemplateTranslationTool')),
+      },
+    ],
     'screen.banner': [{ order: 90, permission, component: CitedQuoteBanner }],
     'admin.dashboard': [
       { order: 90, component: lazy(() => import('./ModelStatusCard')) },

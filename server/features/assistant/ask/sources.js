@@ -1,7 +1,13 @@
 // A source is a document or a filled form: `{ id, type, title, date, isCurrent }`.
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import groupBy from 'lodash/groupBy.js';
+import orderBy from 'lodash/orderBy.js';
 import { LRUCache } from 'lru-cache';
+import {
+  findCompletedForms,
+  formTextFields,
+  writeFormText,
+} from '../filledForms.js';
 import { splitIntoBatches } from '../model/batches.js';
 import { buildIndex, estimateIndexBytes } from '../search/buildIndex.js';
 
@@ -13,12 +19,11 @@ const indexCache = new LRUCache({
   sizeCalculation: estimateIndexBytes,
 });
 
-/** A document's text changes only while its pages are read. */
+/** A document's text changes only while it is read, and a form's never. */
 const getCacheKey = ({ id, textStatus, pendingPageCount }) =>
   [id, textStatus, pendingPageCount].join();
 
-/** Returns all of the client's sources that the caller may read, newest first. */
-export async function findSources({ store }, clientId) {
+async function findDocumentSources({ store }, clientId) {
   const documents = await store.documents.findAll({
     where: { clientId },
     sort: 'documentDate',
@@ -45,18 +50,37 @@ export async function findSources({ store }, clientId) {
   );
 }
 
-async function readPagesByDocumentId(transact, documents) {
-  if (documents.length === 0) {
-    return {};
-  }
-  const pages = await transact(({ orgStore }) =>
-    orgStore.documentPages.findAll({
-      where: { documentId: { in: documents.map(document => document.id) } },
-      fields: ['documentId', 'text'],
-      sort: 'page',
-    }),
-  );
-  return groupBy(pages, 'documentId');
+/** Returns all of the client's sources that the caller may read, newest first. */
+export async function findSources(context, clientId) {
+  const forms = await findCompletedForms(context, {
+    where: { clientId },
+    fields: ['voidedAt'],
+  });
+  const sources = [
+    ...(await findDocumentSources(context, clientId)),
+    ...forms.map(form => ({ ...form, isCurrent: !form.voidedAt })),
+  ];
+  return orderBy(sources, 'date', 'desc');
+}
+
+/** Returns the pages of `sources`, as lists of `{ text }` by source id. */
+async function readPagesById(context, sources) {
+  const { orgStore } = context;
+  const sourceIds = { in: sources.map(source => source.id) };
+  const documentPages = await orgStore.documentPages.findAll({
+    where: { documentId: sourceIds },
+    fields: ['documentId', 'text'],
+    sort: 'page',
+  });
+  const forms = await orgStore.forms.findAll({
+    where: { id: sourceIds },
+    fields: formTextFields,
+  });
+  const formPages = forms.map(form => ({
+    documentId: form.id,
+    text: `${form.name}\n${writeFormText(context, form)}`,
+  }));
+  return groupBy([...documentPages, ...formPages], 'documentId');
 }
 
 /** Yields `{ source, index }` for each of `sources`, holding a batch at a time. */
@@ -70,10 +94,11 @@ export async function* readIndexes({ transact, signal }, sources) {
     const indexes = new Map(
       batch.map(source => [source, indexCache.get(getCacheKey(source))]),
     );
-    const pagesById = await readPagesByDocumentId(
-      transact,
-      batch.filter(source => !indexes.get(source)),
-    );
+    const uncached = batch.filter(source => !indexes.get(source));
+    const pagesById =
+      uncached.length > 0
+        ? await transact(context => readPagesById(context, uncached))
+        : {};
     for (const source of batch) {
       let index = indexes.get(source);
       if (!index) {

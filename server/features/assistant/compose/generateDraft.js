@@ -1,10 +1,11 @@
 // A composer drafts one type of record. It has:
 // - `recordType`, as in `review/`, and optionally the fixed fields `draftFilter`.
-// - `insertDraft(context, values)`, unless the record must already exist.
-// - `loadFacts(context, request, draft)`, for what the model gets beside the prompt.
-// - `createTask({ facts, today })`: the model's task, without data and language.
-// - `readReply(reply, options)`: the record's `values`, and the `checkedText` in
-//   which to look for unsupported details, by default the whole reply.
+// - `insertDraft(context, values)`, unless the record must already exist, and
+//   `requireEditable` and `updateDraft` if those of `review/` don't apply.
+// - `loadInput(context, { request, client, draft })`, which may return `facts`
+//   for the model, and whatever else `writeDraft` needs.
+// - `writeDraft(runTask, input)`, which returns the record's `values`, and the
+//   `prose` and short `answers` in which to look for unsupported details.
 import { hasPermission } from '../../../../rules/permissions.js';
 import { ForbiddenError, NotFoundError } from '../../../http/errors.js';
 import { requireEditableDraft, updateDraft } from '../../review/transitions.js';
@@ -14,38 +15,45 @@ import {
 } from '../details/findUnsupportedDetails.js';
 import { requireModel } from '../model/createModelRoute.js';
 import { getFirstName } from '../model/identifierMask.js';
+import { formComposer } from './formComposer.js';
 import { incidentComposer } from './incidentComposer.js';
 import { caseNoteComposer, progressSummaryComposer } from './noteComposers.js';
 import { serviceLogComposer } from './serviceLogComposer.js';
 
 const MAX_DRAFT_TOKENS = 1800;
 
-const composers = {
+const composersByType = {
   case_note: caseNoteComposer,
   progress_summary: progressSummaryComposer,
   incident: incidentComposer,
   service_log: serviceLogComposer,
+  form: formComposer,
 };
 
-/** Returns the locked draft that `request.id` names, or null if one is to be created. */
-async function findDraft(
-  context,
-  { recordType, draftFilter, insertDraft },
-  { id, clientId },
-) {
-  const { authorPermission, reviewPermission, table } = recordType;
+function getComposer(type) {
+  const { recordType } = composersByType[type];
+  return {
+    requireEditable: (context, draft) =>
+      requireEditableDraft(context, recordType, draft),
+    updateDraft: (context, draft, changes) =>
+      updateDraft(context, recordType, draft, changes),
+    ...composersByType[type],
+  };
+}
+
+/** Returns the locked draft that `id` names, or null if one is to be created. */
+async function findDraft(context, composer, { id, clientId }) {
+  const { authorPermission, reviewPermission, table } = composer.recordType;
   if (!hasPermission(context.actor, [authorPermission, reviewPermission])) {
     throw new ForbiddenError();
   }
+  const where = { id, clientId, ...composer.draftFilter };
   const draft = id
-    ? await context.store[table].find(
-        { id, clientId, ...draftFilter },
-        { forUpdate: true },
-      )
+    ? await context.store[table].find(where, { forUpdate: true })
     : null;
   if (draft) {
-    requireEditableDraft(context, recordType, draft);
-  } else if (!insertDraft) {
+    composer.requireEditable(context, draft);
+  } else if (!composer.insertDraft) {
     throw new NotFoundError();
   }
   return draft;
@@ -54,68 +62,82 @@ async function findDraft(
 async function loadInput(context, composer, request) {
   const client = await context.store.clients.get(request.clientId);
   const draft = await findDraft(context, composer, request);
-  return { client, facts: await composer.loadFacts?.(context, request, draft) };
+  return {
+    client,
+    ...(await composer.loadInput?.(context, { request, client, draft })),
+  };
 }
 
-async function saveDraft(
-  context,
-  composer,
-  request,
-  { values, unsupportedDetails },
-) {
-  const { orgStore, actor } = context;
-  const { id, clientId, prompt, language } = request;
+async function saveRecord(context, composer, request, values) {
+  const { id, clientId } = request;
   const draft = await findDraft(context, composer, request);
   const changes = { ...values, aiGenerated: true };
-  const record = await (draft
-    ? updateDraft(context, composer.recordType, draft, changes)
+  return draft
+    ? composer.updateDraft(context, draft, changes)
     : composer.insertDraft(context, {
         id,
         clientId,
         ...composer.draftFilter,
         ...changes,
-      }));
-  await orgStore.aiGenerations.removeWhere({ recordId: record.id });
-  await orgStore.aiGenerations.insert({
-    recordId: record.id,
+      });
+}
+
+/** A form keeps the answers that a new prompt skips, so it keeps their warnings. */
+async function saveGeneration({ orgStore, actor }, record, request, details) {
+  const { clientId, prompt, language } = request;
+  const recordId = record.id;
+  const previous = await orgStore.aiGenerations.find({ recordId });
+  const keptText = collectText(record.values);
+  const keptDetails = (previous?.unsupportedDetails ?? []).filter(
+    detail => keptText.includes(detail) && !prompt.includes(detail),
+  );
+  await orgStore.aiGenerations.removeWhere({ recordId });
+  return orgStore.aiGenerations.insert({
+    recordId,
     staffId: actor.id,
     clientId,
     prompt,
     language,
-    unsupportedDetails,
+    unsupportedDetails: [...new Set([...details, ...keptDetails])],
   });
-  return {
-    ...(await composer.recordType.present(context, record)),
-    unsupportedDetails,
-  };
 }
 
 export async function generateDraft(context) {
-  const { transact, signal, openModel, actor, organization, today, body } =
-    context;
-  const request = { language: actor.language, ...body };
+  const { transact, signal, openModel, actor, organization, today } = context;
+  const request = { language: actor.language, ...context.body };
   const { language, prompt } = request;
-  const composer = composers[request.type];
-  const { client, facts } = await transact(each =>
+  const composer = getComposer(request.type);
+  const { client, facts, ...input } = await transact(each =>
     loadInput(each, composer, request),
   );
   requireModel(context);
 
   const data = { clientFirstName: getFirstName(client), ...facts, prompt };
-  const reply = await openModel(client)({
-    ...composer.createTask({ facts, today }),
-    data,
-    language,
-    maxTokens: MAX_DRAFT_TOKENS,
-  });
-  const { values, checkedText = collectText(reply) } = composer.readReply(
-    reply,
-    { organization, language, facts, today },
+  const runTask = openModel(client);
+  const { values, prose, answers } = await composer.writeDraft(
+    task =>
+      runTask({
+        ...task,
+        data: { ...task.data, ...data },
+        language,
+        maxTokens: MAX_DRAFT_TOKENS,
+      }),
+    { ...input, organization, language, today },
   );
-  const unsupportedDetails = findUnsupportedDetails(checkedText, data);
+  const details = findUnsupportedDetails(prose, data, answers);
   signal.throwIfAborted();
   context.annotateAudit({ clientId: client.id, type: request.type });
-  return transact(each =>
-    saveDraft(each, composer, request, { values, unsupportedDetails }),
-  );
+  return transact(async each => {
+    const record = await saveRecord(each, composer, request, values);
+    const { unsupportedDetails } = await saveGeneration(
+      each,
+      record,
+      request,
+      details,
+    );
+    return {
+      ...(await composer.recordType.present(each, record)),
+      unsupportedDetails,
+    };
+  });
 }

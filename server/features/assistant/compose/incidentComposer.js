@@ -2,11 +2,11 @@ import * as z from 'zod';
 import { incidentTypes, severities } from '../../../../rules/incidents.js';
 import { dateSchema } from '../../../../rules/schemas/common.js';
 import { incidentDraftSchema } from '../../../../rules/schemas/incidents.js';
-import { addDays, toInstant } from '../../../../rules/time.js';
+import { toInstant } from '../../../../rules/time.js';
 import { insertIncident } from '../../incidents/incidents.js';
 import { incidentType } from '../../incidents/recordType.js';
-import { collectText } from '../details/findUnsupportedDetails.js';
-import { draftTextSchema } from './narrativeTask.js';
+import { describeDateToCheck } from './describeDateToCheck.js';
+import { draftTextSchema } from './writeNarrative.js';
 
 const localTimeSchema = z.object({
   date: dateSchema,
@@ -26,32 +26,31 @@ const replySchema = z
   })
   .refine(reply => incidentDraftSchema.safeParse(reply).success);
 
-function readReply({ date, time, ...fields }, { organization, today }) {
+const getProse = ({ narrative, followUp }) => `${narrative}\n${followUp}`;
+
+async function writeDraft(runTask, { organization, today }) {
+  const { date, time, ...fields } = await runTask({
+    name: 'incident',
+    instructions: `Fill in an incident report from the staff member's prompt. The narrative tells what happened, in the past tense.
+A field that the prompt doesn't answer must be null or an empty string. Never guess the severity.
+date is YYYY-MM-DD, and time is 24-hour HH:mm. Today is ${today}.`,
+    schema: replySchema,
+    getProse,
+  });
   const hasTime = localTimeSchema.safeParse({ date, time }).success;
-  // "Today" and "last night" give a date that the prompt doesn't spell out.
-  const isImpliedDate = [today, addDays(today, -1)].includes(date);
+  const occurredAt = hasTime
+    ? toInstant(date, time, organization.timezone)
+    : null;
+  const timeAnswers = hasTime ? [describeDateToCheck(date, today), time] : [];
   return {
-    values: {
-      ...fields,
-      occurredAt: hasTime ? toInstant(date, time, organization.timezone) : null,
-    },
-    checkedText: collectText([
-      fields,
-      hasTime ? [time, isImpliedDate ? null : date] : null,
-    ]),
+    values: { ...fields, occurredAt },
+    prose: getProse(fields),
+    answers: [...timeAnswers, fields.location, fields.peopleInvolved],
   };
 }
 
 export const incidentComposer = {
   recordType: incidentType,
   insertDraft: insertIncident,
-  createTask: ({ today }) => ({
-    name: 'incident',
-    instructions: `Fill in an incident report from the staff member's prompt. The narrative tells what happened, in the past tense.
-A field that the prompt doesn't answer must be null or an empty string. Never guess the severity.
-date is YYYY-MM-DD, and time is 24-hour HH:mm. Today is ${today}.`,
-    schema: replySchema,
-    getProse: reply => `${reply.narrative}\n${reply.followUp}`,
-  }),
-  readReply,
+  writeDraft,
 };

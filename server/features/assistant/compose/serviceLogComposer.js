@@ -1,17 +1,17 @@
 import { describeObservation } from '../../../../rules/goals.js';
 import { FieldError } from '../../../http/errors.js';
 import { serviceLogType } from '../../serviceLogs/recordType.js';
-import { getActorLocale } from '../getActorLocale.js';
-import { createNarrativeTask } from './narrativeTask.js';
+import { getLocale } from '../getLocale.js';
+import { writeNarrative } from './writeNarrative.js';
 
-async function loadShiftFacts(context, { prompt }, draft) {
-  const locale = getActorLocale(context);
+async function loadShiftFacts(context, { request, draft }) {
+  const locale = getLocale(context);
   const { translate, format } = locale;
   const { shift, observations } = await serviceLogType.present(context, draft);
-  if (!prompt && shift.activities.length + observations.length === 0) {
+  if (!request.prompt && shift.activities.length + observations.length === 0) {
     throw new FieldError('prompt', 'nothing_to_draft_from');
   }
-  return {
+  const facts = {
     activities: shift.activities.map(({ at, type, note }) => ({
       recordedAt: format.toTime(at),
       activity: translate(`terms.activityTypes.${type}`),
@@ -21,12 +21,17 @@ async function loadShiftFacts(context, { prompt }, draft) {
       describeObservation(locale, observation),
     ),
   };
+  return { facts };
 }
 
 export const serviceLogComposer = {
   recordType: serviceLogType,
-  loadFacts: loadShiftFacts,
-  createTask: () =>
-    createNarrativeTask("the narrative of a visit's service log"),
-  readReply: ({ text }) => ({ values: { narrative: text } }),
+  loadInput: loadShiftFacts,
+  async writeDraft(runTask) {
+    const narrative = await writeNarrative(
+      runTask,
+      "the narrative of a visit's service log",
+    );
+    return { values: { narrative }, prose: narrative };
+  },
 };

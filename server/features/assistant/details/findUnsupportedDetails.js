@@ -8,21 +8,23 @@ export const collectText = value =>
     ? Object.values(value).map(collectText).join('\n')
     : String(value ?? '');
 
-/** Returns the numbers, times, doses and names of `text` that `sources` lack. */
-export function findUnsupportedDetails(text, sources) {
+/**
+ * Returns the numbers, times, doses and names that `sources` lack, from `prose`
+ * and from the `answers` in a record's short fields.
+ */
+export function findUnsupportedDetails(prose, sources, answers = []) {
   const sourceText = collectText(sources);
   const knownWords = new Set(splitIntoWords(sourceText));
   const knownKeys = new Set(
-    findQuantities(sourceText).flatMap(({ keys, impliedKeys }) => [
-      ...keys,
-      ...impliedKeys,
-    ]),
+    findQuantities(sourceText).flatMap(quantity => quantity.keys),
   );
-  const quantities = findQuantities(text).filter(
-    ({ keys, isAmbiguous }) =>
-      !isAmbiguous && !keys.some(key => knownKeys.has(key)),
-  );
-  const names = findNames(text).filter(({ words }) =>
+  const quantities = [prose, ...answers]
+    .flatMap(findQuantities)
+    .filter(({ isSupportedBy }) => !isSupportedBy(knownKeys));
+  const names = [
+    ...findNames(prose),
+    ...answers.flatMap(findNamesInAnswer),
+  ].filter(({ words }) =>
     words.flatMap(splitIntoWords).some(word => !knownWords.has(word)),
   );
   return [...new Set([...quantities, ...names].map(detail => detail.text))];

@@ -41,3 +41,9 @@ export const findNames = text =>
       ? [{ text: title + nameWords.join(' '), words: nameWords }]
       : [];
   });
+
+/** An answer that is nothing but capitalized words is a name as a whole. */
+export const findNamesInAnswer = answer =>
+  answer.match(CAPITALIZED_RUN)?.[0] === answer && !answer.includes('.')
+    ? [{ text: answer, words: answer.split(' ') }]
+    : findNames(answer);

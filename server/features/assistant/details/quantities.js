@@ -52,7 +52,11 @@ const MERIDIEM = String.raw`\s?(?<meridiem>[ap])\.?\s?m\b`;
 const TIME = String.raw`(?<![\d:.])(?=\d\d?(?::\d\d|\s?[ap]\.?\s?m\b)|(?<=\b(?:at|las) )\d\d?(?!\d|[.,]\d|\s?mc?[gl]))(?<hour>\d\d?)(?::(?<minute>\d\d))?(?:${MERIDIEM})?`;
 const AMOUNT = String.raw`(?<digits>\d+(?:[.,]\d+)*|(?<!\S)\.\d+)|(?<!\p{L})(?<word>${[...numbersByWord.keys()].join('|')})(?!\p{L})`;
 const UNIT = String.raw`[\s-]?(?<unit>${[...unitsBySpelling.keys()].join('|')})s?(?!\p{L})`;
-const QUANTITY = new RegExp(`${TIME}|(?:${AMOUNT})(?:${UNIT})?`, 'giu');
+const SLASHED_PAIR = String.raw`(?<first>\d+)/(?<second>\d+)(?:/\d+)?`;
+const QUANTITY = new RegExp(
+  `${SLASHED_PAIR}|${TIME}|(?:${AMOUNT})(?:${UNIT})?`,
+  'giu',
+);
 
 /** A time with no AM or PM can mean either. */
 function listTimeKeys({ hour, minute = '00', meridiem }) {
@@ -73,22 +77,46 @@ function parseAmount({ digits, word }) {
   return Number.isNaN(amount) ? digits : String(amount);
 }
 
+function describeTime(groups) {
+  const keys = listTimeKeys(groups);
+  return { keys, isSupportedBy: known => keys.some(key => known.has(key)) };
+}
+
+/** A date or a blood pressure. A month may have been given by its name. */
+function describeSlashedPair({ first, second }) {
+  const keys = [first, second].map(digits => parseAmount({ digits }));
+  const isSupportedBy = known =>
+    known.has(keys[1]) && (first <= 12 || known.has(keys[0]));
+  return { keys, isSupportedBy };
+}
+
+function describeAmount(groups) {
+  const amount = parseAmount(groups);
+  if (groups.unit) {
+    const dose = `${amount} ${unitsBySpelling.get(toSearchText(groups.unit))}`;
+    return { keys: [dose, amount], isSupportedBy: known => known.has(dose) };
+  }
+  // "One", "una" and "medio" are more often grammar than counts.
+  const isGrammar = Boolean(groups.word) && amount <= 1;
+  return {
+    keys: [amount],
+    isSupportedBy: known => isGrammar || known.has(amount),
+  };
+}
+
+function describeQuantity(groups) {
+  if (groups.hour) {
+    return describeTime(groups);
+  }
+  return groups.first ? describeSlashedPair(groups) : describeAmount(groups);
+}
+
 /**
- * Returns `{ text, keys, impliedKeys }` for each quantity. Two agree if they share
- * one of `keys`. A dose also implies its bare number.
+ * Returns each quantity's `text`, the `keys` that it supports, and
+ * `isSupportedBy(knownKeys)`.
  */
 export const findQuantities = text =>
-  [...text.matchAll(QUANTITY)].map(({ 0: matchedText, groups }) => {
-    if (groups.hour) {
-      return { text: matchedText, keys: listTimeKeys(groups), impliedKeys: [] };
-    }
-    const amount = parseAmount(groups);
-    const unit = groups.unit && unitsBySpelling.get(toSearchText(groups.unit));
-    return {
-      text: matchedText,
-      keys: [unit ? `${amount} ${unit}` : amount],
-      impliedKeys: [amount],
-      // "One", "una" and "medio" are more often grammar than counts.
-      isAmbiguous: Boolean(groups.word) && !unit && amount <= 1,
-    };
-  });
+  [...text.matchAll(QUANTITY)].map(match => ({
+    text: match[0],
+    ...describeQuantity(match.groups),
+  }));

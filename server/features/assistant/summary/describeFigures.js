@@ -5,13 +5,13 @@ import {
   describeMood,
 } from '../../../../rules/goals.js';
 import { computeClientFigures } from '../../clientRecord/figures.js';
-import { getActorLocale } from '../getActorLocale.js';
+import { getLocale } from '../getLocale.js';
 
 export const DEFAULT_PERIOD_DAYS = 30;
 
 /** Returns `{ type, id, label, text }` for each goal and behavior, and for mood. */
 export async function describeFigures(context, clientId, period) {
-  const locale = getActorLocale(context);
+  const locale = getLocale(context);
   const { goals, behaviors, mood } = await computeClientFigures(
     context,
     clientId,

@@ -1,6 +1,14 @@
 import sortBy from 'lodash/sortBy.js';
 import { FieldError } from '../../../http/errors.js';
-import { createRangeFilter } from '../../../store/filters.js';
+import {
+  createDayRangeFilter,
+  createRangeFilter,
+} from '../../../store/filters.js';
+import {
+  findCompletedForms,
+  formTextFields,
+  writeFormText,
+} from '../filledForms.js';
 
 const MAX_RECORD_COUNT = 2000;
 
@@ -39,9 +47,26 @@ async function findSubmittedRecords({ store }, type, clientId, period) {
   }));
 }
 
+async function findFormRecords(context, clientId, period) {
+  const forms = await findCompletedForms(context, {
+    where: {
+      clientId,
+      voidedAt: null,
+      ...createDayRangeFilter(
+        'submittedAt',
+        period,
+        context.organization.timezone,
+      ),
+    },
+    fields: formTextFields,
+    limit: MAX_RECORD_COUNT + 1,
+  });
+  return forms.map(form => ({ ...form, text: writeFormText(context, form) }));
+}
+
 /** Returns the records that the caller may read, as `{ type, id, date, text }` by date. */
 export async function findPeriodRecords(context, clientId, period) {
-  const records = [];
+  const records = await findFormRecords(context, clientId, period);
   for (const type of Object.keys(proseLocations)) {
     records.push(
       ...(await findSubmittedRecords(context, type, clientId, period)),

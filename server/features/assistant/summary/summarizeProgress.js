@@ -2,7 +2,7 @@ import countBy from 'lodash/countBy.js';
 import { getRecentPeriod } from '../../../../rules/periods.js';
 import { createDateRangeSchema } from '../../../../rules/schemas/common.js';
 import { parseInput } from '../../../http/requestInput.js';
-import { getActorLocale } from '../getActorLocale.js';
+import { getLocale } from '../getLocale.js';
 import { DEFAULT_PERIOD_DAYS, describeFigures } from './describeFigures.js';
 import { createExcerptParts } from './excerptParts.js';
 import { findPeriodRecords } from './findPeriodRecords.js';
@@ -52,6 +52,6 @@ export async function summarizeProgress(context) {
   context.annotateAudit({ clientId });
   return {
     ...result,
-    summary: writeSummaryText(getActorLocale(context), result),
+    summary: writeSummaryText(getLocale(context), result),
   };
 }

@@ -33,3 +33,18 @@ export async function translateRecord(context) {
     ),
   };
 }
+
+/** Drafts a template's translation. It stores nothing, so no signer can see it yet. */
+export async function translateWording(context) {
+  const { texts, language } = context.body;
+  requireModel(context);
+  const translations = await translateTexts(
+    context.openModel(),
+    texts,
+    language,
+  );
+  return {
+    translations,
+    unsupportedDetails: findUnsupportedDetails(translations.join('\n'), texts),
+  };
+}
