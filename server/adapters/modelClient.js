@@ -43,7 +43,7 @@ function readContent({ status, data }) {
 /** Returns the `model` part, or null if `aiUrl` isn't set. */
 export function createModelClient(
   { aiUrl, aiModel, aiKey },
-  { timeoutMs = 180000, retryDelaysMs = [1000, 3000] } = {},
+  { defaultTimeoutMs = 180000, retryDelaysMs = [1000, 3000] } = {},
 ) {
   if (!aiUrl) {
     return null;
@@ -58,7 +58,7 @@ export function createModelClient(
     headers: aiKey ? { Authorization: `Bearer ${aiKey}` } : {},
   });
 
-  async function postOnce(body, signal) {
+  async function postOnce(body, { signal, timeoutMs = defaultTimeoutMs }) {
     const timeout = AbortSignal.timeout(timeoutMs);
     try {
       return await http.post(url, body, {
@@ -70,9 +70,9 @@ export function createModelClient(
     }
   }
 
-  async function postWithRetries(body, signal) {
+  async function postWithRetries(body, options) {
     for (const defaultDelayMs of retryDelaysMs) {
-      const response = await postOnce(body, signal);
+      const response = await postOnce(body, options);
       if (!BUSY_STATUSES.includes(response.status)) {
         return response;
       }
@@ -82,7 +82,7 @@ export function createModelClient(
       }
       await sleep(delayMs);
     }
-    return postOnce(body, signal);
+    return postOnce(body, options);
   }
 
   return {
@@ -90,9 +90,10 @@ export function createModelClient(
 
     /**
      * Resolves to the text of the reply, which should be JSON that fits `schema`.
-     * Rejects with a `ModelError`, or with the reason of `signal`.
+     * `options` are `{ signal, timeoutMs? }`. Rejects with a `ModelError`, or with
+     * the signal's reason.
      */
-    async complete({ messages, schemaName, schema, maxTokens, signal }) {
+    async complete({ messages, schemaName, schema, maxTokens, ...options }) {
       const body = {
         model: aiModel,
         messages,
@@ -103,7 +104,7 @@ export function createModelClient(
           json_schema: { name: schemaName, schema, strict: true },
         },
       };
-      return readContent(await postWithRetries(body, signal));
+      return readContent(await postWithRetries(body, options));
     },
   };
 }

@@ -10,11 +10,6 @@ export const useAssistantStatusQuery = createQueryHook(
   { isSaved: true },
 );
 
-export const useModelCheckQuery = createQueryHook('modelCheck', () => ({
-  url: '/ai/check',
-  timeout: 0,
-}));
-
 export const useQuestionPages = createPagedQueryHook('questions', clientId => ({
   url: '/ai/questions',
   params: { clientId, limit: 20 },

@@ -448,7 +448,7 @@ describeOnEachStore('the assistant', server => {
 
     test('a slow model times out', async () => {
       modelServer.script(NO_REPLY);
-      connectModel({ timeoutMs: 50 });
+      connectModel({ defaultTimeoutMs: 50 });
       expect((await generate()).body.code).toBe('model_timeout');
     });
 
@@ -620,8 +620,9 @@ describeOnEachStore('the assistant', server => {
     const listStatements = ({ parts }) =>
       parts.flatMap(part => part.statements);
 
-    const submitIncident = () =>
-      manager.ok.post('/incidents', {
+    const submitIncident = (reporter = manager, values = {}) =>
+      reporter.ok.post('/incidents', {
+        ...values,
         clientId: client.id,
         type: 'fall',
         severity: 'low',
@@ -667,6 +668,17 @@ describeOnEachStore('the assistant', server => {
         recordCounts: { incident: 0 },
         parts: [],
       });
+    });
+
+    test("an incident that involves a reviewer is shown, but isn't in the text to save", async () => {
+      await submitIncident(dsp, {
+        involvedStaff: [{ id: manager.id, displayName: manager.displayName }],
+      });
+      const result = await summarize(agency.admin);
+      expect(result.confidentialExcerpts).toMatchObject([
+        { text: 'Ana tripped on the rug.' },
+      ]);
+      expect(result.summary).not.toContain('tripped');
     });
 
     test('a statement with an invented quote is dropped', async () => {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useModelCheckQuery } from '../../api/assistantApi';
 import AppText from '../../components/common/AppText';
 import IconButton from '../../components/common/IconButton';
 import QueryState from '../../components/common/QueryState';
 import Row from '../../components/common/Row';
 import StatusPill from '../../components/common/StatusPill';
+import { useUncachedQuery } from '../../hooks/useUncachedQuery';
 import AssistantCard from './components/AssistantCard';
 
 const appearancesByStatus = {
@@ -15,7 +15,7 @@ const appearancesByStatus = {
 
 const ModelStatusCard = () => {
   const { t } = useTranslation();
-  const query = useModelCheckQuery();
+  const query = useUncachedQuery('/ai/check');
   return (
     <AssistantCard
       title={t('assistant.model.title')}

@@ -145,7 +145,7 @@ export async function answerQuestion(inquiry) {
     readIndexes,
     parseQuestion([question, ...terms], clientName),
   );
-  const passages = selectModelPassages(results);
+  const passages = selectModelPassages(results, question);
   const outcome =
     runTask && passages.length > 0
       ? await answerWithModel(inquiry, passages)

@@ -3,11 +3,15 @@ import { answerQuestion } from './answerQuestion.js';
 import { findSources, readIndexes } from './sources.js';
 
 const READING_TIMEOUT_MS = 8000;
+const MAX_AWAITED_PAGES = 3;
 const POLL_INTERVAL_MS = 250;
 
 const isBeingRead = source => source.textStatus === 'reading';
 
-/** Returns the current sources, after a short wait for any that are being read. */
+const isNearlyRead = source =>
+  isBeingRead(source) && source.pendingPageCount <= MAX_AWAITED_PAGES;
+
+/** Returns the current sources, after a short wait for any that are nearly read. */
 async function waitForSources({ transact, signal }, clientId) {
   const deadline = performance.now() + READING_TIMEOUT_MS;
   const findCurrentSources = async () =>
@@ -15,7 +19,7 @@ async function waitForSources({ transact, signal }, clientId) {
       source => source.isCurrent,
     );
   let sources = await findCurrentSources();
-  while (sources.some(isBeingRead) && performance.now() < deadline) {
+  while (sources.some(isNearlyRead) && performance.now() < deadline) {
     await sleep(POLL_INTERVAL_MS);
     signal.throwIfAborted();
     sources = await findCurrentSources();

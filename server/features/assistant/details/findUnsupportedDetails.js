@@ -1,5 +1,5 @@
 import { splitIntoWords } from '../search/words.js';
-import { findNames } from './names.js';
+import { findNames, findNamesInAnswer } from './names.js';
 import { findQuantities } from './quantities.js';
 
 /** Joins every string and number that a JSON `value` holds. */

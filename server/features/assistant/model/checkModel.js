@@ -7,6 +7,7 @@ const checkTask = {
   data: {},
   schema: z.object({ ok: z.boolean() }),
   maxTokens: 100,
+  timeoutMs: 20000,
 };
 
 /** Sends a real task, since a server can be up while its model is missing. */

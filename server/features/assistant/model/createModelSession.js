@@ -22,7 +22,7 @@ function parseReply(content, schema) {
 /**
  * Returns `runTask(task)`, which resolves to the model's checked reply. A task has:
  *
- * - `name`, `instructions`, and the `data` to work on.
+ * - `name`, `instructions`, the `data` to work on, and optionally `timeoutMs`.
  * - `schema`: the zod schema of the reply, and `maxTokens` for its length.
  * - `language` and `getProse(reply)`, if that prose must be in that language.
  *
@@ -52,6 +52,7 @@ export function createModelSession(model, { client, signal }) {
       schemaName: name,
       schema: jsonSchema,
       maxTokens,
+      timeoutMs: task.timeoutMs,
       signal,
     });
     const reply = parseReply(content, schema);

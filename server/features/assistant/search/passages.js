@@ -4,7 +4,7 @@ const MAX_QUOTE_COUNT = 3;
 const MAX_QUOTE_LENGTH = 500;
 const MIN_SCORE_RATIO = 0.4;
 // About 2,300 tokens, which leaves room for the reply in a context of 4,096.
-const PASSAGE_BUDGET_BYTES = 8800;
+const PROMPT_BUDGET_BYTES = 8800;
 
 const sliceSentences = ({ text, starts, ends }, first, last) =>
   reflowText(text.slice(starts[first], ends[last]));
@@ -56,10 +56,13 @@ export function quoteClosestPassages(results) {
 }
 
 /** Returns what a model reads: `{ documentId, page, text }`, with `date` and `pageText`. */
-export const selectModelPassages = results =>
-  results.map(result => ({
+export function selectModelPassages(results, question) {
+  const maxBytes =
+    (PROMPT_BUDGET_BYTES - Buffer.byteLength(question)) / results.length;
+  return results.map(result => ({
     ...locateResult(result),
     date: result.source.date,
-    text: widenWindow(result, PASSAGE_BUDGET_BYTES / results.length),
+    text: widenWindow(result, maxBytes),
     pageText: result.page.text,
   }));
+}

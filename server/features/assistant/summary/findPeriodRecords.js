@@ -21,6 +21,7 @@ export const proseLocations = {
 
 // A summary of summaries would count the same events twice.
 const extraFilters = { caseNote: { type: 'case_note' } };
+const extraFields = { incident: ['excludedStaffIds'] };
 
 async function findSubmittedRecords({ store }, type, clientId, period) {
   const { table, textFields } = proseLocations[type];
@@ -32,7 +33,7 @@ async function findSubmittedRecords({ store }, type, clientId, period) {
       ...createRangeFilter('serviceDate', period),
       ...extraFilters[type],
     },
-    fields: ['serviceDate', ...textFields],
+    fields: ['serviceDate', ...textFields, ...(extraFields[type] ?? [])],
     sort: 'serviceDate',
     limit: MAX_RECORD_COUNT + 1,
   });
@@ -40,6 +41,7 @@ async function findSubmittedRecords({ store }, type, clientId, period) {
     type,
     id: record.id,
     date: record.serviceDate,
+    isConfidential: record.excludedStaffIds?.length > 0,
     text: textFields
       .map(field => record[field])
       .join('\n')
@@ -64,7 +66,11 @@ async function findFormRecords(context, clientId, period) {
   return forms.map(form => ({ ...form, text: writeFormText(context, form) }));
 }
 
-/** Returns the records that the caller may read, as `{ type, id, date, text }` by date. */
+/**
+ * Returns the records that the caller may read, by date, as
+ * `{ type, id, date, text }`. An incident that is kept from someone whom it
+ * involves `isConfidential`.
+ */
 export async function findPeriodRecords(context, clientId, period) {
   const records = await findFormRecords(context, clientId, period);
   for (const type of Object.keys(proseLocations)) {

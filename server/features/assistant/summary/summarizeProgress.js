@@ -1,10 +1,11 @@
 import countBy from 'lodash/countBy.js';
+import partition from 'lodash/partition.js';
 import { getRecentPeriod } from '../../../../rules/periods.js';
 import { createDateRangeSchema } from '../../../../rules/schemas/common.js';
 import { parseInput } from '../../../http/requestInput.js';
 import { getLocale } from '../getLocale.js';
 import { DEFAULT_PERIOD_DAYS, describeFigures } from './describeFigures.js';
-import { createExcerptParts } from './excerptParts.js';
+import { createExcerpt, createExcerptParts } from './excerptParts.js';
 import { findPeriodRecords } from './findPeriodRecords.js';
 import { writeParts } from './writeParts.js';
 import { writeSummaryText } from './writeSummaryText.js';
@@ -31,7 +32,12 @@ export async function summarizeProgress(context) {
   const { client, figures, records } = await transact(each =>
     loadInput(each, clientId, period),
   );
-  const writtenRecords = records.filter(record => record.text);
+  // Every reviewer can read a saved summary, so these stay out of its text.
+  const [confidentialRecords, sharedRecords] = partition(
+    records,
+    'isConfidential',
+  );
+  const writtenRecords = sharedRecords.filter(record => record.text);
   const runTask = openModel(client);
   const parts = runTask
     ? await writeParts(writtenRecords, {
@@ -45,9 +51,12 @@ export async function summarizeProgress(context) {
     clientId,
     language,
     usedModel: Boolean(runTask),
-    recordCounts: { ...NO_RECORDS, ...countBy(records, 'type') },
+    recordCounts: { ...NO_RECORDS, ...countBy(sharedRecords, 'type') },
     figures,
     parts,
+    confidentialExcerpts: confidentialRecords
+      .filter(record => record.text)
+      .map(createExcerpt),
   };
   context.annotateAudit({ clientId });
   return {

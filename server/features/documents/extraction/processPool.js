@@ -1,6 +1,7 @@
 // Uploaded files are parsed in child processes. Unlike a worker thread, a
 // process can be capped in native memory, and can crash without the server.
 import { fork } from 'node:child_process';
+import noop from 'lodash/noop.js';
 
 const CHILD_MODULE = new URL('childProcess.js', import.meta.url);
 const IDLE_TIMEOUT_MS = 10000;
@@ -29,12 +30,14 @@ function sendTask(child, task, timeoutMs) {
         ? reject(new Error(`Extraction process received ${signal}`))
         : resolve({ result: { problem: 'too_complex' }, isReusable: false }),
     );
-    child.send(task);
+    // A failed send means that the child has ended, which 'exit' reports.
+    child.send(task, noop);
   }).finally(() => {
     clearTimeout(timer);
     ['message', 'error', 'exit'].forEach(name =>
       child.removeAllListeners(name),
     );
+    child.on('error', noop);
   });
 }
 

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/common/Button';
+import { useDownload } from '../../../hooks/useDownload';
 import { useDraftActions } from '../../../hooks/useDraftActions';
 import { useFlushRecord } from '../../../hooks/useFlushRecord';
 import { serviceLogType } from '../../serviceLogs/serviceLogType';
@@ -7,6 +9,7 @@ import DraftTool from './DraftTool';
 const ServiceLogTool = ({ log, form }) => {
   const { t } = useTranslation();
   const { updateDraft } = useDraftActions(serviceLogType);
+  const download = useDownload();
   const flushRecord = useFlushRecord();
 
   async function sendChanges() {
@@ -14,14 +17,29 @@ const ServiceLogTool = ({ log, form }) => {
     await flushRecord(log.id);
   }
 
+  async function exportDraft() {
+    await sendChanges();
+    await download({ url: `${serviceLogType.path}/${log.id}/pdf` });
+  }
+
   return (
-    <DraftTool
-      type="service_log"
-      record={log}
-      placeholder={t('assistant.compose.logPlaceholder')}
-      getTypedText={() => form.getValues('narrative')}
-      sendChanges={sendChanges}
-    />
+    <>
+      <DraftTool
+        type="service_log"
+        record={log}
+        placeholder={t('assistant.compose.logPlaceholder')}
+        getTypedText={() => form.getValues('narrative')}
+        sendChanges={sendChanges}
+      />
+      {log.aiGenerated && (
+        <Button
+          variant="secondary"
+          icon="file-pdf-box"
+          label={t('common.exportPdf')}
+          onPress={exportDraft}
+        />
+      )}
+    </>
   );
 };
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
@@ -7,16 +8,25 @@ import StatTile from '../../../components/common/StatTile';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { usePermission } from '../../../hooks/useProfile';
 import FigureRow from './FigureRow';
+import StatementList from './StatementList';
 import SummaryActions from './SummaryActions';
 import SummaryPart from './SummaryPart';
 
 const SummaryResult = ({ result }) => {
-  const { clientId, from, to, recordCounts, figures, parts } = result;
+  const {
+    clientId,
+    from,
+    to,
+    recordCounts,
+    figures,
+    parts,
+    confidentialExcerpts,
+  } = result;
   const { t } = useTranslation();
   const format = useFormatter();
   const canSave = usePermission(['work-record', 'record-review']);
 
-  if (figures.length + parts.length === 0) {
+  if (figures.length + parts.length + confidentialExcerpts.length === 0) {
     return (
       <EmptyState
         icon="calendar-blank-outline"
@@ -49,6 +59,18 @@ const SummaryResult = ({ result }) => {
       </Card>
       {!result.usedModel && (
         <Banner message={t('assistant.summary.excerptsOnly')} />
+      )}
+      {confidentialExcerpts.length > 0 && (
+        <Card
+          icon="eye-off-outline"
+          tone="caution"
+          title={t('assistant.summary.confidential')}
+        >
+          <AppText variant="caption">
+            {t('assistant.summary.confidentialHint')}
+          </AppText>
+          <StatementList statements={confidentialExcerpts} />
+        </Card>
       )}
       {parts.map((part, index) => (
         <SummaryPart key={index} part={part} />

@@ -2,12 +2,12 @@ import { Suspense, useState } from 'react';
 import LoadingState from '../../../components/common/LoadingState';
 import QueryState from '../../../components/common/QueryState';
 import { useDevice } from '../../../device/useDevice';
-import { usePdfBytes } from '../usePdfBytes';
+import { useUncachedQuery } from '../../../hooks/useUncachedQuery';
 import UnviewableState from './UnviewableState';
 
 const DocumentPages = ({ documentId, initialPage, onPageChange }) => {
   const { PdfView } = useDevice();
-  const query = usePdfBytes(documentId);
+  const query = useUncachedQuery(`/documents/${documentId}/pdf`, 'arraybuffer');
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {

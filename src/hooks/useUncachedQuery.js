@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useWorkspace } from './useWorkspace';
 
-const DOWNLOAD_TIMEOUT_MS = 5 * 60 * 1000;
+const TIMEOUT_MS = 5 * 60 * 1000;
 
-/** A query for a document as a PDF. The bytes stay out of the shared cache. */
-export function usePdfBytes(documentId) {
+/**
+ * A query outside the shared cache, for a large reply or a slow one. A pending
+ * cached query would delay every other's refresh.
+ */
+export function useUncachedQuery(url, responseType = 'json') {
   const { http } = useWorkspace();
   const [attemptCount, setAttemptCount] = useState(1);
   const [result, setResult] = useState({});
@@ -13,9 +16,9 @@ export function usePdfBytes(documentId) {
     const controller = new AbortController();
     http
       .request({
-        url: `/documents/${documentId}/pdf`,
-        responseType: 'arraybuffer',
-        timeout: DOWNLOAD_TIMEOUT_MS,
+        url,
+        responseType,
+        timeout: TIMEOUT_MS,
         signal: controller.signal,
       })
       .then(
@@ -23,7 +26,7 @@ export function usePdfBytes(documentId) {
         error => error.code !== 'cancelled' && setResult({ error }),
       );
     return () => controller.abort();
-  }, [http, documentId, attemptCount]);
+  }, [http, url, responseType, attemptCount]);
 
   function refetch() {
     setResult({});
