@@ -2,7 +2,7 @@
 // groupSize }`. A `line` is the part of a visit on one date of service.
 import { createDaySplitter, toSpan } from '../daySpans.js';
 import { createCoverageFinder, findRate } from './coverage.js';
-import { countBillingUnits, isCountedByDate } from './units.js';
+import { countBillingUnits, DEFAULT_UNIT, isCountedByDate } from './units.js';
 
 const EMPTY_TALLY = { minutes: 0, units: 0 };
 
@@ -32,7 +32,7 @@ function describeLine(visit, day, { authorization, payer, terms }) {
     authorizationId: authorization?.id ?? null,
     serviceDate: day.date,
     minutes: day.minutes,
-    unit: terms?.unit ?? 'quarter_hour',
+    unit: terms?.unit ?? DEFAULT_UNIT,
     rounding: payer?.rounding ?? 'per_visit',
     procedureCode: terms?.procedureCode ?? null,
     modifiers: [...(terms?.modifiers ?? []), rate?.modifier]

@@ -1,8 +1,10 @@
 // A `method` is `{ unit, rounding }`: a service's unit and its payer's rounding.
 import sumBy from 'lodash/sumBy.js';
+import { MINUTES_PER_DAY } from '../time.js';
 import { countUnits } from '../units.js';
 
 export const billingUnits = ['quarter_hour', 'hour', 'day'];
+export const DEFAULT_UNIT = 'quarter_hour';
 export const roundingRules = ['per_visit', 'daily_total', 'whole_units'];
 
 const unitMinutes = { quarter_hour: 15, hour: 60 };
@@ -29,3 +31,12 @@ export const countVisitUnits = (days, method) =>
   isCountedByDate(method)
     ? sumBy(days, day => countBillingUnits(day.minutes, method))
     : countBillingUnits(sumBy(days, 'minutes'), method);
+
+/** Returns an upper bound on the units of `count` visits of `minutes` in all. */
+export function getMaxUnits({ count, minutes }, unit) {
+  const maxDateCount = 2 * count + Math.floor(minutes / MINUTES_PER_DAY);
+  // Rounding adds less than a unit for each date of each visit.
+  return unit === 'day'
+    ? maxDateCount
+    : Math.ceil(minutes / unitMinutes[unit]) + maxDateCount;
+}

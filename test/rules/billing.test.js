@@ -14,7 +14,11 @@ import {
   suggestNextPeriod,
 } from '../../rules/billing/periods.js';
 import { addToTotals, createTotals } from '../../rules/billing/totals.js';
-import { billingUnits, roundingRules } from '../../rules/billing/units.js';
+import {
+  billingUnits,
+  getMaxUnits,
+  roundingRules,
+} from '../../rules/billing/units.js';
 import { addMinutes, countMinutes, toInstant } from '../../rules/time.js';
 import { countUnits } from '../../rules/units.js';
 
@@ -58,6 +62,24 @@ function billVisits(visits, terms) {
 const anyVisit = fc
   .tuple(fc.nat(4000), fc.nat(2000), fc.constantFrom('ana', 'marcus'))
   .map(values => buildVisit(...values));
+
+const anyTerms = fc.record({
+  unit: fc.constantFrom(...billingUnits),
+  rounding: fc.constantFrom(...roundingRules),
+  cents: fc.integer({ min: 1, max: 1000000 }),
+});
+
+test('visits never have more units than their upper bound', () => {
+  fc.assert(
+    fc.property(fc.array(anyVisit), anyTerms, (visits, terms) => {
+      const lines = billVisits(visits, terms);
+      const sums = { count: visits.length, minutes: sumBy(lines, 'minutes') };
+      expect(sumBy(lines, 'units')).toBeLessThanOrEqual(
+        getMaxUnits(sums, terms.unit),
+      );
+    }),
+  );
+});
 
 test('the night when the clocks go back is 8 units on the first day and 28 on the second', () => {
   expect(billVisits([buildVisit(22 * 60, 540)])).toMatchObject([
@@ -112,11 +134,6 @@ test("a daily total rounds each client's day once, in any order of visits", () =
 });
 
 test('lines add up to the total and to each kind of subtotal, in whole cents', () => {
-  const anyTerms = fc.record({
-    unit: fc.constantFrom(...billingUnits),
-    rounding: fc.constantFrom(...roundingRules),
-    cents: fc.integer({ min: 1, max: 1000000 }),
-  });
   fc.assert(
     fc.property(fc.array(anyVisit), anyTerms, (visits, terms) => {
       const lines = billVisits(visits, terms);

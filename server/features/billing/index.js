@@ -1,7 +1,7 @@
 import { authorizationReadPermissions } from '../../../rules/billing/authorizations.js';
 import { adjustmentRoutes } from './adjustments.js';
+import { findAtRiskIds } from './authorizations/atRisk.js';
 import { authorizationRoutes } from './authorizations/routes.js';
-import { findAuthorizationsAtRisk } from './authorizations/usage.js';
 import { holdReleaseRoutes } from './cycles/holdReleases.js';
 import { cycleRoutes } from './cycles/routes.js';
 import { cycleTables } from './cycles/tables.js';
@@ -31,7 +31,7 @@ export default {
     },
     authorizationsAtRisk: {
       permission: authorizationReadPermissions,
-      count: async context => (await findAuthorizationsAtRisk(context)).length,
+      count: async context => (await findAtRiskIds(context)).length,
     },
   },
 };

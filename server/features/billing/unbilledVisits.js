@@ -72,7 +72,13 @@ export const createNearbyShiftFilter = ({ organization }, range) =>
     organization.timezone,
   );
 
-async function* readShiftBatches(context, { dates, carriedVisits }, filter) {
+const createDatesFilter = (context, { dates, to }) => ({
+  ...createNearbyShiftFilter(context, { from: dates[0] ?? to, to }),
+  serviceDate: { in: dates },
+});
+
+async function* readShiftBatches(context, selection, filter) {
+  const { dates, carriedVisits } = selection;
   const readShifts = (where, after) =>
     context.orgStore.shifts.findAll({
       where: { ...tookPlace, ...filter, ...where },
@@ -87,12 +93,8 @@ async function* readShiftBatches(context, { dates, carriedVisits }, filter) {
   let after;
   let hasMore = dates.length > 0;
   while (hasMore) {
-    const range = { from: dates[0], to: dates.at(-1) };
     const shifts = await readShifts(
-      {
-        ...createNearbyShiftFilter(context, range),
-        serviceDate: { in: dates },
-      },
+      createDatesFilter(context, selection),
       after,
     );
     yield shifts;
@@ -127,4 +129,23 @@ export async function* readUnbilledVisits(context, selection, filter = {}) {
       .filter(isUnbilled)
       .map(shift => ({ ...shift, groupSize: groupSizes[shift.groupId] ?? 1 }));
   }
+}
+
+/**
+ * Returns rows of `{ clientId, serviceId, count, minutes }` that cover every
+ * shift of the selection, billed and voided ones included.
+ */
+export async function sumSelectedVisits(context, selection, filter) {
+  const sumShifts = where =>
+    context.orgStore.shifts.aggregate({
+      where: { ...filter, ...where, minutes: { gt: 0 } },
+      groupBy: ['clientId', 'serviceId'],
+      sum: ['minutes'],
+    });
+  return [
+    ...(await sumShifts({
+      id: { in: selection.carriedVisits.map(visit => visit.id) },
+    })),
+    ...(await sumShifts(createDatesFilter(context, selection))),
+  ];
 }

@@ -10,9 +10,9 @@ import { ConflictError } from '../../../http/errors.js';
 import { createSearchFilter } from '../../../store/filters.js';
 import { createClientNameFilter } from '../../clients/queries.js';
 import { acquireBillingLock } from '../lockedPeriods.js';
-import { toOffsetPage } from '../offsetPages.js';
 import { extractValidChanges } from '../setup/validChanges.js';
-import { addFullUsage, findAuthorizationsAtRisk } from './usage.js';
+import { findAtRiskIds } from './atRisk.js';
+import { addFullUsage } from './usage.js';
 
 async function readPage(context) {
   const { store, orgStore, query, today } = context;
@@ -21,8 +21,9 @@ async function readPage(context) {
     await createClientNameFilter(orgStore, query.q),
   ];
   if (query.view === 'attention') {
-    const atRisk = await findAuthorizationsAtRisk(context, { and: filters });
-    return toOffsetPage(atRisk, query);
+    filters.push({
+      id: { in: await findAtRiskIds(context, { and: filters }) },
+    });
   }
   const endDate = { current: { gte: today }, ended: { lt: today } }[query.view];
   return store.authorizations.list({

@@ -2,10 +2,7 @@ import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
-import {
-  getAuthorizationUsage,
-  needsAttention,
-} from '../../../../rules/billing/authorizations.js';
+import { getAuthorizationUsage } from '../../../../rules/billing/authorizations.js';
 import { limits } from '../../../../rules/limits.js';
 import { listDates } from '../../../../rules/occurrences.js';
 import { addDays } from '../../../../rules/time.js';
@@ -17,14 +14,18 @@ import { readUnbilledVisits, selectVisits } from '../unbilledVisits.js';
 const listClientIds = authorizations =>
   uniq(authorizations.map(each => each.clientId));
 
+export const createClientFilter = authorizations => ({
+  clientId: { in: listClientIds(authorizations) },
+});
+
 function recordVisits(ledger, visits) {
   for (const visit of visits) {
     ledger.recordLines(ledger.priceVisit(visit).map(part => part.line));
   }
 }
 
-/** Loads a ledger with every visit under `authorizations`, billed or not. */
-export async function loadUsedUnits(context, authorizations) {
+/** Loads a ledger with the billed units, and the `selection` of unbilled visits. */
+export async function loadBilledUnits(context, authorizations) {
   // The day before the first start may have a visit that runs past midnight.
   const from = addDays(min(authorizations.map(each => each.startDate)), -1);
   const lastEndDate = max(authorizations.map(each => each.endDate));
@@ -32,12 +33,26 @@ export async function loadUsedUnits(context, authorizations) {
   const isLocked = await loadLockedDates(context);
   const openDates = listDates(from, to).filter(date => !isLocked(date));
   const selection = await selectVisits(context, openDates, { from, to });
-  const filter = { clientId: { in: listClientIds(authorizations) } };
-  const { ledger, setup } = await loadLedger(context, selection, filter);
+  const filter = createClientFilter(authorizations);
+  return { ...(await loadLedger(context, selection, filter)), selection };
+}
+
+export async function recordUnbilledVisits(
+  context,
+  { ledger, selection },
+  authorizations,
+) {
+  const filter = createClientFilter(authorizations);
   for await (const visits of readUnbilledVisits(context, selection, filter)) {
     recordVisits(ledger, visits);
   }
-  return { ledger, setup };
+}
+
+/** Loads a ledger with every visit under `authorizations`, billed or not. */
+export async function loadUsedUnits(context, authorizations) {
+  const units = await loadBilledUnits(context, authorizations);
+  await recordUnbilledVisits(context, units, authorizations);
+  return units;
 }
 
 /** Returns the occurrences from today to the last end date, for a year at most. */
@@ -68,22 +83,22 @@ export function recordPlannedVisits({ now }, ledger, occurrences) {
   recordVisits(ledger, uniqBy(visits, 'id'));
 }
 
-function addUsage({ today }, { ledger, setup }, authorizations) {
+/** Returns `getUsage(authorization, usedUnits)`, which knows of renewals in `setup`. */
+export function createUsageReader({ today }, setup) {
   const getKey = ({ clientId, serviceId }, date) => clientId + serviceId + date;
   const startKeys = new Set(
     setup.authorizations.map(each => getKey(each, each.startDate)),
   );
-  return authorizations.map(authorization => {
+  return function getUsage(authorization, usedUnits) {
     const isRenewed = startKeys.has(
       getKey(authorization, addDays(authorization.endDate, 1)),
     );
-    const usage = getAuthorizationUsage(
+    return getAuthorizationUsage(
       { ...authorization, isRenewed },
-      ledger.getUsedUnits(authorization.id),
+      usedUnits,
       today,
     );
-    return { ...authorization, ...usage };
-  });
+  };
 }
 
 /** Adds `usedUnits`, `scheduledUnits`, `leftUnits`, `runOutDate` and `status`. */
@@ -92,25 +107,15 @@ export async function addFullUsage(context, authorizations) {
     return [];
   }
   const { ledger, setup } = await loadUsedUnits(context, authorizations);
-  const withUsage = addUsage(context, { ledger, setup }, authorizations);
+  const getUsage = createUsageReader(context, setup);
+  const withUsage = authorizations.map(each => ({
+    ...each,
+    ...getUsage(each, ledger.getUsedUnits(each.id)),
+  }));
   const occurrences = await findPlannedOccurrences(context, authorizations);
   recordPlannedVisits(context, ledger, occurrences);
   return withUsage.map(each => ({
     ...each,
     scheduledUnits: ledger.getUsedUnits(each.id) - each.usedUnits,
   }));
-}
-
-/** Returns the caller's current authorizations that are about to run out or expire. */
-export async function findAuthorizationsAtRisk(context, filter) {
-  const { store, today } = context;
-  const authorizations = await store.authorizations.findAll({
-    where: { ...filter, startDate: { lte: today }, endDate: { gte: today } },
-    sort: 'endDate',
-  });
-  if (authorizations.length === 0) {
-    return [];
-  }
-  const usedUnits = await loadUsedUnits(context, authorizations);
-  return addUsage(context, usedUnits, authorizations).filter(needsAttention);
 }
