@@ -114,11 +114,19 @@ function wrapInEnvelope({ payer, controlNumber, date, time }, transaction) {
 /**
  * Starts one payer's file. `profile` and `payer` have passed their schemas,
  * `controlNumber` is unique in the organization, and `date` (`YYYY-MM-DD`) and
- * `time` (`HH:mm`) are those of the export.
+ * `time` (`HH:mm`) are those of the export. A corrected file passes the
+ * `claimSeries` of the file that it replaces, so that its claims keep their ids.
  */
-export function createClaimFile({ date, time, ...parties }) {
+export function createClaimFile({
+  date,
+  time,
+  controlNumber,
+  claimSeries = controlNumber,
+  ...parties
+}) {
   const interchange = {
     ...parties,
+    controlNumber,
     date: toX12Date(date),
     time: time.replace(':', ''),
   };
@@ -144,7 +152,7 @@ export function createClaimFile({ date, time, ...parties }) {
         appendSegments(buildSubscriber(interchange, subscriber, levelCount));
       }
       claimCount += 1;
-      const claimId = `K${interchange.controlNumber}C${claimCount}`;
+      const claimId = `K${claimSeries}C${claimCount}`;
       appendSegments(buildClaim(claimId, claim, subscriber));
       return claimId;
     },

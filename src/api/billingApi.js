@@ -39,6 +39,16 @@ export const useCycleAction = createMutationHook(
   }),
 );
 
+export const useReplaceClaimFile = createMutationHook(
+  'replaceClaimFile',
+  ({ id, ...data }) => ({
+    method: 'POST',
+    url: `/billing-files/${id}/replace`,
+    data,
+    timeout: CYCLE_TIMEOUT_MS,
+  }),
+);
+
 export const useAdjustmentPages = createListHook(
   'billingAdjustments',
   '/billing-adjustments',

@@ -5,9 +5,14 @@ import { payerIdFields } from '../../../../rules/schemas/billingSetup.js';
 import { toLocalTime } from '../../../../rules/time.js';
 import { ConflictError } from '../../../http/errors.js';
 
-/** Collects a cycle's claims into one 837P for each payer. */
-export async function createClaimExport(context, { payers, authorizations }) {
+/**
+ * Collects a cycle's claims into one 837P for each payer. For a corrected file,
+ * `replacedSeries` is the `claimSeries` of the file that it replaces.
+ */
+export async function createClaimExport(context, lookups, replacedSeries) {
   const { store, organization, today, now } = context;
+  const { payers, authorizations } = lookups;
+  await store.acquireLock('claim-control-numbers');
   const profile = await store.billingProfiles.find({});
   const earlierFileCount = await store.billingFiles.count({ format: '837p' });
   const batches = new Map();
@@ -19,14 +24,25 @@ export async function createClaimExport(context, { payers, authorizations }) {
     if (!payerIdFields.every(field => payer[field])) {
       throw new ConflictError('payer_ids_missing', { name: payer.name });
     }
+    const controlNumber = earlierFileCount + batches.size + 1;
+    const claimSeries = replacedSeries ?? controlNumber;
     const file = createClaimFile({
       profile,
       payer,
-      controlNumber: earlierFileCount + batches.size + 1,
+      controlNumber,
+      claimSeries,
       date: today,
       time: toLocalTime(now, organization.timezone),
     });
-    const batch = { payer, file, claimCount: 0, amountCents: 0 };
+    const batch = {
+      payer,
+      file,
+      nameSuffix: replacedSeries ? `-corrected-${controlNumber}` : '',
+      claimSeries,
+      clientIds: new Set(),
+      claimCount: 0,
+      amountCents: 0,
+    };
     batches.set(payer.id, batch);
     return batch;
   }
@@ -48,6 +64,7 @@ export async function createClaimExport(context, { payers, authorizations }) {
           ...claim,
           authorizationNumber: authorizations[claim.authorizationId]?.number,
         });
+        batch.clientIds.add(client.id);
         batch.claimCount += 1;
         batch.amountCents += claim.amountCents;
         claim.serviceLines
@@ -57,12 +74,13 @@ export async function createClaimExport(context, { payers, authorizations }) {
       return claimIds;
     },
 
-    listFiles: periodName =>
-      [...batches.values()].map(({ payer, file, ...totals }) => ({
-        ...totals,
+    listFiles: ({ periodStart, periodEnd }) =>
+      [...batches.values()].map(({ payer, file, nameSuffix, ...values }) => ({
+        ...values,
+        clientIds: [...values.clientIds],
         payerId: payer.id,
         format: '837p',
-        fileName: `837p-${kebabCase(payer.name)}-${periodName}.txt`,
+        fileName: `837p-${kebabCase(payer.name)}-${periodStart}-${periodEnd}${nameSuffix}.txt`,
         bytes: Buffer.from(file.toText()),
       })),
   };

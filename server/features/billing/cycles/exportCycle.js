@@ -1,7 +1,5 @@
 // The files are made once and stored, so that a later download has the same
 // bytes whatever has changed since.
-import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import { toTestCopy } from '../../../../rules/billing/claimFile.js';
 import { toDollarText } from '../../../../rules/billing/money.js';
@@ -12,10 +10,9 @@ import {
   writeEncryptedFile,
 } from '../../../store/encryptedFiles.js';
 import { createClaimExport } from './claimExport.js';
+import { readClientLines } from './clientLines.js';
 import { requireCycleStatus, updateCycle } from './lockCycle.js';
 import { readClaimClients } from './subscribers.js';
-
-const CLIENTS_PER_BATCH = 50;
 
 const contentTypes = {
   csv: 'text/csv; charset=utf-8',
@@ -40,29 +37,6 @@ const csvColumns = {
   visit_id: ({ line }) => line.shiftId,
 };
 
-/** Yields `{ client, lines }` for each client of `cycle`, in name order. */
-async function* readClientLines(context, cycle) {
-  const { orgStore } = context;
-  const billedClients = await orgStore.billingLines.aggregate({
-    where: { cycleId: cycle.id },
-    groupBy: ['clientId'],
-  });
-  const clients = await readClaimClients(
-    context,
-    billedClients.map(row => row.clientId),
-  );
-  for (const batch of chunk(clients, CLIENTS_PER_BATCH)) {
-    const lines = await orgStore.billingLines.findAll({
-      where: { cycleId: cycle.id, clientId: { in: batch.map(({ id }) => id) } },
-      sort: 'serviceDate',
-    });
-    const linesByClient = groupBy(lines, 'clientId');
-    for (const client of batch) {
-      yield { client, lines: linesByClient[client.id] };
-    }
-  }
-}
-
 /** Yields the CSV's rows, and adds each client's claims to `claims` on the way. */
 async function* generateCsvRows(clientLines, claims, lookups) {
   yield Object.keys(csvColumns);
@@ -82,42 +56,52 @@ async function* generateCsvRows(clientLines, claims, lookups) {
   }
 }
 
-async function buildFiles(context, cycle) {
-  const { store } = context;
+export async function readLookups({ store }) {
   const readById = async (repository, fields) =>
     keyBy(await repository.findAll({ fields }), 'id');
-  const lookups = {
+  return {
     payers: await readById(store.payers),
     services: await readById(store.services),
     authorizations: await readById(store.authorizations, ['number']),
   };
+}
+
+async function buildFiles(context, cycle) {
+  const filter = { cycleId: cycle.id };
+  const billedClients = await context.orgStore.billingLines.aggregate({
+    where: filter,
+    groupBy: ['clientId'],
+  });
+  const clients = await readClaimClients(
+    context,
+    billedClients.map(row => row.clientId),
+  );
+  const lookups = await readLookups(context);
   const claims = await createClaimExport(context, lookups);
-  const periodName = `${cycle.periodStart}-${cycle.periodEnd}`;
   const { fileName, body } = createCsvStreamResponse(
-    `billing-${periodName}.csv`,
-    generateCsvRows(readClientLines(context, cycle), claims, lookups),
+    `billing-${cycle.periodStart}-${cycle.periodEnd}.csv`,
+    generateCsvRows(readClientLines(context, clients, filter), claims, lookups),
   );
   const bytes = Buffer.concat(await body.toArray());
   return [
     { format: 'csv', fileName, bytes, amountCents: cycle.totalCents },
-    ...claims.listFiles(periodName),
+    ...claims.listFiles(cycle),
   ];
 }
 
+export async function saveFile({ store, runtime }, cycle, { bytes, ...file }) {
+  const storagePath = await writeEncryptedFile(runtime, store.orgId, bytes);
+  return store.billingFiles.insert({ ...file, cycleId: cycle.id, storagePath });
+}
+
 export async function exportCycle(context) {
-  const { store, runtime, record: cycle } = context;
+  const { record: cycle } = context;
   if (cycle.status === 'exported') {
     return cycle;
   }
   requireCycleStatus(cycle, 'locked');
-  await store.acquireLock('claim-control-numbers');
-  for (const { bytes, ...file } of await buildFiles(context, cycle)) {
-    const storagePath = await writeEncryptedFile(runtime, store.orgId, bytes);
-    await store.billingFiles.insert({
-      ...file,
-      cycleId: cycle.id,
-      storagePath,
-    });
+  for (const file of await buildFiles(context, cycle)) {
+    await saveFile(context, cycle, file);
   }
   return updateCycle(context, { status: 'exported' }, { action: 'export' });
 }

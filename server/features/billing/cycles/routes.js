@@ -14,6 +14,7 @@ import { downloadBillingFile, exportCycle } from './exportCycle.js';
 import { listCycleVisits } from './listVisits.js';
 import { lockCycle, requireCycleStatus, unlockCycle } from './lockCycle.js';
 import { presentCycle } from './presentCycle.js';
+import { replaceClaimFile } from './replaceClaimFile.js';
 
 const cycleType = {
   name: 'billingCycle',
@@ -105,6 +106,17 @@ export const cycleRoutes = [
     query: billingFileQuerySchema,
     audit: 'billingCycle.download',
     handler: downloadBillingFile,
+  },
+  {
+    method: 'POST',
+    url: '/billing-files/:id/replace',
+    summary:
+      'Issue a corrected 837P for one that its payer refused, with a reason',
+    table: 'billingFiles',
+    status: 201,
+    body: reasonBodySchema,
+    audit: 'billingCycle.replaceFile',
+    handler: replaceClaimFile,
   },
 ].map(route => ({
   permission: 'billing-manage',

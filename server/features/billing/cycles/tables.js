@@ -122,6 +122,10 @@ const billingFilesTable = defineTable({
     fileName: required('text'),
     storagePath: hidden(required('text')),
     claimCount: optional('integer', 0),
+    // The ids of an 837P's claims follow from its series and its order of clients.
+    claimSeries: hidden(optional('integer')),
+    clientIds: hidden(optional('json', [])),
+    replacedAt: optional('timestamp'),
     amountCents: required('integer'),
   },
   joins: { payerName: joinedPayerName },

@@ -58,7 +58,7 @@ const CycleSummary = ({ cycle, onShowHolds }) => {
             })}
           />
         )}
-        {cycle.files.length > 0 && <CycleFilesCard files={cycle.files} />}
+        {cycle.files.length > 0 && <CycleFilesCard cycle={cycle} />}
         {isOpen && <HoldCountsCard cycle={cycle} onSelect={onShowHolds} />}
         {!isOpen && cycle.heldCount > 0 && (
           <Banner
