@@ -12,6 +12,8 @@ export const formLimits = {
   signerCount: 10,
 };
 
+export const fillPermissions = ['work-record', 'form-manage'];
+
 export const fieldTypes = [
   'text',
   'date',
@@ -36,6 +38,11 @@ export const prefillSources = {
   ],
   date: ['dob'],
 };
+
+export const fillers = ['staff', 'signer'];
+
+export const getDefaultFiller = type =>
+  type === 'signature' ? 'signer' : 'staff';
 
 export const isSignerField = field => field.filledBy === 'signer';
 

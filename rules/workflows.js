@@ -10,11 +10,24 @@ export const workflowTransitions = {
   void: { from: ['sent', 'completed'], to: 'voided' },
 };
 
+/** The statuses, and the two selections of workflows that need attention. */
+export const workflowFilters = [
+  'draft',
+  'sent',
+  'completed',
+  'voided',
+  'declined',
+  'expiring',
+];
+
 /** The statuses of a signer who has been asked, and hasn't answered. */
 export const pendingSignerStatuses = ['sent', 'opened'];
 
 export const isPendingSigner = signer =>
   pendingSignerStatuses.includes(signer.status);
+
+export const awaitsMailedSignature = signer =>
+  isPendingSigner(signer) && !signer.inPerson;
 
 /** The fields of a signer that the workflow builder edits. */
 export const signerInputFields = [

@@ -4,7 +4,9 @@ import * as z from 'zod';
 import {
   acceptsStaffValue,
   fieldTypes,
+  fillers,
   formLimits,
+  getDefaultFiller,
   isSignerField,
   prefillSources,
 } from '../forms.js';
@@ -40,8 +42,7 @@ function resolveFieldDefaults(field) {
   if (field.type === 'paragraph') {
     return { ...field, required: false, filledBy: 'staff' };
   }
-  const defaultFiller = field.type === 'signature' ? 'signer' : 'staff';
-  return { ...field, filledBy: field.filledBy ?? defaultFiller };
+  return { ...field, filledBy: field.filledBy ?? getDefaultFiller(field.type) };
 }
 
 export const fieldSchema = z
@@ -50,7 +51,7 @@ export const fieldSchema = z
     label: wordingSchema.min(1),
     type: z.enum(fieldTypes),
     required: z.boolean().default(false),
-    filledBy: z.enum(['staff', 'signer']).optional(),
+    filledBy: z.enum(fillers).optional(),
     multiline: z.boolean().default(false),
     prefill: z
       .enum(Object.values(prefillSources).flat())

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { formLimits } from '../forms.js';
+import { workflowFilters } from '../workflows.js';
 import {
   contentLanguageSchema,
   createPatchSchema,
@@ -64,9 +65,7 @@ export const workflowPatchSchema = createPatchSchema(workflowShape);
 export const workflowQuerySchema = pageQuerySchema.extend({
   clientId: idSchema.optional(),
   formInstanceId: idSchema.optional(),
-  status: z
-    .enum(['draft', 'sent', 'completed', 'voided', 'declined', 'expiring'])
-    .optional(),
+  status: z.enum(workflowFilters).optional(),
 });
 
 export const signerChoiceSchema = z.object({ signerId: idSchema });

@@ -1,4 +1,5 @@
 import pick from 'lodash/pick.js';
+import { fillPermissions } from '../../../rules/forms.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import {
   formPatchSchema,
@@ -13,13 +14,7 @@ import {
   createVoidRoute,
 } from '../review/routes.js';
 import { deleteDraft } from '../review/transitions.js';
-import {
-  completeForm,
-  fillPermissions,
-  formType,
-  insertForm,
-  updateForm,
-} from './forms.js';
+import { completeForm, formType, insertForm, updateForm } from './forms.js';
 import { exportForm } from './pdf.js';
 
 const listFields = [

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { listWordingLanguages } from '../../../rules/forms.js';
+import { fillPermissions, listWordingLanguages } from '../../../rules/forms.js';
 import { hasPermission } from '../../../rules/permissions.js';
 import { createStaffValuesSchema } from '../../../rules/schemas/forms.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
@@ -9,8 +9,6 @@ import { mergeEntries } from './mergeEntries.js';
 import { getPrefilledValues } from './prefill.js';
 import { encodePngUrl, normalizeSignature } from './signatureImage.js';
 import { readSendableWording, toWordingRow } from './templates.js';
-
-export const fillPermissions = ['work-record', 'form-manage'];
 
 export const formType = {
   name: 'form',

@@ -1,5 +1,9 @@
 import { sendableWorkflowSchema } from '../../../rules/schemas/workflows.js';
-import { hasExpired, isPendingSigner } from '../../../rules/workflows.js';
+import {
+  awaitsMailedSignature,
+  hasExpired,
+  isPendingSigner,
+} from '../../../rules/workflows.js';
 import { ConflictError, FieldError, NotFoundError } from '../../http/errors.js';
 import { parseInput } from '../../http/requestInput.js';
 import { completeForm } from '../forms/forms.js';
@@ -11,15 +15,17 @@ import { mailSigners } from './mail.js';
 import { findSigners, findSigningMembers } from './signers.js';
 import { workflowType } from './workflowType.js';
 
-const isMailed = signer => !signer.inPerson;
-
 /** Gives `signers` their turn. */
 export async function askSigners(context, signers) {
   await context.orgStore.signers.updateWhere(
     { id: { in: signers.map(({ id }) => id) } },
     { status: 'sent', sentAt: context.now },
   );
-  await mailSigners(context, 'signatureRequest', signers.filter(isMailed));
+  await mailSigners(
+    context,
+    'signatureRequest',
+    signers.filter(signer => !signer.inPerson),
+  );
 }
 
 function requireUnexpired({ record: workflow, today }) {
@@ -67,7 +73,7 @@ export async function remindSigners(context) {
   );
   requireUnexpired(context);
   const signers = await findSigners(context, workflow.id);
-  const recipients = signers.filter(isPendingSigner).filter(isMailed);
+  const recipients = signers.filter(awaitsMailedSignature);
   if (recipients.length === 0) {
     throw new ConflictError('nobody_to_remind');
   }

@@ -9,7 +9,7 @@ import { useProfile } from '../../hooks/useProfile';
 import Button from '../common/Button';
 
 /** "Delete draft" until the record is first submitted, and "Void" from then on. */
-const RemoveRecordButton = ({ recordType, record, onDeleted }) => {
+const RemoveRecordButton = ({ recordType, record, voidMessage, onDeleted }) => {
   const { t } = useTranslation();
   const { user } = useProfile();
   const askConfirmation = useConfirmation();
@@ -35,7 +35,7 @@ const RemoveRecordButton = ({ recordType, record, onDeleted }) => {
   const confirmVoid = () =>
     askConfirmation({
       title: t('records.voidTitle'),
-      message: t('records.voidMessage'),
+      message: voidMessage ?? t('records.voidMessage'),
       reasonLabel: t('terms.labels.reason'),
       confirmLabel: t('records.void'),
       isDestructive: true,

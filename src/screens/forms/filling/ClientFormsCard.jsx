@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { fillPermissions } from '../../../../rules/forms';
+import { useFormPages } from '../../../api/formsApi';
+import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import IconButton from '../../../components/common/IconButton';
+import QueryState from '../../../components/common/QueryState';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { usePermission } from '../../../hooks/useProfile';
+import { workflowType } from '../recordTypes';
+import WorkflowRows from '../workflows/WorkflowRows';
+import FormRow from './FormRow';
+
+const PAGE_SIZE = 4;
+
+const ClientFormsCard = ({ client: { id: clientId } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const mayFill = usePermission(fillPermissions);
+  const query = useFormPages({ clientId, limit: PAGE_SIZE });
+  if (!isOnline && !query.data) {
+    return null;
+  }
+
+  const renderForms = ({ items }) => (
+    <>
+      {items.length === 0 && (
+        <AppText tone="neutral">{t('forms.empty')}</AppText>
+      )}
+      {items.map(form => (
+        <FormRow key={form.id} form={form} isPlain />
+      ))}
+      {query.hasMore && (
+        <Button
+          variant="text"
+          label={t('forms.showMore')}
+          onPress={query.loadMore}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Card
+      title={t('forms.title')}
+      icon={workflowType.icon}
+      action={
+        mayFill && (
+          <IconButton
+            icon="plus"
+            label={t('forms.fill')}
+            onPress={() => navigation.navigate('NewForm', { clientId })}
+          />
+        )
+      }
+    >
+      <WorkflowRows filters={{ clientId, status: 'expiring' }} isPlain />
+      <QueryState query={query}>{renderForms}</QueryState>
+    </Card>
+  );
+};
+
+export default ClientFormsCard;

@@ -1,0 +1,18 @@
+export const templateType = {
+  path: '/form-templates',
+  icon: 'file-document-multiple-outline',
+};
+
+export const formType = {
+  name: 'form',
+  path: '/forms',
+  icon: 'file-document-edit-outline',
+  reviewPermission: 'form-manage',
+};
+
+export const workflowType = {
+  name: 'workflow',
+  path: '/workflows',
+  icon: 'file-sign',
+  reviewPermission: 'form-manage',
+};

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/common/Button';
+import ButtonRow from '../../../components/common/ButtonRow';
+import { useWorkflowAction } from './useWorkflowAction';
+
+const CompletedBar = ({
+  workflow: { id, documentId, expiresOn, renewedAt },
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useWorkflowAction(id);
+
+  async function startRenewal() {
+    const renewal = await runAction('renew');
+    navigation.push('Workflow', { id: renewal.id });
+  }
+
+  return (
+    <ButtonRow>
+      {expiresOn !== null && !renewedAt && (
+        <Button
+          variant="secondary"
+          icon="autorenew"
+          label={t('workflows.renew')}
+          onPress={startRenewal}
+        />
+      )}
+      <Button
+        label={t('workflows.openPdf')}
+        onPress={() => navigation.navigate('Document', { id: documentId })}
+      />
+    </ButtonRow>
+  );
+};
+
+export default CompletedBar;
