@@ -3,6 +3,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import noop from 'lodash/noop.js';
 import PgBoss from 'pg-boss';
+import { runWithSchemaLock } from './schemaLock.js';
 
 // The delay doubles each time, so the last retry is after four days or more.
 const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 5, retryBackoff: true };
@@ -87,10 +88,12 @@ export function createJobQueue(
     async start(workers, onError) {
       boss.on('error', onError);
       await boss.start();
-      for (const { name } of workers) {
-        await boss.createQueue(name);
-        sleepControllersByQueue.set(name, new AbortController());
-      }
+      await runWithSchemaLock(databaseUrl, async () => {
+        for (const { name } of workers) {
+          await boss.createQueue(name);
+          sleepControllersByQueue.set(name, new AbortController());
+        }
+      });
       workerLoops = workers.flatMap(worker =>
         Array.from({ length: worker.concurrency }, () =>
           runWorkerLoop(worker, onError),

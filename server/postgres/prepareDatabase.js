@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import noop from 'lodash/noop.js';
 import { runner as runMigrations } from 'node-pg-migrate';
-import pg from 'pg';
 import PgBoss from 'pg-boss';
+import { runWithSchemaLock } from './schemaLock.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('migrations', import.meta.url),
@@ -49,13 +49,9 @@ const createRestrictedRole = client =>
  * Migrates the database. Returns the role that connections must switch to for
  * row security to apply, or null if it applies to the role in `databaseUrl`.
  */
-export async function prepareDatabase(databaseUrl) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  try {
+export const prepareDatabase = databaseUrl =>
+  runWithSchemaLock(databaseUrl, async client => {
     await requireUtf8(client);
-    // Servers that start together take turns. Disconnecting releases the lock.
-    await client.query("SELECT pg_advisory_lock(hashtext('kithline:prepare'))");
     await runMigrations({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
@@ -71,7 +67,4 @@ export async function prepareDatabase(databaseUrl) {
     }
     await createRestrictedRole(client);
     return RESTRICTED_ROLE;
-  } finally {
-    await client.end();
-  }
-}
+  });
