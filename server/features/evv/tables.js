@@ -37,6 +37,8 @@ const transferBatchesTable = defineTable({
     /** Counts the finished steps, so that a repeated job does nothing. */
     stepIndex: optional('integer', 0),
     startedAt: optional('timestamp'),
+    /** Set while a worker is calling the aggregator. */
+    callStartedAt: optional('timestamp'),
     accountKey: optional('text'),
     /** What is unsent or awaits its result: `{ type, record, receipt? }`. */
     items: encrypted(optional('json', [])),

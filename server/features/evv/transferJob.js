@@ -1,6 +1,10 @@
 // One run of the job is one step of a batch: it makes a single call to the
 // aggregator, stores the outcome, and queues the next step.
-import { countMinutes, MINUTES_PER_DAY } from '../../../rules/time.js';
+import {
+  addMinutes,
+  countMinutes,
+  MINUTES_PER_DAY,
+} from '../../../rules/time.js';
 import { AggregatorError } from '../../adapters/aggregators/http.js';
 import { openConnection, takeSequenceId } from './accounts.js';
 import {
@@ -16,9 +20,30 @@ const BUSY_DELAY_SECONDS = 2;
 const MAX_RATE_LIMIT_WAITS = 5;
 // How long an aggregator keeps a transaction's result.
 const RESULT_TIMEOUT_MINUTES = 2 * MINUTES_PER_DAY;
+// Longer than a call with its token requests. After it, the caller has died.
+const CALL_TIMEOUT_MINUTES = 2;
 
-// An organization holds one worker at most, so its outage leaves the others free.
-const busyOrgIds = new Set();
+/**
+ * An organization makes one call at a time on all servers, so that its sequence
+ * numbers arrive in order, and its outage holds only one worker.
+ */
+async function hasRunningCall({ orgStore, now }) {
+  await orgStore.acquireLock('aggregator-call');
+  const callStartedAt = { gt: addMinutes(now, -CALL_TIMEOUT_MINUTES) };
+  return (await orgStore.transferBatches.count({ callStartedAt })) > 0;
+}
+
+const releaseCall = ({ orgStore }, { batchId, stepIndex }) =>
+  orgStore.transferBatches.updateWhere(
+    { id: batchId, stepIndex },
+    { callStartedAt: null },
+  );
+
+function postponeStep({ parts, enqueueJob }, data) {
+  const { transferPollSeconds } = parts.settings;
+  const delaySeconds = Math.min(BUSY_DELAY_SECONDS, transferPollSeconds);
+  return enqueueJob(TRANSFER_JOB_NAME, data, { delaySeconds });
+}
 
 const lockBatch = ({ orgStore }, { batchId, stepIndex }) =>
   orgStore.transferBatches.find(
@@ -42,6 +67,10 @@ const markAsPossiblySent = items =>
   );
 
 async function prepareStep(context, data) {
+  if (await hasRunningCall(context)) {
+    await postponeStep(context, data);
+    return null;
+  }
   const batches = context.orgStore.transferBatches;
   const batch = await lockBatch(context, data);
   if (!batch) {
@@ -66,6 +95,7 @@ async function prepareStep(context, data) {
         call.type === 'visit' ? markAsPossiblySent(batch.items) : batch.items,
     });
   }
+  await batches.updateWhere({ id: batch.id }, { callStartedAt: context.now });
   return { batch, call, client: connection.client };
 }
 
@@ -126,7 +156,7 @@ async function finishStep(context, data, step, reply) {
     return;
   }
   const stepIndex = batch.stepIndex + 1;
-  await batches.update(batch.id, { items, stepIndex });
+  await batches.update(batch.id, { items, stepIndex, callStartedAt: null });
   const mustWait = findNextCall(items).receipt
     ? !(call.receipt && outcomes.some(isFinal))
     : rateLimitCount > 0;
@@ -137,28 +167,20 @@ async function finishStep(context, data, step, reply) {
   );
 }
 
-async function runStep({ parts, orgId, data, transact }) {
-  if (busyOrgIds.has(orgId)) {
-    const { transferPollSeconds } = parts.settings;
-    const delaySeconds = Math.min(BUSY_DELAY_SECONDS, transferPollSeconds);
-    await transact(context =>
-      context.enqueueJob(TRANSFER_JOB_NAME, data, { delaySeconds }),
-    );
+async function runStep({ data, transact }) {
+  if (data.stepIndex === 0) {
+    await transact(context => closeBatch(context, data));
+  }
+  const step = await transact(context => prepareStep(context, data));
+  if (!step) {
     return;
   }
-  let step, reply;
-  busyOrgIds.add(orgId);
   try {
-    if (data.stepIndex === 0) {
-      await transact(context => closeBatch(context, data));
-    }
-    step = await transact(context => prepareStep(context, data));
-    reply = step && (await makeCall(step.client, step.call));
-  } finally {
-    busyOrgIds.delete(orgId);
-  }
-  if (step) {
+    const reply = await makeCall(step.client, step.call);
     await transact(context => finishStep(context, data, step, reply));
+  } catch (error) {
+    await transact(context => releaseCall(context, data));
+    throw error;
   }
 }
 

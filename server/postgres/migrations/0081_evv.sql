@@ -27,6 +27,7 @@ CREATE TABLE transfer_batches (
   log_count integer NOT NULL CHECK (log_count > 0),
   step_index integer NOT NULL,
   started_at timestamptz(3),
+  call_started_at timestamptz(3),
   account_key text,
   items bytea NOT NULL,
   PRIMARY KEY (org_id, id)
