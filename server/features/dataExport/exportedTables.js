@@ -19,6 +19,7 @@ export const parentKeys = {
   documentPages: { table: 'documents', field: 'documentId' },
   locationPings: { table: 'shifts', field: 'shiftId' },
   shiftActivities: { table: 'shifts', field: 'shiftId' },
+  signers: { table: 'workflows', field: 'workflowId' },
   timesheetAdjustments: { table: 'timesheets', field: 'timesheetId' },
   timesheetEntries: { table: 'staff', field: 'staffId' },
 };
@@ -27,10 +28,15 @@ export const parentKeys = {
 export const fileFields = {
   billingFiles: 'storagePath',
   documents: 'storagePath',
+  signers: 'imagePath',
 };
 
 /** The hidden columns that are part of a record. */
-export const extraFields = { timesheets: ['shiftEntries'] };
+export const extraFields = {
+  signers: ['signedContent'],
+  timesheets: ['shiftEntries'],
+  workflows: ['frozenForm'],
+};
 
 export const listExportedTables = ({ tables }) =>
   tables.filter(table => !table.global && !internalTables.includes(table.name));
