@@ -3,6 +3,7 @@ import { createDiskFiles } from './adapters/diskFiles.js';
 import { createModelClient } from './adapters/modelClient.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { buildServer } from './app.js';
+import { serveUntilSignal } from './serve.js';
 import { readServerSettings } from './settings.js';
 import { createCoreParts, runEntryPoint } from './startup.js';
 
@@ -15,12 +16,5 @@ await runEntryPoint(async () => {
     model: createModelClient(settings),
     aggregator: createAggregatorGateway(settings),
   });
-  const address = await app.listen({
-    host: settings.host,
-    port: settings.port,
-  });
-  console.log(`Kithline is listening on ${address}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close());
-  }
+  await serveUntilSignal(app, settings);
 });

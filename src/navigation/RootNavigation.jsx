@@ -6,6 +6,7 @@ import { useServices } from '../hooks/useServices';
 import HaltedScreen from '../screens/auth/HaltedScreen';
 import { createLinking } from './createLinking';
 import { navigationRef } from './navigationRef';
+import { renderScreenLayout } from './renderScreenLayout';
 import WorkspaceNavigator from './WorkspaceNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -33,7 +34,10 @@ const RootNavigation = () => {
       linking={linking}
       documentTitle={documentTitle}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Group navigationKey={userId ?? 'nobody'}>
           {status === 'signedIn' && (
             <Stack.Screen name="Workspace" component={WorkspaceNavigator} />
