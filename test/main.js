@@ -1,20 +1,24 @@
-// Runs every suite, or one: `npm test -- <server|native|browser> [arguments]`.
+// Runs the default suites, or one: `npm test -- <suite> [arguments]`.
 import { spawnSync } from 'node:child_process';
 import { getChromiumLaunchOptions } from './support/chromium.js';
 import { startPostgresCluster } from './support/postgresCluster.js';
 
 const JEST = 'node_modules/jest/bin/jest.js';
 
+const JEST_FOR_SERVER = [
+  '--experimental-vm-modules',
+  '--disable-warning=ExperimentalWarning',
+  JEST,
+  '--config=jest.server.config.js',
+];
+
+// `faults` takes minutes, since it waits for real restarts and retries.
+const defaultSuiteNames = ['server', 'native', 'browser'];
+
 // The Node arguments of each suite's commands. The user's go to the last one.
 const suites = {
-  server: [
-    [
-      '--experimental-vm-modules',
-      '--disable-warning=ExperimentalWarning',
-      JEST,
-      '--config=jest.server.config.js',
-    ],
-  ],
+  server: [JEST_FOR_SERVER],
+  faults: [[...JEST_FOR_SERVER, '--roots=test/faults', '--testTimeout=300000']],
   native: [[JEST, '--config=jest.config.js']],
   browser: [
     ['node_modules/vite/bin/vite.js', 'build', '--logLevel=warn'],
@@ -43,7 +47,7 @@ async function runSuites([suiteName, ...extraArguments]) {
     process.once('SIGINT', () => process.exit(1));
     process.once('SIGTERM', () => process.exit(1));
   }
-  const failedNames = (suiteName ? [suiteName] : Object.keys(suites)).filter(
+  const failedNames = (suiteName ? [suiteName] : defaultSuiteNames).filter(
     name => !runSuite(suites[name], extraArguments),
   );
   if (failedNames.length > 0) {
