@@ -7,12 +7,13 @@ import {
   getPlannedMinutes,
   isVisit,
 } from './occurrences.js';
+import { listWorkedSpans } from './staffTimes.js';
 
-const createEntry = (visit, { id, name }, isCounted) => ({
+const createEntry = (visit, { id, name }, workedSpans) => ({
   id,
   name,
   plannedMinutes: getPlannedMinutes(visit),
-  workedMinutes: countWorkedMinutes(visit.shifts.filter(isCounted)),
+  workedMinutes: countWorkedMinutes(workedSpans),
 });
 
 const sumMinutes = entries => ({
@@ -42,7 +43,7 @@ export function summarizeSchedule(occurrences) {
     createEntry(
       visit,
       { id: visit.serviceId, name: visit.serviceName },
-      shift => !visit.groupId || shift.assignmentId === visit.assignmentId,
+      visit.groupId ? listWorkedSpans(visit) : visit.shifts,
     ),
   );
   const clientEntries = sortBy(
@@ -50,7 +51,11 @@ export function summarizeSchedule(occurrences) {
     visit => -getPlannedMinutes(visit),
   ).flatMap(visit =>
     visit.clients.map(({ id, displayName: name }) => ({
-      ...createEntry(visit, { id, name }, shift => shift.clientId === id),
+      ...createEntry(
+        visit,
+        { id, name },
+        visit.shifts.filter(shift => shift.clientId === id),
+      ),
       visitKey: id + (visit.groupId ?? visit.id),
     })),
   );

@@ -21,13 +21,19 @@ export const canSubmitSheet = (user, sheet) =>
   sheet.staffId === user.id || !sheet.staffActive;
 
 /** A manual entry's `serviceCode` names its kind. Any other code is `other`. */
-export function getEntryKind({ source, serviceCode }) {
+export function getEntryKind({ source, shiftId, serviceCode }) {
   if (source === 'shift') {
-    return 'shift';
+    return shiftId === null ? 'group' : 'shift';
   }
   const kind = serviceCode.toLowerCase();
   return manualEntryKinds.includes(kind) ? kind : 'other';
 }
+
+/** A staff time on a group's roster counts as a shift does, and has no client. */
+const describeOrigin = ({ id, clientId, isStaffTime, unconfirmed }) =>
+  isStaffTime
+    ? { shiftId: null, clientId: null, unconfirmed }
+    : { shiftId: id, clientId };
 
 /**
  * Returns an entry for each of one worker's ended `shifts` on each date of the
@@ -57,9 +63,8 @@ export function buildShiftEntries(shifts, { weekStart, weekEnd }, timeZone) {
       entries.push({
         id: `${shift.id}:${date}`,
         source: 'shift',
-        shiftId: shift.id,
+        ...describeOrigin(shift),
         staffId: shift.staffId,
-        clientId: shift.clientId,
         serviceCode: shift.serviceCode,
         serviceName: shift.serviceName,
         date,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createDateRangeSchema, idSchema, instantSchema } from './common.js';
 import { personFilterShape } from './schedule.js';
+import { createTimeCheck } from './shiftReview.js';
 import { clockOutSchema } from './shifts.js';
 
 export const attendanceQuerySchema = createDateRangeSchema({
@@ -21,3 +22,19 @@ export const departureSchema = clockOutSchema.extend({
   ...rosterShape,
   shiftId: idSchema,
 });
+
+const staffTimeShape = {
+  clockInAt: instantSchema,
+  clockOutAt: instantSchema.nullish(),
+};
+
+/** `manual` is set if the times were typed. */
+export const staffTimeSchema = z.object({
+  ...rosterShape,
+  ...staffTimeShape,
+  manual: z.boolean().default(false),
+  offline: z.boolean().default(false),
+});
+
+export const createStaffTimeFormSchema = getNow =>
+  z.object(staffTimeShape).superRefine(createTimeCheck({}, getNow));

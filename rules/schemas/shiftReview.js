@@ -23,6 +23,18 @@ export const newCorrectionSchema = confirmationSchema.extend({
   confirm: z.boolean().optional(),
 });
 
+/** Returns a refinement that reports the time problem which the server would. */
+export const createTimeCheck = (shift, getNow) => (values, context) => {
+  const problem = findTimeProblem(shift, values, getNow());
+  if (problem) {
+    context.addIssue({
+      code: 'custom',
+      path: [problem.field],
+      message: `terms.timeProblems.${problem.code}`,
+    });
+  }
+};
+
 /**
  * Builds the schema of a form that states times for `shift`, with the checks
  * that the server makes. An unchanged time parses as null. For a visit that has
@@ -39,16 +51,7 @@ export const createStatedTimesSchema = (shift, getNow) =>
           ? null
           : clockOutAt,
     }))
-    .superRefine((values, context) => {
-      const problem = findTimeProblem(shift, values, getNow());
-      if (problem) {
-        context.addIssue({
-          code: 'custom',
-          path: [problem.field],
-          message: `terms.timeProblems.${problem.code}`,
-        });
-      }
-    });
+    .superRefine(createTimeCheck(shift, getNow));
 
 export const locationAdoptionSchema = z.object({
   addressIndex: z.number().int().min(0).max(100).default(0),

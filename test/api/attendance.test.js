@@ -159,6 +159,93 @@ describeOnEachStore('a group that two staff share', server => {
     ]);
   });
 
+  describe("the coworker's own time", () => {
+    const recordTime = (start, end, values) =>
+      colleague.post('/attendance/staff-times', {
+        ...colleagueRoster,
+        clockInAt: toAgencyInstant(TODAY, start),
+        clockOutAt: end && toAgencyInstant(TODAY, end),
+        ...values,
+      });
+    const readSheet = (date = TODAY) =>
+      colleague.ok.get('/timesheets/week', { date });
+
+    test('is paid although they clock nobody in', async () => {
+      await workShift(agency, buildArrival(ana));
+      await recordTime('09:30');
+      await recordTime('09:30', '10:50');
+      expect(await readSheet()).toMatchObject({
+        totalMinutes: 80,
+        entries: [{ shiftId: null, unconfirmed: false }],
+      });
+    });
+
+    test('makes no shift that could be billed', async () => {
+      await recordTime('09:30', '11:00');
+      expect((await agency.admin.ok.get('/shifts')).items).toEqual([]);
+    });
+
+    test('counts once where it overlaps their shift', async () => {
+      await workShift(
+        { ...agency, dsp: colleague },
+        { ...buildArrival(ana, '09:20'), ...colleagueRoster, minutes: 40 },
+      );
+      await recordTime('09:30', '11:00');
+      expect((await readSheet()).totalMinutes).toBe(100);
+    });
+
+    test.each([
+      ['was never ended', ['09:40', null], 80],
+      ['was typed', ['09:30', '11:00', { manual: true }], 90],
+      ['is outside the plan', ['09:30', '11:30'], 120],
+    ])('is paid and marked if it %s', async (_, times, minutes) => {
+      await recordTime(...times);
+      expect((await readSheet()).entries).toMatchObject([
+        { minutes, unconfirmed: true },
+      ]);
+    });
+
+    test('becomes an adjustment once its week is submitted', async () => {
+      await colleague.ok.post(`/timesheets/${(await readSheet()).id}/submit`);
+      await recordTime('09:30', '11:00', { offline: true });
+      expect((await readSheet('2026-10-21')).adjustments).toMatchObject([
+        { regularMinutes: 90 },
+      ]);
+    });
+
+    test('is kept if it arrives offline after a cancellation', async () => {
+      await agency.admin.ok.delete(
+        `/assignments/${colleagueRoster.assignmentId}`,
+      );
+      await recordTime('09:30', '11:00', { offline: true });
+      expect((await readSheet()).entries).toMatchObject([
+        { minutes: 90, unconfirmed: true },
+      ]);
+    });
+
+    test('counts in their attendance', async () => {
+      await workShift(agency, buildArrival(ana));
+      await recordTime('09:30', '11:00');
+      expect(
+        (await readAttendance('/attendance', 'staff')).items[0],
+      ).toMatchObject({
+        workedMinutes: 90,
+        counts: { onTime: 1, covered: 0 },
+      });
+    });
+
+    test("is refused on someone else's roster", async () => {
+      expect((await recordTime('09:30', '11:00', ownRoster)).status).toBe(404);
+    });
+
+    test.each([
+      ['time_in_future', '09:30', '13:00'],
+      ['clock_out_before_clock_in', '10:00', '09:30'],
+    ])('is refused with %s', async (code, start, end) => {
+      expect((await recordTime(start, end)).body.code).toBe(code);
+    });
+  });
+
   test("gives one client's visits without the other members'", async () => {
     const query = { from: TODAY, to: TODAY, clientId: marcus.id };
     const { items } = await manager.ok.get('/attendance/visits', query);

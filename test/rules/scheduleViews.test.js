@@ -9,6 +9,7 @@ const NEXT_DATE = '2026-10-13';
 const buildVisit = (id, values) => ({
   id,
   assignmentId: id,
+  staffId: id,
   serviceId: 'service',
   serviceName: 'Day habilitation',
   clients: [{ id: 'ana', displayName: 'Ana' }],
@@ -26,6 +27,7 @@ test('the summary counts a shared group once for its client and twice for its st
   const { start, end } = buildTimes(DATE, '09:00', '10:30');
   const shift = {
     assignmentId: 'first',
+    staffId: 'first',
     clientId: 'ana',
     effectiveStart: start,
     effectiveEnd: end,

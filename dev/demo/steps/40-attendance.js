@@ -1,5 +1,13 @@
 import { addDays, addMinutes } from '../../../rules/time.js';
 
+async function listPastGroups(user, today) {
+  const { items } = await user.ok.get('/schedule', {
+    from: addDays(today, -7),
+    to: addDays(today, -1),
+  });
+  return items.filter(occurrence => occurrence.groupId);
+}
+
 async function attendGroup({ users, sites, clock }, occurrence, client, delay) {
   const { lat, lng } = sites.dayProgram.address;
   const clockOutAt = addMinutes(occurrence.end, 2);
@@ -27,14 +35,23 @@ async function attendGroup({ users, sites, clock }, occurrence, client, delay) {
   await users.manager.ok.post(`/service-logs/${log.id}/approve`);
 }
 
+/** The second staff member clocks nobody in, and records their own time. */
+async function assistGroups({ users, today }) {
+  for (const group of await listPastGroups(users.spanishDsp, today)) {
+    await users.spanishDsp.ok.post('/attendance/staff-times', {
+      assignmentId: group.assignmentId,
+      occurrenceStart: group.occurrenceStart,
+      clockInAt: group.start,
+      clockOutAt: addMinutes(group.end, 2),
+    });
+  }
+}
+
 /** Works the past days of the group. On the second, one is absent and one is late. */
 export default async function seedAttendance(demo) {
   const { users, clients, today } = demo;
-  const { items } = await users.dsp.ok.get('/schedule', {
-    from: addDays(today, -7),
-    to: addDays(today, -1),
-  });
-  const groups = items.filter(occurrence => occurrence.groupId);
+  await assistGroups(demo);
+  const groups = await listPastGroups(users.dsp, today);
   for (const [index, occurrence] of groups.entries()) {
     const { assignmentId, occurrenceStart } = occurrence;
     for (const client of occurrence.clients) {

@@ -11,6 +11,7 @@ import {
   isLateAt,
   joinClientNames,
 } from '../../../rules/occurrences.js';
+import { listWorkedSpans } from '../../../rules/staffTimes.js';
 
 const joinUnique = (records, field) =>
   uniq(records.map(record => record[field])).join(', ');
@@ -74,7 +75,7 @@ const toClientRows = occurrence =>
 
 function toStaffRow(occurrence) {
   const { staffId, staffName } = occurrence;
-  const shifts = occurrence.shifts.filter(shift => shift.staffId === staffId);
+  const shifts = listWorkedSpans(occurrence);
   const isCovered = occurrence.shifts.length > 0;
   return {
     ...toScheduledRow(occurrence, staffId, shifts, { isCovered }),

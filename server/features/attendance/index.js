@@ -1,9 +1,9 @@
 import { clearAbsence } from './roster.js';
 import { attendanceRoutes } from './routes.js';
-import { absencesTable } from './tables.js';
+import { absencesTable, staffTimesTable } from './tables.js';
 
 export default {
-  tables: [absencesTable],
+  tables: [absencesTable, staffTimesTable],
   routes: attendanceRoutes,
   listeners: { 'shift.changed': clearAbsence },
 };

@@ -3,11 +3,13 @@ import {
   absenceSchema,
   attendanceQuerySchema,
   departureSchema,
+  staffTimeSchema,
 } from '../../../rules/schemas/attendance.js';
 import { presentWholeList } from '../schedule/routes.js';
 import { exportTotals, exportVisits } from './csv.js';
 import { listAttendanceVisits, sumAttendance } from './report.js';
 import { markAbsence, recordDeparture } from './roster.js';
+import { recordStaffTime } from './staffTimes.js';
 
 const report = {
   method: 'GET',
@@ -61,5 +63,14 @@ export const attendanceRoutes = [
     body: departureSchema,
     audit: 'attendance.depart',
     handler: recordDeparture,
+  },
+  {
+    method: 'POST',
+    url: '/attendance/staff-times',
+    summary: "Record the caller's own start and end on a group's roster",
+    permission: 'work-record',
+    body: staffTimeSchema,
+    audit: 'attendance.staffTime',
+    handler: recordStaffTime,
   },
 ];

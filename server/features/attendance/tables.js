@@ -1,4 +1,4 @@
-import { defineTable, required } from '../../store/defineTable.js';
+import { defineTable, joined, required } from '../../store/defineTable.js';
 import { noRecords } from '../../store/scopes.js';
 
 /** A client who was marked absent on a group's roster. */
@@ -8,6 +8,28 @@ export const absencesTable = defineTable({
     groupId: required('uuid'),
     clientId: required('uuid'),
     markedBy: required('uuid'),
+  },
+  scope: noRecords,
+});
+
+/** A worker's own paid time on a group's roster. */
+export const staffTimesTable = defineTable({
+  name: 'staffTimes',
+  columns: {
+    staffId: required('uuid'),
+    assignmentId: required('uuid'),
+    occurrenceStart: required('timestamp'),
+    serviceId: required('uuid'),
+    effectiveStart: required('timestamp'),
+    effectiveEnd: required('timestamp'),
+    running: required('boolean'),
+    manual: required('boolean'),
+    /** Set unless both ends were clocked, within the worker's planned hours. */
+    unconfirmed: required('boolean'),
+  },
+  joins: {
+    serviceCode: joined('serviceId', 'services', 'code'),
+    serviceName: joined('serviceId', 'services', 'name'),
   },
   scope: noRecords,
 });

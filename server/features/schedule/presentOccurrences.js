@@ -44,6 +44,31 @@ async function loadAbsenceKeys({ orgStore }, occurrences) {
   return new Set(absences.map(each => each.groupId + each.clientId));
 }
 
+const getStaffTimeKey = record => record.staffId + getOccurrenceId(record);
+
+async function loadStaffTimesByKey({ orgStore }, occurrences) {
+  const groups = occurrences.filter(({ groupId }) => groupId);
+  if (groups.length === 0) {
+    return {};
+  }
+  const starts = groups.map(group => group.occurrenceStart);
+  const staffTimes = await orgStore.staffTimes.findAll({
+    where: {
+      assignmentId: { in: [...new Set(groups.map(each => each.assignmentId))] },
+      occurrenceStart: { gte: min(starts), lte: max(starts) },
+    },
+    fields: [
+      'staffId',
+      'assignmentId',
+      'occurrenceStart',
+      'effectiveStart',
+      'effectiveEnd',
+      'running',
+    ],
+  });
+  return keyBy(staffTimes, getStaffTimeKey);
+}
+
 async function loadClientsById({ orgStore }, occurrences) {
   const clients = await orgStore.clients.findAll({
     where: { id: { in: collectClientIds(occurrences) } },
@@ -80,6 +105,7 @@ export async function presentOccurrences(context, loadedOccurrences) {
   const clientsById = await loadClientsById(context, occurrences);
   const shiftsById = await loadShiftsByOccurrenceId(context, occurrences);
   const absenceKeys = await loadAbsenceKeys(context, occurrences);
+  const staffTimesByKey = await loadStaffTimesByKey(context, occurrences);
 
   // The occurrences belong to this request, and copying thousands of them is slow.
   for (const occurrence of occurrences) {
@@ -91,6 +117,8 @@ export async function presentOccurrences(context, loadedOccurrences) {
     occurrence.absentClientIds = clientIds.filter(id =>
       absenceKeys.has(groupId + id),
     );
+    occurrence.staffTime =
+      (groupId && staffTimesByKey[getStaffTimeKey(occurrence)]) ?? null;
     occurrence.status = getOccurrenceStatus(occurrence, context.now);
     occurrence.needsCover =
       ['upcoming', 'late'].includes(occurrence.status) &&

@@ -20,7 +20,7 @@ import { updateShift } from './saveShift.js';
 const findCorrection = (shift, correctionId) =>
   shift.corrections.find(({ id }) => id === correctionId);
 
-function requirePossibleTimes(shift, correction, latestAt) {
+export function requirePossibleTimes(shift, correction, latestAt) {
   const problem = findTimeProblem(shift, correction, latestAt);
   if (problem) {
     throw new FieldError(problem.field, problem.code);

@@ -14,6 +14,8 @@ export default {
         await recordShiftHours(context, { shift, previous });
       }
     },
+    'staffTime.changed': (context, { staffTime, previous }) =>
+      recordShiftHours(context, { shift: staffTime, previous }),
     // A returned sheet follows its shifts again, so its adjustments are undone.
     'timesheet.transitioned': async (context, { record, action }) => {
       if (action === 'reject') {

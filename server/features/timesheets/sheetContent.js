@@ -19,27 +19,34 @@ export const addApproverId = sheet => ({
   approverId: sheet.approvedBy ?? sheet.reviewerId,
 });
 
-/** Returns the entries for the week's shifts as they are now. */
+/** Returns the entries for the week's shifts and staff times as they are now. */
 export async function readLiveShiftEntries({ orgStore, organization }, sheet) {
   const { timezone } = organization;
+  const where = {
+    staffId: sheet.staffId,
+    effectiveEnd: { gt: getStartOfDay(sheet.weekStart, timezone) },
+    effectiveStart: { lt: getStartOfDay(addDays(sheet.weekEnd, 1), timezone) },
+  };
+  const fields = [
+    'staffId',
+    'serviceCode',
+    'serviceName',
+    'effectiveStart',
+    'effectiveEnd',
+  ];
   const shifts = await orgStore.shifts.findAll({
-    where: {
-      staffId: sheet.staffId,
-      effectiveEnd: { gt: getStartOfDay(sheet.weekStart, timezone) },
-      effectiveStart: {
-        lt: getStartOfDay(addDays(sheet.weekEnd, 1), timezone),
-      },
-    },
-    fields: [
-      'staffId',
-      'clientId',
-      'serviceCode',
-      'serviceName',
-      'effectiveStart',
-      'effectiveEnd',
-    ],
+    where,
+    fields: [...fields, 'clientId'],
   });
-  return buildShiftEntries(shifts, sheet, timezone);
+  const staffTimes = await orgStore.staffTimes.findAll({
+    where,
+    fields: [...fields, 'unconfirmed'],
+  });
+  return buildShiftEntries(
+    [...shifts, ...staffTimes.map(each => ({ ...each, isStaffTime: true }))],
+    sheet,
+    timezone,
+  );
 }
 
 async function readSubmittedShiftEntries({ orgStore }, sheet) {
@@ -76,12 +83,12 @@ export async function readSheetContent(context, sheet) {
 /** A client outside the caller's caseload has neither a name nor an id. */
 async function presentShiftEntries({ store, orgStore }, shiftEntries) {
   const shifts = await orgStore.shifts.findAll({
-    where: { id: { in: shiftEntries.map(entry => entry.shiftId) } },
+    where: { id: { in: shiftEntries.flatMap(entry => entry.shiftId ?? []) } },
     fields: ['manual', 'confirmedAt', 'hasPendingCorrection'],
   });
   const shiftsById = keyBy(shifts, 'id');
   const clients = await store.clients.findAll({
-    where: { id: { in: shiftEntries.map(entry => entry.clientId) } },
+    where: { id: { in: shiftEntries.flatMap(entry => entry.clientId ?? []) } },
     fields: ['displayName'],
   });
   const clientsById = keyBy(clients, 'id');
@@ -89,7 +96,8 @@ async function presentShiftEntries({ store, orgStore }, shiftEntries) {
     ...entry,
     clientId: clientsById[entry.clientId]?.id ?? null,
     clientName: clientsById[entry.clientId]?.displayName ?? null,
-    unconfirmed: hasUnconfirmedTimes(shiftsById[entry.shiftId]),
+    unconfirmed:
+      entry.unconfirmed ?? hasUnconfirmedTimes(shiftsById[entry.shiftId]),
   }));
 }
 

@@ -8,7 +8,10 @@ import { useOverlaidRecords } from '../../hooks/useOutbox';
 import { isShiftOfOccurrence } from '../shifts/visitPlans';
 import { getAbsenceId } from './roster/rosterWrites';
 
-function overlayOccurrence(occurrence, { ownShifts, marks, departures, now }) {
+function overlayOccurrence(
+  occurrence,
+  { ownShifts, marks, departures, staffTimes, now },
+) {
   const shifts = unionBy(
     ownShifts.filter(shift => isShiftOfOccurrence(shift, occurrence)),
     occurrence.shifts,
@@ -26,6 +29,8 @@ function overlayOccurrence(occurrence, { ownShifts, marks, departures, now }) {
     ...occurrence,
     shifts: sortBy(shifts, 'effectiveStart'),
     absentClientIds,
+    staffTime:
+      staffTimes.find(({ id }) => id === occurrence.id) ?? occurrence.staffTime,
   };
   return { ...overlaid, status: getOccurrenceStatus(overlaid, now) };
 }
@@ -43,13 +48,24 @@ export function useOwnOccurrences() {
     null,
     fieldData?.deliveryMark,
   );
+  const staffTimes = useOverlaidRecords(
+    'staffTime',
+    null,
+    fieldData?.deliveryMark,
+  );
   const now = useNow();
   const data = useMemo(() => {
     if (!fieldData) {
       return undefined;
     }
     const { from, to, occurrences, cancelledOccurrences } = fieldData;
-    const localState = { ownShifts: fieldData.shifts, marks, departures, now };
+    const localState = {
+      ownShifts: fieldData.shifts,
+      marks,
+      departures,
+      staffTimes,
+      now,
+    };
     return {
       from,
       to,
@@ -58,6 +74,6 @@ export function useOwnOccurrences() {
         'start',
       ).map(occurrence => overlayOccurrence(occurrence, localState)),
     };
-  }, [fieldData, marks, departures, now]);
+  }, [fieldData, marks, departures, staffTimes, now]);
   return { ...query, data };
 }

@@ -8,6 +8,7 @@ export const TIMESHEET_ICON = 'timetable';
 
 export const entryIcons = {
   shift: 'hand-heart-outline',
+  group: 'account-group-outline',
   travel: 'car-outline',
   training: 'school-outline',
   leave: 'beach',

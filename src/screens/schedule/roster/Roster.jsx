@@ -16,6 +16,7 @@ import { useLocationFix } from '../../shifts/useLocationFix';
 import { toVisit } from '../../shifts/visitPlans';
 import { listMembers } from './listMembers';
 import MemberCard from './MemberCard';
+import StaffTimeCard from './StaffTimeCard';
 import { useRosterActions } from './useRosterActions';
 
 const Roster = ({ occurrence }) => {
@@ -29,6 +30,12 @@ const Roster = ({ occurrence }) => {
   const coworkerNames = occurrence.coworkers
     .map(each => each.staffName)
     .join(', ');
+  const isPaidByShift = clockedIn.some(
+    ({ shift }) => shift.staffId === occurrence.staffId,
+  );
+  const showsStaffTime =
+    Boolean(occurrence.staffTime) ||
+    (occurrence.coworkers.length > 0 && !isPaidByShift);
   const farthest = maxBy(
     present.map(({ client }) =>
       locateFix(fieldData, toVisit(occurrence, client), fix),
@@ -82,6 +89,9 @@ const Roster = ({ occurrence }) => {
           />
         </Stack>
       </Card>
+      {showsStaffTime && (
+        <StaffTimeCard occurrence={occurrence} actions={actions} />
+      )}
       {present.length > 0 && (
         <LocationCheck fix={fix} nearest={farthest ?? null} />
       )}

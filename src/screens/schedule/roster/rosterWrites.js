@@ -1,4 +1,5 @@
 import pick from 'lodash/pick';
+import { getStaffTimeSpan } from '../../../../rules/staffTimes';
 
 const identifyRoster = occurrence =>
   pick(occurrence, 'assignmentId', 'occurrenceStart');
@@ -45,4 +46,19 @@ export const buildDepartureWrite = (
     },
   },
   preview: { effectiveEnd: at },
+});
+
+/** `times` is `{ clockInAt, clockOutAt?, manual? }`, and replaces any earlier ones. */
+export const buildStaffTimeWrite = (occurrence, times) => ({
+  recordType: 'staffTime',
+  recordId: occurrence.id,
+  isCreate: true,
+  label: { key: 'staffTime' },
+  reportsOffline: true,
+  request: {
+    method: 'POST',
+    url: '/attendance/staff-times',
+    data: { ...identifyRoster(occurrence), ...times },
+  },
+  preview: getStaffTimeSpan(times, occurrence),
 });

@@ -1,3 +1,4 @@
+import max from 'lodash/max';
 import { useTranslation } from 'react-i18next';
 import { isAccurateFix, isTooFar } from '../../../../rules/location';
 import { useConfirmation } from '../../../hooks/useConfirmation';
@@ -9,7 +10,11 @@ import { locateFix } from '../../../sync/shiftWrites';
 import { useShiftLog } from '../../serviceLogs/useShiftLog';
 import { useShiftActions } from '../../shifts/useShiftActions';
 import { toVisit } from '../../shifts/visitPlans';
-import { buildAbsenceWrite, buildDepartureWrite } from './rosterWrites';
+import {
+  buildAbsenceWrite,
+  buildDepartureWrite,
+  buildStaffTimeWrite,
+} from './rosterWrites';
 
 /** What staff do on the roster of `occurrence`. All of it works offline. */
 export function useRosterActions(occurrence, fix) {
@@ -43,6 +48,15 @@ export function useRosterActions(occurrence, fix) {
     return answer && { ...answer, fix };
   }
 
+  const saveStaffTime = times =>
+    outbox.enqueue(buildStaffTimeWrite(occurrence, times));
+
+  function endStaffTime() {
+    const clockInAt = occurrence.staffTime.effectiveStart;
+    // The device's clock may have been set back since `clockInAt`.
+    return saveStaffTime({ clockInAt, clockOutAt: max([clockInAt, getNow()]) });
+  }
+
   async function endShifts(members) {
     const event = { at: getNow(), fix };
     for (const member of members) {
@@ -52,9 +66,22 @@ export function useRosterActions(occurrence, fix) {
         await outbox.enqueue(buildDepartureWrite(occurrence, member, event));
       }
     }
+    const runningShifts = occurrence.shifts.filter(
+      shift => !shift.effectiveEnd,
+    );
+    if (
+      occurrence.staffTime?.running &&
+      members.length === runningShifts.length
+    ) {
+      await endStaffTime();
+    }
   }
 
   return {
+    saveStaffTime,
+    endStaffTime,
+    startStaffTime: () => saveStaffTime({ clockInAt: getNow() }),
+
     markAbsent: ({ client }, isAbsent) =>
       outbox.enqueue(buildAbsenceWrite(occurrence, client, isAbsent)),
 

@@ -17,7 +17,9 @@ const DayCard = ({ date, entries, onEntryPress }) => {
   const format = useFormatter();
 
   const describeShift = entry => ({
-    title: entry.clientName ?? t('timesheets.unnamedClient'),
+    title:
+      entry.clientName ??
+      t(entry.shiftId ? 'timesheets.unnamedClient' : 'staffTime.entry'),
     subtitle: joinLines(
       entry.serviceName,
       format.toTimeRange(entry.start, entry.end),
