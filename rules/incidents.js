@@ -75,6 +75,17 @@ export function listIncidentFacts({ translate, format }, incident) {
   }));
 }
 
+/** Returns the ids of the involved staff, but for the reporter and `readers`. */
+export const listExcludedStaffIds = (
+  { involvedStaff = [], reporterId },
+  readers,
+) =>
+  involvedStaff
+    .map(member => member.id)
+    .filter(
+      id => id !== reporterId && readers.every(reader => reader.id !== id),
+    );
+
 /**
  * Chooses who reviews an incident: the client's case `managers`, unless there
  * is none or one is involved; then the `admins` who aren't involved. Only an

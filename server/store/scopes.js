@@ -11,6 +11,14 @@ export const createPermissionScope = requirement => actor =>
 
 export const staffWideRecords = createPermissionScope(ANY_STAFF);
 
+export const canReadClient = (actor, clientId) =>
+  actor.role === 'admin' || actor.clientIds.includes(clientId);
+
+/** Matches the rows whose `excludedStaffIds` don't name `actor`. */
+export const createNotExcludedFilter = actor => ({
+  excludedStaffIds: { includesNone: [actor.id] },
+});
+
 /** Matches the rows whose `field` is a client whom `actor` may read today. */
 export const createCaseloadFilter = (actor, field = 'clientId') =>
   actor.role === 'admin' ? {} : { [field]: { in: actor.clientIds } };

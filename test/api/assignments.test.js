@@ -46,6 +46,19 @@ describeOnEachStore('assignments', server => {
     ...values,
   });
 
+  test("a retired service can't be scheduled", async () => {
+    const service = await admin.ok.post('/services', {
+      code: 'S5100',
+      name: 'Adult day care',
+    });
+    await admin.ok.patch(`/services/${service.id}`, { active: false });
+    const { body } = await admin.post(
+      '/assignments',
+      buildPlan({ serviceCode: service.code }),
+    );
+    expect(body.code).toBe('service_retired');
+  });
+
   describe('repeating', () => {
     test('a weekly 09:00 visit stays at 09:00 across both clock changes', async () => {
       await scheduleOn(agency, MON, { recurrence: 'RRULE:FREQ=WEEKLY' });

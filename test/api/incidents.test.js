@@ -111,6 +111,33 @@ describeOnEachStore('incidents', server => {
       expect((await manager.get(toPath(incident))).status).toBe(404);
     });
 
+    test('a case manager who is named in a returned report loses it at once', async () => {
+      const incident = await createSubmittedIncident(agency);
+      await manager.ok.post(toPath(incident, 'reject'), { reason: 'Who?' });
+      await dsp.ok.patch(toPath(incident), {
+        involvedStaff: [toReference(manager)],
+      });
+      expect((await manager.get(toPath(incident))).status).toBe(404);
+    });
+
+    test('an involved case manager sees only their own follow-up tasks', async () => {
+      const incident = await createSubmittedIncident(agency, {
+        involvedStaff: [toReference(manager)],
+      });
+      const followUp = { incidentId: incident.id, clientId: incident.clientId };
+      await admin.ok.post('/tasks', { ...followUp, title: 'Interview Maya' });
+      await admin.ok.post('/tasks', {
+        ...followUp,
+        title: 'Retake training',
+        assigneeId: manager.id,
+      });
+      const { items } = await manager.ok.get(
+        '/tasks',
+        pick(incident, 'clientId'),
+      );
+      expect(items.map(task => task.title)).toEqual(['Retake training']);
+    });
+
     test('with every reviewer involved, an admin can still review it', async () => {
       const involvedStaff = [manager, admin].map(toReference);
       const incident = await createSubmittedIncident(agency, { involvedStaff });

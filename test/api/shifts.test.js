@@ -141,6 +141,54 @@ describeOnEachStore('shifts', server => {
     expect(items.map(getFlagCodes)).toEqual([['overlap'], ['overlap']]);
   });
 
+  test('a late shift from before the running one is no overlap', async () => {
+    await startShift(agency, { clockInAt: getMinutesAgo(agency, 10) });
+    const lateShift = await workShift(agency, {
+      clockInAt: getMinutesAgo(agency, 300),
+      offline: true,
+    });
+    expect(lateShift.flags).toEqual([]);
+  });
+
+  describe("after the client's discharge", () => {
+    beforeEach(() =>
+      agency.admin.ok.post(`/clients/${agency.client.id}/discharge`, {
+        dischargedOn: addDays(agency.today, -2),
+      }),
+    );
+
+    test('a clock-in is refused', async () => {
+      const { status, body } = await postClockIn();
+      expect([status, body.code]).toEqual([409, 'client_discharged']);
+    });
+
+    test('an offline clock-in is kept and flagged', async () => {
+      const shift = await startShift(agency, { offline: true });
+      expect(getFlagCodes(shift)).toEqual(['client_discharged']);
+    });
+  });
+
+  describe('activities', () => {
+    let path;
+    beforeEach(async () => {
+      path = `/shifts/${(await startShift(agency)).id}/activities`;
+      await agency.dsp.ok.post(path, { note: 'Made lunch' });
+    });
+
+    test('a reviewer lists them', async () => {
+      const { items } = await agency.manager.ok.get(path);
+      expect(items).toMatchObject([{ note: 'Made lunch' }]);
+    });
+
+    test("billing staff on the client's care team don't see them", async () => {
+      const { admin, manager } = agency;
+      await admin.ok.patch(`/staff/${manager.id}`, {
+        permissions: ['billing-manage'],
+      });
+      expect((await manager.ok.get(path)).items).toEqual([]);
+    });
+  });
+
   test('a clock-out before its clock-in gets a 400', async () => {
     const shift = await startShift(agency);
     const { status, body } = await postClockOut(

@@ -1,7 +1,4 @@
-import {
-  createSubmittedCounter,
-  findOwnDrafts,
-} from '../review/clientRecords.js';
+import { createSubmittedCounter, findOwnDrafts } from '../review/queries.js';
 import { caseNoteType } from './recordType.js';
 import { caseNoteRoutes } from './routes.js';
 import { caseNotesTable } from './tables.js';

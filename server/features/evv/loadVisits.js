@@ -1,8 +1,7 @@
 // Describes logs as visits, in the form that every aggregator's client takes.
 import deburr from 'lodash/deburr.js';
-import keyBy from 'lodash/keyBy.js';
-import uniq from 'lodash/uniq.js';
 import { isCancelled } from '../../../rules/shiftReview.js';
+import { findByIds } from '../../store/findByIds.js';
 
 export const visitLogFields = [
   'shiftId',
@@ -90,26 +89,19 @@ function describeChange(account, log, shift) {
   };
 }
 
-/** Returns the records of `repository` that `logs` name in `idField`, by id. */
-export async function loadRelated(repository, logs, idField, fields) {
-  const where = { id: { in: uniq(logs.map(log => log[idField])) } };
-  return keyBy(await repository.findAll({ where, fields }), 'id');
-}
-
 /** Each of `logs` has `visitLogFields` and its `shift`. */
 export async function loadVisits(context, { account, accountKey }, logs) {
   const { orgStore, organization } = context;
-  const staffById = await loadRelated(orgStore.staff, logs, 'staffId', [
-    ...nameFields,
-    'dob',
-    'stateWorkerId',
-  ]);
-  const clientsById = await loadRelated(orgStore.clients, logs, 'clientId', [
-    ...nameFields,
-    'medicaidId',
-    'programCodes',
-    'addresses',
-  ]);
+  const staffById = await findByIds(
+    orgStore.staff,
+    logs.map(log => log.staffId),
+    [...nameFields, 'dob', 'stateWorkerId'],
+  );
+  const clientsById = await findByIds(
+    orgStore.clients,
+    logs.map(log => log.clientId),
+    [...nameFields, 'medicaidId', 'programCodes', 'addresses'],
+  );
   return logs.map(log => {
     const { shift } = log;
     const client = clientsById[log.clientId];

@@ -4,8 +4,8 @@ import {
   hasUnconfirmedTimes,
   isCancelled,
 } from '../../../rules/shiftReview.js';
+import { findByIds } from '../../store/findByIds.js';
 import { openConnection } from './accounts.js';
-import { loadRelated } from './loadVisits.js';
 
 export const TRANSFER_JOB_NAME = 'transfer-visits';
 
@@ -47,7 +47,10 @@ function findNotice({ organization }, connection, log) {
  */
 export async function selectSendableLogs(context, connection, logs) {
   const { orgStore } = context;
-  const shiftsById = await loadRelated(orgStore.shifts, logs, 'shiftId');
+  const shiftsById = await findByIds(
+    orgStore.shifts,
+    logs.map(log => log.shiftId),
+  );
   const { sendable = [], ...logsByNotice } = groupBy(
     logs.map(log => ({ ...log, shift: shiftsById[log.shiftId] })),
     log => findNotice(context, connection, log) ?? 'sendable',

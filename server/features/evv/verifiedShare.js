@@ -4,8 +4,8 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import moment from 'moment-timezone';
 import { createDayRangeFilter } from '../../store/filters.js';
+import { findByIds } from '../../store/findByIds.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
-import { loadRelated } from './loadVisits.js';
 
 const MONTH_COUNT = 6;
 
@@ -81,9 +81,11 @@ export async function readVerifiedShare(context) {
     createFilter(month, month),
     'staffId',
   );
-  const membersById = await loadRelated(orgStore.staff, staff, 'staffId', [
-    'displayName',
-  ]);
+  const membersById = await findByIds(
+    orgStore.staff,
+    staff.map(counts => counts.staffId),
+    ['displayName'],
+  );
   return {
     month,
     months: monthCounts,

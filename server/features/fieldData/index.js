@@ -3,7 +3,9 @@ import partition from 'lodash/partition.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import { addDays, getStartOfDay } from '../../../rules/time.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
+import { findOwnDrafts } from '../review/queries.js';
 import { findOwnOccurrences } from '../schedule/occurrences.js';
+import { serviceLogType } from '../serviceLogs/recordType.js';
 import { OFFLINE_WINDOW_DAYS } from '../shifts/authorizeFieldWork.js';
 import { attachActivities } from '../shifts/activities.js';
 
@@ -51,7 +53,7 @@ async function findRecentShifts(context, fromDate) {
 }
 
 async function readFieldData(context) {
-  const { store, actor, today } = context;
+  const { store, today } = context;
   const from = addDays(today, -1);
   const to = addDays(today, OFFLINE_WINDOW_DAYS);
   const [cancelledOccurrences, occurrences] = partition(
@@ -70,9 +72,7 @@ async function readFieldData(context) {
     cancelledOccurrences,
     shifts,
     clients,
-    serviceLogs: await store.serviceLogs.findAll({
-      where: { authorId: actor.id, status: 'draft', voidedAt: null },
-    }),
+    serviceLogs: await findOwnDrafts(context, serviceLogType),
     services: await store.services.findAll({
       where: { active: true },
       sort: 'searchText',

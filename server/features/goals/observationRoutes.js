@@ -16,6 +16,7 @@ import {
   authorizeFieldWork,
   OFFLINE_WINDOW_DAYS,
 } from '../shifts/authorizeFieldWork.js';
+import { requireOwnShift } from '../shifts/clockEvents.js';
 import { toObservationTimes } from './observations.js';
 
 async function getClientRecord(repository, id, clientId) {
@@ -27,10 +28,8 @@ async function getClientRecord(repository, id, clientId) {
 }
 
 /** Entries are part of the shift's log, which is read-only once approved. */
-function requireOwnOpenShift({ actor }, shift) {
-  if (shift.staffId !== actor.id) {
-    throw new ForbiddenError();
-  }
+function requireOwnOpenShift(context, shift) {
+  requireOwnShift(context, shift);
   if (shift.logStatus === 'approved') {
     throw new ConflictError('observation_read_only');
   }

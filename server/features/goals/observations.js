@@ -1,7 +1,5 @@
-import compact from 'lodash/compact.js';
-import keyBy from 'lodash/keyBy.js';
-import uniq from 'lodash/uniq.js';
 import { toLocalDate, toLocalTime } from '../../../rules/time.js';
+import { findByIds } from '../../store/findByIds.js';
 
 /** Returns the time columns of an observation made at the instant `at`. */
 export const toObservationTimes = (at, timeZone) => ({
@@ -9,15 +7,6 @@ export const toObservationTimes = (at, timeZone) => ({
   date: toLocalDate(at, timeZone),
   hour: Number(toLocalTime(at, timeZone).slice(0, 2)),
 });
-
-async function findByIds(repository, ids, fields) {
-  const uniqueIds = uniq(compact(ids));
-  const records =
-    uniqueIds.length > 0
-      ? await repository.findAll({ where: { id: { in: uniqueIds } }, fields })
-      : [];
-  return keyBy(records, 'id');
-}
 
 /**
  * Returns the observations that match `where` in time order, each with its

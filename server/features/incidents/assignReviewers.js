@@ -1,12 +1,13 @@
-import difference from 'lodash/difference.js';
 import pick from 'lodash/pick.js';
-import { chooseReviewers, urgentSeverities } from '../../../rules/incidents.js';
+import {
+  chooseReviewers,
+  listExcludedStaffIds,
+  urgentSeverities,
+} from '../../../rules/incidents.js';
 import { createActiveCaseloadFilter } from '../caseloads/queries.js';
-import { queueMail } from '../mail/sendMail.js';
+import { queueMails } from '../mail/sendMail.js';
 import { findMembersWithPermission } from '../staff/members.js';
 import { incidentType } from './recordType.js';
-
-const toIds = members => members.map(member => member.id);
 
 async function findCandidates(context, clientId) {
   const caseloads = await context.orgStore.caseloads.findAll({
@@ -32,24 +33,24 @@ export async function assignReviewers(context, incident) {
     incident,
     await findCandidates(context, incident.clientId),
   );
-  const excludedIds = difference(toIds(incident.involvedStaff), [
-    incident.reporterId,
-    ...toIds(reviewers),
-  ]);
+  const excludedStaffIds = listExcludedStaffIds(incident, reviewers);
   await context.orgStore.incidents.updateWhere(
     { id: incident.id },
     {
       reviewers: reviewers.map(member => pick(member, 'id', 'displayName')),
-      excludedStaffIds: excludedIds,
+      excludedStaffIds,
     },
   );
+  await context.orgStore.tasks.updateWhere(
+    { incidentId: incident.id },
+    { excludedStaffIds },
+  );
   if (urgentSeverities.includes(incident.severity)) {
-    for (const staffId of toIds(reviewers)) {
-      await queueMail(context, 'urgentIncident', {
-        staffId,
-        incidentId: incident.id,
-      });
-    }
+    await queueMails(
+      context,
+      'urgentIncident',
+      reviewers.map(({ id }) => ({ staffId: id, incidentId: incident.id })),
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-import { createSubmittedCounter } from '../review/clientRecords.js';
+import { createSubmittedCounter } from '../review/queries.js';
 import { composeIncidentMail } from './assignReviewers.js';
 import { deadlineRoutes } from './deadlineRoutes.js';
 import { findUnreportedIncidents } from './deadlines.js';

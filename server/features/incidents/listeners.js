@@ -5,7 +5,7 @@ import {
   refuseFutureTimes,
 } from '../../../rules/schemas/incidents.js';
 import { parseInput } from '../../http/requestInput.js';
-import { findOwnDrafts } from '../review/clientRecords.js';
+import { findOwnDrafts } from '../review/queries.js';
 import { assignReviewers } from './assignReviewers.js';
 import { findDeadlineRules } from './deadlines.js';
 import { incidentType } from './recordType.js';

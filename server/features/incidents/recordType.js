@@ -1,4 +1,7 @@
-import { incidentTransitions } from '../../../rules/incidents.js';
+import {
+  incidentTransitions,
+  listExcludedStaffIds,
+} from '../../../rules/incidents.js';
 import { incidentSubmissionSchema } from '../../../rules/schemas/incidents.js';
 import { toLocalDate } from '../../../rules/time.js';
 import { attachDeadlines } from './deadlines.js';
@@ -11,8 +14,13 @@ export const incidentType = {
   authorPermission: 'work-record',
   reviewPermission: 'record-review',
   submissionSchema: incidentSubmissionSchema,
-  deriveFields: ({ organization }, { occurredAt, createdAt }) => ({
-    serviceDate: toLocalDate(occurredAt ?? createdAt, organization.timezone),
+  deriveFields: ({ organization, actor }, incident) => ({
+    serviceDate: toLocalDate(
+      incident.occurredAt ?? incident.createdAt,
+      organization.timezone,
+    ),
+    // Reviewers can read a returned draft, so naming one takes effect at once.
+    excludedStaffIds: listExcludedStaffIds(incident, [actor]),
   }),
   async present(context, record) {
     const [incident] = await attachDeadlines(context, [record]);

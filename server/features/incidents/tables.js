@@ -7,7 +7,11 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { createReviewedScope, staffWideRecords } from '../../store/scopes.js';
+import {
+  createNotExcludedFilter,
+  createReviewedScope,
+  staffWideRecords,
+} from '../../store/scopes.js';
 import { reviewColumns, reviewJoins } from '../review/columns.js';
 
 const getReviewedScope = createReviewedScope({
@@ -18,7 +22,7 @@ const getReviewedScope = createReviewedScope({
 const getIncidentScope = actor =>
   getReviewedScope(actor).map(filter => ({
     ...filter,
-    excludedStaffIds: { includesNone: [actor.id] },
+    ...createNotExcludedFilter(actor),
   }));
 
 const incidentsTable = defineTable({

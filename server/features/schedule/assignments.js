@@ -1,4 +1,5 @@
 import { FieldError, NotFoundError } from '../../http/errors.js';
+import { canReadClient } from '../../store/scopes.js';
 import { createClientNameFilter } from '../clients/queries.js';
 import { loadChangeTarget } from './changeTarget.js';
 import { checkProposal } from './checkProposal.js';
@@ -11,9 +12,8 @@ import { findNamedOccurrence } from './shiftOccurrence.js';
 
 /** Leaves out the members of a group whom the caller may not read. */
 export function presentAssignment({ actor }, { clientCount, ...assignment }) {
-  const isReadable = id =>
-    actor.role === 'admin' || actor.clientIds.includes(id);
-  return { ...assignment, clientIds: assignment.clientIds.filter(isReadable) };
+  const clientIds = assignment.clientIds.filter(id => canReadClient(actor, id));
+  return { ...assignment, clientIds };
 }
 
 export async function listAssignments(context) {

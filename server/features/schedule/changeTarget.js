@@ -7,6 +7,7 @@ import {
   FieldError,
   ForbiddenError,
 } from '../../http/errors.js';
+import { canReadClient } from '../../store/scopes.js';
 import { Calendar } from './Calendar.js';
 import { loadSeries } from './series.js';
 import { reachesDate } from './seriesChanges.js';
@@ -60,11 +61,8 @@ function requireWholeGroup({ actor }, series, fromDate) {
     ...series.periods.filter(period => reachesDate(period, fromDate)),
     ...series.exceptions.filter(exception => exception.ruleDate >= fromDate),
   ];
-  const isOnCaseload = id => actor.clientIds.includes(id);
-  if (
-    actor.role !== 'admin' &&
-    !plans.every(plan => plan.clientIds.every(isOnCaseload))
-  ) {
+  const clientIds = plans.flatMap(plan => plan.clientIds);
+  if (!clientIds.every(id => canReadClient(actor, id))) {
     throw new ForbiddenError('group_outside_caseload');
   }
 }

@@ -3,8 +3,10 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import min from 'lodash/min.js';
 import { isCaseloadActive } from '../../../rules/caseloads.js';
+import { isActiveStaff } from '../../../rules/staff.js';
 import { addDays } from '../../../rules/time.js';
-import { recordAudit } from '../audit/recordAudit.js';
+import { recordAudits } from '../audit/recordAudit.js';
+import { createUnendedCaseloadFilter } from '../caseloads/queries.js';
 
 const END_OF_TIME = '9999-12-31';
 
@@ -25,7 +27,7 @@ export async function loadCoverage({ orgStore, today }, occurrences) {
   const caseloads = await orgStore.caseloads.findAll({
     where: {
       staffId: { in: staffIds },
-      or: [{ endDate: null }, { endDate: { gte: earliestDate } }],
+      ...createUnendedCaseloadFilter(earliestDate),
     },
     fields: ['staffId', 'clientId', 'startDate', 'endDate'],
   });
@@ -35,7 +37,7 @@ export async function loadCoverage({ orgStore, today }, occurrences) {
     each => each.staffId + each.clientId,
   );
   return (staffId, clientId, date) =>
-    membersById[staffId].active &&
+    isActiveStaff(membersById[staffId]) &&
     (membersById[staffId].role === 'admin' ||
       (caseloadsByPair[staffId + clientId] ?? []).some(caseload =>
         isCaseloadActive(caseload, date),
@@ -95,8 +97,12 @@ export async function addSupportCaseloads(context, gaps) {
       runs.map(run => ({ staffId, clientId, role: 'support', ...run })),
     ),
   );
-  for (const { staffId, clientId } of gaps) {
-    const action = 'assignment.addSupportCaseload';
-    await recordAudit(context, { action, recordId: staffId, clientId });
-  }
+  await recordAudits(
+    context,
+    gaps.map(({ staffId, clientId }) => ({
+      action: 'assignment.addSupportCaseload',
+      recordId: staffId,
+      clientId,
+    })),
+  );
 }

@@ -1,3 +1,4 @@
+import { isActiveStaff } from '../../../rules/staff.js';
 import { FieldError, NotFoundError } from '../../http/errors.js';
 import { getServiceByCode } from '../organization/services.js';
 
@@ -7,7 +8,7 @@ async function resolveStaff({ store }, staffId) {
     (await store.staff.get(staffId, {
       fields: ['displayName', 'role', 'active'],
     }));
-  if (member && (!member.active || member.role === 'signer')) {
+  if (member && !isActiveStaff(member)) {
     throw new FieldError('staffId', 'staff_not_schedulable');
   }
   return { staffName: member?.displayName ?? null };
@@ -34,6 +35,9 @@ async function resolveClients({ store, today }, clientIds) {
 
 async function resolveService({ store }, serviceCode) {
   const service = serviceCode && (await getServiceByCode(store, serviceCode));
+  if (service && !service.active) {
+    throw new FieldError('serviceCode', 'service_retired');
+  }
   return { serviceId: service?.id ?? null, serviceName: service?.name ?? null };
 }
 

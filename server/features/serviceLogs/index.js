@@ -1,4 +1,6 @@
+import { createSubmittedCounter } from '../review/queries.js';
 import { serviceLogListeners } from './listeners.js';
+import { serviceLogType } from './recordType.js';
 import { serviceLogRoutes } from './routes.js';
 import { serviceLogsTable } from './tables.js';
 
@@ -6,11 +8,5 @@ export default {
   tables: [serviceLogsTable],
   routes: serviceLogRoutes,
   listeners: serviceLogListeners,
-  counters: {
-    logsToApprove: {
-      permission: 'record-review',
-      count: ({ store }) =>
-        store.serviceLogs.count({ status: 'submitted', voidedAt: null }),
-    },
-  },
+  counters: { logsToApprove: createSubmittedCounter(serviceLogType) },
 };

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick.js';
 import { deriveLogFields } from '../../../rules/serviceLogFields.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { canReadClient } from '../../store/scopes.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
 import { applyTransition, markVoided } from '../review/transitions.js';
 import { isShiftReviewer } from '../shifts/confirmation.js';
@@ -23,7 +24,7 @@ export async function canTakeOverLog({ orgStore, actor, today }, shift) {
   }
   const worker = await orgStore.staff.get(shift.staffId, { fields: ['role'] });
   const clientIds = await findCaseloadClientIds(orgStore, shift.staffId, today);
-  return worker.role !== 'admin' && !clientIds.includes(shift.clientId);
+  return !canReadClient({ ...worker, clientIds }, shift.clientId);
 }
 
 async function takeOverShiftLog(context, shift) {

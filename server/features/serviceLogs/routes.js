@@ -7,6 +7,7 @@ import {
   createActionRoute,
   createApproveRoutes,
   createDraftRoutes,
+  createExportRoute,
   createListRoute,
   createNewDraftRoute,
   createRejectRoute,
@@ -16,8 +17,6 @@ import {
 import { createServiceLog, reopenServiceLog } from './logs.js';
 import { exportServiceLog } from './pdf.js';
 import { serviceLogType } from './recordType.js';
-
-const writePermissions = ['work-record', 'record-review'];
 
 export const serviceLogRoutes = [
   createListRoute(serviceLogType, {
@@ -46,16 +45,8 @@ export const serviceLogRoutes = [
   createVoidRoute(serviceLogType),
   createActionRoute(serviceLogType, 'reopen', {
     summary: 'Reopen a log whose transfer was rejected, to correct it',
-    permission: writePermissions,
+    permission: ['work-record', 'record-review'],
     handler: reopenServiceLog,
   }),
-  {
-    method: 'GET',
-    url: '/service-logs/:id/pdf',
-    summary: 'Export a service log as a PDF',
-    permission: writePermissions,
-    table: 'serviceLogs',
-    audit: 'serviceLog.export',
-    handler: exportServiceLog,
-  },
+  createExportRoute(serviceLogType, exportServiceLog),
 ];

@@ -46,9 +46,17 @@ async function resolvePlan(context) {
   return { serviceId: service.id };
 }
 
-async function hasConflictingShift({ orgStore, actor }, { clientId, groupId }) {
+/** A late shift from an offline device may be from before the running one. */
+async function hasConflictingShift(
+  { orgStore, actor, body },
+  { clientId, groupId },
+) {
   const runningShifts = await orgStore.shifts.findAll({
-    where: { staffId: actor.id, effectiveEnd: null },
+    where: {
+      staffId: actor.id,
+      effectiveEnd: null,
+      ...(body.offline && { effectiveStart: { lte: body.clockInAt } }),
+    },
     fields: ['clientId', 'groupId'],
   });
   return runningShifts.some(
@@ -57,8 +65,16 @@ async function hasConflictingShift({ orgStore, actor }, { clientId, groupId }) {
   );
 }
 
+async function isAfterDischarge({ orgStore }, clientId, date) {
+  const where = { id: clientId, dischargedOn: { lt: date } };
+  return (await orgStore.clients.count(where)) > 0;
+}
+
 /** Refuses what the worker can still put right. Offline work is flagged instead. */
-function checkLiveClockIn({ fix, nearest, reason, hasConflict }) {
+function checkLiveClockIn({ fix, nearest, reason, hasConflict, isDischarged }) {
+  if (isDischarged) {
+    throw new ConflictError('client_discharged');
+  }
   if (fix && !isAccurateFix(fix)) {
     throw new FieldError('clockInAccuracyM', 'weak_fix', {
       limit: MAX_ACCURACY_M,
@@ -88,13 +104,14 @@ export async function clockIn(context) {
     date,
     offline,
   });
+  const isDischarged = await isAfterDischarge(context, clientId, date);
   const fix = readFix(body);
   await orgStore.acquireLock(`shifts:${actor.id}`);
   const visit = { clientId, groupId, ...(await resolvePlan(context)) };
   const nearest = await locateFix(context, visit, fix);
   const hasConflict = await hasConflictingShift(context, visit);
   if (!offline) {
-    checkLiveClockIn({ fix, nearest, reason, hasConflict });
+    checkLiveClockIn({ fix, nearest, reason, hasConflict, isDischarged });
   }
   const shift = await insertShift(context, {
     ...visit,
@@ -111,6 +128,7 @@ export async function clockIn(context) {
       ...getClockInFlags({ fix, nearest, reason }),
       ...getDeviceClockFlags(context, clockInAt),
       ...(isOffCaseload ? [createFlag('left_caseload')] : []),
+      ...(isDischarged ? [createFlag('client_discharged')] : []),
       ...(hasConflict ? [createFlag('overlap')] : []),
     ],
   });

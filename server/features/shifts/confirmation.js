@@ -4,6 +4,7 @@ import {
   isConfirmable,
 } from '../../../rules/shiftReview.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { canReadClient } from '../../store/scopes.js';
 import { findMembersWithPermission } from '../staff/members.js';
 import { updateShift } from './saveShift.js';
 
@@ -12,7 +13,7 @@ const REVIEW_PERMISSION = 'record-review';
 /** The billing permission shows every shift, but reviews follow the caseload. */
 export const isShiftReviewer = (actor, shift) =>
   hasPermission(actor, REVIEW_PERMISSION) &&
-  (actor.role === 'admin' || actor.clientIds.includes(shift.clientId));
+  canReadClient(actor, shift.clientId);
 
 /** Nobody decides on their own shift, except an organization's sole approver. */
 export async function canDecideOnShift(context, shift) {

@@ -43,19 +43,23 @@ async function listOverlaps(context, shift) {
   );
 }
 
-/**
- * Billing staff see every visit, but not what was written during it. A listener
- * of `shift.presenting` may add properties to `shift`.
- */
-async function readShift(context) {
-  const { actor, record } = context;
-  const mayReadActivities =
+/** Billing staff see every visit, but not what was written during it. */
+async function findReadableActivities(context) {
+  const { actor, record: shift } = context;
+  const mayRead =
     actor.role === 'admin' ||
-    actor.id === record.staffId ||
-    actor.clientIds.includes(record.clientId);
-  const shift = mayReadActivities
-    ? await presentShift(context, record)
-    : { ...record, activities: [] };
+    actor.id === shift.staffId ||
+    isShiftReviewer(actor, shift);
+  return mayRead ? (await presentShift(context, shift)).activities : [];
+}
+
+/** A listener of `shift.presenting` may add properties to `shift`. */
+async function readShift(context) {
+  const { record } = context;
+  const shift = {
+    ...record,
+    activities: await findReadableActivities(context),
+  };
   shift.canReview = await canDecideOnShift(context, record);
   shift.adoptableAddresses = shift.canReview
     ? await findAdoptableAddresses(context, record)
@@ -102,6 +106,17 @@ export const shiftRoutes = [
     body: clockOutSchema,
     audit: 'shift.clockOut',
     handler: clockOut,
+  },
+  {
+    method: 'GET',
+    url: '/shifts/:id/activities',
+    summary: "List a shift's activities, oldest first",
+    permission: ANY_STAFF,
+    parentTable: 'shifts',
+    handler: async context => ({
+      items: await findReadableActivities(context),
+      nextCursor: null,
+    }),
   },
   {
     method: 'POST',

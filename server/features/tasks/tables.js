@@ -8,19 +8,23 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { createCaseloadFilter } from '../../store/scopes.js';
+import {
+  createCaseloadFilter,
+  createNotExcludedFilter,
+} from '../../store/scopes.js';
 
 /** A task about a client is readable only while that client is on the caseload. */
 function getTaskScope(actor) {
+  const isNotExcluded = createNotExcludedFilter(actor);
   if (actor.role === 'admin') {
-    return [{}];
+    return [{ or: [{ assigneeId: actor.id }, isNotExcluded] }];
   }
   const isOnCaseload = createCaseloadFilter(actor);
   const isReadable = { or: [{ clientId: null }, isOnCaseload] };
   return [
     { assigneeId: actor.id, ...isReadable },
     { createdBy: actor.id, ...isReadable },
-    ...(overseesTasks(actor) ? [isOnCaseload] : []),
+    ...(overseesTasks(actor) ? [{ ...isOnCaseload, ...isNotExcluded }] : []),
   ];
 }
 
@@ -32,6 +36,8 @@ export const tasksTable = defineTable({
     clientId: optional('uuid'),
     /** Hidden, since the assignee may not be allowed to know of the incident. */
     incidentId: hidden(optional('uuid')),
+    /** Mirrors the incident's. Those staff see the task only if it is their own. */
+    excludedStaffIds: hidden(optional('json', [])),
     dueAt: optional('timestamp'),
     status: optional('text', 'open'),
     completedAt: optional('timestamp'),

@@ -1,9 +1,11 @@
 import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import { matchesSearch } from '../../../rules/searchText.js';
+import { isActiveStaff } from '../../../rules/staff.js';
 import { canDeleteTask } from '../../../rules/tasks.js';
 import { FieldError, ForbiddenError } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
+import { canReadClient } from '../../store/scopes.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
 
 export const createOverdueFilter = now => ({
@@ -54,7 +56,7 @@ async function checkPeople(
   const assignee = await store.staff.get(assigneeId, {
     fields: ['displayName', 'role', 'active'],
   });
-  if (!assignee.active || assignee.role === 'signer') {
+  if (!isActiveStaff(assignee)) {
     throw new FieldError('assigneeId', 'assignee_inactive');
   }
   if (!clientId) {
@@ -62,7 +64,7 @@ async function checkPeople(
   }
   await store.clients.get(clientId, { fields: [] });
   const clientIds = await findCaseloadClientIds(orgStore, assigneeId, today);
-  if (assignee.role !== 'admin' && !clientIds.includes(clientId)) {
+  if (!canReadClient({ ...assignee, clientIds }, clientId)) {
     throw new FieldError('assigneeId', 'assignee_off_caseload', {
       name: assignee.displayName,
     });
@@ -76,7 +78,10 @@ export async function createTask(context) {
   const { store, actor, body, now } = context;
   const task = { assigneeId: actor.id, ...body, createdBy: actor.id };
   if (task.incidentId) {
-    await store.incidents.get(task.incidentId, { fields: [] });
+    const incident = await store.incidents.get(task.incidentId, {
+      fields: ['excludedStaffIds'],
+    });
+    task.excludedStaffIds = incident.excludedStaffIds;
   }
   await checkPeople(context, task);
   return store.tasks.insert({

@@ -1,0 +1,3 @@
+/** Tells whether `member` can be given work. */
+export const isActiveStaff = member =>
+  member.active && member.role !== 'signer';
