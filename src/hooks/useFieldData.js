@@ -1,5 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
-import { useMemo } from 'react';
 import { useFieldDataQuery } from '../api/fieldDataApi';
 import { overlayRecords } from '../sync/overlayRecords';
 import { useOutboxItems } from './useOutbox';
@@ -29,6 +29,12 @@ function overlayFieldData(fieldData, outbox) {
   };
 }
 
+// Many components read the field data at once, and they share one result.
+const getOverlaidFieldData = weakMapMemoize(overlayFieldData);
+
+// Without `isFetching`, a refetch that changes nothing renders nothing.
+const selectFromResult = ({ currentData, error }) => ({ currentData, error });
+
 /**
  * The query for what the user needs in the field, which works offline: their
  * `occurrences`, `clients`, `services`, `sites`, and their recent `shifts` and
@@ -37,11 +43,9 @@ function overlayFieldData(fieldData, outbox) {
 export function useFieldData() {
   const query = useFieldDataQuery(undefined, {
     refetchOnMountOrArgChange: false,
+    selectFromResult,
   });
   const outbox = useOutboxItems();
-  const data = useMemo(
-    () => query.data && overlayFieldData(query.data, outbox),
-    [query.data, outbox],
-  );
+  const data = query.data && getOverlaidFieldData(query.data, outbox);
   return { ...query, data };
 }
