@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useLayout } from './useLayout';
 
 /**
@@ -10,11 +10,15 @@ export function useSelection(detailScreen) {
   const navigation = useNavigation();
   const { isWide } = useLayout();
   const [selectedId, setSelectedId] = useState(null);
+  const select = useCallback(
+    id =>
+      isWide ? setSelectedId(id) : navigation.navigate(detailScreen, { id }),
+    [isWide, navigation, detailScreen],
+  );
   return {
     isSplit: isWide,
     selectedId: isWide ? selectedId : null,
-    select: id =>
-      isWide ? setSelectedId(id) : navigation.navigate(detailScreen, { id }),
+    select,
     close: () => setSelectedId(null),
   };
 }

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { StyleSheet, Text } from 'react-native';
 import { textStyles, tones } from '../../styles/theme';
 
@@ -14,8 +15,8 @@ const AppText = ({
     {...props}
     style={[
       styles.base,
-      textStyles[variant],
-      tone && { color: tones[tone].color },
+      variantStyles[variant],
+      toneStyles[tone],
       isCentered && styles.centered,
       isNumeric && styles.numeric,
       style,
@@ -23,6 +24,10 @@ const AppText = ({
   />
 );
 
+const variantStyles = StyleSheet.create(textStyles);
+const toneStyles = StyleSheet.create(
+  mapValues(tones, ({ color }) => ({ color })),
+);
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },
   centered: { textAlign: 'center' },

@@ -4,12 +4,14 @@ import { useAction } from '../../hooks/useAction';
 import { sizes, space } from '../../styles/theme';
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
+import PagedListItem from './PagedListItem';
 import QueryState from './QueryState';
 
 /**
  * A virtualized list over a paged `query`, for a `Screen` with `scrolls={false}`.
  * `empty` shows if there is nothing at all, and a hint if `isFiltered`. `items`
- * replaces the query's own, to overlay unsent writes.
+ * replaces the query's own, to overlay unsent writes. A row renders again when
+ * its item or `renderItem` changes, so a long list memoizes `renderItem`.
  */
 const PagedList = ({
   query,
@@ -36,7 +38,9 @@ const PagedList = ({
   return (
     <FlatList
       data={items}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => (
+        <PagedListItem item={item} renderItem={renderItem} />
+      )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<QueryState query={query}>{renderEmpty}</QueryState>}

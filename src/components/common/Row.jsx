@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles/theme';
+import { gapStyles } from '../../styles/gapStyles';
 
 /** Lays children side by side. `gap` names one of `space`. */
 const Row = ({ gap = 'sm', wraps, isSpread, style, ...props }) => (
@@ -7,7 +7,7 @@ const Row = ({ gap = 'sm', wraps, isSpread, style, ...props }) => (
     {...props}
     style={[
       styles.row,
-      { gap: space[gap] },
+      gapStyles[gap],
       wraps && styles.wrapping,
       isSpread && styles.spread,
       style,

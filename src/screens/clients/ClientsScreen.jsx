@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
@@ -57,6 +57,18 @@ const ClientsScreen = ({ navigation }) => {
     </Stack>
   );
 
+  const { selectedId, select } = selection;
+  const renderRow = useCallback(
+    client => (
+      <ClientRow
+        client={client}
+        isSelected={client.id === selectedId}
+        onPress={() => select(client.id)}
+      />
+    ),
+    [selectedId, select],
+  );
+
   return (
     <SplitView
       selection={selection}
@@ -77,13 +89,7 @@ const ClientsScreen = ({ navigation }) => {
               )}
             />
           }
-          renderItem={client => (
-            <ClientRow
-              client={client}
-              isSelected={client.id === selection.selectedId}
-              onPress={() => selection.select(client.id)}
-            />
-          )}
+          renderItem={renderRow}
         />
       </Screen>
     </SplitView>

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
@@ -21,6 +22,19 @@ const ServiceLogsScreen = ({ navigation }) => {
   const selection = useSelection('ServiceLog');
   const { query, items, filters, isFiltered } = useRecordList(serviceLogType);
   useTransferPolling(items, query);
+
+  const { selectedId, select } = selection;
+  const renderRow = useCallback(
+    log => (
+      <ServiceLogRow
+        log={log}
+        dateField={filters.sort}
+        isSelected={log.id === selectedId}
+        onPress={() => select(log.id)}
+      />
+    ),
+    [filters.sort, selectedId, select],
+  );
 
   return (
     <SplitView
@@ -50,14 +64,7 @@ const ServiceLogsScreen = ({ navigation }) => {
               />
             </EmptyState>
           }
-          renderItem={log => (
-            <ServiceLogRow
-              log={log}
-              dateField={filters.sort}
-              isSelected={log.id === selection.selectedId}
-              onPress={() => selection.select(log.id)}
-            />
-          )}
+          renderItem={renderRow}
         />
       </Screen>
     </SplitView>

@@ -5,6 +5,7 @@
 // - `icon`, `statuses`, and the assistant's `composeType`.
 // - `textField`, `draftSchema` and `submissionSchema`.
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../hooks/useProfile';
 import { useSelection } from '../../../hooks/useSelection';
@@ -52,6 +53,19 @@ const ClientRecordListScreen = ({
     />
   );
 
+  const { selectedId, select } = selection;
+  const renderRow = useCallback(
+    record => (
+      <RowComponent
+        record={record}
+        dateField={filters.sort}
+        isSelected={record.id === selectedId}
+        onPress={() => select(record.id)}
+      />
+    ),
+    [filters.sort, selectedId, select],
+  );
+
   return (
     <SplitView
       selection={selection}
@@ -75,14 +89,7 @@ const ClientRecordListScreen = ({
               message={t(`${listName}.emptyMessage`)}
             />
           }
-          renderItem={record => (
-            <RowComponent
-              record={record}
-              dateField={filters.sort}
-              isSelected={record.id === selection.selectedId}
-              onPress={() => selection.select(record.id)}
-            />
-          )}
+          renderItem={renderRow}
         />
       </Screen>
     </SplitView>
