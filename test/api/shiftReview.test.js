@@ -12,6 +12,7 @@ import {
   createApprovedLog,
   createDraftLog,
   getMinutesAgo,
+  scheduleVisit,
   startShift,
   workShift,
 } from '../support/visits.js';
@@ -36,6 +37,25 @@ describeOnEachStore('shift review', server => {
     });
   const postDecision = (user, { shiftId, id }, action, body) =>
     user.post(`/shifts/${shiftId}/corrections/${id}/${action}`, body);
+
+  describe("a visit that didn't happen", () => {
+    let assignment;
+    beforeEach(async () => {
+      assignment = await scheduleVisit(agency);
+      const shift = await workShift(agency, { assignmentId: assignment.id });
+      await postCorrection(manager, shift, 0, { confirm: true });
+    });
+
+    test("leaves its worker's device", async () => {
+      expect((await dsp.ok.get('/field-data')).shifts).toEqual([]);
+    });
+
+    test('leaves its occurrence open to change', async () => {
+      const path = `/assignments/${assignment.id}`;
+      const { status } = await manager.patch(path, { note: 'Ring twice.' });
+      expect(status).toBe(200);
+    });
+  });
 
   test('a correction changes nothing until it is confirmed', async () => {
     const shift = await workShift(agency);

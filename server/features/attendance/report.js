@@ -10,6 +10,7 @@ import { createDayRangeFilter } from '../../store/filters.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
 import { readSchedule } from '../schedule/occurrences.js';
 import { rosterShiftFields } from '../schedule/presentOccurrences.js';
+import { notCancelledFilter } from '../shifts/queries.js';
 import { buildAttendanceRows } from './attendanceRows.js';
 
 // Long periods are read in parts, to keep memory flat.
@@ -27,7 +28,7 @@ async function readRows(context, { from, to }) {
   );
   const shifts = await store.shifts.findAll({
     where: {
-      and: [people, createCaseloadFilter(actor)],
+      and: [people, createCaseloadFilter(actor), notCancelledFilter],
       ...createDayRangeFilter(
         'effectiveStart',
         { from, to },

@@ -11,6 +11,7 @@ import {
   createDayRangeFilter,
   createRangeFilter,
 } from '../../store/filters.js';
+import { notCancelledFilter } from '../shifts/queries.js';
 
 async function readDailyTotals({ store }, clientId, range) {
   const sumObservations = (kind, groupFields) =>
@@ -37,6 +38,7 @@ async function findObservedDates(context, clientId, range, totals) {
   const visitDays = await orgStore.shifts.aggregate({
     where: {
       clientId,
+      ...notCancelledFilter,
       // The index is on `effectiveStart`.
       ...createDayRangeFilter('effectiveStart', range, organization.timezone),
       ...createRangeFilter('serviceDate', range),

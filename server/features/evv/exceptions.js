@@ -8,6 +8,7 @@ import {
 import { addMinutes } from '../../../rules/time.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
 import { createClientNameFilter } from '../clients/queries.js';
+import { notCancelledFilter } from '../shifts/queries.js';
 
 const ruleFields = [
   'status',
@@ -37,7 +38,11 @@ async function findExceptions({ orgStore, actor, now }, filter = {}) {
     where: {
       ...scope,
       or: [
-        { logStatus: 'none', ...createAgeFilter(LOG_DUE_MINUTES) },
+        {
+          logStatus: 'none',
+          ...createAgeFilter(LOG_DUE_MINUTES),
+          ...notCancelledFilter,
+        },
         {
           logStatus: { in: ['draft', 'submitted'] },
           ...createAgeFilter(APPROVAL_DUE_MINUTES),

@@ -8,6 +8,7 @@ import { findOwnOccurrences } from '../schedule/occurrences.js';
 import { serviceLogType } from '../serviceLogs/recordType.js';
 import { OFFLINE_WINDOW_DAYS } from '../shifts/authorizeFieldWork.js';
 import { attachActivities } from '../shifts/activities.js';
+import { notCancelledFilter } from '../shifts/queries.js';
 
 const faceSheetFields = [
   'displayName',
@@ -43,8 +44,9 @@ async function findRecentShifts(context, fromDate) {
     where: {
       staffId: actor.id,
       or: [
-        { effectiveEnd: { gte: since } },
-        { logStatus: { in: ['none', 'draft'] } },
+        { effectiveEnd: { gte: since }, ...notCancelledFilter },
+        { logStatus: 'none', ...notCancelledFilter },
+        { logStatus: 'draft' },
       ],
     },
     sort: 'effectiveStart',

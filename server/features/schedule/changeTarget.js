@@ -8,13 +8,14 @@ import {
   ForbiddenError,
 } from '../../http/errors.js';
 import { canReadClient } from '../../store/scopes.js';
+import { notCancelledFilter } from '../shifts/queries.js';
 import { Calendar } from './Calendar.js';
 import { loadSeries } from './series.js';
 import { reachesDate } from './seriesChanges.js';
 
 async function findLastWorkedDate({ orgStore }, calendar, assignmentId) {
   const shift = await orgStore.shifts.find(
-    { assignmentId, occurrenceStart: { ne: null } },
+    { assignmentId, occurrenceStart: { ne: null }, ...notCancelledFilter },
     { sort: 'occurrenceStart', direction: 'desc', fields: ['occurrenceStart'] },
   );
   return shift && calendar.getDate(shift.occurrenceStart);
@@ -24,7 +25,8 @@ async function requireUnworked(
   { orgStore },
   { assignmentId, occurrenceStart },
 ) {
-  if (await orgStore.shifts.count({ assignmentId, occurrenceStart })) {
+  const where = { assignmentId, occurrenceStart, ...notCancelledFilter };
+  if (await orgStore.shifts.count(where)) {
     throw new ConflictError('occurrence_worked');
   }
 }
