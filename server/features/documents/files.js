@@ -20,9 +20,12 @@ export async function saveWithFiles(runtime, orgId, contents, save) {
     }
     return await save(paths);
   } catch (error) {
-    await Promise.all(
-      Object.values(paths).map(path => runtime.parts.files.remove(path)),
-    );
+    // If the database went away during COMMIT, a row may refer to the files.
+    if (error.code !== 'unavailable') {
+      await Promise.all(
+        Object.values(paths).map(path => runtime.parts.files.remove(path)),
+      );
+    }
     throw error;
   }
 }
