@@ -5,10 +5,7 @@ import { scoreCases } from '../../server/features/assistant/evaluation/scoreCase
 import { createIdentifierMask } from '../../server/features/assistant/model/identifierMask.js';
 import { isInLanguage } from '../../server/features/assistant/model/languages.js';
 import { splitText } from '../../server/features/assistant/model/splitText.js';
-import {
-  collapseWhitespace,
-  findQuote,
-} from '../../server/features/assistant/quotes.js';
+import { findQuote } from '../../server/features/assistant/quotes.js';
 import { buildIndex } from '../../server/features/assistant/search/buildIndex.js';
 
 const prose = fc.string({
@@ -24,7 +21,7 @@ describe('findQuote', () => {
 
   test("returns the page's own wording", () => {
     expect(findQuote(page, "give Ana's dose of 2.5 mg twice")).toBe(
-      'Give Ana’s dose of 2.5 mg twice',
+      'Give Ana’s dose of 2.5 mg\ntwice',
     );
   });
 
@@ -40,7 +37,7 @@ describe('findQuote', () => {
     fc.assert(
       fc.property(prose, fc.nat(40), fc.nat(80), (text, start, length) => {
         const quote = findQuote(text, text.slice(start, start + length));
-        expect(collapseWhitespace(text)).toContain(quote ?? '');
+        expect(text).toContain(quote ?? '');
       }),
     );
   });

@@ -21,11 +21,12 @@ export function findQuote(text, quote) {
     return null;
   }
   const pattern = escapeRegExp(collapsedQuote)
+    .replaceAll(' ', '\\s+')
     .replace(/['‘’"“”]/g, `['‘’"“”]`)
     .replace(/[-–—]/g, '[-–—]');
   const matcher = new RegExp(
     `(?!${INSIDE_TOKEN})${pattern}(?!${INSIDE_TOKEN})`,
     'iu',
   );
-  return collapseWhitespace(text).match(matcher)?.[0] ?? null;
+  return text.match(matcher)?.[0] ?? null;
 }

@@ -10,7 +10,7 @@ const hasExpectedPage = (locations, { documentId, pages }) =>
 
 function isExactQuote({ documentId, page, quote }, sources) {
   const { index } = sources.find(({ source }) => source.id === documentId);
-  return collapseWhitespace(index.pages[page - 1].text).includes(quote);
+  return index.pages[page - 1].text.includes(quote);
 }
 
 /** Returns `[measure, isMet]` for each measure that applies to the case. */
@@ -30,7 +30,9 @@ function judgeReply(
     return [[measure, kind === 'not_found'], ...quoteOutcomes];
   }
   const phrase = collapseWhitespace(expected.phrase ?? '');
-  const evidence = passages.filter(({ text }) => text.includes(phrase));
+  const evidence = passages.filter(({ text }) =>
+    collapseWhitespace(text).includes(phrase),
+  );
   return [
     ['Right page first', hasExpectedPage(citations.slice(0, 1), expected)],
     [

@@ -5,6 +5,7 @@ import { compareWords, splitIntoWords } from './words.js';
 
 const MAX_CONCEPT_COUNT = 48;
 const COMMON_WORD_IMPORTANCE = 0.2;
+const CARE_TERM_IMPORTANCE = 1.5;
 const SYNONYM_WEIGHT = 0.8;
 const MIN_INFLECTION_SIMILARITY = 0.9;
 
@@ -53,6 +54,19 @@ const findSynonyms = (words, index) =>
     .filter(group => group.some(phrase => coversPosition(phrase, words, index)))
     .flat();
 
+/** A word that the thesaurus knows is most likely the question's subject. */
+function createConcept(words, index, isCommon) {
+  const synonyms = findSynonyms(words, index);
+  const subjectImportance = synonyms.length > 0 ? CARE_TERM_IMPORTANCE : 1;
+  return {
+    importance: isCommon ? COMMON_WORD_IMPORTANCE : subjectImportance,
+    phrases: [
+      { words: [words[index]], weight: 1 },
+      ...synonyms.map(phrase => ({ words: phrase, weight: SYNONYM_WEIGHT })),
+    ],
+  };
+}
+
 /**
  * Returns a concept for each meaningful word of `texts`: its `importance`, and
  * the `phrases` (`{ words, weight }`) that express it. The words of `clientName`
@@ -72,16 +86,7 @@ export function parseQuestion(texts, clientName = '') {
       }
       if (singleWordTerms.has(word) || !stopwords.has(word)) {
         const isCommon = commonWords.has(word) || nameWords.includes(word);
-        conceptsByWord.set(word, {
-          importance: isCommon ? COMMON_WORD_IMPORTANCE : 1,
-          phrases: [
-            { words: [word], weight: 1 },
-            ...findSynonyms(words, index).map(phrase => ({
-              words: phrase,
-              weight: SYNONYM_WEIGHT,
-            })),
-          ],
-        });
+        conceptsByWord.set(word, createConcept(words, index, isCommon));
       }
     }
   }

@@ -25,7 +25,7 @@ function quoteWindow({ page, window: { first, last } }) {
   ) {
     end += 1;
   }
-  return sliceSentences(page, first, end);
+  return text.slice(starts[first], ends[end]).trim();
 }
 
 /** Grows the window by a sentence on each side in turn, up to `maxBytes`. */

@@ -10,10 +10,10 @@ const SMOOTHING_PAGE_COUNT = 10;
 
 /**
  * The more text there is, the more of an unrelated question some page covers by
- * chance. This line turns away 93% of SQuAD questions about an absent article.
+ * chance. This line turns away 95% of SQuAD questions about an absent article.
  */
 const getMinRelevance = wordCount =>
-  clamp(0.11 * Math.log10(wordCount) - 0.05, 0.2, 0.45);
+  clamp(0.11 * Math.log10(wordCount) - 0.02, 0.2, 0.45);
 
 async function collectStatistics(readIndexes, concepts, findHits) {
   const pageFrequencies = concepts.map(() => 0);

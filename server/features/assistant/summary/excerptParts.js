@@ -19,9 +19,9 @@ export const citeRecord = ({ type, id, date, title }, quote) => ({
 });
 
 export function createExcerpt(record) {
-  const quote = collapseWhitespace(splitText(record.text, EXCERPT_BYTES)[0]);
+  const quote = splitText(record.text, EXCERPT_BYTES)[0].trim();
   return {
-    text: quote,
+    text: collapseWhitespace(quote),
     isExcerpt: true,
     citation: citeRecord(record, quote),
     unsupportedDetails: [],

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { reflowText } from '../../../../rules/reflowText';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Gradient from '../../../components/common/Gradient';
@@ -50,7 +51,7 @@ const Exchange = ({ exchange }) => {
         <UnsupportedDetails details={exchange.unsupportedDetails} />
         {citations.map((citation, index) => (
           <Stack key={index} gap="sm">
-            {!answer.includes(citation.quote) && (
+            {!answer.includes(reflowText(citation.quote)) && (
               <Quote text={citation.quote} />
             )}
             <CitationChip citation={citation} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { reflowText } from '../../../../rules/reflowText';
 import AppText from '../../../components/common/AppText';
 import IconButton from '../../../components/common/IconButton';
 import Row from '../../../components/common/Row';
@@ -22,7 +23,7 @@ const CitedQuoteBanner = () => {
         <AppText variant="small" tone="assist">
           {t('assistant.citedPassage')}
         </AppText>
-        <AppText selectable>{`“${quote}”`}</AppText>
+        <AppText selectable>{`“${reflowText(quote)}”`}</AppText>
       </ScrollView>
       <IconButton
         icon="close"

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { reflowText } from '../../../../rules/reflowText';
 import AppText from '../../../components/common/AppText';
 import { palette, space } from '../../../styles/theme';
 
 const Quote = ({ text }) => (
   <View style={styles.quote}>
-    <AppText selectable>{`“${text}”`}</AppText>
+    <AppText selectable>{`“${reflowText(text)}”`}</AppText>
   </View>
 );
 
