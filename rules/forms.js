@@ -118,3 +118,28 @@ export function describeField(locale, field, value) {
       : describeAnswer(locale, field, value);
   return { key, type, label, text };
 }
+
+function describeSignedField(locale, field, signatures) {
+  const describeSignature = ({ name, signedAt, values }) => {
+    if (field.type === 'signature') {
+      return `${name} · ${locale.format.toDateTime(signedAt)}`;
+    }
+    const answer = describeAnswer(locale, field, values[field.key]);
+    return signatures.length > 1 ? `${name}: ${answer}` : answer;
+  };
+  const { key, type, label } = field;
+  return {
+    key,
+    type,
+    label,
+    text: signatures.map(describeSignature).join('\n'),
+  };
+}
+
+/** Describes each field. Once signed, the signers' answers replace staff suggestions. */
+export const describeForm = (locale, { fields, values, signatures }) =>
+  fields.map(field =>
+    isSignerField(field) && signatures.length > 0
+      ? describeSignedField(locale, field, signatures)
+      : describeField(locale, field, values[field.key]),
+  );

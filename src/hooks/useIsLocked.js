@@ -1,3 +1,10 @@
+import { createContext, useContext } from 'react';
 import { useSelector } from 'react-redux';
 
-export const useIsLocked = () => useSelector(state => state.session.isLocked);
+/** True around content that is meant to be used while the session is locked. */
+export const LockExemptionContext = createContext(false);
+
+export function useIsLocked() {
+  const isExempt = useContext(LockExemptionContext);
+  return useSelector(state => state.session.isLocked) && !isExempt;
+}

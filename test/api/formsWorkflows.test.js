@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { addDays } from '../../rules/time.js';
 import { addMember, createEmail, takeMail } from '../support/accounts.js';
 import { createAgency } from '../support/agency.js';
@@ -10,6 +11,7 @@ import {
   sendWorkflow,
 } from '../support/forms.js';
 import { readPdfText } from '../support/readPdf.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 describeOnEachStore('signature workflows', server => {
   let agency, manager;
@@ -130,6 +132,17 @@ describeOnEachStore('signature workflows', server => {
       expect((await reload(workflow)).status).toBe('voided');
     });
 
+    test("reports a signer's mail that the mail server refused", async () => {
+      const sendSpy = jest
+        .spyOn(server.parts.mailer, 'send')
+        .mockRejectedValue(new Error('Mailbox unavailable'));
+      const workflow = await sendWorkflow(agency);
+      const hasFailed = await waitUntil(
+        async () => (await reload(workflow)).signers[0].mailFailed,
+      ).finally(() => sendSpy.mockRestore());
+      expect(hasFailed).toBe(true);
+    });
+
     test('is found by its name', async () => {
       const { id } = await sendWorkflow(agency, { name: 'Excursión al zoo' });
       const { items } = await manager.ok.get('/workflows', { q: 'excursion' });
@@ -212,6 +225,28 @@ describeOnEachStore('signature workflows', server => {
       });
       return items.some(item => item.id === id);
     }
+
+    test("shows the signer's answer on the form, in place of the staff's suggestion", async () => {
+      const draft = await createWorkflow(agency);
+      const formPath = `/forms/${draft.formInstanceId}`;
+      await manager.ok.patch(formPath, { values: { remarks: 'No allergies' } });
+      await runAction(draft, 'send');
+      const link = await followMailedLink(server, draft.signers[0]);
+      await link.sign({ values: { remarks: 'Bee stings' } });
+      expect(
+        await readPdfText(await agency.dsp.ok.get(`${formPath}/pdf`)),
+      ).toContain('Remarks Bee stings Guardian Carmen Rivera');
+    });
+
+    test("hides the signer's answers from those who may not read its PDF", async () => {
+      const { documentId, formInstanceId } = await completeWorkflow(
+        await sendWorkflow(agency),
+      );
+      await manager.ok.patch(`/documents/${documentId}`, { restricted: true });
+      expect(
+        (await agency.dsp.ok.get(`/forms/${formInstanceId}`)).signatures,
+      ).toEqual([]);
+    });
 
     test('can be renamed', async () => {
       const { id } = await completeWorkflow(await sendWorkflow(agency));

@@ -10,6 +10,20 @@ import { getPrefilledValues } from './prefill.js';
 import { encodePngUrl, normalizeSignature } from './signatureImage.js';
 import { readSendableWording, toWordingRow } from './templates.js';
 
+/** Adds the `languages` that a signer could read it in. Listeners add `signatures`. */
+export async function presentForm(context, record) {
+  const wording = await readSendableWording(context, record);
+  const form = {
+    ...record,
+    languages: listWordingLanguages(wording),
+    signatures: [],
+  };
+  if (form.status === 'completed') {
+    await context.emitEvent('form.presenting', { form });
+  }
+  return form;
+}
+
 export const formType = {
   name: 'form',
   table: 'forms',
@@ -17,11 +31,7 @@ export const formType = {
   transitions: { complete: { from: ['draft'], to: 'completed' } },
   authorPermission: 'work-record',
   reviewPermission: 'form-manage',
-  /** Adds the `languages` in which a signer could read the form. */
-  present: async (context, form) => ({
-    ...form,
-    languages: listWordingLanguages(await readSendableWording(context, form)),
-  }),
+  present: presentForm,
 };
 
 function parseValues({ translate }, { fields, values }, options) {

@@ -1,8 +1,9 @@
-import { describeField, localizeWording } from '../../../rules/forms.js';
+import { describeForm, localizeWording } from '../../../rules/forms.js';
 import { createPdfResponse } from '../../pdf/createPdf.js';
 import { pdfStyles } from '../../pdf/PdfWriter.js';
 import { PDF_TYPE, toSafeFileName } from '../documents/fileTypes.js';
 import { listReviewFacts } from '../review/pdfFacts.js';
+import { presentForm } from './forms.js';
 import { decodePngUrl } from './signatureImage.js';
 
 const SIGNATURE_SIZE = { width: 200, height: 56 };
@@ -28,8 +29,9 @@ export function writeField(pdf, { type, label, text, image }, textStyle) {
   }
 }
 
-export function exportForm(context) {
-  const { record: form, translate } = context;
+export async function exportForm(context) {
+  const { record, translate } = context;
+  const form = await presentForm(context, record);
   const { name, fields } = localizeWording(form, translate.lng);
   return createPdfResponse(context, {
     fileName: toSafeFileName(name, PDF_TYPE),
@@ -40,8 +42,8 @@ export function exportForm(context) {
         ...listReviewFacts(pdf, form),
       ]);
       pdf.addRule();
-      for (const field of fields) {
-        writeField(pdf, describeField(pdf, field, form.values[field.key]));
+      for (const field of describeForm(pdf, { ...form, fields })) {
+        writeField(pdf, field);
       }
     },
   });

@@ -1,6 +1,7 @@
 import isEmpty from 'lodash/isEmpty.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import { addDays, countDays, toLocalDate } from '../../../rules/time.js';
 import { signerInputFields } from '../../../rules/workflows.js';
 import { ConflictError } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
@@ -71,6 +72,12 @@ function getRenewedValues(form, template) {
   );
 }
 
+/** Gives the renewal, from today, the term that `workflow` had from its sending. */
+function getRenewedExpiry({ organization, today }, { submittedAt, expiresOn }) {
+  const sentOn = toLocalDate(submittedAt, organization.timezone);
+  return addDays(today, countDays(sentOn, expiresOn));
+}
+
 /** Drafts a new form and workflow from a completed one, in today's wording. */
 export async function renewWorkflow(context) {
   const { store, record: workflow } = context;
@@ -96,6 +103,7 @@ export async function renewWorkflow(context) {
     ...pick(workflow, 'name', 'inOrder'),
     formInstanceId: form.id,
     renewsId: workflow.id,
+    expiresOn: workflow.expiresOn && getRenewedExpiry(context, workflow),
     signers: signers
       .filter(signer => signer.userActive !== false)
       .map(signer => pick(signer, signerInputFields)),

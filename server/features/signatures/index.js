@@ -1,5 +1,6 @@
 import { ANY_USER } from '../../../rules/permissions.js';
 import { pendingSignerStatuses } from '../../../rules/workflows.js';
+import { addFormSignatures } from './formSignatures.js';
 import { createStatusFilter } from './listWorkflows.js';
 import { mailTemplates } from './mail.js';
 import { requestRoutes } from './requestRoutes.js';
@@ -30,6 +31,7 @@ export default {
   mailTemplates,
   listeners: {
     'form.deleting': deleteFormWorkflows,
+    'form.presenting': addFormSignatures,
     'form.transitioned': voidFormWorkflows,
     'workflow.deleting': ({ orgStore }, { record }) =>
       orgStore.signers.removeWhere({ workflowId: record.id }),

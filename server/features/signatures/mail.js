@@ -1,7 +1,7 @@
 // A mail names the signer and the organization, never the client or the form.
 import escapeHtml from 'lodash/escape.js';
 import { isPendingSigner } from '../../../rules/workflows.js';
-import { queueMail } from '../mail/sendMail.js';
+import { queueMails } from '../mail/sendMail.js';
 import { createSignerToken, MAILED_LINK_DAYS } from './links.js';
 import { lockSigning } from './signers.js';
 
@@ -61,12 +61,14 @@ export const mailTemplates = {
 
 /** Queues `template` for each of `signers` who has an address. */
 export async function mailSigners(context, template, signers) {
-  const changes = [];
-  for (const { id } of signers.filter(signer => signer.email)) {
-    changes.push({
-      id,
-      mailId: await queueMail(context, template, { signerId: id }),
-    });
-  }
-  await context.orgStore.signers.updateMany(changes, ['mailId']);
+  const signerIds = signers.filter(({ email }) => email).map(({ id }) => id);
+  const mailIds = await queueMails(
+    context,
+    template,
+    signerIds.map(signerId => ({ signerId })),
+  );
+  await context.orgStore.signers.updateMany(
+    signerIds.map((id, index) => ({ id, mailId: mailIds[index] })),
+    ['mailId'],
+  );
 }

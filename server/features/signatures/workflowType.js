@@ -3,12 +3,17 @@ import { workflowTransitions } from '../../../rules/workflows.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { findSigners } from './signers.js';
 
+const presentSigner = ({ mailId, mailStatus, ...signer }) => ({
+  ...signer,
+  mailFailed: mailStatus === 'failed',
+});
+
 /** Returns `workflows`, each with its `signers` in order. */
 export async function attachSigners(context, workflows) {
   const signers = await findSigners(context, {
     in: workflows.map(({ id }) => id),
   });
-  const signersByWorkflowId = groupBy(signers, 'workflowId');
+  const signersByWorkflowId = groupBy(signers.map(presentSigner), 'workflowId');
   return workflows.map(workflow => ({
     ...workflow,
     signers: signersByWorkflowId[workflow.id] ?? [],
@@ -29,8 +34,6 @@ export const workflowType = {
   table: 'workflows',
   path: '/workflows',
   transitions: workflowTransitions,
-  present: async (context, workflow) => ({
-    ...workflow,
-    signers: await findSigners(context, workflow.id),
-  }),
+  present: async (context, workflow) =>
+    (await attachSigners(context, [workflow]))[0],
 };

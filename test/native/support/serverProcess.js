@@ -2,6 +2,7 @@
 // the server, so it runs in this child process, which takes commands by IPC.
 import { randomUUID } from 'node:crypto';
 import { addClient, createAgency, HOME_ADDRESS } from '../../support/agency.js';
+import { createForm, drawOnPad, sendWorkflow } from '../../support/forms.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { scheduleVisit, startShift } from '../../support/visits.js';
 
@@ -26,6 +27,11 @@ const commands = {
       await startShift(agency, groupValues),
       await startShift(agency, { ...groupValues, clientId }),
     ];
+  },
+  async sendForm(fields) {
+    const form = await createForm(agency, { fields, translations: {} });
+    await sendWorkflow(agency, { formInstanceId: form.id });
+    return { manager: agency.manager, image: await drawOnPad() };
   },
   listItems: async path => (await agency.manager.ok.get(path)).items,
 };

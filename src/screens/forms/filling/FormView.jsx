@@ -1,4 +1,4 @@
-import { describeField } from '../../../../rules/forms';
+import { describeForm } from '../../../../rules/forms';
 import Card from '../../../components/common/Card';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
@@ -31,11 +31,8 @@ const FormView = ({ record }) => {
       <RecordNotice record={record} />
       <WorkflowRows filters={{ formInstanceId: record.id }} />
       <Card>
-        {record.fields.map(field => (
-          <FieldValue
-            key={field.key}
-            field={describeField(locale, field, record.values[field.key])}
-          />
+        {describeForm(locale, record).map(field => (
+          <FieldValue key={field.key} field={field} />
         ))}
       </Card>
       <HistoryCard record={record} />

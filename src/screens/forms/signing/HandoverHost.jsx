@@ -1,4 +1,5 @@
 import { useEffect, useSyncExternalStore } from 'react';
+import { LockExemptionContext } from '../../../hooks/useIsLocked';
 import { handover } from './handover';
 import HandoverModal from './HandoverModal';
 
@@ -7,7 +8,13 @@ const endHandover = () => handover.setToken(null);
 const HandoverHost = () => {
   const token = useSyncExternalStore(handover.subscribe, handover.getToken);
   useEffect(() => endHandover, []);
-  return token && <HandoverModal key={token} onClose={endHandover} />;
+  return (
+    token && (
+      <LockExemptionContext.Provider value>
+        <HandoverModal key={token} onClose={endHandover} />
+      </LockExemptionContext.Provider>
+    )
+  );
 };
 
 export default HandoverHost;

@@ -8,7 +8,6 @@ import ChoiceField from '../../../components/fields/ChoiceField';
 import { languageOptions } from '../../assistant/languageOptions';
 import SigningForm from './SigningForm';
 
-/** It opens no `Sheet`, since one would show the lock screen during a handover. */
 const SigningPanel = ({ signing }) => {
   const { page, failure, loadPage } = signing;
   const renderPage = ({ state, language, texts, form, organizationName }) => (

@@ -11,9 +11,10 @@ const emptyInput = {
   reason: '',
 };
 
-function describeFailure({ code, message, fields }, texts) {
+function describeFailure({ code, message, fields }, errors, texts) {
   if (fields) {
-    return fields.values ?? texts.checkFields;
+    const hasErrors = Object.values(errors).some(Boolean);
+    return hasErrors ? (errors.values ?? texts.checkFields) : null;
   }
   return code === 'already_answered' ? message : texts.failed;
 }
@@ -99,7 +100,8 @@ export function useSigning(sendRequest) {
     input,
     errors,
     failure,
-    failureText: failure && page && describeFailure(failure, page.texts),
+    failureText:
+      failure && page && describeFailure(failure, errors, page.texts),
     isBusy,
     loadPage,
     changeInput,

@@ -59,7 +59,7 @@ const SignerCard = ({ workflow, signer }) => {
           message={signer.declineReason}
         />
       )}
-      {signer.mailStatus === 'failed' && !workflow.voidedAt && (
+      {signer.mailFailed && !workflow.voidedAt && (
         <Banner tone="caution" message={t('workflows.mailFailed')} />
       )}
       {mayResend && (
