@@ -22,6 +22,11 @@ const pageRouting = {
       next();
     });
   },
+  // The signer's page has relative URLs, and is served under its link's path.
+  transformIndexHtml: (html, { path }) =>
+    path === `/${SIGNER_PAGE}`
+      ? [{ tag: 'base', attrs: { href: `/app/${SIGNER_PAGE}` } }]
+      : [],
 };
 
 /** Serves the app from source, and passes every other path on to `apiUrl`. */

@@ -57,6 +57,9 @@ h1,
 h1 {
   margin-bottom: 8px;
   font-size: 1.5rem;
+}
+
+h1:focus-visible {
   outline: none;
 }
 

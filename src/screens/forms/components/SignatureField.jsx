@@ -27,19 +27,21 @@ const SignatureField = ({
     padRef.current ? padRef.current.clear() : onChange(null);
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <View style={[styles.pad, Boolean(error) && styles.invalid]}>
-        {value && !hasDrawn ? (
-          <Image
-            aria-label={label}
-            source={{ uri: value }}
-            resizeMode="contain"
-            style={styles.image}
-          />
-        ) : (
-          <SignaturePad ref={padRef} onChange={changeDrawing} />
-        )}
-      </View>
+    <View>
+      <FieldFrame label={label} hint={hint} error={error}>
+        <View style={[styles.pad, Boolean(error) && styles.invalid]}>
+          {value && !hasDrawn ? (
+            <Image
+              aria-label={label}
+              source={{ uri: value }}
+              resizeMode="contain"
+              style={styles.image}
+            />
+          ) : (
+            <SignaturePad ref={padRef} onChange={changeDrawing} />
+          )}
+        </View>
+      </FieldFrame>
       <Button
         variant="text"
         icon="eraser"
@@ -48,7 +50,7 @@ const SignatureField = ({
         onPress={clearSignature}
         style={styles.clearButton}
       />
-    </FieldFrame>
+    </View>
   );
 };
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { fillPermissions } from '../../../../rules/forms';
-import { useFormPages } from '../../../api/formsApi';
+import { useFormPages, useWorkflowPages } from '../../../api/formsApi';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -10,7 +10,7 @@ import QueryState from '../../../components/common/QueryState';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/useProfile';
 import { workflowType } from '../recordTypes';
-import WorkflowRows from '../workflows/WorkflowRows';
+import WorkflowRow from '../workflows/WorkflowRow';
 import FormRow from './FormRow';
 
 const PAGE_SIZE = 4;
@@ -21,18 +21,27 @@ const ClientFormsCard = ({ client: { id: clientId } }) => {
   const isOnline = useIsOnline();
   const mayFill = usePermission(fillPermissions);
   const query = useFormPages({ clientId, limit: PAGE_SIZE });
+  const mayManage = usePermission('form-manage');
+  const expiringConsents =
+    useWorkflowPages({ clientId, status: 'expiring' }, { skip: !mayManage })
+      .data?.items ?? [];
   if (!isOnline && !query.data) {
     return null;
   }
 
+  const expiringFormIds = new Set(
+    expiringConsents.map(workflow => workflow.formInstanceId),
+  );
   const renderForms = ({ items }) => (
     <>
       {items.length === 0 && (
         <AppText tone="neutral">{t('forms.empty')}</AppText>
       )}
-      {items.map(form => (
-        <FormRow key={form.id} form={form} isPlain />
-      ))}
+      {items
+        .filter(form => !expiringFormIds.has(form.id))
+        .map(form => (
+          <FormRow key={form.id} form={form} isPlain />
+        ))}
       {query.hasMore && (
         <Button
           variant="text"
@@ -57,7 +66,9 @@ const ClientFormsCard = ({ client: { id: clientId } }) => {
         )
       }
     >
-      <WorkflowRows filters={{ clientId, status: 'expiring' }} isPlain />
+      {expiringConsents.map(workflow => (
+        <WorkflowRow key={workflow.id} workflow={workflow} isPlain />
+      ))}
       <QueryState query={query}>{renderForms}</QueryState>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { describeForm } from '../../../../rules/forms';
+import { useWorkflowPages } from '../../../api/formsApi';
 import Card from '../../../components/common/Card';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
@@ -11,25 +12,33 @@ import { useLocale } from '../../../hooks/useLocale';
 import { usePermission } from '../../../hooks/useProfile';
 import FieldValue from '../components/FieldValue';
 import { formType } from '../recordTypes';
-import WorkflowRows from '../workflows/WorkflowRows';
+import WorkflowRow from '../workflows/WorkflowRow';
 import ChooseSignersButton from './ChooseSignersButton';
 
 const FormView = ({ record }) => {
   const locale = useLocale();
-  const maySend = usePermission('form-manage') && !record.voidedAt;
+  const mayManage = usePermission('form-manage');
+  const workflows =
+    useWorkflowPages({ formInstanceId: record.id }, { skip: !mayManage }).data
+      ?.items ?? [];
 
   return (
     <Screen
       title={record.name}
       subtitle={record.clientName}
       actions={<ExportPdfButton url={`${formType.path}/${record.id}/pdf`} />}
-      footer={maySend && <ChooseSignersButton formId={record.id} />}
+      footer={
+        mayManage &&
+        !record.voidedAt && <ChooseSignersButton formId={record.id} />
+      }
     >
       <Row gap="xs" wraps>
         <ClientRecordPills record={record} />
       </Row>
       <RecordNotice record={record} />
-      <WorkflowRows filters={{ formInstanceId: record.id }} />
+      {workflows.map(workflow => (
+        <WorkflowRow key={workflow.id} workflow={workflow} />
+      ))}
       <Card>
         {describeForm(locale, record).map(field => (
           <FieldValue key={field.key} field={field} />
