@@ -10,6 +10,8 @@ export const POOL_SIZE = 10;
 export const CONNECTION_SETTINGS =
   "SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO';";
 const CONNECTION_TIMEOUT_MS = 15000;
+const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
@@ -54,32 +56,52 @@ function createPool(databaseUrl, role) {
   return pool;
 }
 
+async function runTransaction(pool, orgId, work) {
+  const client = await pool.connect().catch(error => {
+    throw createUnavailableError(error);
+  });
+  const transaction = new PostgresTransaction(client, orgId);
+  let rollbackError;
+  try {
+    transaction.begin();
+    const result = await work(transaction);
+    await transaction.commit();
+    return result;
+  } catch (error) {
+    transaction.detach();
+    await client.query('ROLLBACK').catch(cause => {
+      rollbackError = cause;
+    });
+    throw error;
+  } finally {
+    transaction.detach();
+    client.release(rollbackError);
+  }
+}
+
+/**
+ * Listeners lock the same rows from either end: an approval goes from a log to
+ * its shift, and a correction from the shift to its log. PostgreSQL rolls back
+ * one side of a deadlock, whose `work` then runs again.
+ */
+async function runWithDeadlockRetry(pool, orgId, work) {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await runTransaction(pool, orgId, work);
+    } catch (error) {
+      const isDeadlock = error.cause?.code === DEADLOCK_DETECTED;
+      if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
+}
+
 /** `role` is the result of `prepareDatabase`. */
 export function createPostgresDatabase(databaseUrl, role) {
   const pool = createPool(databaseUrl, role);
   return {
-    async transact(orgId, work) {
-      const client = await pool.connect().catch(error => {
-        throw createUnavailableError(error);
-      });
-      const transaction = new PostgresTransaction(client, orgId);
-      let rollbackError;
-      try {
-        transaction.begin();
-        const result = await work(transaction);
-        await transaction.commit();
-        return result;
-      } catch (error) {
-        transaction.detach();
-        await client.query('ROLLBACK').catch(cause => {
-          rollbackError = cause;
-        });
-        throw error;
-      } finally {
-        transaction.detach();
-        client.release(rollbackError);
-      }
-    },
+    transact: (orgId, work) => runWithDeadlockRetry(pool, orgId, work),
     close: () => pool.end(),
   };
 }

@@ -3,6 +3,7 @@ import { createAgency } from '../support/agency.js';
 import { runSql } from '../support/databases.js';
 import { setUpServer } from '../support/describeOnEachStore.js';
 import { createDraftLog } from '../support/visits.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpServer({ store: 'postgres' });
 
@@ -67,6 +68,24 @@ test.each([
   'DELETE FROM audit_entries',
 ])('the audit trail refuses %s', async text => {
   await expect(queryAsServer(orgId, text)).rejects.toThrow('append-only');
+});
+
+test('both sides of a deadlock commit', async () => {
+  const heldKeys = new Set();
+  const lockInOrder = (firstKey, secondKey) =>
+    server.parts.database.transact(orgId, async transaction => {
+      await transaction.acquireLock(firstKey);
+      heldKeys.add(firstKey);
+      await waitUntil(() => heldKeys.has(secondKey));
+      await transaction.acquireLock(secondKey);
+      return firstKey;
+    });
+  expect(
+    await Promise.all([
+      lockInOrder('log', 'shift'),
+      lockInOrder('shift', 'log'),
+    ]),
+  ).toEqual(['log', 'shift']);
 });
 
 test('a narrative is stored encrypted, under a key id', async () => {
