@@ -10,7 +10,14 @@ import {
 } from './common.js';
 import { serviceCodeSchema } from './organization.js';
 
-export const timesheetStatuses = ['submitted', 'open', 'rejected', 'approved'];
+/** `missed_payroll` selects the approved weeks that their period's file lacked. */
+export const timesheetStatuses = [
+  'submitted',
+  'open',
+  'rejected',
+  'approved',
+  'missed_payroll',
+];
 
 const entryShape = {
   date: dateSchema,
@@ -40,4 +47,4 @@ export const timesheetQuerySchema = pageQuerySchema.extend({
   status: z.enum(timesheetStatuses).optional(),
 });
 
-export const payrollQuerySchema = createDateRangeSchema();
+export const payrollPeriodSchema = createDateRangeSchema();

@@ -8,6 +8,7 @@ import { workShift } from '../support/visits.js';
 const MONDAY = '2026-10-05';
 const TUESDAY = '2026-10-06';
 const SATURDAY = '2026-10-10';
+const SUNDAY = '2026-10-11';
 const NEXT_MONDAY = '2026-10-12';
 const THIRD_MONDAY = '2026-10-19';
 
@@ -42,6 +43,9 @@ describeOnEachStore('timesheets', server => {
   const returnSheet = ({ id }) =>
     admin.ok.post(`/timesheets/${id}/reject`, { reason: 'Check Tuesday.' });
 
+  const exportPayroll = async (from, to) =>
+    readCsvRows(await admin.ok.post('/timesheets/payroll.csv', { from, to }));
+
   test('three clients for the same two hours are two paid hours', async () => {
     const groupId = randomUUID();
     const others = [
@@ -58,7 +62,7 @@ describeOnEachStore('timesheets', server => {
   });
 
   test('a shift across the end of the week is split between two sheets', async () => {
-    await work('2026-10-11', 480, '22:00');
+    await work(SUNDAY, 480, '22:00');
     expect((await readWeek(dsp)).totalMinutes).toBe(120);
     expect((await readWeek(dsp, NEXT_MONDAY)).totalMinutes).toBe(360);
   });
@@ -218,6 +222,27 @@ describeOnEachStore('timesheets', server => {
     });
   });
 
+  test.each(['America/Los_Angeles', 'Europe/London'])(
+    'changing the time zone to %s keeps the hours on both sides of an approved week',
+    async timezone => {
+      await work(SUNDAY, 480, '22:00');
+      await approveWeek(MONDAY);
+      await admin.ok.patch('/organization', { timezone });
+      expect((await readWeek(dsp)).totalMinutes).toBe(120);
+      expect((await readWeek(dsp, NEXT_MONDAY)).totalMinutes).toBe(360);
+    },
+  );
+
+  test('the first week in a new time zone starts where the last one ended', async () => {
+    await approveWeek(MONDAY);
+    await admin.ok.patch('/organization', { timezone: 'America/Los_Angeles' });
+    await work(NEXT_MONDAY, 60, '00:30');
+    const { items } = await dsp.ok.get('/timesheets', { status: 'open' });
+    expect(
+      (await dsp.ok.get(`/timesheets/${items[0].id}`)).entries,
+    ).toMatchObject([{ date: NEXT_MONDAY, minutes: 60 }]);
+  });
+
   test('a past week with unsubmitted hours is listed as due', async () => {
     await work(MONDAY, 60);
     await readWeek(dsp, NEXT_MONDAY);
@@ -231,10 +256,48 @@ describeOnEachStore('timesheets', server => {
     await work(MONDAY, 100);
     await approveWeek(MONDAY);
     await submitWeek(dsp, NEXT_MONDAY);
-    const period = { from: MONDAY, to: THIRD_MONDAY };
-    const file = await admin.ok.get('/timesheets/payroll.csv', period);
-    expect(readCsvRows(file)).toMatchObject([
+    expect(await exportPayroll(MONDAY, THIRD_MONDAY)).toMatchObject([
       { last_name: 'Thompson', payroll_id: '0042', regular_hours: '1.67' },
     ]);
+  });
+
+  test('the first payroll file takes no week from before its period', async () => {
+    await approveWeek(MONDAY);
+    await approveWeek(NEXT_MONDAY);
+    expect(await exportPayroll(NEXT_MONDAY, THIRD_MONDAY)).toMatchObject([
+      { week_start: NEXT_MONDAY },
+    ]);
+  });
+
+  describe('a week approved after its period was exported', () => {
+    beforeEach(async () => {
+      await work(MONDAY, 60);
+      const { id } = await submitWeek(manager);
+      await admin.ok.post(`/timesheets/${id}/approve`);
+      await exportPayroll(MONDAY, SUNDAY);
+      await approveWeek(MONDAY);
+    });
+
+    test('is counted and listed until a file has it', async () => {
+      const listMissed = async () =>
+        (await admin.ok.get('/timesheets', { status: 'missed_payroll' })).items;
+      expect((await admin.ok.get('/counters')).missedPayrollWeeks).toBe(1);
+      expect(await listMissed()).toMatchObject([{ staffId: dsp.id }]);
+      expect(await exportPayroll(MONDAY, SUNDAY)).toHaveLength(2);
+      expect(await listMissed()).toEqual([]);
+    });
+
+    test("goes into the next period's file, and then into no other", async () => {
+      const expected = [{ week_start: MONDAY, total_minutes: '60' }];
+      expect(await exportPayroll(NEXT_MONDAY, THIRD_MONDAY)).toMatchObject(
+        expected,
+      );
+      expect(await exportPayroll(MONDAY, SUNDAY)).toMatchObject([
+        { total_minutes: '0' },
+      ]);
+      expect(await exportPayroll(NEXT_MONDAY, THIRD_MONDAY)).toMatchObject(
+        expected,
+      );
+    });
   });
 });

@@ -11,9 +11,14 @@ import {
 
 const NEW_YORK = 'America/New_York';
 // The clocks go back on its Sunday, so this week has 169 hours.
-const WEEK = { weekStart: '2026-10-26', weekEnd: '2026-11-01' };
 const WEEK_MINUTES = 169 * 60;
-const WEEK_START = toInstant(WEEK.weekStart, '00:00', NEW_YORK);
+const WEEK_START = toInstant('2026-10-26', '00:00', NEW_YORK);
+const WEEK = {
+  weekStart: '2026-10-26',
+  weekEnd: '2026-11-01',
+  startsAt: WEEK_START,
+  endsAt: addMinutes(WEEK_START, WEEK_MINUTES),
+};
 
 const toWorkEntries = minutes => [{ source: 'shift', minutes }];
 

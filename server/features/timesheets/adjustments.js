@@ -1,13 +1,13 @@
 // Invariant: a week's own sheet, plus every adjustment for that week, pays
 // exactly the regular and overtime minutes that were worked in it.
 import partition from 'lodash/partition.js';
-import { addDays, toLocalDate } from '../../../rules/time.js';
+import { addDays } from '../../../rules/time.js';
 import {
   getOwedAdjustment,
   isEditableSheet,
 } from '../../../rules/timesheets.js';
 import { readLiveShiftEntries, readSheetContent } from './sheetContent.js';
-import { lockSheet, markStarted } from './sheets.js';
+import { lockSheet, markStarted, startSheets } from './sheets.js';
 
 /** `sheets` are one worker's, in date order. A week with no sheet yet is open. */
 function lockFirstOpenSheet(context, sheets) {
@@ -63,32 +63,21 @@ export async function reconcileWeek(context, sheet) {
   }
 }
 
-const listEndpointDates = (shift, timeZone) =>
-  shift?.effectiveEnd
-    ? [shift.effectiveStart, shift.effectiveEnd].map(instant =>
-        toLocalDate(instant, timeZone),
-      )
-    : [];
+const listEndpoints = shift =>
+  shift?.effectiveEnd ? [shift.effectiveStart, shift.effectiveEnd] : [];
 
 /** Starts the sheets of an ended `shift`, and adjusts for those already submitted. */
 export async function recordShiftHours(context, { shift, previous }) {
-  const { orgStore, organization } = context;
   const { staffId } = shift;
-  const shiftDates = listEndpointDates(shift, organization.timezone);
-  for (const date of new Set(shiftDates)) {
-    await markStarted(context, await lockSheet(context, staffId, date));
-  }
-  const affectedDates = [
-    ...shiftDates,
-    ...listEndpointDates(previous, organization.timezone),
-  ].sort();
-  const affectedSheets = await orgStore.timesheets.findAll({
+  await startSheets(context, staffId, shift.effectiveStart, shift.effectiveEnd);
+  const instants = [shift, previous].flatMap(listEndpoints).sort();
+  const affectedSheets = await context.orgStore.timesheets.findAll({
     where: {
       staffId,
-      weekEnd: { gte: affectedDates[0] },
-      weekStart: { lte: affectedDates.at(-1) },
+      endsAt: { gt: instants[0] },
+      startsAt: { lt: instants.at(-1) },
     },
-    fields: ['staffId', 'weekStart', 'weekEnd', 'status'],
+    fields: ['staffId', 'weekStart', 'weekEnd', 'startsAt', 'endsAt', 'status'],
     sort: 'weekStart',
     forUpdate: true,
   });

@@ -4,6 +4,7 @@ import { toDecimalHours } from '../../../rules/timesheets.js';
 import { createCsvResponse } from '../../http/csv.js';
 import { ConflictError } from '../../http/errors.js';
 import { createRangeFilter } from '../../store/filters.js';
+import { assignPayrollDates } from './payrollPeriods.js';
 
 const header = [
   'last_name',
@@ -29,10 +30,11 @@ const toPayrollRow = (sheet, member) => [
   sheet.totalMinutes,
 ];
 
-/** A week belongs to the period in which it starts, so no two periods share one. */
-export async function exportPayroll({ store, query }) {
+export async function exportPayroll(context) {
+  const { store, body: period } = context;
+  await assignPayrollDates(context, period);
   const sheets = await store.timesheets.findAll({
-    where: { status: 'approved', ...createRangeFilter('weekStart', query) },
+    where: createRangeFilter('payrollDate', period),
     fields: [
       'staffId',
       'weekStart',
@@ -54,7 +56,7 @@ export async function exportPayroll({ store, query }) {
   const rows = sheets.map(sheet =>
     toPayrollRow(sheet, membersById[sheet.staffId]),
   );
-  return createCsvResponse(`payroll-${query.from}-${query.to}.csv`, [
+  return createCsvResponse(`payroll-${period.from}-${period.to}.csv`, [
     header,
     ...sortBy(rows, ([lastName, firstName]) => `${lastName} ${firstName}`),
   ]);

@@ -1,7 +1,7 @@
 import pick from 'lodash/pick.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import {
-  payrollQuerySchema,
+  payrollPeriodSchema,
   timesheetQuerySchema,
   timesheetWeekQuerySchema,
 } from '../../../rules/schemas/timesheets.js';
@@ -12,6 +12,7 @@ import {
   createRejectRoute,
 } from '../review/routes.js';
 import { exportPayroll } from './payroll.js';
+import { createMissedPayrollFilter } from './payrollPeriods.js';
 import { addApproverId, presentSheet } from './sheetContent.js';
 import { lockSheet } from './sheets.js';
 import { submitSheet, timesheetType } from './submission.js';
@@ -29,9 +30,13 @@ async function createStaffNameFilter(store, searchText) {
   return { staffId: { in: members.map(member => member.id) } };
 }
 
-async function listSheets({ store, query }) {
+async function listSheets(context) {
+  const { store, query } = context;
   const filters = [
-    { started: true, ...pick(query, 'staffId', 'status') },
+    { started: true, ...pick(query, 'staffId') },
+    query.status === 'missed_payroll'
+      ? await createMissedPayrollFilter(context)
+      : pick(query, 'status'),
     await createStaffNameFilter(store, query.q),
   ];
   const page = await store.timesheets.list({
@@ -79,11 +84,12 @@ export const timesheetRoutes = [
     handler: readOwnWeek,
   },
   {
-    method: 'GET',
+    method: 'POST',
     url: '/timesheets/payroll.csv',
-    summary: 'Export the approved weeks that start in a period',
+    summary:
+      "Export a period's approved weeks, and earlier ones that were missed",
     permission: timesheetType.reviewPermission,
-    query: payrollQuerySchema,
+    body: payrollPeriodSchema,
     audit: 'timesheet.export',
     handler: exportPayroll,
   },

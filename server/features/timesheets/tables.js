@@ -9,7 +9,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { noRecords } from '../../store/scopes.js';
+import { createPermissionScope, noRecords } from '../../store/scopes.js';
 import { reviewColumns, reviewJoins } from '../review/columns.js';
 
 function getTimesheetScope(actor) {
@@ -37,6 +37,11 @@ const timesheetsTable = defineTable({
     staffId: required('uuid'),
     weekStart: required('date'),
     weekEnd: required('date'),
+    // The sheet pays the time between these, whatever the time zone becomes.
+    startsAt: required('timestamp'),
+    endsAt: required('timestamp'),
+    /** Null until a payroll file has the week. */
+    payrollDate: optional('date'),
     /** Mirrors `staff.approverId`, so that the scope can filter on it. */
     reviewerId: optional('uuid'),
     /** Set if neither a named approver nor another admin could approve it. */
@@ -87,8 +92,16 @@ const timesheetAdjustmentsTable = defineTable({
   scope: noRecords,
 });
 
+/** The period of each exported payroll file, up to the day of its export. */
+const payrollPeriodsTable = defineTable({
+  name: 'payrollPeriods',
+  columns: { periodStart: required('date'), periodEnd: required('date') },
+  scope: createPermissionScope('timesheet-approve'),
+});
+
 export const timesheetTables = [
   timesheetsTable,
   timesheetEntriesTable,
   timesheetAdjustmentsTable,
+  payrollPeriodsTable,
 ];

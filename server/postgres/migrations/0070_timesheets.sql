@@ -5,6 +5,9 @@ CREATE TABLE timesheets (
   staff_id uuid NOT NULL,
   week_start date NOT NULL,
   week_end date NOT NULL,
+  starts_at timestamptz(3) NOT NULL,
+  ends_at timestamptz(3) NOT NULL,
+  payroll_date date,
   reviewer_id uuid,
   open_to_approvers boolean NOT NULL,
   started boolean NOT NULL,
@@ -34,7 +37,20 @@ CREATE INDEX ON timesheets (org_id, week_start, id);
 CREATE INDEX ON timesheets (org_id, status, week_start, id);
 CREATE INDEX ON timesheets (org_id, reviewer_id, week_start, id);
 CREATE INDEX ON timesheets (org_id, open_to_approvers, week_start, id);
+CREATE INDEX ON timesheets (org_id, payroll_date, status);
 CALL enable_organization_security('timesheets');
+
+CREATE TABLE payroll_periods (
+  id uuid NOT NULL,
+  org_id uuid NOT NULL REFERENCES organizations,
+  created_at timestamptz(3) NOT NULL,
+  period_start date NOT NULL,
+  period_end date NOT NULL,
+  PRIMARY KEY (org_id, id)
+);
+CREATE INDEX ON payroll_periods (org_id, period_start, id);
+CREATE INDEX ON payroll_periods (org_id, period_end, id);
+CALL enable_organization_security('payroll_periods');
 
 CREATE TABLE timesheet_entries (
   id uuid NOT NULL,

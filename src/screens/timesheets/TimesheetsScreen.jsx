@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCountersQuery } from '../../api/directoryApi';
 import Tabs from '../../components/common/Tabs';
 import { usePermission } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
+import { joinText } from '../../utils/joinText';
 import ApprovalQueue from './components/ApprovalQueue';
 import OwnWeek from './components/OwnWeek';
 import { timesheetType } from './timesheetType';
@@ -12,8 +14,11 @@ const TimesheetsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { sessions } = useServices();
   const isApprover = usePermission(timesheetType.reviewPermission);
-  const { tab, date } = route.params ?? {};
+  const { tab, date, status } = route.params ?? {};
   const showsApprovals = isApprover && tab === 'approvals';
+  const pendingCount = useCountersQuery(['timesheetsToApprove'], {
+    skip: !isApprover,
+  }).data?.timesheetsToApprove;
 
   // "New entry" follows the live permission.
   useFocusEffect(
@@ -26,7 +31,10 @@ const TimesheetsScreen = ({ navigation, route }) => {
     <Tabs
       options={[
         { value: 'week', label: t('timesheets.ownWeek') },
-        { value: 'approvals', label: t('timesheets.approvals') },
+        {
+          value: 'approvals',
+          label: joinText(t('timesheets.approvals'), pendingCount),
+        },
       ]}
       value={showsApprovals ? 'approvals' : 'week'}
       onChange={value => navigation.setParams({ tab: value })}
@@ -34,7 +42,11 @@ const TimesheetsScreen = ({ navigation, route }) => {
   );
 
   return showsApprovals ? (
-    <ApprovalQueue toolbar={tabs} />
+    <ApprovalQueue
+      toolbar={tabs}
+      status={status}
+      onStatusChange={value => navigation.setParams({ status: value })}
+    />
   ) : (
     <OwnWeek
       toolbar={tabs}

@@ -55,6 +55,15 @@ export default {
         tone: 'notice',
         order: 70,
       },
+      {
+        ...approvalQueue,
+        params: { tab: 'approvals', status: 'missed_payroll' },
+        counter: 'missedPayrollWeeks',
+        labelKey: 'timesheets.missedPayroll',
+        icon: 'cash-clock',
+        tone: 'caution',
+        order: 70,
+      },
     ],
     'home.approvals': [
       {

@@ -12,6 +12,7 @@ import Chip from '../../../components/fields/Chip';
 import SearchField from '../../../components/fields/SearchField';
 import SelectField from '../../../components/fields/SelectField';
 import ApproveManyButton from '../../../components/records/ApproveManyButton';
+import { useProfile } from '../../../hooks/useProfile';
 import { useSearchText } from '../../../hooks/useSearchText';
 import { useSelection } from '../../../hooks/useSelection';
 import TimesheetDetail from '../TimesheetDetail';
@@ -19,11 +20,11 @@ import { TIMESHEET_ICON, timesheetType } from '../timesheetType';
 import PayrollSheet from './PayrollSheet';
 import TimesheetRow from './TimesheetRow';
 
-const ApprovalQueue = ({ toolbar }) => {
+const ApprovalQueue = ({ toolbar, status = 'submitted', onStatusChange }) => {
   const { t } = useTranslation();
+  const { user } = useProfile();
   const selection = useSelection('Timesheet');
   const search = useSearchText();
-  const [status, setStatus] = useState('submitted');
   const [isExporting, setIsExporting] = useState(false);
   const { path } = timesheetType;
   const query = useRecordPages({ path, status, q: search.q });
@@ -40,7 +41,7 @@ const ApprovalQueue = ({ toolbar }) => {
             label: t(`timesheets.queues.${value}`),
           }))}
           value={status}
-          onChange={setStatus}
+          onChange={onStatusChange}
         />
         <Chip
           icon="tray-arrow-down"
@@ -69,8 +70,10 @@ const ApprovalQueue = ({ toolbar }) => {
           empty={
             <EmptyState
               icon={TIMESHEET_ICON}
-              title={t('timesheets.emptyQueueTitle')}
-              message={t('timesheets.emptyQueueMessage')}
+              title={t(`timesheets.emptyQueues.${status}`)}
+              message={
+                user.role !== 'admin' && t('timesheets.emptyQueueMessage')
+              }
             />
           }
           renderItem={sheet => (

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { payrollQuerySchema } from '../../../../rules/schemas/timesheets';
+import { useDispatch } from 'react-redux';
+import { payrollPeriodSchema } from '../../../../rules/schemas/timesheets';
 import { addDays, getWeekStart } from '../../../../rules/time';
+import { invalidateServerData } from '../../../api/api';
+import { useCountersQuery } from '../../../api/directoryApi';
 import AppText from '../../../components/common/AppText';
+import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import Sheet from '../../../components/common/Sheet';
 import PeriodFields from '../../../components/editors/PeriodFields';
@@ -10,20 +14,25 @@ import { useToday } from '../../../hooks/useNow';
 import { useProfile } from '../../../hooks/useProfile';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 
+const counterNames = ['missedPayrollWeeks', 'timesheetsToApprove'];
+
 const PayrollSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const { organization } = useProfile();
+  const dispatch = useDispatch();
   const download = useDownload();
+  const { data: counts = {} } = useCountersQuery(counterNames);
   const weekStart = getWeekStart(useToday(), organization.weekStartDay);
   const form = useValidatedForm({
-    schema: payrollQuerySchema,
+    schema: payrollPeriodSchema,
     defaultValues: {
       from: addDays(weekStart, -14),
       to: addDays(weekStart, -1),
     },
   });
-  const exportPayroll = form.createSubmitHandler(async params => {
-    await download({ url: '/timesheets/payroll.csv', params });
+  const exportPayroll = form.createSubmitHandler(async data => {
+    await download({ method: 'POST', url: '/timesheets/payroll.csv', data });
+    dispatch(invalidateServerData());
     onClose();
   });
 
@@ -35,6 +44,17 @@ const PayrollSheet = ({ onClose }) => {
     >
       <AppText>{t('timesheets.payrollMessage')}</AppText>
       <PeriodFields form={form} startName="from" endName="to" />
+      {counterNames
+        .filter(name => counts[name] > 0)
+        .map(name => (
+          <Banner
+            key={name}
+            tone="caution"
+            message={t(`timesheets.payrollNotices.${name}`, {
+              count: counts[name],
+            })}
+          />
+        ))}
     </Sheet>
   );
 };
