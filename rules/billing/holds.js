@@ -10,6 +10,7 @@ export const releasableHoldCodes = [
   'no_rate',
   'missing_client_data',
   'overlap',
+  'client_discharged',
 ];
 
 export const holdCodes = ['not_ended', ...releasableHoldCodes];
@@ -57,6 +58,7 @@ function findHoldCodes(visit, lines, coverages, ledger) {
       visit.missingClientFields.length > 0 &&
       coverages.some(({ payer }) => payer?.electronicClaims),
     overlap: visit.overlaps,
+    client_discharged: visit.isAfterDischarge,
   };
   return holdCodes.filter(code => applies[code]);
 }
@@ -64,7 +66,7 @@ function findHoldCodes(visit, lines, coverages, ledger) {
 /**
  * Prices `visit`, and records it in `ledger` unless it is held. `visit` is a shift
  * with `groupSize`, `needsEvv`, `evvStatus`, `overlaps`, `missingClientFields`,
- * and its `releases` by hold code.
+ * `isAfterDischarge`, and its `releases` by hold code.
  */
 export function assessVisit(visit, ledger) {
   const parts = ledger.priceVisit(visit);

@@ -61,4 +61,5 @@ export const holdFixes = {
   no_rate: { icon: 'currency-usd-off', getFix: setRate },
   missing_client_data: { icon: 'account-alert-outline', getFix: editClient },
   overlap: { icon: 'vector-intersection', getFix: openShift },
+  client_discharged: { icon: 'account-off-outline', getFix: editClient },
 };

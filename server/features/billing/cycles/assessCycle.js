@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { assessVisit } from '../../../../rules/billing/holds.js';
@@ -13,6 +14,9 @@ import {
   selectVisits,
 } from '../unbilledVisits.js';
 import { readClaimClients } from './subscribers.js';
+
+const isDischargedBefore = ({ dischargedOn }, date) =>
+  dischargedOn !== null && dischargedOn < date;
 
 /** Both shifts of an overlap are flagged. One whose log was voided doesn't count. */
 async function readOverlappingIds(context, selection) {
@@ -42,14 +46,14 @@ async function createFactLoader(context, selection) {
   const { orgStore, organization } = context;
   const services = keyBy(await orgStore.services.findAll(), 'id');
   const overlappingIds = await readOverlappingIds(context, selection);
-  const missingFieldsByClient = new Map();
+  const clientsById = new Map();
 
   return async function addFacts(visits) {
     const newClientIds = uniq(visits.map(visit => visit.clientId)).filter(
-      id => !missingFieldsByClient.has(id),
+      id => !clientsById.has(id),
     );
     for (const client of await readClaimClients(context, newClientIds)) {
-      missingFieldsByClient.set(client.id, client.missingFields);
+      clientsById.set(client.id, pick(client, 'missingFields', 'dischargedOn'));
     }
     const logs = await orgStore.serviceLogs.findAll({
       where: { id: { in: visits.flatMap(visit => visit.logId ?? []) } },
@@ -66,7 +70,11 @@ async function createFactLoader(context, selection) {
         organization.evvEnabled && services[visit.serviceId].evvRequired,
       evvStatus: evvStatuses.get(visit.logId) ?? 'not_sent',
       overlaps: overlappingIds.has(visit.id),
-      missingClientFields: missingFieldsByClient.get(visit.clientId),
+      missingClientFields: clientsById.get(visit.clientId).missingFields,
+      isAfterDischarge: isDischargedBefore(
+        clientsById.get(visit.clientId),
+        visit.serviceDate,
+      ),
       releases: keyBy(releasesByShift[visit.id], 'code'),
     }));
   };

@@ -16,6 +16,7 @@ export async function readClaimClients({ orgStore }, ids) {
       'medicaidId',
       'addresses',
       'diagnosisCodes',
+      'dischargedOn',
     ],
     sort: 'searchText',
   });
