@@ -318,6 +318,7 @@ describe('Sandata', () => {
       evvStatus: 'queued',
       evvNotice: 'no_aggregator',
     });
+    expect((await admin.ok.get('/counters')).visitsAwaitingAggregator).toBe(1);
   });
 
   test('a job that dies after sending makes no second visit', async () => {

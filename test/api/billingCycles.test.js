@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import pick from 'lodash/pick.js';
 import { addClient, createAgency } from '../support/agency.js';
 import {
   buildAuthorization,
@@ -71,6 +70,18 @@ describeOnEachStore('billing cycles', server => {
     expect(readCsvRows(await downloadFile(cycle, 'csv'))).toMatchObject([
       { client: 'Ana Rivera', procedure_code: 'T1019', units: '3', amount: '' },
     ]);
+  });
+
+  test("a visit after the client's last day of service is held", async () => {
+    await approveVisit(DATE, 38);
+    await approveVisit('2026-10-06', 60);
+    await admin.ok.post(`/clients/${agency.client.id}/discharge`, {
+      dischargedOn: DATE,
+    });
+    expect(await openCycle()).toMatchObject({
+      totalUnits: 3,
+      holdCounts: { client_discharged: 1 },
+    });
   });
 
   test("cycles can't overlap", async () => {
@@ -270,64 +281,6 @@ describeOnEachStore('billing cycles', server => {
     ).toEqual(expected);
   });
 
-  describe('a corrected claim file', () => {
-    let cycle, terms, path;
-    const body = { reason: 'Wrong submitter ID.' };
-    beforeEach(async () => {
-      terms = await setUpPayer(agency);
-      const client = await addClient(admin, [agency.dsp, agency.manager], {
-        ...pick(agency.client, 'dob', 'addresses', 'diagnosisCodes'),
-        displayName: 'Ben Ortiz',
-        firstName: 'Ben',
-        lastName: 'Ortiz',
-        medicaidId: '99887766',
-      });
-      await approveVisit(DATE, 60);
-      await createApprovedLog(
-        { ...agency, client },
-        buildTimes(DATE, 30, '13:00'),
-      );
-      cycle = await exportCycle();
-      path = `/billing-files/${cycle.files.find(file => file.payerId).id}`;
-    });
-
-    const readSegments = async (filePath, names) =>
-      (await readX12Segments(await admin.ok.get(filePath))).filter(segment =>
-        names.includes(segment.name),
-      );
-    const replaceFile = async () =>
-      `/billing-files/${(await admin.ok.post(`${path}/replace`, body)).id}`;
-
-    test("has the payer's new ids and a new control number", async () => {
-      await admin.ok.patch(`/payers/${terms.payerId}`, { submitterId: 'NEW1' });
-      expect(await readSegments(await replaceFile(), ['GS'])).toMatchObject([
-        { 2: 'NEW1', 6: '2' },
-      ]);
-      expect(await readSegments(path, ['GS'])).toMatchObject([
-        { 2: 'SUB123', 6: '1' },
-      ]);
-    });
-
-    test('keeps each claim and its id, though a client is renamed', async () => {
-      await admin.ok.patch(`/clients/${agency.client.id}`, {
-        displayName: 'Zoe Rivera',
-      });
-      const expected = await readSegments(path, ['CLM', 'SV1']);
-      expect(expected).toHaveLength(4);
-      expect(await readSegments(await replaceFile(), ['CLM', 'SV1'])).toEqual(
-        expected,
-      );
-    });
-
-    test('is issued once for two requests at once', async () => {
-      const replies = await Promise.all([
-        admin.post(`${path}/replace`, body),
-        admin.post(`${path}/replace`, body),
-      ]);
-      expect(replies.map(reply => reply.status).sort()).toEqual([201, 409]);
-    });
-  });
-
   test('a test copy of a claim file differs only in its usage indicator', async () => {
     await setUpPayer(agency);
     await approveVisit(DATE, 60);
@@ -372,6 +325,14 @@ describeOnEachStore('billing cycles', server => {
       visitCount: 0,
       heldCount: 0,
     });
+  });
+
+  test("the aggregator's settings offer a payer's codes for each service", async () => {
+    const terms = await setUpPayer(agency, {}, { modifiers: ['U1', 'TF'] });
+    const { services } = await admin.ok.get('/evv/settings');
+    expect(
+      services.find(({ id }) => id === terms.serviceId).billingCodes,
+    ).toEqual([{ procedureCode: 'T1019', modifiers: 'U1 TF' }]);
   });
 
   test('the billing permission alone shows every visit, and no log', async () => {

@@ -1,7 +1,7 @@
 import { countExceptions } from './exceptions.js';
 import { evvListeners } from './listeners.js';
 import { evvRoutes } from './routes.js';
-import { settingsRoutes } from './settingsRoutes.js';
+import { countWaitingVisits, settingsRoutes } from './settingsRoutes.js';
 import { evvTables } from './tables.js';
 import { transferJob } from './transferJob.js';
 
@@ -12,5 +12,9 @@ export default {
   listeners: evvListeners,
   counters: {
     visitExceptions: { permission: 'record-review', count: countExceptions },
+    visitsAwaitingAggregator: {
+      permission: 'organization-manage',
+      count: countWaitingVisits,
+    },
   },
 };

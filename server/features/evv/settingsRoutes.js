@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import {
@@ -16,17 +17,55 @@ import { queueMatchingLogs } from './queueTransfers.js';
 
 const waitsForAggregator = { evvStatus: 'queued', evvNotice: 'no_aggregator' };
 
+export const countWaitingVisits = ({ orgStore, organization }) =>
+  organization.evvEnabled ? orgStore.serviceLogs.count(waitsForAggregator) : 0;
+
+/** Lists the services, each with the `billingCodes` that payers have for it. */
+async function listServices({ orgStore }) {
+  const services = await orgStore.services.findAll({
+    fields: ['code', 'name', 'evvRequired', 'active'],
+    sort: 'searchText',
+  });
+  const terms = await orgStore.serviceTerms.findAll({
+    fields: ['serviceId', 'procedureCode', 'modifiers'],
+    sort: 'createdAt',
+  });
+  const termsByService = groupBy(terms, 'serviceId');
+  return services.map(service => ({
+    ...service,
+    billingCodes: (termsByService[service.id] ?? []).map(each => ({
+      procedureCode: each.procedureCode,
+      modifiers: each.modifiers.join(' '),
+    })),
+  }));
+}
+
+/** Returns the settings that the organization has already entered elsewhere. */
+async function readSuggestedSettings({ store, orgStore }) {
+  const { aggregatorStateCode } = await orgStore.organizations.get(
+    orgStore.orgId,
+  );
+  const profile = await store.billingProfiles.find(
+    {},
+    { fields: ['npi', 'zip'] },
+  );
+  return {
+    officeState: aggregatorStateCode,
+    ...(profile && {
+      officeNpi: profile.npi,
+      officeZip: profile.zip.slice(0, 5),
+    }),
+  };
+}
+
 async function readSettings(context) {
-  const { orgStore, parts } = context;
   const account = await findAccount(context);
   return {
     settings: account && omit(account, 'credentials'),
-    allowedHosts: parts.settings.aggregatorHosts,
-    waitingCount: await orgStore.serviceLogs.count(waitsForAggregator),
-    services: await orgStore.services.findAll({
-      fields: ['code', 'name', 'evvRequired', 'active'],
-      sort: 'searchText',
-    }),
+    suggestedSettings: await readSuggestedSettings(context),
+    allowedHosts: context.parts.settings.aggregatorHosts,
+    waitingCount: await countWaitingVisits(context),
+    services: await listServices(context),
   };
 }
 

@@ -12,11 +12,11 @@ import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
 import ResourceEditor from '../../components/editors/ResourceEditor';
 import { withEditedRecord } from '../../components/editors/withEditedRecord';
+import CodeField from '../../components/fields/CodeField';
 import FormField from '../../components/fields/FormField';
 import SelectField from '../../components/fields/SelectField';
 import SwitchField from '../../components/fields/SwitchField';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import CodeField from './components/CodeField';
 
 const blankValues = { name: '', ...payerDefaults };
 

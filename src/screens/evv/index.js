@@ -34,6 +34,7 @@ export default {
         labelKey: 'aggregator.title',
         icon: 'bank-transfer-out',
         order: 85,
+        isSetup: true,
         permission: 'organization-manage',
       },
     ],
@@ -43,6 +44,15 @@ export default {
         labelKey: 'visitExceptions.attention',
         tone: 'caution',
         order: 10,
+      },
+      {
+        screen: 'AggregatorSettings',
+        counter: 'visitsAwaitingAggregator',
+        labelKey: 'aggregator.attention',
+        icon: 'bank-transfer-out',
+        tone: 'bad',
+        order: 9,
+        permission: 'organization-manage',
       },
     ],
     'admin.dashboard': [

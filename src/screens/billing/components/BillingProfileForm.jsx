@@ -9,13 +9,13 @@ import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
 import Screen from '../../../components/common/Screen';
+import CodeField from '../../../components/fields/CodeField';
 import FormField from '../../../components/fields/FormField';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { billingIcons } from '../icons';
-import CodeField from './CodeField';
 
 const digitInput = { keyboardType: 'number-pad' };
 const codeInput = { as: CodeField };

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
-import CodeField from './CodeField';
+import CodeField from '../../../components/fields/CodeField';
 
 const parseModifiers = text => text.split(/[\s,]+/).filter(Boolean);
 

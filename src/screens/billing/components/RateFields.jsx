@@ -6,11 +6,11 @@ import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
 import IconButton from '../../../components/common/IconButton';
 import Section from '../../../components/common/Section';
+import CodeField from '../../../components/fields/CodeField';
 import DateField from '../../../components/fields/DateField';
 import FieldFrame from '../../../components/fields/FieldFrame';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
-import CodeField from './CodeField';
 import MoneyField from './MoneyField';
 
 export const blankRate = {

@@ -48,7 +48,11 @@ const AggregatorForm = ({ setup }) => {
   const form = useDraftForm({
     draftKey: 'aggregator',
     schema: aggregatorSettingsSchema,
-    defaultValues: { ...blankSettings, ...setup.settings },
+    defaultValues: {
+      ...blankSettings,
+      ...setup.suggestedSettings,
+      ...setup.settings,
+    },
   });
   // Outside the form, so that they aren't kept on the device with its draft.
   const [credentials, setCredentials] = useState({});

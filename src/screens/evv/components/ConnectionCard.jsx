@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
 import ChoiceField from '../../../components/fields/ChoiceField';
+import CodeField from '../../../components/fields/CodeField';
 import FormField from '../../../components/fields/FormField';
 import PasswordField from '../../../components/fields/PasswordField';
 import SelectField from '../../../components/fields/SelectField';
-import CodeField from './CodeField';
 
 const fieldsByKind = {
   sandata: [
@@ -70,6 +70,7 @@ const ConnectionCard = ({
             key={name}
             label={t(`aggregator.${kind}.${name}`)}
             hint={hasStoredCredentials && t('aggregator.credentialKept')}
+            autoCapitalize="none"
             autoComplete="off"
             error={form.formState.errors[name]?.message}
             value={credentials[name]}
@@ -85,6 +86,7 @@ const ConnectionCard = ({
             form={form}
             name={name}
             as={CodeField}
+            autoCapitalize="none"
             label={t(`aggregator.${kind}.${name}`)}
           />
         ))}

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { reasonCodeSchema } from '../../../../rules/schemas/evv';
 import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
+import CodeField from '../../../components/fields/CodeField';
 import FormField from '../../../components/fields/FormField';
 import SelectField from '../../../components/fields/SelectField';
 import { toReasonCodeOptions } from '../../shifts/pickerOptions';
-import CodeField from './CodeField';
 import CodeListField from './CodeListField';
 
 const newEntry = { code: '', label: '' };
@@ -21,6 +21,7 @@ const ReasonCodesCard = ({ form, kind }) => {
         form={entryForm}
         name="code"
         as={CodeField}
+        autoCapitalize="none"
         label={t('aggregator.codes.code')}
       />
       <FormField
@@ -59,6 +60,7 @@ const ReasonCodesCard = ({ form, kind }) => {
           form={form}
           name="actionCode"
           as={CodeField}
+          autoCapitalize="none"
           label={t('aggregator.hhaexchange.actionCode')}
           hint={t('aggregator.hhaexchange.actionCodeHint')}
         />

@@ -1,13 +1,19 @@
+import keyBy from 'lodash/keyBy';
 import { useTranslation } from 'react-i18next';
 import { serviceCodesSchemas } from '../../../../rules/schemas/evv';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Card from '../../../components/common/Card';
+import CodeField from '../../../components/fields/CodeField';
 import FormField from '../../../components/fields/FormField';
 import SelectField from '../../../components/fields/SelectField';
-import { joinText } from '../../../utils/joinText';
+import { joinLines, joinText } from '../../../utils/joinText';
 import { toServiceOptions } from '../../shifts/pickerOptions';
-import CodeField from './CodeField';
+import {
+  differsFromBilling,
+  formatCodes,
+  getInitialCodes,
+} from '../billingCodes';
 import CodeListField from './CodeListField';
 
 const commonFields = ['procedureCode', 'modifiers', 'programCode'];
@@ -19,6 +25,13 @@ const fieldsByKind = {
 const ServiceCodesCard = ({ form, kind, services }) => {
   const { t } = useTranslation();
   const entries = form.watch('serviceCodes');
+  const servicesById = keyBy(services, 'id');
+  const mismatchedServices = services.filter(service =>
+    entries.some(
+      entry =>
+        entry.serviceId === service.id && differsFromBilling(entry, service),
+    ),
+  );
   const uncodedServices = services.filter(
     ({ id, active, evvRequired }) =>
       active && evvRequired && entries.every(entry => entry.serviceId !== id),
@@ -26,21 +39,12 @@ const ServiceCodesCard = ({ form, kind, services }) => {
   // Most services share a payer, so a new entry starts from the last one.
   const newEntry = {
     ...entries.at(-1),
-    serviceId: uncodedServices[0]?.id,
-    procedureCode: uncodedServices[0]?.code,
-    modifiers: '',
+    ...getInitialCodes(uncodedServices[0]),
   };
 
   const describeEntry = entry => ({
-    title: joinText(
-      services.find(({ id }) => id === entry.serviceId)?.name,
-      entry.programCode,
-    ),
-    subtitle: joinText(
-      entry.payerId,
-      entry.payerProgram,
-      `${entry.procedureCode} ${entry.modifiers}`,
-    ),
+    title: joinText(servicesById[entry.serviceId]?.name, entry.programCode),
+    subtitle: joinText(entry.payerId, entry.payerProgram, formatCodes(entry)),
   });
 
   const renderFields = entryForm => (
@@ -51,9 +55,10 @@ const ServiceCodesCard = ({ form, kind, services }) => {
         error={entryForm.formState.errors.serviceId?.message}
         value={entryForm.watch('serviceId')}
         onChange={serviceId => {
-          const { code } = services.find(({ id }) => id === serviceId);
-          entryForm.setValue('serviceId', serviceId);
-          entryForm.setValue('procedureCode', code);
+          const values = getInitialCodes(servicesById[serviceId]);
+          for (const [name, value] of Object.entries(values)) {
+            entryForm.setValue(name, value);
+          }
         }}
       />
       {fieldsByKind[kind].map(name => (
@@ -62,6 +67,7 @@ const ServiceCodesCard = ({ form, kind, services }) => {
           form={entryForm}
           name={name}
           as={CodeField}
+          autoCapitalize="none"
           label={t(`aggregator.codes.${name}`)}
         />
       ))}
@@ -87,6 +93,20 @@ const ServiceCodesCard = ({ form, kind, services }) => {
           tone="caution"
           title={t('aggregator.uncoded')}
           message={uncodedServices.map(({ name }) => name).join(', ')}
+        />
+      )}
+      {mismatchedServices.length > 0 && (
+        <Banner
+          tone="caution"
+          title={t('aggregator.mismatch')}
+          message={joinLines(
+            ...mismatchedServices.map(({ name, billingCodes }) =>
+              t('aggregator.billedAs', {
+                name,
+                codes: billingCodes.map(formatCodes).join(', '),
+              }),
+            ),
+          )}
         />
       )}
     </Card>

@@ -1,5 +1,6 @@
-import TextField from '../../../components/fields/TextField';
+import TextField from './TextField';
 
+/** A text field for an id or a code, which the keyboard must not correct. */
 const CodeField = props => (
   <TextField autoCapitalize="characters" autoCorrect={false} {...props} />
 );
