@@ -6,6 +6,8 @@ import {
   getFocusedRouteNameFromRoute,
   StackActions,
 } from '@react-navigation/native';
+import differenceBy from 'lodash/differenceBy';
+import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCountersQuery } from '../api/directoryApi';
@@ -15,8 +17,15 @@ import { useLayout } from '../hooks/useLayout';
 import { useSlotEntries } from '../hooks/useSlotEntries';
 import { palette, space } from '../styles/theme';
 import { navigationRef } from './navigationRef';
+import SidebarGroup from './SidebarGroup';
 import SidebarHeader from './SidebarHeader';
 import SidebarLink from './SidebarLink';
+
+/** Every write refetches the counts, so they are read only while `isShown`. */
+function useLinkCounts(links, isShown) {
+  const names = links.flatMap(link => link.counter ?? []);
+  return useCountersQuery(names, { skip: !isShown }).data;
+}
 
 /** In the Admin Panel its modules come first, and the drawer's links follow. */
 const Sidebar = ({ state, navigation }) => {
@@ -25,17 +34,18 @@ const Sidebar = ({ state, navigation }) => {
   const isVisible = useDrawerStatus() === 'open' || hasSidebar;
   const links = useSlotEntries('links');
   const adminLinks = useSlotEntries('admin.links');
-  const counterNames = [...links, ...adminLinks].flatMap(
-    link => link.counter ?? [],
-  );
-  const { data: counts } = useCountersQuery(counterNames);
+  const [setupLinks, moduleLinks] = partition(adminLinks, 'isSetup');
 
   const routeName = getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Home';
   const screen = useSlotEntries('screens').find(
     ({ name }) => name === routeName,
   );
-  const activeName = screen?.parent ?? routeName;
-  const isInAdminPanel = adminLinks.some(link => link.screen === activeName);
+  const isActive = link => link.screen === (screen?.parent ?? routeName);
+  const isInAdminPanel = adminLinks.some(isActive);
+  const counts = {
+    ...useLinkCounts(links, isVisible),
+    ...useLinkCounts(adminLinks, isVisible && isInAdminPanel),
+  };
 
   const openScreen = name => {
     navigationRef.dispatch(StackActions.popTo('Home'));
@@ -49,19 +59,16 @@ const Sidebar = ({ state, navigation }) => {
       key={link.screen}
       icon={link.icon}
       label={t(link.labelKey)}
-      count={counts?.[link.counter]}
-      isActive={link.screen === activeName}
+      count={counts[link.counter]}
+      isActive={isActive(link)}
       isFocusable={isVisible}
       onPress={() => openScreen(link.screen)}
     />
   );
-  const renderGroup = (labelKey, groupLinks) => (
-    <>
-      <AppText variant="small" style={styles.groupLabel}>
-        {t(labelKey)}
-      </AppText>
-      {groupLinks.map(renderLink)}
-    </>
+  const renderHeading = labelKey => (
+    <AppText variant="small" style={styles.heading}>
+      {t(labelKey)}
+    </AppText>
   );
 
   return (
@@ -70,14 +77,20 @@ const Sidebar = ({ state, navigation }) => {
       <Stack role="navigation" aria-label={t('navigation.menu')} gap="none">
         {isInAdminPanel ? (
           <>
-            {renderGroup('navigation.adminPanel', adminLinks)}
-            {renderGroup(
-              'navigation.workspace',
-              links.filter(
-                link =>
-                  !adminLinks.some(({ screen: name }) => name === link.screen),
-              ),
+            {renderHeading('navigation.adminPanel')}
+            {moduleLinks.map(renderLink)}
+            {setupLinks.length > 0 && (
+              <SidebarGroup
+                icon="tune-variant"
+                label={t('navigation.setup')}
+                hasActiveLink={setupLinks.some(isActive)}
+                isFocusable={isVisible}
+              >
+                {setupLinks.map(renderLink)}
+              </SidebarGroup>
             )}
+            {renderHeading('navigation.workspace')}
+            {differenceBy(links, adminLinks, 'screen').map(renderLink)}
           </>
         ) : (
           links.map(renderLink)
@@ -88,7 +101,7 @@ const Sidebar = ({ state, navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  groupLabel: {
+  heading: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     color: palette.onNavy,

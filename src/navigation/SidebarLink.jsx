@@ -6,11 +6,13 @@ import { palette, radii, sizes, space } from '../styles/theme';
 
 const MAX_SHOWN_COUNT = 99;
 
+/** `isExpanded` is given for the link that opens a group. */
 const SidebarLink = ({
   icon,
   label,
   count,
   isActive,
+  isExpanded,
   isFocusable,
   onPress,
 }) => {
@@ -18,6 +20,7 @@ const SidebarLink = ({
   return (
     <Touchable
       aria-current={isActive ? 'page' : undefined}
+      aria-expanded={isExpanded}
       tabIndex={isFocusable ? 0 : -1}
       onPress={onPress}
       style={[styles.link, isActive && styles.activeLink]}
@@ -32,6 +35,9 @@ const SidebarLink = ({
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </AppText>
         </View>
+      )}
+      {isExpanded !== undefined && (
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={color} />
       )}
     </Touchable>
   );

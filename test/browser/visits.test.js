@@ -163,6 +163,7 @@ test('an admin tests and saves the aggregator settings', async ({
   await page.setViewportSize(TABLET);
   await signIn(page, agency.admin);
   await openLink(page, 'Admin Panel');
+  await openLink(page, 'Agency setup');
   await openLink(page, 'EVV aggregator');
   await pickOption(page, 'Address', `https://${STAND_IN_HOST}`);
   await getField(page, 'User name').fill('maple');

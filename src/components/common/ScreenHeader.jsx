@@ -21,7 +21,19 @@ const ScreenHeader = ({ title, subtitle, actions }) => {
   const navigation = useNavigation();
   const { hasSidebar } = useLayout();
   const isMainPane = useContext(PaneContext) === null;
-  const isTopLevel = useServices().registry.isLinked(useRoute().name);
+  const route = useRoute();
+  const isLinked = useServices().registry.isLinked(route.name);
+  // The sidebar opens a screen right above Home. A deeper one came from a tile or a link.
+  const isTopLevel =
+    isLinked &&
+    navigation.getState().routes.findIndex(({ key }) => key === route.key) <= 1;
+  const menuButton = isMainPane && isLinked && !hasSidebar && (
+    <IconButton
+      icon="menu"
+      label={t('navigation.openMenu')}
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
 
   return (
     <>
@@ -33,13 +45,7 @@ const ScreenHeader = ({ title, subtitle, actions }) => {
             onPress={() => navigation.goBack()}
           />
         )}
-        {isMainPane && isTopLevel && !hasSidebar && (
-          <IconButton
-            icon="menu"
-            label={t('navigation.openMenu')}
-            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-          />
-        )}
+        {isTopLevel && menuButton}
         <Stack gap="none" fills style={styles.titles}>
           <AppText
             role="heading"
@@ -62,6 +68,7 @@ const ScreenHeader = ({ title, subtitle, actions }) => {
         </Stack>
         {isMainPane && <Slot name="screen.status" />}
         {actions}
+        {!isTopLevel && menuButton}
       </Row>
       {isMainPane && <Slot name="screen.banner" />}
     </>

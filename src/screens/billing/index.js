@@ -91,6 +91,7 @@ export default {
         permission: 'billing-manage',
         labelKey: 'payers.title',
         order: 72,
+        isSetup: true,
       },
     ],
     'admin.quickActions': [

@@ -52,6 +52,7 @@ export default {
         labelKey: 'deadlineRules.title',
         icon: 'timer-alert-outline',
         order: 75,
+        isSetup: true,
         permission: 'organization-manage',
       },
     ],
