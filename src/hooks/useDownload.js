@@ -4,7 +4,7 @@ import { useWorkspace } from './useWorkspace';
 
 const DOWNLOAD_TIMEOUT_MS = 5 * 60 * 1000;
 
-/** Returns `download(axiosConfig)`, which fetches a file and opens the share sheet. */
+/** Returns `download(request)`, which fetches a file and opens the share sheet. */
 export function useDownload() {
   const { http } = useWorkspace();
   const { share } = useDevice();
