@@ -37,6 +37,9 @@ export class Repository {
   /** Like `get`, and locks the row until the transaction ends. */
   async getForUpdate(id) {
     const where = { id: parseId(id) };
+    if (this.table.lockParent) {
+      await this.#lockParent(id);
+    }
     return requireRecord(await this.find(where, { forUpdate: true }));
   }
 
@@ -165,6 +168,13 @@ export class Repository {
   /** Returns the count of deleted rows. */
   removeWhere(where) {
     return this.transaction.remove(this.table, this.#toBranches(where));
+  }
+
+  async #lockParent(id) {
+    const { table, field } = this.table.lockParent;
+    const record = await this.get(id, { fields: [field] });
+    const parents = new Repository(table, pick(this, 'transaction', 'cipher'));
+    await parents.find({ id: record[field] }, { fields: [], forUpdate: true });
   }
 
   /** Returns a list of conditions for each alternative of the scope. */

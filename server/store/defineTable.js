@@ -39,6 +39,8 @@ export const joinStaffName = foreignKey =>
  * - `joins`: read-only fields from other tables, made with `joined`.
  * - `uniqueKeys`: `{ name, fields, where?, errorCode? }`, unique within an
  *   organization. `name` is the SQL constraint or index.
+ * - `lockParent`: `{ table, field }`, the row that `getForUpdate` locks first, so
+ *   that writes which change both rows can't deadlock.
  * - `scope(actor)`: the filters of which a row must match one to be visible.
  */
 export function defineTable({
@@ -46,6 +48,7 @@ export function defineTable({
   columns,
   joins = {},
   uniqueKeys = [],
+  lockParent,
   scope,
   global = false,
 }) {
@@ -68,6 +71,7 @@ export function defineTable({
     columns: allColumns,
     joins,
     uniqueKeys,
+    lockParent,
     scope,
     global,
     encryptedFields: fields.filter(field => allColumns[field].encrypted),

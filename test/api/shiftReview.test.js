@@ -11,6 +11,7 @@ import {
   buildClockOut,
   createApprovedLog,
   createDraftLog,
+  createSubmittedLog,
   getMinutesAgo,
   scheduleVisit,
   startShift,
@@ -54,6 +55,19 @@ describeOnEachStore('shift review', server => {
       const path = `/assignments/${assignment.id}`;
       const { status } = await manager.patch(path, { note: 'Ring twice.' });
       expect(status).toBe(200);
+    });
+  });
+
+  test('an approval and a correction at once both apply', async () => {
+    const log = await createSubmittedLog(agency);
+    const path = `/service-logs/${log.id}`;
+    await Promise.all([
+      manager.post(`${path}/approve`),
+      postCorrection(agency.admin, log.shift, 15, { confirm: true }),
+    ]);
+    expect(await dsp.ok.get(path)).toMatchObject({
+      status: 'approved',
+      units: 1,
     });
   });
 

@@ -11,6 +11,7 @@ import {
 import { createReviewedScope } from '../../store/scopes.js';
 import { joinedServiceFields } from '../organization/services.js';
 import { reviewColumns, reviewJoins } from '../review/columns.js';
+import { shiftsTable } from '../shifts/tables.js';
 
 export const serviceLogsTable = defineTable({
   name: 'serviceLogs',
@@ -53,6 +54,7 @@ export const serviceLogsTable = defineTable({
       errorCode: 'log_exists',
     },
   ],
+  lockParent: { table: shiftsTable, field: 'shiftId' },
   scope: createReviewedScope({
     ownerField: 'staffId',
     readPermission: 'record-review',

@@ -32,7 +32,7 @@ function getShiftScope(actor) {
   ];
 }
 
-const shiftsTable = defineTable({
+export const shiftsTable = defineTable({
   name: 'shifts',
   columns: {
     staffId: required('uuid'),
