@@ -341,6 +341,17 @@ describeOnEachStore('administration', server => {
       ).toEqual(['client.open']);
     });
 
+    test('hides who reported an incident from the admin whom it involves', async () => {
+      await dsp.ok.post('/incidents', {
+        clientId: client.id,
+        involvedStaff: [{ id: admin.id, displayName: admin.displayName }],
+      });
+      expect(await listActions({ staffId: dsp.id })).toEqual([
+        'client.open',
+        'auth.signIn',
+      ]);
+    });
+
     test('filters by action', async () => {
       expect(await listActions({ action: 'caseload.create' })).toEqual([
         'caseload.create',

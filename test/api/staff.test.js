@@ -35,6 +35,11 @@ describeOnEachStore('staff and roles', server => {
     return { ...member, token: await takeToken(member.email) };
   }
 
+  test("a DSP can't list signers", async () => {
+    await admin.ok.post('/staff', buildMember({ role: 'signer' }));
+    expect((await dsp.ok.get('/staff', { role: 'signer' })).items).toEqual([]);
+  });
+
   describe('invitations', () => {
     test('resending replaces the earlier link', async () => {
       const { id, email, token } = await invite();

@@ -30,7 +30,17 @@ async function findDetailNames(store, entries) {
   return new Map(members.map(member => [member.id, member.displayName]));
 }
 
-export async function listEntries({ store, organization, translate }, query) {
+/** An incident's entries name its reporter, so those whom it involves see none. */
+async function createAuditExclusionFilter({ orgStore, actor }) {
+  const incidents = await orgStore.incidents.findAll({
+    where: { excludedStaffIds: { includesAny: [actor.id] } },
+    fields: [],
+  });
+  return { and: incidents.map(({ id }) => ({ recordId: { ne: id } })) };
+}
+
+export async function listEntries(context, query) {
+  const { store, organization, translate } = context;
   const searchFilter = query.q
     ? { action: { in: findActions(translate, query.q).map(({ id }) => id) } }
     : {};
@@ -39,7 +49,7 @@ export async function listEntries({ store, organization, translate }, query) {
     where: {
       ...pick(query, 'staffId', 'clientId', 'action'),
       ...createDayRangeFilter('createdAt', query, organization.timezone),
-      and: [searchFilter],
+      and: [searchFilter, await createAuditExclusionFilter(context)],
     },
     direction: 'desc',
   });

@@ -77,6 +77,13 @@ export const caseloadRoutes = [
     handler: transferCaseload,
   },
   {
+    method: 'GET',
+    url: '/caseloads/:id',
+    summary: 'Read a caseload link',
+    permission: ANY_STAFF,
+    table: 'caseloads',
+  },
+  {
     method: 'PATCH',
     url: '/caseloads/:id',
     summary: "Change a caseload link's role or dates",

@@ -33,13 +33,19 @@ const managedFields = [
 async function listStaff(context) {
   const { store, actor, query } = context;
   const isManager = hasPermission(actor, managePermissions);
+  // A signer is the family of a client who may be outside the caller's caseload.
+  const includesSigners =
+    query.signers &&
+    hasPermission(actor, [managePermissions, 'form-manage', 'audit-read']);
   const page = await store.staff.list({
     ...query,
     where: {
-      ...(!query.signers && { role: { ne: 'signer' } }),
       ...pick(query, 'role', 'active'),
       ...staffStatusFilters[query.status],
-      ...createSearchFilter(query.q),
+      and: [
+        createSearchFilter(query.q),
+        includesSigners ? {} : { role: { ne: 'signer' } },
+      ],
     },
     fields: isManager ? managedFields : directoryFields,
     sort: 'searchText',
