@@ -20,6 +20,7 @@ export const parentKeys = {
   locationPings: { table: 'shifts', field: 'shiftId' },
   shiftActivities: { table: 'shifts', field: 'shiftId' },
   signers: { table: 'workflows', field: 'workflowId' },
+  staffTimes: { table: 'staff', field: 'staffId' },
   timesheetAdjustments: { table: 'timesheets', field: 'timesheetId' },
   timesheetEntries: { table: 'staff', field: 'staffId' },
 };

@@ -9,18 +9,18 @@ export default {
       {
         name: 'DataExport',
         path: 'admin/data-export',
-        parent: 'AdminPanel',
         permission: 'organization-manage',
         component: lazy(() => import('./DataExportScreen')),
       },
     ],
-    'admin.quickActions': [
+    'admin.links': [
       {
         screen: 'DataExport',
         labelKey: 'dataExport.title',
         icon: 'database-export-outline',
         permission: 'organization-manage',
-        order: 95,
+        order: 195,
+        isSetup: true,
       },
     ],
   },
