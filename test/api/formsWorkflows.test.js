@@ -133,13 +133,17 @@ describeOnEachStore('signature workflows', server => {
     });
 
     test("reports a signer's mail that the mail server refused", async () => {
+      server.app.log.level = 'silent';
       const sendSpy = jest
         .spyOn(server.parts.mailer, 'send')
         .mockRejectedValue(new Error('Mailbox unavailable'));
       const workflow = await sendWorkflow(agency);
       const hasFailed = await waitUntil(
         async () => (await reload(workflow)).signers[0].mailFailed,
-      ).finally(() => sendSpy.mockRestore());
+      ).finally(() => {
+        sendSpy.mockRestore();
+        server.app.log.level = 'error';
+      });
       expect(hasFailed).toBe(true);
     });
 

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { getFormatter } from '../../../rules/formatter.js';
 import { languageNames } from '../../../rules/languages.js';
 import { createPdf } from '../../pdf/createPdf.js';
@@ -86,9 +87,10 @@ export function createSignedPdf(context, evidence) {
   const [first, ...others] = evidence.signatures;
   const firstLocale = getLocale(context, first.language);
 
-  function write(pdf) {
+  async function write(pdf) {
     writeSignedForm(pdf, firstLocale, first);
     for (const signature of others) {
+      await yieldToEventLoop();
       pdf.addPage();
       pdf.addParagraph(signature.content.title, pdfStyles.title);
       writeSignedForm(pdf, getLocale(context, signature.language), signature);
