@@ -1,9 +1,9 @@
 import { toLocalDate } from '../../../rules/time.js';
 import { hasExpired, isPendingSigner } from '../../../rules/workflows.js';
 import { HttpError } from '../../http/errors.js';
+import { getLocale } from '../assistant/getLocale.js';
 import { readLinkOrgId } from '../auth/linkTokens.js';
 import { findSignerLink } from './links.js';
-import { getLocale } from './signedPdf.js';
 import { lockSigning } from './signers.js';
 
 /** Returns what the signer's page needs to show `state`. It has no messages of its own. */

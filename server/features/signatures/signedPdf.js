@@ -1,19 +1,14 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { getFormatter } from '../../../rules/formatter.js';
 import { languageNames } from '../../../rules/languages.js';
 import { createPdf } from '../../pdf/createPdf.js';
 import { pdfStyles } from '../../pdf/PdfWriter.js';
+import { getLocale } from '../assistant/getLocale.js';
 import { writeField } from '../forms/pdf.js';
 
 const ATTACHMENT_NAME = 'signed-content.json';
 const TYPED_SIGNATURE_STYLE = { ...pdfStyles.body, size: 18 };
 // The consent, the signature and its caption stay on one page.
 const CLOSING_HEIGHT = 170;
-
-export const getLocale = ({ runtime, organization }, language) => ({
-  translate: runtime.getTranslator(language),
-  format: getFormatter(language, organization.timezone),
-});
 
 function writeSignedForm(pdf, { format }, { name, signedAt, image, content }) {
   const writeSignature = label =>
