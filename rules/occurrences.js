@@ -86,6 +86,11 @@ export function countWorkedMinutes(shifts) {
   return minutes;
 }
 
+/** Returns the visit that needs its worker now: the running one, or else the next to start. */
+export const findCurrentVisit = visits =>
+  visits.find(({ status }) => status === 'running') ??
+  visits.find(({ status }) => ['late', 'upcoming'].includes(status));
+
 export const joinClientNames = ({ clients }) =>
   clients.map(client => client.displayName).join(', ');
 

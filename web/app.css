@@ -10,6 +10,11 @@ html:root {
   color-scheme: only light;
 }
 
+/* Hinting on Linux spaces Manrope unevenly. Form controls don't inherit this. */
+* {
+  text-rendering: geometricPrecision;
+}
+
 html,
 body,
 #root {
@@ -23,13 +28,16 @@ body,
   display: flex;
 }
 
+/* Two tones, so that the ring shows on white, indigo and navy alike. */
 :focus-visible {
-  outline: 2px solid #6366f1;
+  outline: 2px solid #312e81;
   outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px #fff;
 }
 
 /* A field shows focus on its frame. */
 input:focus-visible,
 textarea:focus-visible {
   outline: none;
+  box-shadow: none;
 }

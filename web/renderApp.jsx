@@ -1,9 +1,11 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { claimStorage } from './claimStorage';
+import { pressOnSpace } from './pressOnSpace';
 import './app.css';
 
 export function renderApp(device) {
+  document.addEventListener('keydown', pressOnSpace);
   createRoot(document.getElementById('root')).render(
     <App
       device={{ ...device, claimStorage }}

@@ -1,3 +1,4 @@
+import { findCurrentVisit } from '../../rules/occurrences.js';
 import { summarizeSchedule } from '../../rules/scheduleSummary.js';
 import { layoutDay } from '../../src/screens/schedule/calendar/layoutDay.js';
 import { TIME_ZONE } from '../support/agency.js';
@@ -74,4 +75,13 @@ test('an overnight block is cut at midnight', () => {
     { startMinute: 22 * 60, endMinute: 24 * 60 },
     { startMinute: 0, endMinute: 6 * 60 },
   ]);
+});
+
+test.each([
+  [['missed', 'late', 'upcoming'], 'late'],
+  [['late', 'running', 'upcoming'], 'running'],
+  [['done', 'cancelled'], undefined],
+])('of visits that are %j, the current one is %s', (statuses, expected) => {
+  const visits = statuses.map(status => ({ status }));
+  expect(findCurrentVisit(visits)?.status).toBe(expected);
 });

@@ -4,10 +4,19 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 
-const StatusPill = ({ label, icon, tone = 'neutral' }) => (
+const StatusPill = ({
+  label,
+  icon,
+  tone = 'neutral',
+  maxFontSizeMultiplier,
+}) => (
   <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
     {icon && <Icon name={icon} size={14} color={tones[tone].color} />}
-    <AppText variant="small" tone={tone}>
+    <AppText
+      variant="small"
+      tone={tone}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+    >
       {label}
     </AppText>
   </Row>

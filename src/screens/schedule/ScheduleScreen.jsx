@@ -8,6 +8,7 @@ import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import Tabs from '../../components/common/Tabs';
 import { useAction } from '../../hooks/useAction';
+import { useFieldData } from '../../hooks/useFieldData';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
@@ -51,13 +52,13 @@ const ScheduleScreen = () => {
   const mayManage = usePermission('schedule-manage');
   const [date, setDate] = useState(useToday());
   const [view, setView] = usePreference('scheduleView', 'week');
-  const [chosenSubject, setSubject] = usePreference(
-    'scheduleSubject',
-    ownSubject,
-  );
+  const [chosenSubject, setSubject] = usePreference('scheduleSubject', null);
+  const hasNoOwnPlans = useFieldData().data?.occurrences.length === 0;
   const [selectedId, setSelectedId] = useState(null);
 
-  const subject = mayManage ? chosenSubject : ownSubject;
+  const subject = mayManage
+    ? (chosenSubject ?? { ...ownSubject, isOther: hasNoOwnPlans })
+    : ownSubject;
   const isWeek = view === 'week';
   const from = isWeek ? getWeekStart(date, weekStartDay) : date;
   const to = isWeek ? addDays(from, 6) : date;

@@ -31,15 +31,13 @@ export default {
         counter: 'logsToApprove',
       },
     ],
-    'home.main': [
-      { order: 30, permission: 'record-review', component: PendingLogsSection },
-    ],
     'home.side': [
       {
         order: 10,
         permission: 'work-record',
         component: UnfinishedLogsSection,
       },
+      { order: 20, permission: 'record-review', component: PendingLogsSection },
     ],
   },
 };

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import QueryScreen from '../../components/common/QueryScreen';
 import Screen from '../../components/common/Screen';
@@ -6,7 +7,7 @@ import { useFieldData } from '../../hooks/useFieldData';
 import ActiveShift from './components/ActiveShift';
 import { isShiftOfOccurrence } from './visitPlans';
 
-const ActiveShiftScreen = ({ route }) => {
+const ActiveShiftScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const query = useFieldData();
 
@@ -23,7 +24,12 @@ const ActiveShiftScreen = ({ route }) => {
           icon="check-circle-outline"
           tone="good"
           title={t('shifts.hasEnded')}
-        />
+        >
+          <Button
+            label={t('schedule.viewShift')}
+            onPress={() => navigation.replace('Shift', route.params)}
+          />
+        </EmptyState>
       </Screen>
     );
   };

@@ -4,7 +4,6 @@ import { isOverdue } from '../../../rules/tasks';
 import { useTaskPages } from '../../api/tasksApi';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
-import IconButton from '../../components/common/IconButton';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import Tabs from '../../components/common/Tabs';
@@ -51,8 +50,8 @@ const TasksScreen = ({ filter = 'mine' }) => {
   return (
     <Screen
       title={t('tasks.title')}
-      actions={
-        <IconButton icon="plus" label={t('tasks.new')} onPress={openEditor} />
+      footer={
+        <Button icon="plus" label={t('tasks.add')} onPress={openEditor} />
       }
       toolbar={
         <Tabs
@@ -75,9 +74,7 @@ const TasksScreen = ({ filter = 'mine' }) => {
             icon="checkbox-marked-circle-outline"
             title={t(`tasks.empty.${filter}`)}
             message={t('tasks.emptyHint')}
-          >
-            <Button icon="plus" label={t('tasks.add')} onPress={openEditor} />
-          </EmptyState>
+          />
         }
       />
     </Screen>

@@ -46,7 +46,7 @@ export default {
         order: 80,
       },
     ],
-    'home.side': [{ order: 20, component: OpenTasksSection }],
+    'home.main': [{ order: 30, component: OpenTasksSection }],
     background: [{ component: TaskAlerts }],
   },
 };

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
 import ClientRecordPills from '../../../components/records/client/ClientRecordPills';
+import { useColleagueName } from '../../../components/records/useColleagueName';
 import { useSortedDate } from '../../../components/records/useSortedDate';
 import { joinLines, joinText } from '../../../utils/joinText';
 
 const CaseNoteRow = ({ record: note, dateField, ...rowProps }) => {
   const { t } = useTranslation();
   const date = useSortedDate(note, dateField);
+  const authorName = useColleagueName(note.authorId, note.authorName);
   return (
     <ListRow
       {...rowProps}
@@ -15,7 +17,7 @@ const CaseNoteRow = ({ record: note, dateField, ...rowProps }) => {
       title={note.clientName}
       subtitle={joinLines(
         joinText(t(`caseNoteTypes.${note.type}`), date),
-        note.authorName,
+        authorName,
         note.returnReason,
       )}
     >

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { describeIncidentType } from '../../../../rules/incidents';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
+import { useColleagueName } from '../../../components/records/useColleagueName';
 import { useSortedDate } from '../../../components/records/useSortedDate';
 import { joinLines, joinText } from '../../../utils/joinText';
 import { incidentType, severityAppearances } from '../incidentType';
@@ -10,6 +11,10 @@ import IncidentPills from './IncidentPills';
 const IncidentRow = ({ record: incident, dateField, ...rowProps }) => {
   const { t } = useTranslation();
   const date = useSortedDate(incident, dateField);
+  const reporterName = useColleagueName(
+    incident.reporterId,
+    incident.reporterName,
+  );
   const type = describeIncidentType(t, incident.type);
   const tone = severityAppearances[incident.severity]?.tone ?? 'neutral';
   return (
@@ -19,7 +24,7 @@ const IncidentRow = ({ record: incident, dateField, ...rowProps }) => {
       title={incident.clientName}
       subtitle={joinLines(
         joinText(type ?? t('incidentTerms.title'), date),
-        incident.reporterName,
+        reporterName,
         incident.returnReason,
       )}
     >

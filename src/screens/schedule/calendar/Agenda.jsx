@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { groupByDate } from '../../../../rules/occurrences';
 import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
 import Row from '../../../components/common/Row';
 import StatusPill from '../../../components/common/StatusPill';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -21,13 +22,18 @@ function listRows(dates, occurrences = []) {
   ]);
 }
 
+/** The current week opens at today, with its earlier days a tap away. */
 const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const today = useToday();
+  const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+  const hiddenDayCount = showsEarlierDays
+    ? 0
+    : Math.max(dates.indexOf(today), 0);
   const rows = useMemo(
-    () => listRows(dates, occurrences),
-    [dates, occurrences],
+    () => listRows(dates.slice(hiddenDayCount), occurrences),
+    [dates, hiddenDayCount, occurrences],
   );
 
   const renderRow = ({ item: { occurrence, date, isEmpty } }) =>
@@ -55,7 +61,19 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
     <FlatList
       data={rows}
       renderItem={renderRow}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {hiddenDayCount > 0 && (
+            <Button
+              variant="text"
+              icon="history"
+              label={t('schedule.showEarlierDays')}
+              onPress={() => setShowsEarlierDays(true)}
+            />
+          )}
+        </>
+      }
       refreshControl={refreshControl}
       windowSize={7}
       contentContainerStyle={styles.content}

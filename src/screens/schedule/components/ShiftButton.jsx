@@ -33,7 +33,10 @@ function chooseAction({ id: occurrenceId, groupId, shifts }) {
 }
 
 /** The next step of the user's own visit: start it, or open its shift or roster. */
-const ShiftButton = ({ occurrence }) => {
+const ShiftButton = ({
+  occurrence,
+  isPrimary = occurrence.shifts.length === 0,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useProfile();
@@ -41,7 +44,7 @@ const ShiftButton = ({ occurrence }) => {
   const { labelKey, icon, route } = chooseAction({ ...occurrence, shifts });
   return (
     <Button
-      variant={occurrence.shifts.length > 0 ? 'secondary' : 'primary'}
+      variant={isPrimary ? 'primary' : 'secondary'}
       icon={icon}
       label={t(labelKey)}
       onPress={() => navigation.navigate(...route)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
+import { useColleagueName } from '../../../components/records/useColleagueName';
 import { useSortedDate } from '../../../components/records/useSortedDate';
 import { joinLines, joinText } from '../../../utils/joinText';
 import ServiceLogPills from './ServiceLogPills';
@@ -8,9 +9,10 @@ import ServiceLogPills from './ServiceLogPills';
 const ServiceLogRow = ({ log, dateField, ...rowProps }) => {
   const { t } = useTranslation();
   const date = useSortedDate(log, dateField);
+  const staffName = useColleagueName(log.staffId, log.staffName);
   const subtitle = joinLines(
     joinText(date, t('terms.units', { count: log.units })),
-    joinText(log.serviceName, log.staffName),
+    joinText(log.serviceName, staffName),
     log.returnReason,
   );
   return (

@@ -27,6 +27,7 @@ const SyncStatusButton = () => {
       style={styles.button}
     >
       <StatusPill
+        maxFontSizeMultiplier={1.2}
         icon={hasRefusal ? 'cloud-alert' : icon}
         tone={hasRefusal ? 'bad' : 'caution'}
         label={

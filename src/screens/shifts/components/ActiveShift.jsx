@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
@@ -80,7 +79,7 @@ const ActiveShift = ({ shift, occurrence }) => {
         <Button
           variant="secondary"
           icon="account-group-outline"
-          label={t('shifts.openRoster')}
+          label={t('roster.open')}
           onPress={() =>
             navigation.navigate(
               'Roster',
@@ -90,13 +89,12 @@ const ActiveShift = ({ shift, occurrence }) => {
           }
         />
       )}
+      {shift.activities.length > 0 && (
+        <Card title={t('terms.labels.activities')}>
+          <ActivityList activities={shift.activities} />
+        </Card>
+      )}
       <VisitHeaderCard visit={shift} occurrence={occurrence} />
-      <Card title={t('terms.labels.activities')}>
-        <ActivityList activities={shift.activities} />
-        {shift.activities.length === 0 && (
-          <AppText tone="neutral">{t('shifts.noActivities')}</AppText>
-        )}
-      </Card>
       <Slot name="activeShift.section" shift={shift} />
       {shift.hasPendingCorrection && (
         <Banner message={t('corrections.awaitsManager')} />

@@ -38,7 +38,6 @@ const RunningShiftBar = () => {
 
   return (
     <Touchable
-      aria-label={label}
       onPress={() => navigation.navigate(...target, { pop: true })}
       style={styles.bar}
     >
@@ -46,11 +45,18 @@ const RunningShiftBar = () => {
       <AppText
         variant="strong"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={[styles.text, styles.label]}
       >
         {label}
       </AppText>
-      <ShiftTimer shift={shift} variant="strong" style={styles.text} />
+      <ShiftTimer
+        aria-hidden
+        maxFontSizeMultiplier={1.4}
+        shift={shift}
+        variant="strong"
+        style={styles.text}
+      />
       <Icon name="chevron-right" color={palette.surface} />
     </Touchable>
   );

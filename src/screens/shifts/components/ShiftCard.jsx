@@ -1,8 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import {
   countWorkedMinutes,
   describeTimes,
   isWorkable,
 } from '../../../../rules/occurrences';
+import {
+  isStaffTimeMissing,
+  listWorkedSpans,
+} from '../../../../rules/staffTimes';
 import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import IconText from '../../../components/common/IconText';
@@ -18,12 +23,14 @@ import OccurrencePills from '../../schedule/components/OccurrencePills';
 import ShiftButton from '../../schedule/components/ShiftButton';
 import { getOccurrenceTitle } from '../../schedule/describeOccurrence';
 
-const ShiftCard = ({ occurrence }) => {
+const ShiftCard = ({ occurrence, isCurrent }) => {
+  const { t } = useTranslation();
   const format = useFormatter();
   const { shifts, status, groupId, clientIds } = occurrence;
   const client = useFieldData().data.clients.find(
     ({ id }) => id === clientIds[0],
   );
+  const workedSpans = listWorkedSpans(occurrence);
   const address = !groupId && client?.addresses[0];
 
   return (
@@ -47,16 +54,32 @@ const ShiftCard = ({ occurrence }) => {
       {status !== 'upcoming' && (
         <Row wraps>
           <OccurrencePills occurrence={occurrence} />
-          {status === 'done' && (
+          {status === 'done' && workedSpans.length > 0 && (
             <StatusPill
               icon="timer-outline"
-              label={format.toDuration(countWorkedMinutes(shifts))}
+              label={format.toDuration(countWorkedMinutes(workedSpans))}
+            />
+          )}
+          {occurrence.staffTime?.running && (
+            <StatusPill
+              tone="good"
+              icon="account-clock-outline"
+              label={t('staffTime.running')}
+            />
+          )}
+          {isStaffTimeMissing(occurrence) && (
+            <StatusPill
+              tone="caution"
+              icon="account-clock-outline"
+              label={t('staffTime.missing')}
             />
           )}
           <SyncPill record={shifts.find(shift => shift.syncState) ?? {}} />
         </Row>
       )}
-      {isWorkable(occurrence) && <ShiftButton occurrence={occurrence} />}
+      {isWorkable(occurrence) && (
+        <ShiftButton occurrence={occurrence} isPrimary={isCurrent} />
+      )}
     </Card>
   );
 };

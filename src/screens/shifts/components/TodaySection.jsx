@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { isVisit, touchesRange } from '../../../../rules/occurrences';
+import {
+  findCurrentVisit,
+  isVisit,
+  touchesRange,
+} from '../../../../rules/occurrences';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
 import QueryState from '../../../components/common/QueryState';
@@ -21,8 +25,13 @@ const TodaySection = () => {
       touchesRange(visit, today, today),
     );
     if (todaysVisits.length > 0) {
+      const currentVisit = findCurrentVisit(todaysVisits);
       return todaysVisits.map(occurrence => (
-        <ShiftCard key={occurrence.id} occurrence={occurrence} />
+        <ShiftCard
+          key={occurrence.id}
+          occurrence={occurrence}
+          isCurrent={occurrence === currentVisit}
+        />
       ));
     }
     const nextStart = visits.find(({ status }) => status === 'upcoming')?.start;

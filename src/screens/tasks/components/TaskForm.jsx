@@ -26,6 +26,7 @@ import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useProfile } from '../../../hooks/useProfile';
 import { joinLines, joinText } from '../../../utils/joinText';
@@ -62,6 +63,7 @@ const describeTask = (
 const TaskForm = ({ task, onReload }) => {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
+  const isOnline = useIsOnline();
   const { user } = useProfile();
   const { notifySuccess } = useNotifier();
   const askConfirmation = useConfirmation();
@@ -121,6 +123,9 @@ const TaskForm = ({ task, onReload }) => {
       footer={<Button icon="check" label={t('common.save')} onPress={save} />}
     >
       {Boolean(id) && <TaskStatusCard task={task} />}
+      {!isOnline && (
+        <Banner icon="cloud-off-outline" message={t('tasks.offlineHint')} />
+      )}
       {Boolean(incidentId) && <Banner message={t('tasks.followUpHint')} />}
       <Card>
         <FormField form={form} name="title" label={t('tasks.titleLabel')} />
