@@ -6,6 +6,7 @@ import {
   getOccurrenceId,
   getOccurrenceStatus,
 } from '../../../rules/occurrences.js';
+import { notCancelledFilter } from '../shifts/queries.js';
 import { loadCoverage } from './coverage.js';
 import { collectClientIds, filterClients } from './loadOccurrences.js';
 
@@ -29,6 +30,7 @@ async function loadShiftsByOccurrenceId({ orgStore }, occurrences) {
         in: [...new Set(members.map(each => each.assignmentId))],
       },
       occurrenceStart: { gte: min(starts), lte: max(starts) },
+      ...notCancelledFilter,
     },
     fields: rosterShiftFields,
   });

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import { useMemo } from 'react';
 import { getOccurrenceStatus } from '../../../rules/occurrences';
+import { isCancelled } from '../../../rules/shiftReview';
 import { useFieldData } from '../../hooks/useFieldData';
 import { useNow } from '../../hooks/useNow';
 import { useOverlaidRecords } from '../../hooks/useOutbox';
@@ -13,7 +14,9 @@ function overlayOccurrence(
   { ownShifts, marks, departures, staffTimes, now },
 ) {
   const shifts = unionBy(
-    ownShifts.filter(shift => isShiftOfOccurrence(shift, occurrence)),
+    ownShifts.filter(
+      shift => isShiftOfOccurrence(shift, occurrence) && !isCancelled(shift),
+    ),
     occurrence.shifts,
     'id',
   ).map(shift => ({
