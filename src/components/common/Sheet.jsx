@@ -63,7 +63,12 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
           >
             <Row style={styles.header}>
               <Stack fills>
-                <AppText role="heading" aria-level={2} variant="title">
+                <AppText
+                  role="heading"
+                  aria-level={2}
+                  variant="title"
+                  maxFontSizeMultiplier={1.4}
+                >
                   {title}
                 </AppText>
               </Stack>

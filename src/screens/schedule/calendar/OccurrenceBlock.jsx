@@ -34,12 +34,14 @@ const OccurrenceBlock = ({ occurrence, isCompact, isNarrow, onSelect }) => {
 
   return (
     <Touchable
+      // Voice control needs the visible words first, in their order.
       aria-label={joinText(
+        !isNarrow && format.toTime(occurrence.start),
         title,
+        statusText,
+        detail,
         format.toDay(occurrence.date),
         describeTimes(format, occurrence),
-        detail,
-        statusText,
       )}
       onPress={() => onSelect(occurrence.id)}
       style={[
