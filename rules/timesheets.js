@@ -1,7 +1,8 @@
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { createDaySplitter, fromEpochMinute, toSpan } from './daySpans.js';
-import { addDays, getStartOfDay } from './time.js';
 
 export const OVERTIME_THRESHOLD_MINUTES = 40 * 60;
 
@@ -35,17 +36,18 @@ const describeOrigin = ({ id, clientId, isStaffTime, unconfirmed }) =>
     ? { shiftId: null, clientId: null, unconfirmed }
     : { shiftId: id, clientId };
 
+/** After a change of time zone, a sheet's first or last hours have another date. */
+const clampToWeek = (date, { weekStart, weekEnd }) =>
+  min([max([date, weekStart]), weekEnd]);
+
 /**
  * Returns an entry for each of one worker's ended `shifts` on each date of the
  * week. Time that an earlier entry has counted goes in `sharedMinutes`, so the
  * entries' `minutes` add up to the union of the shifts.
  */
-export function buildShiftEntries(shifts, { weekStart, weekEnd }, timeZone) {
+export function buildShiftEntries(shifts, sheet, timeZone) {
   const splitByDay = createDaySplitter(timeZone);
-  const week = toSpan(
-    getStartOfDay(weekStart, timeZone),
-    getStartOfDay(addDays(weekEnd, 1), timeZone),
-  );
+  const week = toSpan(sheet.startsAt, sheet.endsAt);
   const entries = [];
   let countedUntil = week.startMinute;
   for (const shift of sortBy(shifts, 'effectiveStart', 'id')) {
@@ -67,7 +69,7 @@ export function buildShiftEntries(shifts, { weekStart, weekEnd }, timeZone) {
         staffId: shift.staffId,
         serviceCode: shift.serviceCode,
         serviceName: shift.serviceName,
-        date,
+        date: clampToWeek(date, sheet),
         start: fromEpochMinute(startMinute),
         end: fromEpochMinute(endMinute),
         minutes: minutes - sharedMinutes,

@@ -1,6 +1,7 @@
 import { haveTimesChanged } from '../../../rules/shiftTimes.js';
 import { reconcileWeek, recordShiftHours } from './adjustments.js';
 import { entryRoutes } from './entryRoutes.js';
+import { createMissedPayrollFilter } from './payrollPeriods.js';
 import { timesheetRoutes } from './routes.js';
 import { timesheetTables } from './tables.js';
 
@@ -36,6 +37,13 @@ export default {
           status: 'submitted',
           staffId: { ne: actor.id },
         }),
+    },
+    missedPayrollWeeks: {
+      permission: 'timesheet-approve',
+      count: async context =>
+        context.store.timesheets.count(
+          await createMissedPayrollFilter(context),
+        ),
     },
   },
 };

@@ -1,6 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
 import { hasUnconfirmedTimes } from '../../../rules/shiftReview.js';
-import { addDays, getStartOfDay } from '../../../rules/time.js';
 import {
   buildShiftEntries,
   getSheetTotals,
@@ -21,11 +20,10 @@ export const addApproverId = sheet => ({
 
 /** Returns the entries for the week's shifts and staff times as they are now. */
 export async function readLiveShiftEntries({ orgStore, organization }, sheet) {
-  const { timezone } = organization;
   const where = {
     staffId: sheet.staffId,
-    effectiveEnd: { gt: getStartOfDay(sheet.weekStart, timezone) },
-    effectiveStart: { lt: getStartOfDay(addDays(sheet.weekEnd, 1), timezone) },
+    effectiveEnd: { gt: sheet.startsAt },
+    effectiveStart: { lt: sheet.endsAt },
   };
   const fields = [
     'staffId',
@@ -45,7 +43,7 @@ export async function readLiveShiftEntries({ orgStore, organization }, sheet) {
   return buildShiftEntries(
     [...shifts, ...staffTimes.map(each => ({ ...each, isStaffTime: true }))],
     sheet,
-    timezone,
+    organization.timezone,
   );
 }
 
