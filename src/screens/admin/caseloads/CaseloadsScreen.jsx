@@ -7,7 +7,6 @@ import EmptyState from '../../../components/common/EmptyState';
 import PagedList from '../../../components/common/PagedList';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
-import Stack from '../../../components/common/Stack';
 import Tabs from '../../../components/common/Tabs';
 import { joinText } from '../../../utils/joinText';
 import PeopleFilters from '../components/PeopleFilters';
@@ -29,30 +28,28 @@ const CaseloadsScreen = ({ route }) => {
     ended,
   });
 
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('admin.caseloads.transfer')}
+        onPress={() => openSheet('transfer')}
+      />
+      <Button
+        label={t('admin.caseloads.assign')}
+        onPress={() => openSheet('assign')}
+      />
+    </ButtonRow>
+  );
   const header = (
-    <Stack gap="sm">
-      <ButtonRow>
-        <Button
-          icon="plus"
-          label={t('admin.caseloads.assign')}
-          onPress={() => openSheet('assign')}
-        />
-        <Button
-          variant="secondary"
-          icon="swap-horizontal"
-          label={t('admin.caseloads.transfer')}
-          onPress={() => openSheet('transfer')}
-        />
-      </ButtonRow>
-      <Row wraps>
-        <PeopleFilters
-          member={member}
-          onMemberChange={setMember}
-          client={client}
-          onClientChange={setClient}
-        />
-      </Row>
-    </Stack>
+    <Row wraps>
+      <PeopleFilters
+        member={member}
+        onMemberChange={setMember}
+        client={client}
+        onClientChange={setClient}
+      />
+    </Row>
   );
   const periods = [
     { value: false, label: t('admin.caseloads.current') },
@@ -63,6 +60,7 @@ const CaseloadsScreen = ({ route }) => {
     <Screen
       title={t('admin.caseloads.title')}
       scrolls={false}
+      footer={footer}
       toolbar={<Tabs options={periods} value={ended} onChange={setEnded} />}
     >
       <PagedList

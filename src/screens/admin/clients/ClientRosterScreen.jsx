@@ -4,9 +4,9 @@ import { CLIENT_IMPORT } from '../../../../rules/permissions';
 import { rosterViews } from '../../../../rules/schemas/clients';
 import { useClientRosterPages } from '../../../api/adminApi';
 import Button from '../../../components/common/Button';
-import ButtonRow from '../../../components/common/ButtonRow';
 import EmptyState from '../../../components/common/EmptyState';
 import PagedList from '../../../components/common/PagedList';
+import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import SplitView from '../../../components/common/SplitView';
 import Stack from '../../../components/common/Stack';
@@ -31,7 +31,7 @@ const ClientRosterScreen = ({ navigation, route }) => {
   const header = (
     <Stack gap="sm">
       <SearchField search={search} placeholder={t('admin.clients.search')} />
-      <ButtonRow>
+      <Row wraps isSpread>
         <SelectField
           isChip
           label={t('admin.clients.show')}
@@ -39,23 +39,28 @@ const ClientRosterScreen = ({ navigation, route }) => {
           value={view}
           onChange={setView}
         />
-        <Button
-          icon="plus"
-          label={t('admin.clients.add')}
-          onPress={() => navigation.navigate('ClientEditor')}
+        <RosterActions
+          kind="clients"
+          importScreen="ImportClients"
+          importPermission={CLIENT_IMPORT}
         />
-      </ButtonRow>
-      <RosterActions
-        kind="clients"
-        importScreen="ImportClients"
-        importPermission={CLIENT_IMPORT}
-      />
+      </Row>
     </Stack>
   );
 
   return (
     <SplitView selection={selection} DetailComponent={ClientEditor} icon={ICON}>
-      <Screen title={t('admin.clients.title')} scrolls={false}>
+      <Screen
+        title={t('admin.clients.title')}
+        scrolls={false}
+        footer={
+          <Button
+            icon="plus"
+            label={t('admin.clients.add')}
+            onPress={() => navigation.navigate('ClientEditor')}
+          />
+        }
+      >
         <PagedList
           query={query}
           header={header}

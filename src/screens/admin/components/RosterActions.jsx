@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
+import IconButton from '../../../components/common/IconButton';
 import Row from '../../../components/common/Row';
 import { useDownload } from '../../../hooks/useDownload';
 import { usePermission } from '../../../hooks/useProfile';
+import { palette } from '../../../styles/theme';
 
 /** The buttons that import and export the list of `kind`: clients or staff. */
 const RosterActions = ({ kind, importScreen, importPermission }) => {
@@ -13,7 +15,7 @@ const RosterActions = ({ kind, importScreen, importPermission }) => {
   const canImport = usePermission(importPermission);
 
   return (
-    <Row gap="lg" wraps>
+    <Row gap="none">
       {canImport && (
         <Button
           variant="text"
@@ -22,9 +24,9 @@ const RosterActions = ({ kind, importScreen, importPermission }) => {
           onPress={() => navigation.navigate(importScreen)}
         />
       )}
-      <Button
-        variant="text"
+      <IconButton
         icon="tray-arrow-down"
+        color={palette.brand}
         label={t('common.exportCsv')}
         onPress={() => download({ url: `/exports/${kind}` })}
       />

@@ -4,14 +4,16 @@ import { invalidateServerData } from '../../../api/api';
 import Screen from '../../../components/common/Screen';
 import Slot from '../../../components/common/Slot';
 import Stack from '../../../components/common/Stack';
-import { useProfile } from '../../../hooks/useProfile';
+import { usePermission, useProfile } from '../../../hooks/useProfile';
 import AttentionSection from './AttentionSection';
 import QuickActionsSection from './QuickActionsSection';
+import SetupChecklist from './SetupChecklist';
 
 const AdminPanelScreen = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { organization } = useProfile();
+  const canSetUp = usePermission('organization-manage');
 
   return (
     <Screen
@@ -22,6 +24,7 @@ const AdminPanelScreen = () => {
     >
       <Stack gap="xl">
         <QuickActionsSection />
+        {canSetUp && <SetupChecklist />}
         <AttentionSection />
         <Slot name="admin.dashboard" />
       </Stack>

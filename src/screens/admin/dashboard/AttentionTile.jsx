@@ -4,7 +4,7 @@ import Icon from '../../../components/common/Icon';
 import IconTile from '../../../components/common/IconTile';
 import Stack from '../../../components/common/Stack';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { palette, space } from '../../../styles/theme';
+import { palette } from '../../../styles/theme';
 import DashboardTile from './DashboardTile';
 
 const AttentionTile = ({ icon, tone = 'caution', label, count, onPress }) => {
@@ -12,19 +12,19 @@ const AttentionTile = ({ icon, tone = 'caution', label, count, onPress }) => {
   return (
     <DashboardTile onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} tone={tone} />
-      <Stack gap="none" fills>
-        <AppText variant="title" isNumeric>
-          {format.toNumber(count)}
-        </AppText>
+      <Stack fills>
         <AppText variant="label">{label}</AppText>
       </Stack>
+      <AppText variant="title" isNumeric>
+        {format.toNumber(count)}
+      </AppText>
       <Icon name="chevron-right" color={palette.faint} />
     </DashboardTile>
   );
 };
 
 const styles = StyleSheet.create({
-  tile: { flexDirection: 'row', gap: space.md },
+  tile: { flexDirection: 'row' },
 });
 
 export default AttentionTile;

@@ -1,38 +1,37 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
-import Columns from '../../../components/common/Columns';
 import EmptyState from '../../../components/common/EmptyState';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
 import PagedList from '../../../components/common/PagedList';
+import Screen from '../../../components/common/Screen';
 import StatusPill from '../../../components/common/StatusPill';
 import SearchField from '../../../components/fields/SearchField';
 import { useSearchText } from '../../../hooks/useSearchText';
 
 /** The list of sites or of services, as `name` says, with its editor. */
-const CatalogList = ({ name, source, EditorSheet, Pills }) => {
+const CatalogList = ({ frame, name, source, EditorSheet, Pills }) => {
   const { t } = useTranslation();
   const search = useSearchText();
   const query = source.usePages({ q: search.q });
   const [editor, setEditor] = useState(null);
 
-  const header = (
-    <Columns minWidth={240} gap="sm">
-      <SearchField search={search} />
-      <Button
-        icon="plus"
-        label={t(`admin.${name}.add`)}
-        onPress={() => setEditor({})}
-      />
-    </Columns>
-  );
-
   return (
-    <>
+    <Screen
+      {...frame}
+      scrolls={false}
+      footer={
+        <Button
+          icon="plus"
+          label={t(`admin.${name}.add`)}
+          onPress={() => setEditor({})}
+        />
+      }
+    >
       <PagedList
         query={query}
-        header={header}
+        header={<SearchField search={search} />}
         isFiltered={Boolean(search.q)}
         empty={
           <EmptyState
@@ -67,7 +66,7 @@ const CatalogList = ({ name, source, EditorSheet, Pills }) => {
       {editor && (
         <EditorSheet record={editor.record} onClose={() => setEditor(null)} />
       )}
-    </>
+    </Screen>
   );
 };
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganizationQuery } from '../../../api/adminApi';
 import QueryScreen from '../../../components/common/QueryScreen';
-import Screen from '../../../components/common/Screen';
 import Tabs from '../../../components/common/Tabs';
 import {
   serviceSource,
@@ -42,9 +41,7 @@ const OrganizationScreen = ({ route }) => {
   };
 
   return catalogs[tab] ? (
-    <Screen {...frame} scrolls={false}>
-      <CatalogList key={tab} name={tab} {...catalogs[tab]} />
-    </Screen>
+    <CatalogList key={tab} frame={frame} name={tab} {...catalogs[tab]} />
   ) : (
     <QueryScreen title={frame.title} query={query}>
       {organization => (

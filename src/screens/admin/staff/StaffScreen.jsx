@@ -4,10 +4,10 @@ import { STAFF_IMPORT } from '../../../../rules/permissions';
 import { staffStatuses } from '../../../../rules/schemas/staff';
 import { useStaffPages } from '../../../api/directoryApi';
 import Button from '../../../components/common/Button';
-import ButtonRow from '../../../components/common/ButtonRow';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
 import PagedList from '../../../components/common/PagedList';
+import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import SplitView from '../../../components/common/SplitView';
 import Stack from '../../../components/common/Stack';
@@ -33,7 +33,7 @@ const StaffScreen = ({ navigation, route }) => {
   const header = (
     <Stack gap="sm">
       <SearchField search={search} placeholder={t('admin.staff.search')} />
-      <ButtonRow>
+      <Row wraps isSpread>
         <SelectField
           isChip
           label={t('terms.labels.status')}
@@ -43,23 +43,14 @@ const StaffScreen = ({ navigation, route }) => {
           onChange={setStatus}
         />
         {canManage && (
-          <Button
-            icon="plus"
-            label={t('admin.staff.invite')}
-            onPress={() => navigation.navigate('StaffMember')}
-          />
-        )}
-      </ButtonRow>
-      {canManage && (
-        <>
           <RosterActions
             kind="staff"
             importScreen="ImportStaff"
             importPermission={STAFF_IMPORT}
           />
-          <UninvitedBanner />
-        </>
-      )}
+        )}
+      </Row>
+      {canManage && <UninvitedBanner />}
     </Stack>
   );
 
@@ -69,7 +60,19 @@ const StaffScreen = ({ navigation, route }) => {
       DetailComponent={StaffMember}
       icon="account-group-outline"
     >
-      <Screen title={t('admin.staff.title')} scrolls={false}>
+      <Screen
+        title={t('admin.staff.title')}
+        scrolls={false}
+        footer={
+          canManage && (
+            <Button
+              icon="plus"
+              label={t('admin.staff.invite')}
+              onPress={() => navigation.navigate('StaffMember')}
+            />
+          )
+        }
+      >
         <PagedList
           query={query}
           header={header}
