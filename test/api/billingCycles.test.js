@@ -249,6 +249,13 @@ describeOnEachStore('billing cycles', server => {
     expect((await sendAction(cycle, 'lock')).totalUnits).toBe(4);
   });
 
+  test('a cycle that has ended is counted until it is exported', async () => {
+    const cycle = await lockCycle();
+    expect((await admin.ok.get('/counters')).cyclesToExport).toBe(1);
+    await sendAction(cycle, 'export');
+    expect((await admin.ok.get('/counters')).cyclesToExport).toBe(0);
+  });
+
   test("an exported cycle can't be unlocked", async () => {
     const path = `/billing-cycles/${(await exportCycle()).id}/unlock`;
     expect((await admin.post(path, { reason: 'Late.' })).status).toBe(409);

@@ -24,6 +24,14 @@ export default {
   ],
   listeners: billingListeners,
   counters: {
+    cyclesToExport: {
+      permission: 'billing-manage',
+      count: ({ store, today }) =>
+        store.billingCycles.count({
+          status: { ne: 'exported' },
+          periodEnd: { lt: today },
+        }),
+    },
     billingAdjustments: {
       permission: 'billing-manage',
       count: ({ store }) =>

@@ -103,7 +103,21 @@ export default {
         order: 71,
       },
     ],
+    'home.main': [
+      {
+        order: 80,
+        permission: 'billing-manage',
+        component: lazy(() => import('./components/BillingHomeSection')),
+      },
+    ],
     'admin.attention': [
+      {
+        ...cycles,
+        counter: 'cyclesToExport',
+        labelKey: 'billing.toExport',
+        tone: 'notice',
+        order: 72,
+      },
       {
         ...authorizations,
         params: { view: 'attention' },

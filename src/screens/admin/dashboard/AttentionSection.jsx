@@ -30,7 +30,7 @@ const AttentionSection = () => {
             key={entry.key}
             icon={entry.icon}
             tone={entry.tone}
-            label={t(entry.labelKey, { count: counts[entry.counter] })}
+            label={t(entry.labelKey)}
             count={counts[entry.counter]}
             onPress={() => navigation.navigate(entry.screen, entry.params)}
           />

@@ -46,7 +46,7 @@ const ClaimFileRow = ({ file, cycle }) => {
     });
 
   return (
-    <Stack gap="none">
+    <Stack gap="xs">
       <FileRow
         file={file}
         title={t('billing.claimFile', { name: file.payerName })}
