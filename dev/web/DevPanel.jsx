@@ -37,6 +37,10 @@ const serverOptions = {
       'Refuses writes (403)': 'refusal',
     },
   },
+  hasModel: {
+    label: 'Language model',
+    choices: { 'Stand-in': true, 'Not set up': false },
+  },
   aggregator: {
     label: 'Aggregator',
     choices: {
