@@ -1,5 +1,5 @@
-// A line this long was probably wrapped. A shorter one is a heading or a field.
-const WRAPPED_LINE_BREAK = /\n(?<=.{56}\n)(?![•●▪*-])|\n(?=[a-z])/g;
+// A long line that ends mid-sentence was wrapped. A short one is a heading or a field.
+const WRAPPED_LINE_BREAK = /\n(?<=.{55}[^.!?:\n]\n)(?![•●▪*-])|\n(?=[a-z])/g;
 
 /** Joins the wrapped lines of a page's text, and keeps its other line breaks. */
 export const reflowText = text =>

@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 import { useDraftActions } from '../../../hooks/useDraftActions';
 import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useFlushRecord } from '../../../hooks/useFlushRecord';
 import Slot from '../../common/Slot';
 import DraftBar from '../DraftBar';
 import ExportPdfButton from '../ExportPdfButton';
@@ -18,7 +18,7 @@ const DraftEditor = ({
 }) => {
   const { listName, draftSchema, submissionSchema } = recordType;
   const { t } = useTranslation();
-  const { outbox } = useWorkspace();
+  const flushRecord = useFlushRecord();
   const { updateDraft, submitDraft } = useDraftActions(recordType);
   const form = useDraftForm({
     draftKey: `${recordType.name}:${record.id}`,
@@ -36,15 +36,7 @@ const DraftEditor = ({
   /** Resolves once the server has the draft as it is on screen. */
   async function sendChanges() {
     await save();
-    await outbox.flush();
-    const { pending } = outbox.getSnapshot();
-    const unsentItem = pending.find(item => item.recordId === record.id);
-    if (unsentItem) {
-      throw Object.assign(
-        new Error('The draft has unsent writes'),
-        unsentItem.refusal ?? { code: 'unreachable' },
-      );
-    }
+    await flushRecord(record.id);
   }
 
   return (

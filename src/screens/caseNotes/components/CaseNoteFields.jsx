@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { contentLanguages, languageNames } from '../../../../rules/languages';
 import { caseNoteTypes } from '../../../../rules/schemas/caseNotes';
 import Columns from '../../../components/common/Columns';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
 import FormField from '../../../components/fields/FormField';
+import { languageOptions } from '../../assistant/languageOptions';
 import SelectField from '../../../components/fields/SelectField';
-
-const languageOptions = contentLanguages.map(value => ({
-  value,
-  label: languageNames[value],
-}));
 
 const CaseNoteFields = ({ form, isNew, textTool }) => {
   const { t } = useTranslation();
