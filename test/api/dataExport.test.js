@@ -98,6 +98,16 @@ function defineExportTests(server) {
     expect(archiveText.includes(otherAgency.admin.orgId)).toBe(false);
   });
 
+  test('omits an incident that involves the admin, and its audit entries', async () => {
+    const { admin, dsp, client } = agency;
+    const incident = await dsp.ok.post('/incidents', {
+      clientId: client.id,
+      involvedStaff: [{ id: admin.id, displayName: admin.displayName }],
+    });
+    const entries = Object.values(await downloadArchive(admin));
+    expect(Buffer.concat(entries).includes(incident.id)).toBe(false);
+  });
+
   test('every table that has no scope is internal or has a parent', () => {
     const tables = listExportedTables(server.runtime).filter(
       ({ name, scope }) => scope === noRecords && !parentKeys[name],

@@ -31,7 +31,7 @@ async function findDetailNames(store, entries) {
 }
 
 /** An incident's entries name its reporter, so those whom it involves see none. */
-async function createAuditExclusionFilter({ orgStore, actor }) {
+export async function createAuditExclusionFilter({ orgStore, actor }) {
   const incidents = await orgStore.incidents.findAll({
     where: { excludedStaffIds: { includesAny: [actor.id] } },
     fields: [],

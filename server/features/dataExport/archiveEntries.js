@@ -5,6 +5,7 @@ import { readPages } from '../../store/readPages.js';
 import {
   extraFields,
   fileFields,
+  filterFactories,
   listExportedTables,
   parentKeys,
 } from './exportedTables.js';
@@ -12,9 +13,11 @@ import {
 // Each chunk costs the compressor a call to the thread pool.
 const MIN_CHUNK_LENGTH = 64 * 1024;
 
-async function listReadablePage({ store, orgStore }, tableName, options) {
+async function listReadablePage(context, tableName, options) {
+  const { store, orgStore } = context;
   if (!parentKeys[tableName]) {
-    return store[tableName].list(options);
+    const where = await filterFactories[tableName]?.(context);
+    return store[tableName].list({ ...options, where });
   }
   const { table, field } = parentKeys[tableName];
   const { items, nextCursor } = await orgStore[tableName].list({

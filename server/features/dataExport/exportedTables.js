@@ -1,4 +1,5 @@
 // A table is exported through the admin's own scope, unless it is named here.
+import { createAuditExclusionFilter } from '../audit/entries.js';
 
 /** These hold credentials and delivery state, not the organization's records. */
 export const internalTables = [
@@ -24,6 +25,9 @@ export const parentKeys = {
   timesheetAdjustments: { table: 'timesheets', field: 'timesheetId' },
   timesheetEntries: { table: 'staff', field: 'staffId' },
 };
+
+/** Each resolves to a filter that the table's routes add to its scope. */
+export const filterFactories = { auditEntries: createAuditExclusionFilter };
 
 /** The column that holds the storage path of each row's file. */
 export const fileFields = {
