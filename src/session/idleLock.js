@@ -15,7 +15,6 @@ export function createIdleLock({ device: { storage }, store }) {
   const writes = new PQueue({ concurrency: 1 });
   let activityTime = 0;
   let savedActivityTime = 0;
-  let locksOnRestart = false;
 
   const getSession = () => store.getState().session;
   const isUnlocked = () => getSession().profile && !getSession().isLocked;
@@ -23,16 +22,12 @@ export function createIdleLock({ device: { storage }, store }) {
   const getElapsedMs = time => Math.abs(Date.now() - time);
   const isIdle = ({ organization }) =>
     getElapsedMs(activityTime) >= organization.idleLockMinutes * MINUTE_MS;
-  const removeSavedActivity = () =>
-    writes.add(() => storage.removeItem(ACTIVITY_KEY));
 
   async function saveActivity() {
     savedActivityTime = activityTime;
-    if (!locksOnRestart) {
-      await writes
-        .add(() => storage.setItem(ACTIVITY_KEY, String(activityTime)))
-        .catch(noop);
-    }
+    await writes
+      .add(() => storage.setItem(ACTIVITY_KEY, String(activityTime)))
+      .catch(noop);
   }
 
   function resetIdleTime() {
@@ -42,7 +37,7 @@ export function createIdleLock({ device: { storage }, store }) {
 
   function engageLock() {
     store.dispatch(sessionLocked());
-    return removeSavedActivity();
+    return writes.add(() => storage.removeItem(ACTIVITY_KEY));
   }
 
   function lockIfIdle() {
@@ -52,6 +47,7 @@ export function createIdleLock({ device: { storage }, store }) {
   }
 
   return {
+    lock: engageLock,
     lockIfIdle,
     resetIdleTime,
 
@@ -70,16 +66,6 @@ export function createIdleLock({ device: { storage }, store }) {
           saveActivity();
         }
       }
-    },
-
-    lock() {
-      locksOnRestart = false;
-      return engageLock();
-    },
-
-    lockOnRestart() {
-      locksOnRestart = true;
-      return removeSavedActivity();
     },
 
     async unlock() {

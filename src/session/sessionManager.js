@@ -33,8 +33,11 @@ export function createSessionManager(services) {
 
   /** The caller has checked who is holding the device. */
   async function enterSession(profile, status) {
-    await vault.writeActiveUserId(profile.user.id);
+    // A restart may come between these writes. In this order it neither locks
+    // the new session nor unlocks the previous user's.
+    await vault.clearActiveUserId();
     await idleLock.resetIdleTime();
+    await vault.writeActiveUserId(profile.user.id);
     await lifecycle.activateSession(profile, { status });
   }
 
@@ -94,12 +97,6 @@ export function createSessionManager(services) {
 
     /** Locks at once. A restart then comes up locked too. */
     lock: idleLock.lock,
-
-    /**
-     * Leaves the app unlocked, but makes every restart come up locked until the
-     * next `lock()`. Await it before handing the device to someone else.
-     */
-    lockOnRestart: idleLock.lockOnRestart,
 
     /** Unlocks as anyone in `listProfiles()`, or throws on a wrong `password`. */
     async unlock(profile, password) {
