@@ -74,6 +74,25 @@ describeOnEachStore('saving an import', server => {
     });
   });
 
+  test.each([
+    ['DEATHDATE', '2024-03-05', '2024-03-05'],
+    ['Discharge date,Date of death', ',2024-03-05', '2024-03-05'],
+    ['Discharge date,Date of death', '2023-01-02,2024-03-05', '2023-01-02'],
+    ['DEATHDATE', '', null],
+  ])(
+    '%s of "%s" gives the discharge date %s',
+    async (headers, cells, expected) => {
+      await postRoster(
+        admin,
+        'clients',
+        `First,Last,${headers}`,
+        `Ana,Rivera,${cells}`,
+      );
+      const client = await admin.ok.get(`/clients/${agency.client.id}`);
+      expect(client.dischargedOn).toBe(expected);
+    },
+  );
+
   test('caseload columns name staff by address or by name', async () => {
     await postRoster(
       admin,

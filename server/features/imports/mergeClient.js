@@ -1,5 +1,6 @@
 // A row adds to a client's record. An empty cell never erases anything.
 import isEmpty from 'lodash/isEmpty.js';
+import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -86,9 +87,14 @@ function mergeContact(contacts = [], values, kind) {
     : contacts.with(index, { ...contacts[index], ...contact });
 }
 
+/** A death discharges the client, unless they were discharged before it. */
+const mergeDeath = (client, { diedOn, dischargedOn = client.dischargedOn }) =>
+  diedOn && { dischargedOn: min([dischargedOn, diedOn]) };
+
 export const mergeClient = (client, values) => ({
   ...client,
   ...pick(values, plainFields),
+  ...mergeDeath(client, values),
   ...Object.fromEntries(
     listFields.map(field => [field, mergeList(client[field], values[field])]),
   ),

@@ -107,6 +107,10 @@ const clientFields = {
     'discharge date, discharged on, date of discharge, fecha de baja',
     parsePastDate,
   ),
+  diedOn: defineField(
+    'date of death, death date, died on, deceased date, date deceased, fecha de fallecimiento, fecha de defunción',
+    parsePastDate,
+  ),
   primaryStaff: defineList(
     'primary staff, assigned staff, staff email, staff, primary dsp, dsp, caregiver, caseload, personal principal',
     PHRASE_SEPARATOR,
