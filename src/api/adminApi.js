@@ -28,7 +28,6 @@ const createActionHook = (name, path, action) =>
 export const useMemberQuery = createQueryHook('staffMember', id => ({
   url: `/staff/${id}`,
 }));
-export const useInviteMember = createPostHook('inviteMember', '/staff');
 export const useInviteAll = createPostHook('inviteAll', '/staff/invite-all');
 export const useUpdateMember = createPatchHook('updateMember', '/staff');
 export const useResendInvitation = createActionHook(
@@ -60,8 +59,6 @@ export const useFindDuplicates = createPostHook(
   '/clients/duplicates',
   { isReadOnly: true },
 );
-export const useCreateClient = createPostHook('createClient', '/clients');
-export const useUpdateClient = createPatchHook('updateClient', '/clients');
 export const useDischargeClient = createActionHook(
   'dischargeClient',
   '/clients',
@@ -93,14 +90,6 @@ export const useOrganizationQuery = createQueryHook(
 export const useSetupQuery = createQueryHook('setupProgress', () => ({
   url: '/organization/setup',
 }));
-export const useUpdateOrganization = createMutationHook(
-  'updateOrganization',
-  data => ({ method: 'PATCH', url: '/organization', data }),
-);
-export const useCreateSite = createPostHook('createSite', '/sites');
-export const useUpdateSite = createPatchHook('updateSite', '/sites');
-export const useCreateService = createPostHook('createService', '/services');
-export const useUpdateService = createPatchHook('updateService', '/services');
 
 export const useAuditPages = createPagedQueryHook('auditEntries', params => ({
   url: '/audit',

@@ -36,8 +36,3 @@ export const useUpdateItem = createMutationHook(
   'updateItem',
   ({ path, id, ...data }) => ({ method: 'PATCH', url: `${path}/${id}`, data }),
 );
-
-export const useDeleteDeadlineRule = createMutationHook(
-  'deleteDeadlineRule',
-  id => ({ method: 'DELETE', url: `/deadline-rules/${id}` }),
-);

@@ -1,6 +1,6 @@
 /** Stands in for AsyncStorage or the secure store. `isFull` makes writes fail. */
-export function createMemoryStorage() {
-  const values = new Map();
+export function createMemoryStorage(entries) {
+  const values = new Map(entries);
   const storage = {
     values,
     isFull: false,

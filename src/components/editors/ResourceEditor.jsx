@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v7 as createId } from 'uuid';
-import {
-  useCreateResource,
-  useDeleteResource,
-  useUpdateResource,
-} from '../../api/resourceApi';
+import { useDeleteResource, useUpdateResource } from '../../api/resourceApi';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useConflictPrompt } from '../../hooks/useConflictPrompt';
+import { useNewRecord } from '../../hooks/useNewRecord';
 import { useNotifier } from '../../hooks/useNotifier';
 import Button from '../common/Button';
 import Screen from '../common/Screen';
@@ -33,17 +28,15 @@ const ResourceEditor = ({
   const { notifySuccess } = useNotifier();
   const askConfirmation = useConfirmation();
   const saveEdit = useConflictPrompt();
-  const createResource = useCreateResource();
   const updateResource = useUpdateResource();
   const deleteResource = useDeleteResource();
-  // Saving again after a lost reply must not make a second record.
-  const [newId] = useState(() => createId());
+  const { id: newId, createRecord } = useNewRecord(path);
   const url = `${path}/${id}`;
 
   const sendForm = form.createSubmitHandler((values, edit) =>
     id
       ? saveEdit(data => updateResource({ url, data }), edit)
-      : createResource({ url: path, data: { ...values, id: newId } }),
+      : createRecord(values),
   );
 
   const save = async () => {

@@ -9,7 +9,7 @@ import ButtonRow from '../../../components/common/ButtonRow';
 import Sheet from '../../../components/common/Sheet';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useToday } from '../../../hooks/useNow';
-import { useRecordForm } from '../components/useRecordForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import LinkFields from './LinkFields';
 
 const emptyValues = { role: 'primary', startDate: null, endDate: null };
@@ -19,17 +19,12 @@ const LinkSheet = ({ link, onClose }) => {
   const today = useToday();
   const { notifySuccess } = useNotifier();
   const updateCaseload = useUpdateCaseload();
-  const finishEdit = () => {
-    notifySuccess(t('common.saved'));
-    onClose();
-  };
   const { form, save } = useRecordForm({
-    name: 'caseload',
+    path: '/caseloads',
     schema: caseloadPatchSchema,
     emptyValues,
     record: link,
-    updateRecord: updateCaseload,
-    onSaved: finishEdit,
+    onSaved: () => onClose(),
   });
   const hasEnded = link.endDate !== null && link.endDate < today;
 
@@ -39,7 +34,8 @@ const LinkSheet = ({ link, onClose }) => {
       endDate: addDays(max([today, link.startDate]), -1),
     });
     form.discardDraft();
-    finishEdit();
+    notifySuccess(t('common.saved'));
+    onClose();
   };
 
   const footer = (

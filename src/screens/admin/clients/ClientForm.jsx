@@ -7,7 +7,6 @@ import {
   newClientSchema,
   sexes,
 } from '../../../../rules/schemas/clients';
-import { useCreateClient, useUpdateClient } from '../../../api/adminApi';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
@@ -16,7 +15,7 @@ import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
 import SelectField from '../../../components/fields/SelectField';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
-import { useNotifier } from '../../../hooks/useNotifier';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import CaseloadCard from '../caseloads/CaseloadCard';
 import AddressFields from '../components/AddressFields';
 import LabelledField from '../components/LabelledField';
@@ -24,7 +23,6 @@ import NameFields from '../components/NameFields';
 import NewRecordBar from '../components/NewRecordBar';
 import { toLanguageOptions, toOptions } from '../components/options';
 import TextListField from '../components/TextListField';
-import { useRecordForm } from '../components/useRecordForm';
 import ContactFields from './ContactFields';
 import DischargeCard from './DischargeCard';
 import EntryListCard from './EntryListCard';
@@ -57,20 +55,15 @@ const codeInputProps = { autoCapitalize: 'characters', autoCorrect: false };
 const ClientForm = ({ client }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { notifySuccess } = useNotifier();
   const closeScreen = useCloseScreen();
   const { form, save } = useRecordForm({
-    name: 'client',
+    path: '/clients',
     schema: newClientSchema,
     emptyValues,
     record: client,
-    createRecord: useCreateClient(),
-    updateRecord: useUpdateClient(),
-    checkValues: useDuplicateCheck(client?.id),
-    onSaved({ id }) {
-      notifySuccess(t('common.saved'));
-      return client ? closeScreen() : navigation.replace('Client', { id });
-    },
+    checkValues: useDuplicateCheck(),
+    onSaved: ({ id }) =>
+      client ? closeScreen() : navigation.replace('Client', { id }),
   });
 
   return (

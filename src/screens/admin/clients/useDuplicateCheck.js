@@ -13,7 +13,7 @@ const identityFields = Object.keys(clientIdentitySchema.shape);
  * Returns `checkDuplicates(values, changes)`, which warns of clients who are
  * likely the same person, and rejects unless the user chooses to go on.
  */
-export function useDuplicateCheck(id) {
+export function useDuplicateCheck() {
   const { t } = useTranslation();
   const format = useFormatter();
   const askConfirmation = useConfirmation();
@@ -23,10 +23,7 @@ export function useDuplicateCheck(id) {
     if (!identityFields.some(field => field in changes)) {
       return;
     }
-    const { items } = await findDuplicates({
-      ...pick(values, identityFields),
-      id,
-    });
+    const { items } = await findDuplicates(pick(values, identityFields));
     const lines = items.map(client =>
       joinText(client.displayName, describeClientDates(t, format, client)),
     );

@@ -3,9 +3,8 @@ import Button from '../../../components/common/Button';
 import Sheet from '../../../components/common/Sheet';
 import FormField from '../../../components/fields/FormField';
 import SwitchField from '../../../components/fields/SwitchField';
-import { useNotifier } from '../../../hooks/useNotifier';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import LabelledField from '../components/LabelledField';
-import { useRecordForm } from '../components/useRecordForm';
 
 /** The editor of a site or a service. `renderFields(form)` adds its own fields. */
 const CatalogSheet = ({
@@ -16,15 +15,11 @@ const CatalogSheet = ({
   ...formOptions
 }) => {
   const { t } = useTranslation();
-  const { notifySuccess } = useNotifier();
   const { form, save } = useRecordForm({
     ...formOptions,
-    name,
+    path: `/${name}`,
     record,
-    onSaved() {
-      notifySuccess(t('common.saved'));
-      onClose();
-    },
+    onSaved: () => onClose(),
   });
 
   return (

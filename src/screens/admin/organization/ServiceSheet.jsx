@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { newServiceSchema } from '../../../../rules/schemas/organization';
-import { useCreateService, useUpdateService } from '../../../api/adminApi';
 import FactList from '../../../components/common/FactList';
 import SwitchField from '../../../components/fields/SwitchField';
 import LabelledField from '../components/LabelledField';
@@ -40,8 +39,6 @@ const ServiceSheet = ({ record, onClose }) => {
       record={record}
       schema={newServiceSchema}
       emptyValues={emptyValues}
-      createRecord={useCreateService()}
-      updateRecord={useUpdateService()}
       renderFields={renderFields}
       onClose={onClose}
     />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { interfaceLanguages } from '../../../../rules/languages';
 import { organizationPatchSchema } from '../../../../rules/schemas/organization';
 import { addDays } from '../../../../rules/time';
-import { useUpdateOrganization } from '../../../api/adminApi';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
@@ -12,12 +11,11 @@ import NumberField from '../../../components/fields/NumberField';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useNotifier } from '../../../hooks/useNotifier';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useServices } from '../../../hooks/useServices';
 import LabelledField from '../components/LabelledField';
 import { toLanguageOptions } from '../components/options';
 import StateField from '../components/StateField';
-import { useRecordForm } from '../components/useRecordForm';
 import TimeZoneField from './TimeZoneField';
 
 const emptyValues = {
@@ -36,17 +34,12 @@ const SettingsForm = ({ frame, organization }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const { sessions } = useServices();
-  const { notifySuccess } = useNotifier();
   const { form, save } = useRecordForm({
-    name: 'organization',
+    url: '/organization',
     schema: organizationPatchSchema,
     emptyValues,
     record: organization,
-    updateRecord: useUpdateOrganization(),
-    onSaved() {
-      notifySuccess(t('common.saved'));
-      return sessions.reloadProfile();
-    },
+    onSaved: sessions.reloadProfile,
   });
   const weekdays = times(7, value => ({
     value,

@@ -1,6 +1,5 @@
 import { addressSchema } from '../../../../rules/schemas/address';
 import { newSiteSchema } from '../../../../rules/schemas/organization';
-import { useCreateSite, useUpdateSite } from '../../../api/adminApi';
 import AddressFields from '../components/AddressFields';
 import CatalogSheet from './CatalogSheet';
 
@@ -18,8 +17,6 @@ const SiteSheet = props => (
     name="sites"
     schema={newSiteSchema}
     emptyValues={emptyValues}
-    createRecord={useCreateSite()}
-    updateRecord={useUpdateSite()}
     renderFields={renderFields}
   />
 );

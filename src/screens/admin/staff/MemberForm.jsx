@@ -8,22 +8,20 @@ import {
 import { interfaceLanguages } from '../../../../rules/languages';
 import { roles } from '../../../../rules/permissions';
 import { newStaffSchema } from '../../../../rules/schemas/staff';
-import { useInviteMember, useUpdateMember } from '../../../api/adminApi';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Screen from '../../../components/common/Screen';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import EmailField from '../../../components/fields/EmailField';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
-import { useNotifier } from '../../../hooks/useNotifier';
 import { usePermission, useProfile } from '../../../hooks/useProfile';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useServices } from '../../../hooks/useServices';
 import CaseloadCard from '../caseloads/CaseloadCard';
 import LabelledField from '../components/LabelledField';
 import NameFields from '../components/NameFields';
 import NewRecordBar from '../components/NewRecordBar';
 import { toLanguageOptions, toOptions } from '../components/options';
-import { useRecordForm } from '../components/useRecordForm';
 import EmploymentCard from './EmploymentCard';
 import MemberSummaryCard from './MemberSummaryCard';
 import PermissionsButton from './PermissionsButton';
@@ -46,27 +44,20 @@ const MemberForm = ({ member }) => {
   const { t } = useTranslation();
   const { user, organization } = useProfile();
   const { sessions } = useServices();
-  const { notifySuccess } = useNotifier();
   const closeScreen = useCloseScreen();
   const emptyValues = useMemo(
     () => createEmptyValues(organization.defaultLanguage),
     [organization.defaultLanguage],
   );
   const { form, save } = useRecordForm({
-    name: 'staffMember',
+    path: '/staff',
     schema: newStaffSchema,
     emptyValues,
     record: member,
-    createRecord: useInviteMember(),
-    updateRecord: useUpdateMember(),
-    onSaved() {
-      notifySuccess(
-        member
-          ? t('common.saved')
-          : t('admin.staff.invitationQueued', { count: 1 }),
-      );
-      return member ? sessions.reloadProfile() : closeScreen();
-    },
+    savedMessage: member
+      ? t('common.saved')
+      : t('admin.staff.invitationQueued', { count: 1 }),
+    onSaved: () => (member ? sessions.reloadProfile() : closeScreen()),
   });
   const canEditDetails =
     usePermission('staff-manage') && (!member || canManageMember(user, member));

@@ -3,15 +3,15 @@ import Button from '../../../components/common/Button';
 import Sheet from '../../../components/common/Sheet';
 import FormField from '../../../components/fields/FormField';
 import SwitchField from '../../../components/fields/SwitchField';
-import { useItemForm } from '../../../components/records/useItemForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 
 /** Adds or edits a goal or behavior. `planType` is one of `planTypes.js`. */
 const PlanItemSheet = ({ planType, item, onClose }) => {
   const { listName, titleField, FieldsComponent } = planType;
   const { t } = useTranslation();
-  const { form, save } = useItemForm({
+  const { form, save } = useRecordForm({
     path: `/${listName}`,
-    item,
+    record: item,
     schema: item.id ? planType.patchSchema : planType.newSchema,
     emptyValues: {
       clientId: null,

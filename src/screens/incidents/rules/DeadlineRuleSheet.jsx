@@ -7,7 +7,7 @@ import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
-import { useItemForm } from '../../../components/records/useItemForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 
 const emptyValues = {
   name: '',
@@ -20,9 +20,9 @@ const emptyValues = {
 
 const DeadlineRuleSheet = ({ rule, onClose }) => {
   const { t } = useTranslation();
-  const { form, save } = useItemForm({
+  const { form, save } = useRecordForm({
     path: '/deadline-rules',
-    item: rule,
+    record: rule,
     schema: deadlineRuleSchema,
     emptyValues,
     onSaved: onClose,

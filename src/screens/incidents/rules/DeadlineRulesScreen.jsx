@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteDeadlineRule } from '../../../api/clientRecordApi';
 import { useRecordPages } from '../../../api/recordsApi';
+import { useDeleteResource } from '../../../api/resourceApi';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
@@ -18,7 +18,7 @@ const DeadlineRulesScreen = () => {
   const { t } = useTranslation();
   const askConfirmation = useConfirmation();
   const query = useRecordPages({ path: '/deadline-rules' });
-  const deleteRule = useDeleteDeadlineRule();
+  const deleteResource = useDeleteResource();
   const [editedRule, setEditedRule] = useState(null);
   const [showsPresets, setShowsPresets] = useState(false);
 
@@ -28,7 +28,7 @@ const DeadlineRulesScreen = () => {
       message: t('deadlineRules.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-      onConfirm: () => deleteRule(rule.id),
+      onConfirm: () => deleteResource(`/deadline-rules/${rule.id}`),
     });
   const renderRule = rule => (
     <DeadlineRuleRow

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v7 as createId } from 'uuid';
 import { deadlinePresets } from '../../../../rules/deadlinePresets';
-import { useCreateItem } from '../../../api/clientRecordApi';
+import { useCreateResource } from '../../../api/resourceApi';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Sheet from '../../../components/common/Sheet';
@@ -12,7 +12,7 @@ import DeadlineRuleRow from './DeadlineRuleRow';
 /** Previews and adds the example rules of a state. */
 const PresetSheet = ({ onClose }) => {
   const { t } = useTranslation();
-  const createItem = useCreateItem();
+  const createResource = useCreateResource();
   const [{ state, rules }, setPreset] = useState({ state: null, rules: [] });
 
   // The ids make a retry after a partial failure add only the missing rules.
@@ -27,7 +27,7 @@ const PresetSheet = ({ onClose }) => {
 
   async function addRules() {
     for (const rule of rules) {
-      await createItem({ path: '/deadline-rules', ...rule });
+      await createResource({ url: '/deadline-rules', data: rule });
     }
     onClose();
   }

@@ -2,7 +2,6 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createId } from 'uuid';
 import { describeTimes } from '../../../../rules/occurrences';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -14,6 +13,7 @@ import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useNewRecord } from '../../../hooks/useNewRecord';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { joinLines, joinText } from '../../../utils/joinText';
 import ScopeField from '../components/ScopeField';
@@ -56,10 +56,16 @@ const AssignmentForm = ({
     schema: assignmentFormSchema,
     defaultValues,
   });
-  const [newId] = useState(() => createId());
+  const { id: newId, createRecord } = useNewRecord('/assignments');
   const [scope, setScope] = useState('this');
   const isInSeries = Boolean(occurrence?.recurrence);
   const hasOwnRule = !isInSeries || scope !== 'this';
+
+  const createAssignment = plan =>
+    createRecord(plan, {
+      create: saveAssignment,
+      update: changes => saveAssignment({ ...changes, assignmentId: newId }),
+    });
 
   function saveChanges(edit) {
     const target = {
@@ -80,9 +86,7 @@ const AssignmentForm = ({
   }
 
   const save = form.createSubmitHandler(async (plan, edit) => {
-    await (occurrence
-      ? saveChanges(edit)
-      : saveAssignment({ ...plan, id: newId }));
+    await (occurrence ? saveChanges(edit) : createAssignment(plan));
     notifySuccess(t('common.saved'));
     closeScreen();
   });
