@@ -209,6 +209,7 @@ test('an admin builds a template', async ({ page, agency }) => {
   await page.setViewportSize(TABLET);
   await signIn(page, agency.admin);
   await openLink(page, 'Admin Panel');
+  await openLink(page, 'Agency setup');
   await openLink(page, 'Form templates');
   await getButton(page, 'New template').click();
   await getField(page, 'Template name').fill('Van rides');

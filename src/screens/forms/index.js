@@ -113,6 +113,7 @@ export default {
         labelKey: 'templates.title',
         icon: templateType.icon,
         order: 60,
+        isSetup: true,
         permission: 'template-manage',
       },
     ],
