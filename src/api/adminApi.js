@@ -1,33 +1,13 @@
+import { createPagedQueryHook, createQueryHook } from './createHooks';
 import {
-  createMutationHook,
-  createPagedQueryHook,
-  createQueryHook,
-} from './createHooks';
+  createActionHook,
+  createListHook,
+  createPatchHook,
+  createPostHook,
+  createRecordHook,
+} from './createRestHooks';
 
-const createPostHook = (name, url, options) =>
-  createMutationHook(
-    name,
-    (data = {}) => ({ method: 'POST', url, data }),
-    options,
-  );
-
-const createPatchHook = (name, path) =>
-  createMutationHook(name, ({ id, ...data }) => ({
-    method: 'PATCH',
-    url: `${path}/${id}`,
-    data,
-  }));
-
-const createActionHook = (name, path, action) =>
-  createMutationHook(name, ({ id, ...data }) => ({
-    method: 'POST',
-    url: `${path}/${id}/${action}`,
-    data,
-  }));
-
-export const useMemberQuery = createQueryHook('staffMember', id => ({
-  url: `/staff/${id}`,
-}));
+export const useMemberQuery = createRecordHook('staffMember', '/staff');
 export const useInviteAll = createPostHook('inviteAll', '/staff/invite-all');
 export const useUpdateMember = createPatchHook('updateMember', '/staff');
 export const useResendInvitation = createActionHook(
@@ -50,9 +30,9 @@ export const useExceptionsQuery = createQueryHook(
 );
 export const useUpdateRole = createPatchHook('updateRole', '/roles');
 
-export const useClientRosterPages = createPagedQueryHook(
+export const useClientRosterPages = createListHook(
   'clientRoster',
-  params => ({ url: '/clients/roster', params }),
+  '/clients/roster',
 );
 export const useFindDuplicates = createPostHook(
   'findDuplicateClients',
@@ -91,13 +71,10 @@ export const useSetupQuery = createQueryHook('setupProgress', () => ({
   url: '/organization/setup',
 }));
 
-export const useAuditPages = createPagedQueryHook('auditEntries', params => ({
-  url: '/audit',
-  params,
-}));
-export const useAuditActionPages = createPagedQueryHook(
+export const useAuditPages = createListHook('auditEntries', '/audit');
+export const useAuditActionPages = createListHook(
   'auditActions',
-  params => ({ url: '/audit/actions', params }),
+  '/audit/actions',
 );
 
 export const useFailedMailPages = createPagedQueryHook('failedMails', () => ({

@@ -1,9 +1,8 @@
 import { createMutationHook, createQueryHook } from './createHooks';
+import { createPostHook } from './createRestHooks';
 
 const createPublicPostHook = (name, url) =>
-  createMutationHook(name, data => ({ method: 'POST', url, data }), {
-    isPublic: true,
-  });
+  createPostHook(name, url, { isPublic: true });
 
 export const useSignIn = createPublicPostHook('signIn', '/auth/login');
 
@@ -39,8 +38,8 @@ export const useResetPassword = createPublicPostHook(
   '/auth/reset-password',
 );
 
-export const useChangePassword = createMutationHook(
+export const useChangePassword = createPostHook(
   'changePassword',
-  data => ({ method: 'POST', url: '/auth/change-password', data }),
+  '/auth/change-password',
   { isReadOnly: true },
 );

@@ -1,43 +1,35 @@
 // The lists that pickers and many screens share.
-import { createPagedQueryHook, createQueryHook } from './createHooks';
+import { createQueryHook } from './createHooks';
+import { createListHook, createRecordHook } from './createRestHooks';
 
-export const useClientPages = createPagedQueryHook(
-  'clients',
-  params => ({ url: '/clients', params }),
-  { isSaved: true },
-);
+export const useClientPages = createListHook('clients', '/clients', {
+  isSaved: true,
+});
 
-export const useClientQuery = createQueryHook(
-  'client',
-  id => ({ url: `/clients/${id}` }),
-  { isSaved: true },
-);
+export const useClientQuery = createRecordHook('client', '/clients', {
+  isSaved: true,
+});
 
-export const useStaffPages = createPagedQueryHook(
-  'staff',
-  params => ({ url: '/staff', params }),
-  { isSaved: true },
-);
+export const useStaffPages = createListHook('staff', '/staff', {
+  isSaved: true,
+});
 
-export const useServicePages = createPagedQueryHook(
-  'services',
-  params => ({ url: '/services', params }),
-  { isSaved: true },
-);
+export const useServicePages = createListHook('services', '/services', {
+  isSaved: true,
+});
 
-export const useSitePages = createPagedQueryHook(
-  'sites',
-  params => ({ url: '/sites', params }),
-  { isSaved: true },
-);
+export const useSitePages = createListHook('sites', '/sites', {
+  isSaved: true,
+});
 
-export const useCaseloadPages = createPagedQueryHook(
-  'caseloads',
-  params => ({ url: '/caseloads', params }),
-  { isSaved: true },
-);
+export const useCaseloadPages = createListHook('caseloads', '/caseloads', {
+  isSaved: true,
+});
 
 export const useCountersQuery = createQueryHook('counters', names => ({
   url: '/counters',
   params: { names: names.join() },
 }));
+
+export const useCounter = (name, options) =>
+  useCountersQuery([name], options).data?.[name];

@@ -1,17 +1,14 @@
 import { MINUTE_MS } from '../../rules/time';
-import {
-  createMutationHook,
-  createPagedQueryHook,
-  createQueryHook,
-} from './createHooks';
+import { createMutationHook, createQueryHook } from './createHooks';
+import { createListHook } from './createRestHooks';
 
 export const useReasonCodesQuery = createQueryHook('evvReasonCodes', () => ({
   url: '/evv/reason-codes',
 }));
 
-export const useVisitExceptionPages = createPagedQueryHook(
+export const useVisitExceptionPages = createListHook(
   'visitExceptions',
-  params => ({ url: '/evv/exceptions', params }),
+  '/evv/exceptions',
 );
 
 export const useResendRejected = createMutationHook('resendRejected', () => ({

@@ -1,16 +1,11 @@
-import { createMutationHook, createPagedQueryHook } from './createHooks';
+import { createMutationHook } from './createHooks';
+import { createListHook, createPostHook } from './createRestHooks';
 
-export const useTaskPages = createPagedQueryHook(
-  'tasks',
-  params => ({ url: '/tasks', params }),
-  { isSaved: true },
-);
+export const useTaskPages = createListHook('tasks', '/tasks', {
+  isSaved: true,
+});
 
-export const useCreateTask = createMutationHook('createTask', data => ({
-  method: 'POST',
-  url: '/tasks',
-  data,
-}));
+export const useCreateTask = createPostHook('createTask', '/tasks');
 
 export const useUpdateTask = createMutationHook(
   'updateTask',

@@ -1,4 +1,5 @@
 import { createQueryHook } from './createHooks';
+import { createRecordHook } from './createRestHooks';
 
 export const useOwnWeekQuery = createQueryHook(
   'ownTimesheetWeek',
@@ -6,6 +7,7 @@ export const useOwnWeekQuery = createQueryHook(
   { isSaved: true },
 );
 
-export const useEntryQuery = createQueryHook('timesheetEntry', id => ({
-  url: `/timesheet-entries/${id}`,
-}));
+export const useEntryQuery = createRecordHook(
+  'timesheetEntry',
+  '/timesheet-entries',
+);

@@ -20,7 +20,7 @@ const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
 // The server refuses a live clock-out that it keeps and flags as late work, such
-// as one from a clock that jumped back. Its author can't mend it, and parking it
+// as one from a clock that jumped back. Its author can't correct it, and parking it
 // would leave the shift running, so it is sent again as late.
 const isAcceptedLate = item => item.reportsOffline && !item.isCreate;
 

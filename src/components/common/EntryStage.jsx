@@ -12,7 +12,7 @@ import Gradient from './Gradient';
 import Logo from './Logo';
 import Stack from './Stack';
 
-/** The dark stage and white panel of the screens that come before Home. */
+/** The dark background and white panel of the screens that come before Home. */
 const EntryStage = ({ title, message, children }) => (
   <View style={styles.stage}>
     <StatusBar barStyle="light-content" />

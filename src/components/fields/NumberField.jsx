@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { Platform } from 'react-native';
+import { useParsedInput } from '../../hooks/useParsedInput';
 import TextField from './TextField';
 
 // The iOS decimal pad has no minus key.
@@ -9,25 +9,22 @@ const signedKeyboardType = Platform.select({
 });
 
 const parseNumber = text => (text.trim() === '' ? null : Number(text));
+const formatNumber = number => String(number ?? '');
 
 /** The value is a number, null when empty, or NaN for a schema to refuse. */
 const NumberField = ({ value = null, onChange, isSigned, ...props }) => {
-  const [typedText, setTypedText] = useState('');
-  const changeText = text => {
-    setTypedText(text);
-    onChange(parseNumber(text));
-  };
+  const inputProps = useParsedInput({
+    value,
+    onChange,
+    parse: parseNumber,
+    format: formatNumber,
+  });
 
   return (
     <TextField
       keyboardType={isSigned ? signedKeyboardType : 'decimal-pad'}
       {...props}
-      value={
-        Object.is(parseNumber(typedText), value)
-          ? typedText
-          : String(value ?? '')
-      }
-      onChange={changeText}
+      {...inputProps}
     />
   );
 };

@@ -7,6 +7,7 @@ import EmptyState from '../../components/common/EmptyState';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import Tabs from '../../components/common/Tabs';
+import { toOptions } from '../../components/fields/options';
 import SearchField from '../../components/fields/SearchField';
 import { usePermission } from '../../hooks/useProfile';
 import { useSearchText } from '../../hooks/useSearchText';
@@ -25,10 +26,7 @@ const AuthorizationsScreen = ({ navigation, route }) => {
       scrolls={false}
       toolbar={
         <Tabs
-          options={authorizationViews.map(value => ({
-            value,
-            label: t(`authorizations.views.${value}`),
-          }))}
+          options={toOptions(t, 'authorizations.views', authorizationViews)}
           value={view}
           onChange={value => navigation.setParams({ view: value })}
         />

@@ -4,6 +4,7 @@ import { useCycleQuery } from '../../api/billingApi';
 import QueryScreen from '../../components/common/QueryScreen';
 import Screen from '../../components/common/Screen';
 import Tabs from '../../components/common/Tabs';
+import { toOptions } from '../../components/fields/options';
 import { useFormatter } from '../../hooks/useFormatter';
 import ClientTotalList from './components/ClientTotalList';
 import CycleActions from './components/CycleActions';
@@ -57,10 +58,7 @@ const CycleScreen = ({ route }) => {
         onRefresh={query.refetch}
         toolbar={
           <Tabs
-            options={tabs.map(value => ({
-              value,
-              label: t(`billing.tabs.${value}`),
-            }))}
+            options={toOptions(t, 'billing.tabs', tabs)}
             value={tab}
             onChange={setSelectedTab}
           />

@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy';
 import { joinText } from '../../utils/joinText';
 
-// The request fields that a person types, and so can mend after a refusal.
+// The request fields that a person types, and so can correct after a refusal.
 const textFields = [
   'title',
   'narrative',

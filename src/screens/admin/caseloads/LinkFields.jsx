@@ -3,8 +3,8 @@ import { caseloadRoles } from '../../../../rules/schemas/caseloads';
 import Columns from '../../../components/common/Columns';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
+import { toOptions } from '../../../components/fields/options';
 import LabelledField from '../components/LabelledField';
-import { toOptions } from '../components/options';
 
 const LinkFields = ({ form }) => {
   const { t } = useTranslation();

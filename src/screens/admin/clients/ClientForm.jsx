@@ -13,6 +13,10 @@ import Columns from '../../../components/common/Columns';
 import Screen from '../../../components/common/Screen';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
+import {
+  toLanguageOptions,
+  toOptions,
+} from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -21,7 +25,6 @@ import AddressFields from '../components/AddressFields';
 import LabelledField from '../components/LabelledField';
 import NameFields from '../components/NameFields';
 import NewRecordBar from '../components/NewRecordBar';
-import { toLanguageOptions, toOptions } from '../components/options';
 import TextListField from '../components/TextListField';
 import ContactFields from './ContactFields';
 import DischargeCard from './DischargeCard';

@@ -2,9 +2,9 @@ import { contentLanguages } from '../../../../rules/languages';
 import Columns from '../../../components/common/Columns';
 import CheckboxField from '../../../components/fields/CheckboxField';
 import EmailField from '../../../components/fields/EmailField';
+import { toLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import LabelledField from '../components/LabelledField';
-import { toLanguageOptions } from '../components/options';
 
 const ContactFields = ({ form, name }) => (
   <>

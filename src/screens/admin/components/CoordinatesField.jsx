@@ -1,5 +1,3 @@
-import isEqual from 'lodash/isEqual';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseCoordinatePair } from '../../../../rules/coordinates';
@@ -11,6 +9,7 @@ import { readCurrentFix } from '../../../device/readCurrentFix';
 import { useDevice } from '../../../device/useDevice';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNotifier } from '../../../hooks/useNotifier';
+import { useParsedInput } from '../../../hooks/useParsedInput';
 
 const FIX_TIMEOUT_MS = 15000;
 const NO_POINT = { lat: null, lng: null };
@@ -37,17 +36,18 @@ const CoordinatesField = ({ form, name }) => {
     control: form.control,
     name: `${name}.lng`,
   });
-  const [typedText, setTypedText] = useState('');
-  const point = { lat: latitude.field.value, lng: longitude.field.value };
   const hasError = latitude.fieldState.invalid || longitude.fieldState.invalid;
 
-  const changeText = text => {
-    const { lat, lng } = parsePoint(text);
-    setTypedText(text);
-    latitude.field.onChange(lat);
-    longitude.field.onChange(lng);
-    form.clearErrors([latitude.field.name, longitude.field.name]);
-  };
+  const inputProps = useParsedInput({
+    value: { lat: latitude.field.value, lng: longitude.field.value },
+    parse: parsePoint,
+    format: describePoint,
+    onChange({ lat, lng }) {
+      latitude.field.onChange(lat);
+      longitude.field.onChange(lng);
+      form.clearErrors([latitude.field.name, longitude.field.name]);
+    },
+  });
 
   const fillFromDevice = async () => {
     const isDenied =
@@ -59,7 +59,7 @@ const CoordinatesField = ({ form, name }) => {
     if (!fix) {
       notifyProblem(t('admin.address.noFix'));
     } else if (isAccurateFix(fix)) {
-      changeText(`${fix.lat.toFixed(6)}, ${fix.lng.toFixed(6)}`);
+      inputProps.onChange(`${fix.lat.toFixed(6)}, ${fix.lng.toFixed(6)}`);
     } else {
       notifyProblem(
         t('admin.address.weakFix', {
@@ -79,12 +79,7 @@ const CoordinatesField = ({ form, name }) => {
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         maxLength={limits.nameLength}
-        value={
-          isEqual(parsePoint(typedText), point)
-            ? typedText
-            : describePoint(point)
-        }
-        onChange={changeText}
+        {...inputProps}
       />
       <Button
         variant="secondary"

@@ -8,13 +8,13 @@ import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
 import Screen from '../../../components/common/Screen';
 import NumberField from '../../../components/fields/NumberField';
+import { toLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useServices } from '../../../hooks/useServices';
 import LabelledField from '../components/LabelledField';
-import { toLanguageOptions } from '../components/options';
 import StateField from '../components/StateField';
 import TimeZoneField from './TimeZoneField';
 

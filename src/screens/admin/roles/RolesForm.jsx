@@ -10,13 +10,13 @@ import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Screen from '../../../components/common/Screen';
 import Tabs from '../../../components/common/Tabs';
+import { toOptions } from '../../../components/fields/options';
 import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useLayout } from '../../../hooks/useLayout';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useProfile } from '../../../hooks/useProfile';
 import { useServices } from '../../../hooks/useServices';
-import { toOptions } from '../components/options';
 import ExceptionsCard from './ExceptionsCard';
 import PermissionGrid from './PermissionGrid';
 

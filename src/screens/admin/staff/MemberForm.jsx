@@ -13,6 +13,10 @@ import Card from '../../../components/common/Card';
 import Screen from '../../../components/common/Screen';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import EmailField from '../../../components/fields/EmailField';
+import {
+  toLanguageOptions,
+  toOptions,
+} from '../../../components/fields/options';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { usePermission, useProfile } from '../../../hooks/useProfile';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -21,7 +25,6 @@ import CaseloadCard from '../caseloads/CaseloadCard';
 import LabelledField from '../components/LabelledField';
 import NameFields from '../components/NameFields';
 import NewRecordBar from '../components/NewRecordBar';
-import { toLanguageOptions, toOptions } from '../components/options';
 import EmploymentCard from './EmploymentCard';
 import MemberSummaryCard from './MemberSummaryCard';
 import PermissionsButton from './PermissionsButton';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useInviteAll } from '../../../api/adminApi';
-import { useCountersQuery } from '../../../api/directoryApi';
+import { useCounter } from '../../../api/directoryApi';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import { useConfirmation } from '../../../hooks/useConfirmation';
@@ -11,7 +11,7 @@ const UninvitedBanner = () => {
   const askConfirmation = useConfirmation();
   const { notifySuccess } = useNotifier();
   const inviteAll = useInviteAll();
-  const count = useCountersQuery(['uninvitedStaff']).data?.uninvitedStaff;
+  const count = useCounter('uninvitedStaff');
   if (!count) {
     return null;
   }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useCareTeamQuery } from '../../../api/clientRecordApi';
 import Card from '../../../components/common/Card';
+import CardList from '../../../components/common/CardList';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
 import StatusPill from '../../../components/common/StatusPill';
 import { useClientFieldData } from '../useClientFieldData';
-import CardList from './CardList';
 
 const CareTeamCard = ({ clientId }) => {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { addDays } from '../../../../rules/time';
 import { useScheduleQuery } from '../../../api/scheduleApi';
 import Card from '../../../components/common/Card';
+import CardList from '../../../components/common/CardList';
 import ListRow from '../../../components/common/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { usePermission } from '../../../hooks/useProfile';
 import { joinText } from '../../../utils/joinText';
 import { useClientFieldData } from '../useClientFieldData';
-import CardList from './CardList';
 
 const DAYS_AHEAD = 14;
 const MAX_VISIT_COUNT = 3;

@@ -3,6 +3,7 @@ import AppText from '../../../components/common/AppText';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import DateRangeField from '../../../components/fields/DateRangeField';
+import { toOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import { useFormatter } from '../../../hooks/useFormatter';
 
@@ -19,10 +20,7 @@ const PeriodPicker = ({ choice }) => {
           isChip
           icon="calendar-range"
           label={t('periods.label')}
-          options={choice.names.map(value => ({
-            value,
-            label: t(`periods.${value}`),
-          }))}
+          options={toOptions(t, 'periods', choice.names)}
           value={choice.name}
           onChange={choice.selectName}
         />

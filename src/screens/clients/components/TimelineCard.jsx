@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useTimelinePages } from '../../../api/clientRecordApi';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import CardList from './CardList';
+import CardList from '../../../components/common/CardList';
 import TimelineRow from './TimelineRow';
 
 const TimelineCard = ({ clientId }) => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
+import Meter from '../../../components/common/Meter';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import Touchable from '../../../components/common/Touchable';
@@ -12,7 +13,6 @@ const ShareBar = ({ label, counts, isSelected, onPress }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const { verifiedCount, visitCount } = counts;
-  const share = verifiedCount / visitCount;
   // Rounded down, so that 100% means no edit at all.
   const percent = Math.floor((100 * verifiedCount) / visitCount);
   const Container = onPress ? Touchable : View;
@@ -34,9 +34,7 @@ const ShareBar = ({ label, counts, isSelected, onPress }) => {
           {format.toPercent(percent / 100)}
         </AppText>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${share * 100}%` }]} />
-      </View>
+      <Meter fraction={verifiedCount / visitCount} />
     </Container>
   );
 };
@@ -44,8 +42,6 @@ const ShareBar = ({ label, counts, isSelected, onPress }) => {
 const styles = StyleSheet.create({
   row: { gap: space.xs, padding: space.sm, borderRadius: radii.sm },
   selected: { backgroundColor: palette.brandTint },
-  track: { borderRadius: radii.pill, backgroundColor: palette.line },
-  fill: { height: 8, borderRadius: radii.pill, backgroundColor: palette.good },
 });
 
 export default ShareBar;

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   describeGoalProgress,
   describeGoalValue,
 } from '../../../../rules/goals';
 import AppText from '../../../components/common/AppText';
+import Meter from '../../../components/common/Meter';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import { useLocale } from '../../../hooks/useLocale';
-import { palette, radii, space } from '../../../styles/theme';
+import { space } from '../../../styles/theme';
 
 /** `figures` is one of the trends' goals. The bar is its share of days on target. */
 const GoalProgress = ({ figures }) => {
@@ -18,12 +19,9 @@ const GoalProgress = ({ figures }) => {
   if (average === null) {
     return <AppText variant="caption">{t('goals.noRecentData')}</AppText>;
   }
-  const width = `${(100 * onTargetDayCount) / days.length}%`;
   return (
     <Stack gap="xs">
-      <View style={styles.track}>
-        <View style={[styles.bar, { width }]} />
-      </View>
+      <Meter fraction={onTargetDayCount / days.length} />
       <Row isSpread wraps gap="none" style={styles.captions}>
         <AppText variant="label">
           {describeGoalProgress(locale, figures)}
@@ -40,8 +38,6 @@ const GoalProgress = ({ figures }) => {
 
 const styles = StyleSheet.create({
   captions: { columnGap: space.md },
-  track: { borderRadius: radii.pill, backgroundColor: palette.line },
-  bar: { height: 8, borderRadius: radii.pill, backgroundColor: palette.good },
 });
 
 export default GoalProgress;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
+import CardList from '../../../components/common/CardList';
 import Stack from '../../../components/common/Stack';
-import CardList from '../../clients/components/CardList';
 import { goalAppearance } from '../appearances';
 import GoalProgress from './GoalProgress';
 import { useRecentTrends } from './useRecentTrends';

@@ -6,11 +6,11 @@ import { useRecordPages } from '../../../api/recordsApi';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
+import CardList from '../../../components/common/CardList';
 import IconButton from '../../../components/common/IconButton';
 import IconText from '../../../components/common/IconText';
 import Section from '../../../components/common/Section';
 import { usePermission } from '../../../hooks/useProfile';
-import CardList from '../../clients/components/CardList';
 import { useClientFieldData } from '../../clients/useClientFieldData';
 import PlanItemSheet from './PlanItemSheet';
 

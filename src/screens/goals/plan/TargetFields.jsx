@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { goalMeasures, promptLevels } from '../../../../rules/goals';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
+import { toOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 
 const TargetFields = ({ form, isNew }) => {
@@ -16,10 +17,7 @@ const TargetFields = ({ form, isNew }) => {
     measure === 'prompting'
       ? {
           as: SelectField,
-          options: promptLevels.map(value => ({
-            value,
-            label: t(`goalTerms.promptLevels.${value}`),
-          })),
+          options: toOptions(t, 'goalTerms.promptLevels', promptLevels),
         }
       : { as: NumberField, keyboardType: 'number-pad' };
 

@@ -7,6 +7,7 @@ import Sheet from '../../../components/common/Sheet';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
+import { toOptions } from '../../../components/fields/options';
 import { useStartRecord } from '../../../components/records/client/useStartRecord';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useLocale } from '../../../hooks/useLocale';
@@ -57,10 +58,7 @@ const BehaviorDetailsSheet = ({ entry, onSave, onClose }) => {
         name="value"
         as={ChoiceField}
         label={t('behaviors.intensity')}
-        options={intensityLevels.map(value => ({
-          value,
-          label: t(`goalTerms.intensities.${value}`),
-        }))}
+        options={toOptions(t, 'goalTerms.intensities', intensityLevels)}
       />
       <FormField
         form={form}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { intensityLevels } from '../../../../rules/goals';
+import { toOptions } from '../../../components/fields/options';
 import TapRecorder from './TapRecorder';
 
 const BehaviorRecorder = ({ behavior, entries, onRecord }) => {
@@ -9,10 +10,7 @@ const BehaviorRecorder = ({ behavior, entries, onRecord }) => {
     <TapRecorder
       title={behavior.name}
       instructions={behavior.instructions}
-      options={intensityLevels.map(value => ({
-        value,
-        label: t(`goalTerms.intensities.${value}`),
-      }))}
+      options={toOptions(t, 'goalTerms.intensities', intensityLevels)}
       hasEntries={count > 0}
       summary={
         count > 0

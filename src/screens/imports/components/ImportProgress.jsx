@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/common/AppText';
+import ProgressBar from '../../../components/common/ProgressBar';
 import Stack from '../../../components/common/Stack';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { radii, sizes } from '../../../styles/theme';
+import { sizes } from '../../../styles/theme';
 
 const ImportProgress = ({ progress: { step, uploadedFraction }, preview }) => {
   const { t } = useTranslation();
@@ -19,21 +19,17 @@ const ImportProgress = ({ progress: { step, uploadedFraction }, preview }) => {
   return (
     <Stack gap="sm" aria-live="polite" style={styles.progress}>
       <AppText variant="strong">{label}</AppText>
-      <View style={styles.bar}>
-        <ProgressBar
-          aria-label={label}
-          progress={uploadedFraction}
-          indeterminate={!isUploading}
-          style={styles.bar}
-        />
-      </View>
+      <ProgressBar
+        label={label}
+        progress={uploadedFraction}
+        indeterminate={!isUploading}
+      />
     </Stack>
   );
 };
 
 const styles = StyleSheet.create({
   progress: { minHeight: sizes.touchTarget },
-  bar: { height: 8, borderRadius: radii.pill },
 });
 
 export default ImportProgress;

@@ -7,6 +7,7 @@ import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
+import { toOptions } from '../../../components/fields/options';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 
 const emptyValues = {
@@ -32,8 +33,6 @@ const DeadlineRuleSheet = ({ rule, onClose }) => {
     name,
     label: t(`deadlineRules.fields.${name}`),
   });
-  const toOptions = (values, keyPrefix) =>
-    values.map(value => ({ value, label: t(`${keyPrefix}.${value}`) }));
   const filterProps = {
     as: ChoiceField,
     isMultiple: true,
@@ -58,20 +57,20 @@ const DeadlineRuleSheet = ({ rule, onClose }) => {
       <FormField
         {...getFieldProps('countsFrom')}
         as={ChoiceField}
-        options={toOptions(
-          ['discovery', 'occurrence'],
-          'deadlineRules.origins',
-        )}
+        options={toOptions(t, 'deadlineRules.origins', [
+          'discovery',
+          'occurrence',
+        ])}
       />
       <FormField
         {...getFieldProps('severities')}
         {...filterProps}
-        options={toOptions(severities, 'incidentTerms.severities')}
+        options={toOptions(t, 'incidentTerms.severities', severities)}
       />
       <FormField
         {...getFieldProps('types')}
         {...filterProps}
-        options={toOptions(incidentTypes, 'incidentTerms.types')}
+        options={toOptions(t, 'incidentTerms.types', incidentTypes)}
       />
     </Sheet>
   );

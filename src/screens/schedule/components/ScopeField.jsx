@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { changeScopes } from '../../../../rules/schemas/schedule';
 import ChoiceField from '../../../components/fields/ChoiceField';
+import { toOptions } from '../../../components/fields/options';
 
 const ScopeField = ({ value, onChange }) => {
   const { t } = useTranslation();
@@ -8,10 +9,7 @@ const ScopeField = ({ value, onChange }) => {
     <ChoiceField
       label={t('schedule.scope')}
       hint={t(`schedule.scopeHints.${value}`)}
-      options={changeScopes.map(scope => ({
-        value: scope,
-        label: t(`schedule.scopes.${scope}`),
-      }))}
+      options={toOptions(t, 'schedule.scopes', changeScopes)}
       value={value}
       onChange={onChange}
     />

@@ -8,7 +8,7 @@ import Button from '../../../components/common/Button';
 import Stack from '../../../components/common/Stack';
 import { useProfile } from '../../../hooks/useProfile';
 
-// Where each subject of a problem is put right, and who may do that.
+// The screen that corrects each subject of a problem, and its permission.
 const fixes = {
   client: {
     screen: 'ClientEditor',

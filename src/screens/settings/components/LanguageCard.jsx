@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { interfaceLanguages, languageNames } from '../../../../rules/languages';
+import { interfaceLanguages } from '../../../../rules/languages';
 import Card from '../../../components/common/Card';
 import ChoiceField from '../../../components/fields/ChoiceField';
+import { toLanguageOptions } from '../../../components/fields/options';
 import { useAction } from '../../../hooks/useAction';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
-const options = interfaceLanguages.map(value => ({
-  value,
-  label: languageNames[value],
-}));
+const options = toLanguageOptions(interfaceLanguages);
 
 const LanguageCard = () => {
   const { t, i18n } = useTranslation();

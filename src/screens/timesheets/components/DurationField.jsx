@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Columns from '../../../components/common/Columns';
 import FieldFrame from '../../../components/fields/FieldFrame';
 import NumberField from '../../../components/fields/NumberField';
+import { useParsedInput } from '../../../hooks/useParsedInput';
 
 const splitMinutes = total => ({
   hours: Math.floor(total / 60) || null,
@@ -15,16 +15,12 @@ const joinMinutes = ({ hours, minutes }) =>
 /** The value is a count of minutes, typed as hours and minutes. */
 const DurationField = ({ value, error, onChange }) => {
   const { t } = useTranslation();
-  const [typedParts, setTypedParts] = useState(() => splitMinutes(value));
-  const parts = Object.is(joinMinutes(typedParts), value)
-    ? typedParts
-    : splitMinutes(value);
-
-  const changePart = (name, number) => {
-    const newParts = { ...parts, [name]: number };
-    setTypedParts(newParts);
-    onChange(joinMinutes(newParts));
-  };
+  const { value: parts, onChange: changeParts } = useParsedInput({
+    value,
+    onChange,
+    parse: joinMinutes,
+    format: splitMinutes,
+  });
 
   return (
     <FieldFrame error={error}>
@@ -35,7 +31,7 @@ const DurationField = ({ value, error, onChange }) => {
             label={t(`timesheets.${name}`)}
             placeholder="0"
             value={parts[name]}
-            onChange={number => changePart(name, number)}
+            onChange={number => changeParts({ ...parts, [name]: number })}
           />
         ))}
       </Columns>

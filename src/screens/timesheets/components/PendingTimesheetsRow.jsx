@@ -1,24 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { useCountersQuery } from '../../../api/directoryApi';
-import IconTile from '../../../components/common/IconTile';
-import ListRow from '../../../components/common/ListRow';
+import CounterRow from '../../../components/common/CounterRow';
 import { TIMESHEET_ICON } from '../timesheetType';
 
-const PendingTimesheetsRow = () => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { data: counts } = useCountersQuery(['timesheetsToApprove']);
-  const count = counts?.timesheetsToApprove;
-  return (
-    count > 0 && (
-      <ListRow
-        leading={<IconTile icon={TIMESHEET_ICON} tone="notice" />}
-        title={t('timesheets.pending', { count })}
-        onPress={() => navigation.navigate('Timesheets', { tab: 'approvals' })}
-      />
-    )
-  );
-};
+const PendingTimesheetsRow = () => (
+  <CounterRow
+    counter="timesheetsToApprove"
+    labelKey="timesheets.pending"
+    icon={TIMESHEET_ICON}
+    tone="notice"
+    screen="Timesheets"
+    params={{ tab: 'approvals' }}
+  />
+);
 
 export default PendingTimesheetsRow;

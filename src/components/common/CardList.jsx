@@ -1,5 +1,5 @@
-import AppText from '../../../components/common/AppText';
-import QueryState from '../../../components/common/QueryState';
+import AppText from './AppText';
+import QueryState from './QueryState';
 
 /** The rows of a card. `items` is undefined until `query` or the device has them. */
 const CardList = ({ query, items, emptyText, renderItem }) => (
