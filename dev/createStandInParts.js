@@ -11,7 +11,7 @@ import { createMemoryMailer } from './memory/mailer.js';
 import { createMemoryQueue } from './memory/queue.js';
 import { createModelStandIn } from './modelStandIn.js';
 
-export const DEVELOPMENT_DATA_KEY = Buffer.alloc(32, 'kithline-development');
+const DEVELOPMENT_DATA_KEY = Buffer.alloc(32, 'kithline-development');
 
 /**
  * Returns the parts for `buildServer`, with a stand-in for everything outside

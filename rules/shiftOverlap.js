@@ -1,14 +1,12 @@
 import { getEffectiveTimes } from './shiftTimes.js';
-import { countMinutes } from './time.js';
+import { countSharedMinutes } from './time.js';
 
 const HANDOVER_MINUTES = 15;
 
-function countSharedMinutes(firstShift, secondShift) {
+function countOverlapMinutes(firstShift, secondShift) {
   const first = getEffectiveTimes(firstShift);
   const second = getEffectiveTimes(secondShift);
-  const start = first.start > second.start ? first.start : second.start;
-  const end = first.end < second.end ? first.end : second.end;
-  return Math.max(0, countMinutes(start, end));
+  return Math.max(0, countSharedMinutes(first, second));
 }
 
 export const isSameGroup = (first, second) =>
@@ -24,7 +22,7 @@ const isPlannedTwoToOne = (first, second) =>
  * handover and planned two-to-one support don't.
  */
 export function isOverlap(first, second) {
-  const sharedMinutes = countSharedMinutes(first, second);
+  const sharedMinutes = countOverlapMinutes(first, second);
   const isSameClient = first.clientId === second.clientId;
   if (first.staffId === second.staffId) {
     return sharedMinutes > 0 && (isSameClient || !isSameGroup(first, second));

@@ -39,3 +39,10 @@ export function getWeekStart(date, weekStartDay) {
   const daysIntoWeek = (new Date(date).getUTCDay() - weekStartDay + 7) % 7;
   return addDays(date, -daysIntoWeek);
 }
+
+/** The overlap of two `{ start, end }` periods. It is negative if they are apart. */
+export const countSharedMinutes = (first, second) =>
+  countMinutes(
+    first.start > second.start ? first.start : second.start,
+    first.end < second.end ? first.end : second.end,
+  );

@@ -23,7 +23,7 @@ async function readSharedMessages(language) {
 }
 
 /** Merges the shared messages, the server's and those of every feature. */
-export async function readMessages(features, language) {
+async function readMessages(features, language) {
   const files = [SERVER_DIRECTORY, ...features.map(each => each.directory)]
     .map(directory => path.join(directory, 'locales', `${language}.json`))
     .filter(existsSync);

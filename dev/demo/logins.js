@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 
-export const DEMO_PASSWORD = 'maple-demo-2027';
+const DEMO_PASSWORD = 'maple-demo-2027';
 
 const members = {
   dsp: ['Maya', 'Thompson', 'dsp'],

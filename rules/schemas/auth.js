@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { limits } from '../limits.js';
 import { emailSchema, idSchema } from './common.js';
 
-export const passwordSchema = z.string().min(1).max(limits.maxPasswordLength);
-export const newPasswordSchema = passwordSchema.min(limits.minPasswordLength);
-export const tokenSchema = z.string().min(1).max(2000);
+const passwordSchema = z.string().min(1).max(limits.maxPasswordLength);
+const newPasswordSchema = passwordSchema.min(limits.minPasswordLength);
+const tokenSchema = z.string().min(1).max(2000);
 
 export const signInSchema = z.object({
   email: emailSchema,

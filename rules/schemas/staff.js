@@ -11,8 +11,8 @@ import {
   shortTextSchema,
 } from './common.js';
 
-export const roleSchema = z.enum(roles);
-export const permissionListSchema = z.array(z.enum(allPermissions)).max(100);
+const roleSchema = z.enum(roles);
+const permissionListSchema = z.array(z.enum(allPermissions)).max(100);
 
 export const staffStatuses = ['joined', 'invited', 'uninvited', 'deactivated'];
 

@@ -102,8 +102,10 @@ describeOnEachStore('case notes', server => {
   });
 
   test('a note for a client off the caseload is a 404', async () => {
-    const stranger = await addClient(admin, []);
-    const reply = await dsp.post('/case-notes', { clientId: stranger.id });
+    const unassignedClient = await addClient(admin, []);
+    const reply = await dsp.post('/case-notes', {
+      clientId: unassignedClient.id,
+    });
     expect(reply.status).toBe(404);
   });
 

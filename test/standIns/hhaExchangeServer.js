@@ -16,7 +16,7 @@ const MAX_VISITS_PER_CALL = 100;
 const MAX_VISIT_MINUTES = 25 * 60;
 const UNKNOWN_VISIT = { code: '101031', message: 'EVVMSID is not found' };
 
-const text = maxLength => z.string().min(1).max(maxLength);
+const createTextSchema = maxLength => z.string().min(1).max(maxLength);
 const dateTime = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/);
 const taxId = z.string().regex(/^\d{9}$/);
 const addressShape = {
@@ -24,19 +24,22 @@ const addressShape = {
   zipcode: z.string().regex(/^\d{5}(\d{4})?$/),
 };
 const createReference = (...qualifiers) =>
-  z.strictObject({ qualifier: z.enum(qualifiers), identifier: text(64) });
+  z.strictObject({
+    qualifier: z.enum(qualifiers),
+    identifier: createTextSchema(64),
+  });
 
 const caregiverSchema = z.strictObject({
   providerTaxId: taxId,
   qualifier: z.literal('ExternalID'),
-  externalID: text(20),
+  externalID: createTextSchema(20),
   ssn: z.literal('999999999'),
   dateOfBirth: z.iso.date(),
-  firstName: text(30),
-  lastName: text(30),
+  firstName: createTextSchema(30),
+  lastName: createTextSchema(30),
   gender: z.enum(['Male', 'Female', 'Other']),
   type: z.literal('Both'),
-  professionalLicenseNumber: text(50),
+  professionalLicenseNumber: createTextSchema(50),
   hireDate: z.iso.date(),
   address: z.strictObject(addressShape),
 });
@@ -49,8 +52,8 @@ const clockEventSchema = z.strictObject({
   callLatitude: coordinate,
   callLongitude: coordinate,
   serviceAddress: z.strictObject({
-    addressLine1: text(100),
-    city: text(50),
+    addressLine1: createTextSchema(100),
+    city: createTextSchema(50),
     ...addressShape,
   }),
 });
@@ -60,12 +63,12 @@ const visitSchema = z.strictObject({
   office: createReference('FederalTaxID', 'NPI'),
   member: createReference('MedicaidID'),
   caregiver: createReference('ExternalID'),
-  payerId: text(50),
-  externalVisitId: text(30),
-  evvmsid: text(64).optional(),
-  procedureCode: text(50),
-  procedureModifierCode: z.array(text(2)).max(4),
-  timezone: text(20).startsWith('US/'),
+  payerId: createTextSchema(50),
+  externalVisitId: createTextSchema(30),
+  evvmsid: createTextSchema(64).optional(),
+  procedureCode: createTextSchema(50),
+  procedureModifierCode: z.array(createTextSchema(2)).max(4),
+  timezone: createTextSchema(20).startsWith('US/'),
   scheduleStartTime: dateTime,
   scheduleEndTime: dateTime,
   visitStartDateTime: dateTime,
@@ -79,9 +82,9 @@ const visitSchema = z.strictObject({
   editVisit: z
     .strictObject({
       edited: z.literal(true),
-      reasonCode: text(4),
-      actionCode: text(4),
-      notes: text(256),
+      reasonCode: createTextSchema(4),
+      actionCode: createTextSchema(4),
+      notes: createTextSchema(256),
     })
     .optional(),
 });

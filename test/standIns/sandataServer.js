@@ -13,41 +13,42 @@ export const ACCOUNT_NUMBER = '20417';
 const PATH_PATTERN =
   /^\/interfaces\/intake\/(employees|clients|visits)\/rest\/api\/v1\.1(\/status)?$/;
 
-const text = maxLength => z.string().min(1).max(maxLength);
-const identifier = maxLength => text(maxLength).regex(/^[A-Za-z\d]+$/);
-const name = text(30).regex(/^[A-Za-z .'-]+$/);
+const createTextSchema = maxLength => z.string().min(1).max(maxLength);
+const createIdentifierSchema = maxLength =>
+  createTextSchema(maxLength).regex(/^[A-Za-z\d]+$/);
+const name = createTextSchema(30).regex(/^[A-Za-z .'-]+$/);
 const dateTime = z.iso.datetime({ precision: 0 });
-const timeZone = text(64).startsWith('US/');
+const timeZone = createTextSchema(64).startsWith('US/');
 const sequenceId = z.number().int().positive().lt(1e16);
 
 const createRecordSchema = shape =>
   z.strictObject({
     ProviderIdentification: z.strictObject({
-      ProviderQualifier: text(20),
-      ProviderID: text(64),
+      ProviderQualifier: createTextSchema(20),
+      ProviderID: createTextSchema(64),
     }),
     SequenceID: sequenceId,
     ...shape,
   });
 
 const employeeIdShape = {
-  EmployeeQualifier: text(20),
-  EmployeeIdentifier: identifier(9),
-  EmployeeOtherID: identifier(64),
+  EmployeeQualifier: createTextSchema(20),
+  EmployeeIdentifier: createIdentifierSchema(9),
+  EmployeeOtherID: createIdentifierSchema(64),
 };
 
 const callShape = {
-  CallExternalID: identifier(16),
+  CallExternalID: createIdentifierSchema(16),
   CallDateTime: dateTime,
   CallAssignment: z.enum(['Time In', 'Time Out']),
-  ProcedureCode: text(5),
+  ProcedureCode: createTextSchema(5),
 };
 
 const callSchema = z.discriminatedUnion('CallType', [
   z.strictObject({
     ...callShape,
     CallType: z.literal('Mobile'),
-    MobileLogin: text(64),
+    MobileLogin: createTextSchema(64),
     CallLatitude: z.number(),
     CallLongitude: z.number(),
   }),
@@ -62,17 +63,17 @@ const callSchema = z.discriminatedUnion('CallType', [
 
 const changeSchema = z.strictObject({
   SequenceID: sequenceId,
-  ChangeMadeBy: text(64),
+  ChangeMadeBy: createTextSchema(64),
   ChangeDateTime: dateTime,
-  ReasonCode: text(4),
-  ChangeReasonMemo: text(256),
+  ReasonCode: createTextSchema(4),
+  ChangeReasonMemo: createTextSchema(256),
 });
 
 const addressSchema = z.strictObject({
   ClientAddressType: z.enum(['Home', 'Business', 'Other']),
   ClientAddressIsPrimary: z.boolean(),
-  ClientAddressLine1: text(30),
-  ClientCity: text(30),
+  ClientAddressLine1: createTextSchema(30),
+  ClientCity: createTextSchema(30),
   ClientState: z.string().length(2),
   ClientZip: z.string().regex(/^\d{9}$/),
 });
@@ -89,10 +90,10 @@ const resources = {
   clients: {
     idField: 'ClientIdentifier',
     schema: createRecordSchema({
-      ClientQualifier: text(20),
-      ClientIdentifier: identifier(64),
-      ClientMedicaidID: identifier(64),
-      ClientOtherID: identifier(24),
+      ClientQualifier: createTextSchema(20),
+      ClientIdentifier: createIdentifierSchema(64),
+      ClientMedicaidID: createIdentifierSchema(64),
+      ClientOtherID: createIdentifierSchema(24),
       ClientFirstName: name,
       ClientLastName: name,
       ClientTimeZone: timeZone,
@@ -103,18 +104,18 @@ const resources = {
     idField: 'VisitOtherID',
     schema: createRecordSchema({
       ...employeeIdShape,
-      VisitOtherID: identifier(50),
-      ClientIDQualifier: text(20),
-      ClientID: identifier(64),
-      ClientOtherID: identifier(24).optional(),
-      PayerID: text(64),
-      PayerProgram: text(9),
-      ProcedureCode: text(5),
-      Modifier1: text(2).nullish(),
-      Modifier2: text(2).nullish(),
-      Modifier3: text(2).nullish(),
-      Modifier4: text(2).nullish(),
-      GroupCode: text(6).nullish(),
+      VisitOtherID: createIdentifierSchema(50),
+      ClientIDQualifier: createTextSchema(20),
+      ClientID: createIdentifierSchema(64),
+      ClientOtherID: createIdentifierSchema(24).optional(),
+      PayerID: createTextSchema(64),
+      PayerProgram: createTextSchema(9),
+      ProcedureCode: createTextSchema(5),
+      Modifier1: createTextSchema(2).nullish(),
+      Modifier2: createTextSchema(2).nullish(),
+      Modifier3: createTextSchema(2).nullish(),
+      Modifier4: createTextSchema(2).nullish(),
+      GroupCode: createTextSchema(6).nullish(),
       VisitTimeZone: timeZone,
       AdjInDateTime: dateTime.nullish(),
       AdjOutDateTime: dateTime.nullish(),

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 /** Identifies where visits are sent. New codes or credentials don't change it. */
-export const getAccountKey = settings =>
+const getAccountKey = settings =>
   createHash('sha256')
     .update([settings?.kind, settings?.baseUrl, settings?.providerId].join())
     .digest('base64url')

@@ -30,10 +30,13 @@ const isSamePerson = (client, identity) =>
 
 /** The same name and birth date under another Medicaid ID is likely a typo. */
 function refuseLikelyDuplicate(storedClients, identity) {
-  const [namesake] = storedClients.findMatches({ ...identity, medicaidId: '' });
-  if (identity.dob && namesake?.dob === identity.dob) {
+  const [sameNameClient] = storedClients.findMatches({
+    ...identity,
+    medicaidId: '',
+  });
+  if (identity.dob && sameNameClient?.dob === identity.dob) {
     throw new RowError('medicaidId', 'otherMedicaidId', {
-      name: namesake.displayName,
+      name: sameNameClient.displayName,
     });
   }
 }

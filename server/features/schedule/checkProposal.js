@@ -9,7 +9,7 @@ import { addDays } from '../../../rules/time.js';
 import { FieldError } from '../../http/errors.js';
 import { findCaseloadGaps } from './coverage.js';
 import { findDoubleBookings } from './doubleBookings.js';
-import { attachGroups, formGroups } from './groups.js';
+import { attachGroups, buildGroups } from './groups.js';
 import { collectClientIds, loadOccurrences } from './loadOccurrences.js';
 import { reachesDate } from './seriesChanges.js';
 
@@ -103,7 +103,7 @@ export async function checkProposal(context, proposal) {
   const comingYear = calendar.listOccurrences(series, getYearFrom(today));
   const proposed = unionBy(comingYear.filter(isStanding), changed, 'id');
   const neighbors = await loadNeighbors(context, changed);
-  const groups = formGroups([...proposed, ...neighbors]);
+  const groups = buildGroups([...proposed, ...neighbors]);
   const occurrences = attachGroups(proposed, groups);
 
   const latestPeriod = series.periods.at(-1);

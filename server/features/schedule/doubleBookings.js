@@ -1,6 +1,6 @@
 import intersection from 'lodash/intersection.js';
 import { groupByDate, isVisit, listDates } from '../../../rules/occurrences.js';
-import { countSharedMinutes } from './groups.js';
+import { countSharedMinutes } from '../../../rules/time.js';
 
 /** A client's lunch during their visit is part of that visit. */
 const isActivityWithinVisit = (activity, visit) =>

@@ -3,18 +3,12 @@
 import sortBy from 'lodash/sortBy.js';
 import { v5 as createNameId } from 'uuid';
 import { getPlannedMinutes, isVisit } from '../../../rules/occurrences.js';
-import { countMinutes } from '../../../rules/time.js';
+import { countSharedMinutes } from '../../../rules/time.js';
 
 const GROUP_ID_NAMESPACE = '6f1d3c0a-52b7-4e0c-9a55-0c8f4e7b21d3';
 
 export const isGroupVisit = occurrence =>
   isVisit(occurrence) && occurrence.clientIds.length > 1;
-
-export const countSharedMinutes = (first, second) =>
-  countMinutes(
-    first.start > second.start ? first.start : second.start,
-    first.end < second.end ? first.end : second.end,
-  );
 
 const areWorkedTogether = (first, second) =>
   2 * countSharedMinutes(first, second) >=
@@ -25,7 +19,7 @@ const areWorkedTogether = (first, second) =>
  * `{ id, members }`. The id derives from the group's oldest assignment, so it
  * stays the same when another staff member is added.
  */
-export function formGroups(occurrences) {
+export function buildGroups(occurrences) {
   const groupsByOccurrenceId = new Map();
   const visitsByClientDate = new Map();
   const visits = occurrences.filter(isGroupVisit);

@@ -4,7 +4,7 @@ import { MAX_OCCURRENCE_DAYS } from '../../../rules/occurrences.js';
 import { addDays } from '../../../rules/time.js';
 import { createDayRangeFilter } from '../../store/filters.js';
 import { Calendar } from './Calendar.js';
-import { attachGroups, formGroups, isGroupVisit } from './groups.js';
+import { attachGroups, buildGroups, isGroupVisit } from './groups.js';
 
 export const collectClientIds = occurrences => [
   ...new Set(occurrences.flatMap(occurrence => occurrence.clientIds)),
@@ -71,7 +71,7 @@ export async function loadGroups(context, occurrences) {
             serviceId: { in: [...new Set(visits.map(each => each.serviceId))] },
           },
         );
-  return attachGroups(occurrences, formGroups(candidates));
+  return attachGroups(occurrences, buildGroups(candidates));
 }
 
 /** Keeps the clients who pass `isKept(clientId, occurrence)`, and drops emptied occurrences. */

@@ -13,7 +13,7 @@ async function summarizeLockedCycle({ orgStore }, cycle) {
 }
 
 /** The row of the lines that have no payer has a null `id` and `name`. */
-async function nameTotals(repository, nameField, totalsById) {
+async function addNamesToTotals(repository, nameField, totalsById) {
   const records = await repository.findAll({
     where: { id: { in: [...totalsById.keys()].filter(Boolean) } },
     fields: [nameField],
@@ -40,9 +40,9 @@ export async function presentCycle(context, cycle) {
   return {
     ...cycle,
     ...summary,
-    byPayer: await nameTotals(payers, 'name', summary.byPayer),
-    byClient: await nameTotals(clients, 'displayName', summary.byClient),
-    byService: await nameTotals(services, 'name', summary.byService),
+    byPayer: await addNamesToTotals(payers, 'name', summary.byPayer),
+    byClient: await addNamesToTotals(clients, 'displayName', summary.byClient),
+    byService: await addNamesToTotals(services, 'name', summary.byService),
     needsProfile: await isProfileNeeded(context),
     adjustmentCount: await context.orgStore.billingAdjustments.count({
       cycleId: cycle.id,
