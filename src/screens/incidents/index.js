@@ -68,9 +68,9 @@ export default {
         permission: incidentType.reviewPermission,
       },
     ],
-    'home.main': [{ order: 5, component: DeadlinesSection }],
+    'home.main': [{ order: 12, component: DeadlinesSection }],
     'activeShift.section': [
-      { order: 90, permission: 'work-record', component: ReportIncidentButton },
+      { order: 10, permission: 'work-record', component: ReportIncidentButton },
     ],
   },
 };
