@@ -95,6 +95,21 @@ describeOnEachStore('authorizations', server => {
     });
   });
 
+  test.each([
+    [24, 0],
+    [25, 1],
+  ])(
+    'after %i unbilled units in ten days, %i authorizations need attention',
+    async (units, expected) => {
+      await addAuthorization();
+      await workShift(agency, buildTimes(getDate(-2), units * 15));
+      const { items } = await admin.ok.get('/authorizations', {
+        view: 'attention',
+      });
+      expect(items).toHaveLength(expected);
+    },
+  );
+
   test("two authorizations for one service can't share a date", async () => {
     await addAuthorization();
     const { body } = await admin.post(

@@ -6,11 +6,14 @@ import { addDays, MINUTES_PER_DAY } from '../../../rules/time.js';
 const MAX_VISIT_DAYS = MAX_SHIFT_MINUTES / MINUTES_PER_DAY;
 
 /** Adjustments give back the units of a visit that was shortened or voided. */
-async function addBilledUnits({ orgStore }, authorizations) {
+async function addBilledUnits({ orgStore }, authorizations, usageFrom) {
+  const ids = authorizations
+    .filter(({ endDate }) => endDate >= usageFrom)
+    .map(({ id }) => id);
   const sumByAuthorization = async (repository, field) =>
     keyBy(
       await repository.aggregate({
-        where: { authorizationId: { in: authorizations.map(({ id }) => id) } },
+        where: { authorizationId: { in: ids } },
         groupBy: ['authorizationId'],
         sum: [field],
       }),
@@ -49,8 +52,15 @@ const readLinesCountedByDate = ({ orgStore }, { from, to }, clientFilter) =>
     sum: ['minutes', 'units'],
   });
 
-/** Returns the `ledger` and its `setup`, for the clients of `clientFilter`. */
-export async function loadLedger(context, selection, clientFilter = {}) {
+/**
+ * Returns the `ledger` and its `setup`, for the clients of `clientFilter`. An
+ * authorization that ended before `usageFrom` only names a payer: its units aren't summed.
+ */
+export async function loadLedger(
+  context,
+  selection,
+  { clientFilter = {}, usageFrom = addDays(selection.from, -1) } = {},
+) {
   const { orgStore, organization } = context;
   const authorizations = await orgStore.authorizations.findAll({
     where: clientFilter,
@@ -68,7 +78,7 @@ export async function loadLedger(context, selection, clientFilter = {}) {
     timeZone: organization.timezone,
     payers: await orgStore.payers.findAll(),
     serviceTerms: await orgStore.serviceTerms.findAll(),
-    authorizations: await addBilledUnits(context, authorizations),
+    authorizations: await addBilledUnits(context, authorizations, usageFrom),
     billedLines: await readLinesCountedByDate(context, selection, clientFilter),
   };
   return { ledger: createLedger(setup), setup };

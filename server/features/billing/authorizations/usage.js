@@ -33,8 +33,11 @@ export async function loadBilledUnits(context, authorizations) {
   const isLocked = await loadLockedDates(context);
   const openDates = listDates(from, to).filter(date => !isLocked(date));
   const selection = await selectVisits(context, openDates, { from, to });
-  const filter = createClientFilter(authorizations);
-  return { ...(await loadLedger(context, selection, filter)), selection };
+  const options = {
+    clientFilter: createClientFilter(authorizations),
+    usageFrom: min(authorizations.map(each => each.endDate)),
+  };
+  return { ...(await loadLedger(context, selection, options)), selection };
 }
 
 export async function recordUnbilledVisits(
