@@ -61,7 +61,11 @@ export default {
     ],
     'screen.banner': [{ order: 90, permission, component: CitedQuoteBanner }],
     'admin.dashboard': [
-      { order: 90, component: lazy(() => import('./ModelStatusCard')) },
+      {
+        order: 90,
+        permission,
+        component: lazy(() => import('./ModelStatusCard')),
+      },
     ],
   },
 };
