@@ -1,4 +1,4 @@
-import { describeAnswer } from '../../../rules/forms.js';
+import { describeAnswer, isSignerField } from '../../../rules/forms.js';
 import { toLocalDate } from '../../../rules/time.js';
 import { getLocale } from './getLocale.js';
 
@@ -7,11 +7,14 @@ export const formTextFields = ['name', 'language', 'fields', 'values'];
 const isAnswered = ({ key, type }, values) =>
   type !== 'signature' && ![undefined, null, ''].includes(values[key]);
 
-/** Returns a form's answers as lines of "label: answer". */
+/**
+ * Returns the staff's answers as lines of "label: answer". A signer's field holds
+ * only a suggestion here; their own answer is in the signed PDF.
+ */
 export function writeFormText(context, { language, fields, values }) {
   const locale = getLocale(context, language);
   return fields
-    .filter(field => isAnswered(field, values))
+    .filter(field => !isSignerField(field) && isAnswered(field, values))
     .map(
       field =>
         `• ${field.label}: ${describeAnswer(locale, field, values[field.key])}`,
