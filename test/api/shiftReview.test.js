@@ -51,6 +51,11 @@ describeOnEachStore('shift review', server => {
       expect((await dsp.ok.get('/field-data')).shifts).toEqual([]);
     });
 
+    test("doesn't make its occurrence done", async () => {
+      const { occurrences } = await dsp.ok.get('/field-data');
+      expect(occurrences).toMatchObject([{ status: 'upcoming', shifts: [] }]);
+    });
+
     test('leaves its occurrence open to change', async () => {
       const path = `/assignments/${assignment.id}`;
       const { status } = await manager.patch(path, { note: 'Ring twice.' });
