@@ -8,10 +8,17 @@ function injectEndpoint(name, define) {
   return api.injectEndpoints({ endpoints }).endpoints[name];
 }
 
+// Without the request's status, a refetch that changes nothing renders nothing.
+const selectFromResult = ({ currentData, error, hasNextPage }) => ({
+  currentData,
+  error,
+  hasNextPage,
+});
+
 /**
  * Creates `useQuery(argument, { skip, pollingInterval })`, which returns
- * `{ data, error, isFetching, refetch }`. `data` outlives a failed refetch,
- * unless the server has said that the record is gone or not permitted.
+ * `{ data, error, refetch }`. `data` outlives a failed refetch, unless the server
+ * has said that the record is gone or not permitted.
  */
 export function createQueryHook(name, toRequest, options) {
   const endpoint = injectEndpoint(name, build =>
@@ -22,15 +29,14 @@ export function createQueryHook(name, toRequest, options) {
     }),
   );
   return function useQuery(argument, queryOptions) {
-    const { currentData, error, isFetching, refetch } = endpoint.useQuery(
-      argument,
-      queryOptions,
-    );
+    const { currentData, error, refetch } = endpoint.useQuery(argument, {
+      ...queryOptions,
+      selectFromResult,
+    });
     const isWithdrawn = [403, 404].includes(error?.status);
     return {
       data: isWithdrawn ? undefined : currentData,
       error,
-      isFetching,
       refetch,
     };
   };
@@ -56,14 +62,11 @@ export function createPagedQueryHook(name, toRequest, options) {
     }),
   );
   return function usePagedQuery(argument, queryOptions) {
-    const {
-      currentData,
-      error,
-      isFetching,
-      refetch,
-      hasNextPage,
-      fetchNextPage,
-    } = endpoint.useInfiniteQuery(argument, queryOptions);
+    const { currentData, error, refetch, hasNextPage, fetchNextPage } =
+      endpoint.useInfiniteQuery(argument, {
+        ...queryOptions,
+        selectFromResult,
+      });
     const data = useMemo(
       () =>
         currentData && {
@@ -72,8 +75,9 @@ export function createPagedQueryHook(name, toRequest, options) {
         },
       [currentData],
     );
-    const loadMore = () => hasNextPage && !isFetching && fetchNextPage();
-    return { data, error, isFetching, refetch, hasMore: hasNextPage, loadMore };
+    // RTK Query ignores `fetchNextPage` while a request for the list is running.
+    const loadMore = () => hasNextPage && fetchNextPage();
+    return { data, error, refetch, hasMore: hasNextPage, loadMore };
   };
 }
 

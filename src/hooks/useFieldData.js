@@ -32,9 +32,6 @@ function overlayFieldData(fieldData, outbox) {
 // Many components read the field data at once, and they share one result.
 const getOverlaidFieldData = weakMapMemoize(overlayFieldData);
 
-// Without `isFetching`, a refetch that changes nothing renders nothing.
-const selectFromResult = ({ currentData, error }) => ({ currentData, error });
-
 /**
  * The query for what the user needs in the field, which works offline: their
  * `occurrences`, `clients`, `services`, `sites`, and their recent `shifts` and
@@ -43,7 +40,6 @@ const selectFromResult = ({ currentData, error }) => ({ currentData, error });
 export function useFieldData() {
   const query = useFieldDataQuery(undefined, {
     refetchOnMountOrArgChange: false,
-    selectFromResult,
   });
   const outbox = useOutboxItems();
   const data = query.data && getOverlaidFieldData(query.data, outbox);

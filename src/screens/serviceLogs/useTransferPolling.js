@@ -13,9 +13,9 @@ const isInTransfer = log =>
 /**
  * Reads `query` again while any of `logs` is being transferred. A real transfer
  * takes minutes, so the waits grow until a status changes. Nothing is asked while
- * the screen is hidden, the app is offline, or a read is still under way.
+ * the screen is hidden or the app is offline. `refetch` joins a read that is running.
  */
-export function useTransferPolling(logs, { refetch, isFetching }) {
+export function useTransferPolling(logs, { refetch }) {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [intervalMs, setIntervalMs] = useState(FIRST_INTERVAL_MS);
@@ -29,6 +29,6 @@ export function useTransferPolling(logs, { refetch, isFetching }) {
     setIntervalMs(previous => Math.min(previous * BACKOFF_FACTOR, MINUTE_MS));
     refetch();
   }, [refetch]);
-  const shouldPoll = statusSignature && isFocused && isOnline && !isFetching;
+  const shouldPoll = statusSignature && isFocused && isOnline;
   usePolling(poll, shouldPoll ? intervalMs : null);
 }
