@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -28,24 +26,20 @@ const App = ({ device, serverUrl, allowsPlainHttp }) => {
     <ServicesContext.Provider value={services}>
       <StoreProvider store={services.store}>
         <I18nextProvider i18n={services.i18n}>
-          <GestureHandlerRootView style={styles.root}>
-            <SafeAreaProvider>
-              <PaperProvider theme={paperTheme}>
-                <ActivityMonitor>
-                  <ConfirmationHost>
-                    <RootNavigation />
-                  </ConfirmationHost>
-                </ActivityMonitor>
-                <ToastStack />
-              </PaperProvider>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
+          <SafeAreaProvider>
+            <PaperProvider theme={paperTheme}>
+              <ActivityMonitor>
+                <ConfirmationHost>
+                  <RootNavigation />
+                </ConfirmationHost>
+              </ActivityMonitor>
+              <ToastStack />
+            </PaperProvider>
+          </SafeAreaProvider>
         </I18nextProvider>
       </StoreProvider>
     </ServicesContext.Provider>
   );
 };
-
-const styles = StyleSheet.create({ root: { flex: 1 } });
 
 export default App;
