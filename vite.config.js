@@ -42,6 +42,19 @@ const serviceWorkerOptions = {
   },
 };
 
+// The browser parses these in parallel, and keeps the unchanged ones across releases.
+// A chunk also takes the imports of its modules that no earlier chunk has taken, so
+// the signing page needs only the first two.
+const startupChunks = Object.entries({
+  react: /node_modules[\\/](react|react-dom)[\\/]/,
+  signing: /web[\\/]sign[\\/][A-Z]\w+\.jsx$/,
+  moment: /node_modules[\\/]moment/,
+  'react-native-web': /node_modules[\\/]react-native-web[\\/]/,
+  icons: /node_modules[\\/]@react-native-vector-icons/,
+  libraries: /node_modules/,
+  app: /[\\/]App\.jsx$/,
+}).map(([name, test]) => ({ name, test, tags: ['$initial'] }));
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
   base: '/app/',
@@ -66,6 +79,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       input: pagePaths,
       checks: { moduleLevelDirective: false },
+      output: { codeSplitting: { groups: startupChunks } },
     },
   },
 }));
