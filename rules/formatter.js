@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 
 const DATE_ONLY_LENGTH = 'YYYY-MM-DD'.length;
 
@@ -20,8 +21,8 @@ function createFormatter(language, timeZone) {
       );
   };
   const createNumberWriter = options => {
-    const numberFormat = new Intl.NumberFormat(locale, options);
-    return value => numberFormat.format(value);
+    const getFormat = once(() => new Intl.NumberFormat(locale, options));
+    return value => getFormat().format(value);
   };
 
   const day = { month: 'short', day: 'numeric' };
