@@ -1,8 +1,4 @@
-import {
-  createMutationHook,
-  createPagedQueryHook,
-  createQueryHook,
-} from './createHooks';
+import { createPagedQueryHook, createQueryHook } from './createHooks';
 
 const TIMELINE_PAGE_SIZE = 8;
 
@@ -23,16 +19,4 @@ export const useTrendsQuery = createQueryHook(
   'clientTrends',
   ({ clientId, ...params }) => ({ url: `/clients/${clientId}/trends`, params }),
   { isSaved: true },
-);
-
-// An item is a goal, a behavior or a deadline rule, under its `path`.
-
-export const useCreateItem = createMutationHook(
-  'createItem',
-  ({ path, ...data }) => ({ method: 'POST', url: path, data }),
-);
-
-export const useUpdateItem = createMutationHook(
-  'updateItem',
-  ({ path, id, ...data }) => ({ method: 'PATCH', url: `${path}/${id}`, data }),
 );

@@ -1,8 +1,4 @@
-import {
-  createMutationHook,
-  createPagedQueryHook,
-  createQueryHook,
-} from './createHooks';
+import { createPagedQueryHook, createQueryHook } from './createHooks';
 
 export const useDocumentPages = createPagedQueryHook(
   'documents',
@@ -15,9 +11,4 @@ export const useDocumentPages = createPagedQueryHook(
 export const useDocumentQuery = createQueryHook(
   'document',
   ({ id, ...params }) => ({ url: `/documents/${id}`, params }),
-);
-
-export const useUpdateDocument = createMutationHook(
-  'updateDocument',
-  ({ id, ...data }) => ({ method: 'PATCH', url: `/documents/${id}`, data }),
 );

@@ -1,14 +1,5 @@
-import {
-  createMutationHook,
-  createPagedQueryHook,
-  createQueryHook,
-} from './createHooks';
-
-const createListHook = (name, url) =>
-  createPagedQueryHook(name, params => ({ url, params }));
-
-const createRecordHook = (name, path) =>
-  createQueryHook(name, id => ({ url: `${path}/${id}` }));
+import { createMutationHook } from './createHooks';
+import { createListHook, createRecordHook } from './createRestHooks';
 
 export const useTemplatePages = createListHook(
   'formTemplates',

@@ -1,6 +1,4 @@
-import { contentLanguages, languageNames } from '../../../rules/languages';
+import { contentLanguages } from '../../../rules/languages';
+import { toLanguageOptions } from '../../components/fields/options';
 
-export const languageOptions = contentLanguages.map(value => ({
-  value,
-  label: languageNames[value],
-}));
+export const languageOptions = toLanguageOptions(contentLanguages);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Tabs from '../../components/common/Tabs';
+import { toOptions } from '../../components/fields/options';
 import { usePermission } from '../../hooks/useProfile';
 import FormList from './filling/FormList';
 import TemplateList from './templates/TemplateList';
@@ -27,10 +28,7 @@ const FormsScreen = ({ tab, status }) => {
       status={status}
       toolbar={
         <Tabs
-          options={tabs.map(value => ({
-            value,
-            label: t(`forms.tabs.${value}`),
-          }))}
+          options={toOptions(t, 'forms.tabs', tabs)}
           value={shownTab}
           onChange={value =>
             navigation.setParams({ tab: value, status: undefined })

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { newServiceSchema } from '../../../../rules/schemas/organization';
 import FactList from '../../../components/common/FactList';
+import CodeField from '../../../components/fields/CodeField';
 import SwitchField from '../../../components/fields/SwitchField';
 import LabelledField from '../components/LabelledField';
 import CatalogSheet from './CatalogSheet';
@@ -20,8 +21,7 @@ const ServiceSheet = ({ record, onClose }) => {
           form={form}
           name="code"
           hint={t('admin.hints.code')}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          as={CodeField}
         />
       )}
       <LabelledField

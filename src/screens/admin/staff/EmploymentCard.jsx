@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
+import CodeField from '../../../components/fields/CodeField';
 import DateField from '../../../components/fields/DateField';
 import LabelledField from '../components/LabelledField';
 import ApproverField from './ApproverField';
@@ -14,18 +15,8 @@ const EmploymentCard = ({ form }) => {
     >
       <LabelledField form={form} name="dob" as={DateField} isClearable />
       <Columns minWidth={180}>
-        <LabelledField
-          form={form}
-          name="stateWorkerId"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <LabelledField
-          form={form}
-          name="payrollId"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <LabelledField form={form} name="stateWorkerId" as={CodeField} />
+        <LabelledField form={form} name="payrollId" as={CodeField} />
       </Columns>
       <LabelledField form={form} name="approverId" as={ApproverField} />
     </Card>

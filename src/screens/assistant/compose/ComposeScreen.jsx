@@ -1,7 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v7 as createId } from 'uuid';
 import { composeFormSchema } from '../../../../rules/schemas/assistant';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
@@ -13,6 +11,7 @@ import RecordPicker from '../../../components/fields/RecordPicker';
 import { useStartRecord } from '../../../components/records/client/useStartRecord';
 import { useClient } from '../../../hooks/useClient';
 import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useDraftId } from '../../../hooks/useDraftId';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import AssistantAction from '../components/AssistantAction';
 import { useAssistantRequest, useLacksModel } from '../useAssistantRequest';
@@ -30,8 +29,7 @@ const ComposeScreen = ({ navigation, route }) => {
   const isOnline = useIsOnline();
   const lacksModel = useLacksModel();
   const request = useAssistantRequest('/ai/draft');
-  // With one id for every try, a lost reply can't leave two drafts.
-  const [id] = useState(() => createId());
+  const getDraftId = useDraftId();
   const displayName = useClient(clientId).data?.displayName;
   const form = useDraftForm({
     draftKey: ['compose', initialType, clientId].join(':'),
@@ -48,7 +46,9 @@ const ComposeScreen = ({ navigation, route }) => {
 
   const generateDraft = form.createSubmitHandler(
     async ({ client, ...values }) => {
-      await request.send({ ...values, id, clientId: client.id });
+      const body = { ...values, clientId: client.id };
+      const id = getDraftId(body);
+      await request.send({ ...body, id });
       navigation.replace(recordType.screens.detail, { id });
     },
   );

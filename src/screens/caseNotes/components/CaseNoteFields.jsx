@@ -4,6 +4,7 @@ import Columns from '../../../components/common/Columns';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
 import FormField from '../../../components/fields/FormField';
+import { toOptions } from '../../../components/fields/options';
 import { languageOptions } from '../../assistant/languageOptions';
 import SelectField from '../../../components/fields/SelectField';
 
@@ -17,10 +18,7 @@ const CaseNoteFields = ({ form, isNew, textTool }) => {
           name="type"
           as={ChoiceField}
           label={t('caseNotes.type')}
-          options={caseNoteTypes.map(value => ({
-            value,
-            label: t(`caseNoteTypes.${value}`),
-          }))}
+          options={toOptions(t, 'caseNoteTypes', caseNoteTypes)}
         />
       )}
       <Columns minWidth={150} gap="sm">

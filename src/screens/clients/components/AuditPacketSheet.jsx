@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Sheet from '../../../components/common/Sheet';
+import PeriodPicker from '../../../components/fields/PeriodPicker';
 import { useDownload } from '../../../hooks/useDownload';
-import { usePeriodChoice } from '../usePeriodChoice';
-import PeriodPicker from './PeriodPicker';
+import { usePeriodChoice } from '../../../hooks/usePeriodChoice';
 
 const presetNames = ['previousQuarter', 'thisQuarter', 'year'];
 

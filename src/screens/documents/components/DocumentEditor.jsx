@@ -1,7 +1,5 @@
-import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 import { documentPatchSchema } from '../../../../rules/schemas/documents';
-import { useUpdateDocument } from '../../../api/documentsApi';
 import { useRecordAction } from '../../../api/recordsApi';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -11,32 +9,28 @@ import FormField from '../../../components/fields/FormField';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
-import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useNotifier } from '../../../hooks/useNotifier';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import DocumentFactsCard from './DocumentFactsCard';
 
-const editableFields = ['fileName', 'documentDate', 'restricted', 'replaced'];
+const emptyValues = {
+  fileName: '',
+  documentDate: null,
+  restricted: false,
+  replaced: false,
+};
 
 const DocumentEditor = ({ document }) => {
   const { id } = document;
   const { t } = useTranslation();
-  const { notifySuccess } = useNotifier();
   const closeScreen = useCloseScreen();
   const askConfirmation = useConfirmation();
-  const saveEdit = useConflictPrompt();
-  const updateDocument = useUpdateDocument();
   const sendAction = useRecordAction();
-  const form = useDraftForm({
-    draftKey: `document:${id}`,
+  const { form, save } = useRecordForm({
+    path: '/documents',
+    record: document,
     schema: documentPatchSchema,
-    defaultValues: pick(document, editableFields),
-  });
-
-  const saveChanges = form.createSubmitHandler(async (values, edit) => {
-    await saveEdit(body => updateDocument({ id, ...body }), edit);
-    notifySuccess(t('common.saved'));
-    closeScreen();
+    emptyValues,
+    onSaved: closeScreen,
   });
 
   const confirmVoid = () =>
@@ -53,7 +47,7 @@ const DocumentEditor = ({ document }) => {
   return (
     <Screen
       title={t('documents.details')}
-      footer={<Button label={t('common.save')} onPress={saveChanges} />}
+      footer={<Button label={t('common.save')} onPress={save} />}
     >
       <Card>
         <FormField form={form} name="fileName" label={t('documents.name')} />

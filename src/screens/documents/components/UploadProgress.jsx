@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
+import ProgressBar from '../../../components/common/ProgressBar';
 import Row from '../../../components/common/Row';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { palette, radii } from '../../../styles/theme';
 
 const UploadProgress = ({ upload: { fileName, progress, cancel } }) => {
   const { t } = useTranslation();
@@ -18,13 +16,7 @@ const UploadProgress = ({ upload: { fileName, progress, cancel } }) => {
 
   return (
     <Card title={fileName} icon="file-upload-outline">
-      <View style={styles.track}>
-        <ProgressBar
-          aria-label={statusText}
-          progress={progress}
-          style={styles.track}
-        />
-      </View>
+      <ProgressBar label={statusText} progress={progress} />
       <Row isSpread>
         <AppText variant="caption" isNumeric>
           {statusText}
@@ -34,13 +26,5 @@ const UploadProgress = ({ upload: { fileName, progress, cancel } }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  track: {
-    height: 8,
-    borderRadius: radii.pill,
-    backgroundColor: palette.brandTint,
-  },
-});
 
 export default UploadProgress;

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v7 as createId } from 'uuid';
 import { newFormSchema } from '../../../../rules/schemas/forms';
 import { useTemplateQuery } from '../../../api/formsApi';
 import { useCreateResource } from '../../../api/resourceApi';
@@ -10,6 +8,7 @@ import Screen from '../../../components/common/Screen';
 import FormField from '../../../components/fields/FormField';
 import { clientSource } from '../../../components/fields/pickerSources';
 import { useClient } from '../../../hooks/useClient';
+import { useDraftId } from '../../../hooks/useDraftId';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import RecordIdPicker from '../components/RecordIdPicker';
 import { createTemplateSource } from '../pickerSources';
@@ -19,14 +18,15 @@ const NewFormScreen = ({ clientId, templateId }) => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const createResource = useCreateResource();
-  const [id] = useState(() => createId());
+  const getDraftId = useDraftId();
   const form = useValidatedForm({
     schema: newFormSchema,
-    defaultValues: { id, clientId, templateId },
+    defaultValues: { clientId, templateId },
   });
 
-  const startForm = form.createSubmitHandler(async data => {
-    await createResource({ url: formType.path, data });
+  const startForm = form.createSubmitHandler(async values => {
+    const id = getDraftId(values);
+    await createResource({ url: formType.path, data: { ...values, id } });
     navigation.replace('Form', { id });
   });
 

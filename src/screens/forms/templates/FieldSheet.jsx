@@ -3,10 +3,10 @@ import { fillers, prefillSources } from '../../../../rules/forms';
 import { fieldSchema } from '../../../../rules/schemas/forms';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import FormField from '../../../components/fields/FormField';
+import { toOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { toOptions } from '../../admin/components/options';
 import ItemSheet from '../components/ItemSheet';
 
 const FieldSheet = ({ item: field, ...sheetProps }) => {

@@ -8,8 +8,8 @@ import IconButton from '../../../components/common/IconButton';
 import QueryScreen from '../../../components/common/QueryScreen';
 import Screen from '../../../components/common/Screen';
 import ChoiceField from '../../../components/fields/ChoiceField';
+import { toLanguageOptions } from '../../../components/fields/options';
 import { usePermission } from '../../../hooks/useProfile';
-import { toLanguageOptions } from '../../admin/components/options';
 import TemplatePreview from './TemplatePreview';
 import TranslationsCard from './TranslationsCard';
 

@@ -6,8 +6,8 @@ import Card from '../../../components/common/Card';
 import ListRow from '../../../components/common/ListRow';
 import Row from '../../../components/common/Row';
 import StatusPill from '../../../components/common/StatusPill';
+import { toLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
-import { toLanguageOptions } from '../../admin/components/options';
 
 const appearances = {
   original: { icon: 'star-outline', tone: 'brand' },

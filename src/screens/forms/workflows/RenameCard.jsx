@@ -4,15 +4,15 @@ import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import Card from '../../../components/common/Card';
 import FormField from '../../../components/fields/FormField';
-import { useItemForm } from '../../../components/records/useItemForm';
 import { useAction } from '../../../hooks/useAction';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import { workflowType } from '../recordTypes';
 
 const RenameCard = ({ workflow, onClose }) => {
   const { t } = useTranslation();
-  const { form, save } = useItemForm({
+  const { form, save } = useRecordForm({
     path: workflowType.path,
-    item: workflow,
+    record: workflow,
     schema: workflowPatchSchema,
     emptyValues: { name: '' },
     onSaved: onClose,

@@ -1,8 +1,8 @@
 import { useTrendsQuery } from '../../../api/clientRecordApi';
 import Columns from '../../../components/common/Columns';
 import QueryState from '../../../components/common/QueryState';
-import PeriodPicker from '../../clients/components/PeriodPicker';
-import { usePeriodChoice } from '../../clients/usePeriodChoice';
+import PeriodPicker from '../../../components/fields/PeriodPicker';
+import { usePeriodChoice } from '../../../hooks/usePeriodChoice';
 import BehaviorTrendCard from './BehaviorTrendCard';
 import GoalTrendCard from './GoalTrendCard';
 import IncidentTrendCard from './IncidentTrendCard';

@@ -8,6 +8,7 @@ import ButtonRow from '../../../components/common/ButtonRow';
 import Sheet from '../../../components/common/Sheet';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import FormField from '../../../components/fields/FormField';
+import { toOptions } from '../../../components/fields/options';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import RegionPicker from './RegionPicker';
 
@@ -24,17 +25,12 @@ const InjurySheet = ({ injuries, onAdd, onClose }) => {
     onAdd(injury);
     onClose();
   });
-  const toOptions = (values, group) =>
-    values.map(value => ({
-      value,
-      label: t(`incidentTerms.${group}.${value}`),
-    }));
 
   if (!region) {
     return (
       <Sheet title={t('incidents.injuryPlace')} onClose={onClose}>
         <ChoiceField
-          options={toOptions(bodySides, 'sides')}
+          options={toOptions(t, 'incidentTerms.sides', bodySides)}
           value={side}
           onChange={value => form.setValue('side', value)}
         />
@@ -62,7 +58,7 @@ const InjurySheet = ({ injuries, onAdd, onClose }) => {
         name="kind"
         as={ChoiceField}
         label={t('incidents.injuryKind')}
-        options={toOptions(injuryKinds, 'injuryKinds')}
+        options={toOptions(t, 'incidentTerms.injuryKinds', injuryKinds)}
       />
       <FormField form={form} name="note" label={t('incidents.injuryNote')} />
     </Sheet>

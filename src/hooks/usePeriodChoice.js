@@ -4,10 +4,10 @@ import {
   getPreviousQuarter,
   getQuarterToDate,
   getRecentPeriod,
-} from '../../../rules/periods';
-import { createDateRangeSchema } from '../../../rules/schemas/common';
-import { validateInput } from '../../../rules/validation';
-import { useToday } from '../../hooks/useNow';
+} from '../../rules/periods';
+import { createDateRangeSchema } from '../../rules/schemas/common';
+import { validateInput } from '../../rules/validation';
+import { useToday } from './useNow';
 
 const periodSchema = createDateRangeSchema();
 

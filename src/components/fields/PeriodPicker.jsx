@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/common/AppText';
-import Row from '../../../components/common/Row';
-import Stack from '../../../components/common/Stack';
-import DateRangeField from '../../../components/fields/DateRangeField';
-import { toOptions } from '../../../components/fields/options';
-import SelectField from '../../../components/fields/SelectField';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/useFormatter';
+import AppText from '../common/AppText';
+import Row from '../common/Row';
+import Stack from '../common/Stack';
+import DateRangeField from './DateRangeField';
+import { toOptions } from './options';
+import SelectField from './SelectField';
 
 /** `choice` comes from `usePeriodChoice`. */
 const PeriodPicker = ({ choice }) => {
