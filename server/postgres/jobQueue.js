@@ -54,7 +54,7 @@ export function createJobQueue(
   let workerLoops = [];
   let isStopping = false;
 
-  function wakeWorkers(name) {
+  function notifyWorkers(name) {
     sleepControllersByQueue.get(name)?.abort();
     sleepControllersByQueue.set(name, new AbortController());
   }
@@ -111,7 +111,7 @@ export function createJobQueue(
       if (!jobId) {
         throw new Error(`Queue ${name} does not exist`);
       }
-      transaction.commitCallbacks.push(() => wakeWorkers(name));
+      transaction.commitCallbacks.push(() => notifyWorkers(name));
     },
 
     /** Resolves once the running jobs have ended. */

@@ -9,7 +9,7 @@ export const noRecords = () => [];
 export const createPermissionScope = requirement => actor =>
   hasPermission(actor, requirement) ? EVERY_ROW : [];
 
-export const staffWideRecords = createPermissionScope(ANY_STAFF);
+export const getStaffWideScope = createPermissionScope(ANY_STAFF);
 
 export const canReadClient = (actor, clientId) =>
   actor.role === 'admin' || actor.clientIds.includes(clientId);
@@ -23,7 +23,7 @@ export const createNotExcludedFilter = actor => ({
 export const createCaseloadFilter = (actor, field = 'clientId') =>
   actor.role === 'admin' ? {} : { [field]: { in: actor.clientIds } };
 
-export const caseloadRecords = actor => [createCaseloadFilter(actor)];
+export const getCaseloadScope = actor => [createCaseloadFilter(actor)];
 
 /** Like `createCaseloadFilter`, for large tables with an index per client. */
 export const createPartitionedCaseloadFilter = actor =>

@@ -175,13 +175,13 @@ describeOnEachStore('forms', server => {
     });
 
     test('cannot be about a client off the caseload', async () => {
-      const [stranger, template] = [
+      const [unassignedClient, template] = [
         await addClient(admin, []),
         await addTemplate(),
       ];
       const reply = await dsp.post('/forms', {
         templateId: template.id,
-        clientId: stranger.id,
+        clientId: unassignedClient.id,
       });
       expect(reply.status).toBe(404);
     });

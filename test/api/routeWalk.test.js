@@ -3,7 +3,7 @@
 import { seedDemoAgency } from '../../dev/demo/seedDemoAgency.js';
 import { PUBLIC } from '../../rules/permissions.js';
 import { addDays } from '../../rules/time.js';
-import { staffWideRecords } from '../../server/store/scopes.js';
+import { getStaffWideScope } from '../../server/store/scopes.js';
 import { addMember, foundOrganization } from '../support/accounts.js';
 import { createApiClient } from '../support/apiClient.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
@@ -68,7 +68,7 @@ describeOnEachStore('every route', server => {
 
   const isStaffWide = route =>
     server.runtime.tables.find(table => table.name === route.idTable).scope ===
-    staffWideRecords;
+    getStaffWideScope;
 
   const namesNoClient = ({ status, body }) => {
     const text = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);

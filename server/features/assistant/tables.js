@@ -6,7 +6,7 @@ import {
 } from '../../store/defineTable.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
 
-const ownRecords = actor => [
+const getOwnScope = actor => [
   { staffId: actor.id, ...createCaseloadFilter(actor) },
 ];
 
@@ -32,7 +32,7 @@ const aiQueriesTable = defineTable({
     /** `{ documentId, reason }` for each document that wasn't fully searched. */
     unreadDocuments: required('json'),
   },
-  scope: ownRecords,
+  scope: getOwnScope,
 });
 
 /** The latest generation of a draft. */
@@ -44,7 +44,7 @@ const aiGenerationsTable = defineTable({
     prompt: encrypted(required('text')),
   },
   uniqueKeys: [{ name: 'ai_generations_record', fields: ['recordId'] }],
-  scope: ownRecords,
+  scope: getOwnScope,
 });
 
 export const assistantTables = [aiQueriesTable, aiGenerationsTable];

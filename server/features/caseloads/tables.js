@@ -6,7 +6,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { caseloadRecords } from '../../store/scopes.js';
+import { getCaseloadScope } from '../../store/scopes.js';
 
 export const caseloadsTable = defineTable({
   name: 'caseloads',
@@ -23,5 +23,5 @@ export const caseloadsTable = defineTable({
     staffRole: joined('staffId', 'staff', 'role'),
     staffActive: joined('staffId', 'staff', 'active'),
   },
-  scope: caseloadRecords,
+  scope: getCaseloadScope,
 });

@@ -2,7 +2,7 @@
 import { createAuditExclusionFilter } from '../audit/entries.js';
 
 /** These hold credentials and delivery state, not the organization's records. */
-export const internalTables = [
+const internalTables = [
   'aggregatorAccounts',
   'aggregatorPeople',
   'linkTokens',

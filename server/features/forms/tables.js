@@ -9,7 +9,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { createReviewedScope, staffWideRecords } from '../../store/scopes.js';
+import { createReviewedScope, getStaffWideScope } from '../../store/scopes.js';
 import { reviewColumns } from '../review/columns.js';
 
 /** The review columns of a record that is drafted and voided, but not approved. */
@@ -35,7 +35,7 @@ const wordingColumns = {
 export const formTemplatesTable = defineTable({
   name: 'formTemplates',
   columns: { ...wordingColumns, active: optional('boolean', true) },
-  scope: staffWideRecords,
+  scope: getStaffWideScope,
 });
 
 /** A form has its own copy of the wording. `submittedAt` is when it was completed. */

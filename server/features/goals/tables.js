@@ -4,7 +4,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { caseloadRecords, createCaseloadFilter } from '../../store/scopes.js';
+import { getCaseloadScope, createCaseloadFilter } from '../../store/scopes.js';
 
 const planItemColumns = {
   clientId: required('uuid'),
@@ -20,13 +20,13 @@ const goalsTable = defineTable({
     measure: required('text'),
     target: required('integer'),
   },
-  scope: caseloadRecords,
+  scope: getCaseloadScope,
 });
 
 const behaviorsTable = defineTable({
   name: 'behaviors',
   columns: { ...planItemColumns, name: encrypted(required('text')) },
-  scope: caseloadRecords,
+  scope: getCaseloadScope,
 });
 
 /** One goal, behavior or mood entry. */

@@ -10,7 +10,7 @@ import {
 import {
   createNotExcludedFilter,
   createReviewedScope,
-  staffWideRecords,
+  getStaffWideScope,
 } from '../../store/scopes.js';
 import { reviewColumns, reviewJoins } from '../review/columns.js';
 
@@ -86,7 +86,7 @@ const deadlineRulesTable = defineTable({
     hours: optional('integer'),
     nextWorkdayTime: optional('text'),
   },
-  scope: staffWideRecords,
+  scope: getStaffWideScope,
 });
 
 export const incidentTables = [incidentsTable, deadlineRulesTable];

@@ -4,7 +4,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { staffWideRecords } from '../../store/scopes.js';
+import { getStaffWideScope } from '../../store/scopes.js';
 
 const organizationsTable = defineTable({
   name: 'organizations',
@@ -19,7 +19,7 @@ const organizationsTable = defineTable({
     signInCodeRequired: optional('boolean', false),
     rolePermissions: optional('json', {}),
   },
-  scope: staffWideRecords,
+  scope: getStaffWideScope,
 });
 
 const servicesTable = defineTable({
@@ -32,7 +32,7 @@ const servicesTable = defineTable({
     active: optional('boolean', true),
   },
   uniqueKeys: [{ name: 'services_code', fields: ['code'] }],
-  scope: staffWideRecords,
+  scope: getStaffWideScope,
 });
 
 const sitesTable = defineTable({
@@ -43,7 +43,7 @@ const sitesTable = defineTable({
     address: required('json'),
     active: optional('boolean', true),
   },
-  scope: staffWideRecords,
+  scope: getStaffWideScope,
 });
 
 export const organizationTables = [

@@ -6,7 +6,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { staffWideRecords } from '../../store/scopes.js';
+import { getStaffWideScope } from '../../store/scopes.js';
 
 export const staffTable = defineTable({
   name: 'staff',
@@ -34,5 +34,5 @@ export const staffTable = defineTable({
   uniqueKeys: [
     { name: 'staff_email', fields: ['email'], errorCode: 'email_taken' },
   ],
-  scope: staffWideRecords,
+  scope: getStaffWideScope,
 });

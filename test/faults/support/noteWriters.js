@@ -40,7 +40,7 @@ export async function writeNotesDuringFaults(agency, faultCount, causeFault) {
     return waitUntil(() => noteIds.length >= expectedCount);
   }
 
-  async function causeFaults() {
+  async function injectFaults() {
     await waitForMoreNotes();
     for (let index = 0; index < faultCount; index += 1) {
       await causeFault();
@@ -50,7 +50,7 @@ export async function writeNotesDuringFaults(agency, faultCount, causeFault) {
 
   await Promise.all([
     ...times(WRITER_COUNT, writeNotes),
-    causeFaults().finally(() => {
+    injectFaults().finally(() => {
       isWriting = false;
     }),
   ]);

@@ -14,7 +14,7 @@ function isExactQuote({ documentId, page, quote }, sources) {
 }
 
 /** Returns `[measure, isMet]` for each measure that applies to the case. */
-function judgeReply(
+function scoreReply(
   { group, sources, expected },
   { kind, citations, passages },
 ) {
@@ -73,7 +73,7 @@ export async function scoreCases(cases, runTask) {
   const scores = new Map();
   for (const testCase of cases) {
     const reply = await askCase(testCase, { runTask, language });
-    const outcomes = judgeReply(testCase, reply);
+    const outcomes = scoreReply(testCase, reply);
     if (runTask) {
       outcomes.push(['Usable replies from the model', reply.kind !== 'failed']);
     }

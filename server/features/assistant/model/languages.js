@@ -37,7 +37,7 @@ const englishNames = new Intl.DisplayNames('en', { type: 'language' });
 
 export const getEnglishName = language => englishNames.of(language);
 
-function voteByFunctionWords(text) {
+function detectByFunctionWords(text) {
   const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
   const counts = mapValues(
     functionWordsByLanguage,
@@ -60,7 +60,7 @@ function listLikelyLanguages(text) {
     return scriptLanguages;
   }
   if (letterCount < MIN_FRANC_LETTER_COUNT) {
-    return voteByFunctionWords(text);
+    return detectByFunctionWords(text);
   }
   return francAll(text, { only: Object.keys(languagesByFrancCode) })
     .filter(([, score]) => score >= MIN_FRANC_SCORE)

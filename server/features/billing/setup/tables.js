@@ -15,7 +15,7 @@ import {
   required,
 } from '../../../store/defineTable.js';
 import {
-  caseloadRecords,
+  getCaseloadScope,
   createPermissionScope,
 } from '../../../store/scopes.js';
 import { joinedServiceFields } from '../../organization/services.js';
@@ -78,7 +78,7 @@ function getAuthorizationScope(actor) {
     return [{}];
   }
   return hasPermission(actor, authorizationReadPermissions)
-    ? caseloadRecords(actor)
+    ? getCaseloadScope(actor)
     : [];
 }
 
