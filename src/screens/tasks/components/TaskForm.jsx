@@ -1,15 +1,9 @@
 import mapValues from 'lodash/mapValues';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createId } from 'uuid';
 import * as z from 'zod';
 import { newTaskSchema } from '../../../../rules/schemas/tasks';
 import { canDeleteTask } from '../../../../rules/tasks';
-import {
-  useCreateTask,
-  useDeleteTask,
-  useUpdateTask,
-} from '../../../api/tasksApi';
+import { useDeleteResource, useUpdateResource } from '../../../api/resourceApi';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -27,6 +21,7 @@ import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNewRecord } from '../../../hooks/useNewRecord';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useProfile } from '../../../hooks/useProfile';
 import { joinLines, joinText } from '../../../utils/joinText';
@@ -71,11 +66,11 @@ const TaskForm = ({ task, onReload }) => {
   const saveEdit = useConflictPrompt(async () =>
     describeTask(format, (await onReload()).data),
   );
-  const createTask = useCreateTask();
-  const updateTask = useUpdateTask();
-  const deleteTask = useDeleteTask();
-  const [newId] = useState(() => createId());
+  const { createRecord } = useNewRecord('/tasks');
+  const updateResource = useUpdateResource();
+  const deleteResource = useDeleteResource();
   const { id, incidentId } = task;
+  const url = `/tasks/${id}`;
   const form = useDraftForm({
     draftKey: `task:${id ?? incidentId ?? 'new'}`,
     schema: formSchema,
@@ -84,11 +79,11 @@ const TaskForm = ({ task, onReload }) => {
 
   const save = form.createSubmitHandler(async (values, { changes, base }) => {
     await (id
-      ? saveEdit(patch => updateTask({ id, ...patch }), {
+      ? saveEdit(data => updateResource({ url, data }), {
           changes,
           base: toRequestValues(base),
         })
-      : createTask({ ...values, id: newId, incidentId }));
+      : createRecord({ ...values, incidentId }));
     notifySuccess(t('common.saved'));
     closeScreen();
   });
@@ -100,7 +95,7 @@ const TaskForm = ({ task, onReload }) => {
       confirmLabel: t('common.delete'),
       isDestructive: true,
       async onConfirm() {
-        await deleteTask(id);
+        await deleteResource(url);
         form.discardDraft();
         notifySuccess(t('tasks.deleted'));
         closeScreen();
