@@ -3,15 +3,10 @@ import {
   createPagedQueryHook,
   createQueryHook,
 } from './createHooks';
+import { createListHook, createRecordHook } from './createRestHooks';
 
 // Reading, locking or exporting a cycle goes through every one of its visits.
 const CYCLE_TIMEOUT_MS = 5 * 60 * 1000;
-
-const createListHook = (name, url) =>
-  createPagedQueryHook(name, params => ({ url, params }));
-
-const createRecordHook = (name, path) =>
-  createQueryHook(name, id => ({ url: `${path}/${id}` }));
 
 export const useCyclePages = createListHook('billingCycles', '/billing-cycles');
 

@@ -1,7 +1,8 @@
 import { countExceptions } from './exceptions.js';
 import { evvListeners } from './listeners.js';
 import { evvRoutes } from './routes.js';
-import { countWaitingVisits, settingsRoutes } from './settingsRoutes.js';
+import { countWaitingVisits } from './settings.js';
+import { settingsRoutes } from './settingsRoutes.js';
 import { evvTables } from './tables.js';
 import { transferJob } from './transferJob.js';
 

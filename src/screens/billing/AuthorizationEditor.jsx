@@ -17,11 +17,11 @@ import FormField from '../../components/fields/FormField';
 import NumberField from '../../components/fields/NumberField';
 import { serviceSource } from '../../components/fields/pickerSources';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import IdPicker from './components/IdPicker';
+import NamedIdField from './components/NamedIdField';
 import UsageBar from './components/UsageBar';
 import { billingClientSource, payerSource } from './pickerSources';
 
-const blankValues = {
+const emptyValues = {
   clientId: null,
   clientName: '',
   serviceId: null,
@@ -58,13 +58,13 @@ const AuthorizationEditor = ({ record, clientId, shiftId }) => {
     draftKey: `authorization:${record?.id ?? clientId ?? shiftId ?? 'new'}`,
     schema: authorizationSchema,
     defaultValues: {
-      ...blankValues,
+      ...emptyValues,
       ...(payers?.length === 1 && {
         payerId: payers[0].id,
         payerName: payers[0].name,
       }),
       ...(client && { clientId, clientName: client.displayName }),
-      ...pick(record ?? shift, Object.keys(blankValues)),
+      ...pick(record ?? shift, Object.keys(emptyValues)),
     },
   });
 
@@ -98,7 +98,7 @@ const AuthorizationEditor = ({ record, clientId, shiftId }) => {
           </>
         ) : (
           parties.map(({ name, source, labelKey }) => (
-            <IdPicker
+            <NamedIdField
               key={name}
               form={form}
               name={name}

@@ -18,7 +18,7 @@ import SelectField from '../../components/fields/SelectField';
 import SwitchField from '../../components/fields/SwitchField';
 import { useDraftForm } from '../../hooks/useDraftForm';
 
-const blankValues = { name: '', ...payerDefaults };
+const emptyValues = { name: '', ...payerDefaults };
 
 const PayerEditor = ({ record: payer }) => {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ const PayerEditor = ({ record: payer }) => {
   const form = useDraftForm({
     draftKey: `payer:${payer?.id ?? 'new'}`,
     schema: payerSchema,
-    defaultValues: { ...blankValues, ...pick(payer, Object.keys(blankValues)) },
+    defaultValues: { ...emptyValues, ...pick(payer, Object.keys(emptyValues)) },
   });
 
   const renderSwitch = name => (

@@ -13,16 +13,17 @@ import { withEditedRecord } from '../../components/editors/withEditedRecord';
 import ChoiceField from '../../components/fields/ChoiceField';
 import CodeField from '../../components/fields/CodeField';
 import FormField from '../../components/fields/FormField';
+import { toOptions } from '../../components/fields/options';
 import { serviceSource } from '../../components/fields/pickerSources';
 import SelectField from '../../components/fields/SelectField';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import IdPicker from './components/IdPicker';
 import ModifiersField from './components/ModifiersField';
+import NamedIdField from './components/NamedIdField';
 import RateFields, { blankRate } from './components/RateFields';
 
 const ServiceTermsEditor = ({ record: terms, payerId }) => {
   const { t } = useTranslation();
-  const blankValues = {
+  const emptyValues = {
     payerId,
     serviceId: null,
     serviceName: '',
@@ -35,7 +36,7 @@ const ServiceTermsEditor = ({ record: terms, payerId }) => {
   const form = useDraftForm({
     draftKey: `serviceTerms:${terms?.id ?? payerId}`,
     schema: serviceTermsSchema,
-    defaultValues: { ...blankValues, ...pick(terms, Object.keys(blankValues)) },
+    defaultValues: { ...emptyValues, ...pick(terms, Object.keys(emptyValues)) },
   });
 
   return (
@@ -49,7 +50,7 @@ const ServiceTermsEditor = ({ record: terms, payerId }) => {
     >
       <Card>
         {!terms && (
-          <IdPicker
+          <NamedIdField
             form={form}
             name="service"
             source={serviceSource}
@@ -76,10 +77,7 @@ const ServiceTermsEditor = ({ record: terms, payerId }) => {
           name="unit"
           as={ChoiceField}
           label={t('payers.unit')}
-          options={billingUnits.map(value => ({
-            value,
-            label: t(`payers.units.${value}`),
-          }))}
+          options={toOptions(t, 'payers.units', billingUnits)}
         />
         <FormField
           form={form}

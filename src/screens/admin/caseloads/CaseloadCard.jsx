@@ -51,7 +51,7 @@ const CaseloadCard = ({ member, client }) => {
       {query.hasMore && (
         <Button
           variant="text"
-          label={t('admin.showMore')}
+          label={t('common.showMore')}
           onPress={query.loadMore}
         />
       )}

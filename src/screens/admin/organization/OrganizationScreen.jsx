@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useOrganizationQuery } from '../../../api/adminApi';
 import QueryScreen from '../../../components/common/QueryScreen';
 import Tabs from '../../../components/common/Tabs';
+import { toOptions } from '../../../components/fields/options';
 import {
   serviceSource,
   siteSource,
 } from '../../../components/fields/pickerSources';
-import { toOptions } from '../components/options';
 import CatalogList from './CatalogList';
 import ServicePills from './ServicePills';
 import ServiceSheet from './ServiceSheet';

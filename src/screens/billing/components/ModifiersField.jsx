@@ -1,25 +1,17 @@
-import isEqual from 'lodash/isEqual';
-import { useState } from 'react';
 import CodeField from '../../../components/fields/CodeField';
+import { useParsedInput } from '../../../hooks/useParsedInput';
 
 const parseModifiers = text => text.split(/[\s,]+/).filter(Boolean);
 
 /** The value is a list of codes, typed with spaces between them. */
 const ModifiersField = ({ value, onChange, ...props }) => {
-  const [typedText, setTypedText] = useState('');
-  const changeText = text => {
-    setTypedText(text);
-    onChange(parseModifiers(text));
-  };
-  return (
-    <CodeField
-      {...props}
-      value={
-        isEqual(parseModifiers(typedText), value) ? typedText : value.join(' ')
-      }
-      onChange={changeText}
-    />
-  );
+  const inputProps = useParsedInput({
+    value,
+    onChange,
+    parse: parseModifiers,
+    format: codes => codes.join(' '),
+  });
+  return <CodeField {...props} {...inputProps} />;
 };
 
 export default ModifiersField;

@@ -27,7 +27,7 @@ const StaffShareCard = ({ month }) => {
       {staff.length > shownCount && (
         <Button
           variant="text"
-          label={t('verifiedShare.showMore')}
+          label={t('common.showMore')}
           onPress={() => setShownCount(shownCount * 4)}
         />
       )}

@@ -45,7 +45,7 @@ const ClientFormsCard = ({ client: { id: clientId } }) => {
       {query.hasMore && (
         <Button
           variant="text"
-          label={t('forms.showMore')}
+          label={t('common.showMore')}
           onPress={query.loadMore}
         />
       )}

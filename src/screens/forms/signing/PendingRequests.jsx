@@ -47,7 +47,7 @@ const PendingRequests = ({ isAlwaysShown }) => {
       {query.hasMore && (
         <Button
           variant="text"
-          label={t('forms.showMore')}
+          label={t('common.showMore')}
           onPress={query.loadMore}
         />
       )}

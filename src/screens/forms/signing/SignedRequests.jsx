@@ -38,7 +38,11 @@ const SignedRequests = () => {
         />
       ))}
       {hasMore && (
-        <Button variant="text" label={t('forms.showMore')} onPress={loadMore} />
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          onPress={loadMore}
+        />
       )}
     </Section>
   );

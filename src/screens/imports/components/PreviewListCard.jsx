@@ -21,7 +21,7 @@ const PreviewListCard = ({ items, totalCount, renderItem, ...cardProps }) => {
       {!isFullyShown && (
         <Button
           variant="text"
-          label={t('admin.showMore')}
+          label={t('common.showMore')}
           onPress={() => setShownCount(shownCount + STEP_COUNT)}
         />
       )}

@@ -9,6 +9,7 @@ import Screen from '../../../components/common/Screen';
 import SplitView from '../../../components/common/SplitView';
 import Stack from '../../../components/common/Stack';
 import Chip from '../../../components/fields/Chip';
+import { toOptions } from '../../../components/fields/options';
 import SearchField from '../../../components/fields/SearchField';
 import SelectField from '../../../components/fields/SelectField';
 import ApproveManyButton from '../../../components/records/ApproveManyButton';
@@ -36,10 +37,7 @@ const ApprovalQueue = ({ toolbar, status = 'submitted', onStatusChange }) => {
         <SelectField
           isChip
           label={t('terms.labels.status')}
-          options={timesheetStatuses.map(value => ({
-            value,
-            label: t(`timesheets.queues.${value}`),
-          }))}
+          options={toOptions(t, 'timesheets.queues', timesheetStatuses)}
           value={status}
           onChange={onStatusChange}
         />

@@ -5,7 +5,7 @@ import RecordPicker from '../../../components/fields/RecordPicker';
  * A `RecordPicker` over two values of `form`: `<name>Id`, which is sent, and
  * `<name>Name`, which a restored draft shows.
  */
-const IdPicker = ({ form, name, source, label, onSelect }) => {
+const NamedIdField = ({ form, name, source, label, onSelect }) => {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: `${name}Id` });
   const text = useWatch({ control, name: `${name}Name` });
@@ -28,4 +28,4 @@ const IdPicker = ({ form, name, source, label, onSelect }) => {
   );
 };
 
-export default IdPicker;
+export default NamedIdField;

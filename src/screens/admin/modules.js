@@ -1,0 +1,85 @@
+import { lazy } from 'react';
+import { adminPanelPermissions } from '../../../rules/permissions';
+
+export const staffPermissions = ['staff-manage', 'role-manage'];
+
+// Each module is a screen with a link in the Admin Panel's sidebar.
+export const modules = [
+  {
+    name: 'AdminPanel',
+    path: 'admin',
+    labelKey: 'admin.dashboard',
+    icon: 'view-dashboard-outline',
+    order: 0,
+    permission: adminPanelPermissions,
+    component: lazy(() => import('./dashboard/AdminPanelScreen')),
+  },
+  {
+    name: 'Staff',
+    path: 'admin/staff',
+    labelKey: 'admin.staff.title',
+    icon: 'account-group-outline',
+    order: 1,
+    permission: staffPermissions,
+    component: lazy(() => import('./staff/StaffScreen')),
+  },
+  {
+    name: 'ClientRoster',
+    path: 'admin/clients',
+    labelKey: 'admin.clients.title',
+    icon: 'card-account-details-outline',
+    order: 2,
+    permission: 'client-manage',
+    component: lazy(() => import('./clients/ClientRosterScreen')),
+  },
+  {
+    name: 'Caseloads',
+    path: 'admin/caseloads',
+    labelKey: 'admin.caseloads.title',
+    icon: 'account-switch-outline',
+    order: 3,
+    permission: 'caseload-manage',
+    component: lazy(() => import('./caseloads/CaseloadsScreen')),
+  },
+  {
+    name: 'Roles',
+    path: 'admin/roles',
+    labelKey: 'admin.roles.title',
+    icon: 'shield-key-outline',
+    order: 51,
+    isSetup: true,
+    permission: 'role-manage',
+    component: lazy(() => import('./roles/RolesScreen')),
+  },
+  {
+    name: 'Organization',
+    path: 'admin/organization',
+    labelKey: 'admin.organization.title',
+    icon: 'domain',
+    order: 50,
+    isSetup: true,
+    permission: 'organization-manage',
+    component: lazy(() => import('./organization/OrganizationScreen')),
+  },
+  {
+    name: 'FailedMail',
+    path: 'admin/mail',
+    labelKey: 'admin.mail.title',
+    icon: 'email-alert-outline',
+    order: 192,
+    isSetup: true,
+    counter: 'failedMails',
+    permission: 'staff-manage',
+    component: lazy(() => import('./mail/FailedMailScreen')),
+  },
+  {
+    name: 'Audit',
+    path: 'admin/audit',
+    labelKey: 'admin.audit.title',
+    icon: 'history',
+    order: 193,
+    isSetup: true,
+    permission: 'audit-read',
+    component: lazy(() => import('./audit/AuditScreen')),
+  },
+];
