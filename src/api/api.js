@@ -1,7 +1,7 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import noop from 'lodash/noop';
-import { toastAdded } from '../store/toastSlice';
-import { describeError } from '../utils/describeError';
+import noop from 'lodash/noop.js';
+import { toastAdded } from '../store/toastSlice.js';
+import { describeError } from '../utils/describeError.js';
 
 // Every read has this one tag, so any write refreshes what is on screen.
 export const SERVER_DATA = 'ServerData';

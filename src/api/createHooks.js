@@ -1,7 +1,7 @@
 // `toRequest(argument)` returns an axios config. `options` are `isSaved`, to
 // keep a read for offline use, and `isPublic`, for a route that needs no token.
 import { useCallback, useMemo } from 'react';
-import { api, SERVER_DATA } from './api';
+import { api, SERVER_DATA } from './api.js';
 
 function injectEndpoint(name, define) {
   const endpoints = build => ({ [name]: define(build) });

@@ -1,8 +1,8 @@
 // The server answers a repeated create with the record as first stored. So if a
 // reply is lost and the user edits before retrying, the edits need an update.
-import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
-import pickBy from 'lodash/pickBy';
+import isEmpty from 'lodash/isEmpty.js';
+import isEqual from 'lodash/isEqual.js';
+import pickBy from 'lodash/pickBy.js';
 
 const isRefusal = error => error.status >= 400 && error.status < 500;
 

@@ -1,5 +1,5 @@
-import { api } from './api';
-import { createQueryHook } from './createHooks';
+import { api } from './api.js';
+import { createQueryHook } from './createHooks.js';
 
 const ENDPOINT_NAME = 'fieldData';
 const SAVED_READ_KEY = '/field-data{}';

@@ -1,8 +1,8 @@
-import { createHttpClient } from '../api/httpClient';
-import { createStore } from '../store';
-import { createConnectionMonitor } from '../sync/connectionMonitor';
-import { createIdleLock } from './idleLock';
-import { createSessionManager } from './sessionManager';
+import { createHttpClient } from '../api/httpClient.js';
+import { createStore } from '../store/index.js';
+import { createConnectionMonitor } from '../sync/connectionMonitor.js';
+import { createIdleLock } from './idleLock.js';
+import { createSessionManager } from './sessionManager.js';
 
 /** Creates the services that need no screens. */
 export function createSessionServices({ device, serverUrl, i18n }) {

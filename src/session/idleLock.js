@@ -1,7 +1,7 @@
-import noop from 'lodash/noop';
+import noop from 'lodash/noop.js';
 import PQueue from 'p-queue';
-import { MINUTE_MS } from '../../rules/time';
-import { sessionLocked, sessionUnlocked } from '../store/sessionSlice';
+import { MINUTE_MS } from '../../rules/time.js';
+import { sessionLocked, sessionUnlocked } from '../store/sessionSlice.js';
 
 // The app starts locked unless this key holds a recent time, so a failed write
 // errs toward locking.

@@ -2,7 +2,7 @@
 // with no connection.
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
-import { limits } from '../../rules/limits';
+import { limits } from '../../rules/limits.js';
 
 // Hermes has no JIT compiler, which bounds the cost that an unlock can bear.
 const SCRYPT_OPTIONS = { N: 2 ** 13, r: 8, p: 1, asyncTick: 100 };

@@ -1,15 +1,15 @@
-import noop from 'lodash/noop';
+import noop from 'lodash/noop.js';
 import PQueue from 'p-queue';
-import { api } from '../api/api';
-import { cacheFieldData, readSavedFieldData } from '../api/fieldDataApi';
-import { ApiError } from '../api/httpClient';
+import { api } from '../api/api.js';
+import { cacheFieldData, readSavedFieldData } from '../api/fieldDataApi.js';
+import { ApiError } from '../api/httpClient.js';
 import {
   sessionClosed,
   sessionHalted,
   sessionOpened,
-} from '../store/sessionSlice';
-import { toastAdded } from '../store/toastSlice';
-import { openWorkspace, removeServerCopies } from './workspace';
+} from '../store/sessionSlice.js';
+import { toastAdded } from '../store/toastSlice.js';
+import { openWorkspace, removeServerCopies } from './workspace.js';
 
 /**
  * The steps that change whose session is open. Call them inside

@@ -1,13 +1,13 @@
-import noop from 'lodash/noop';
-import sortBy from 'lodash/sortBy';
-import { ApiError } from '../api/httpClient';
-import { profileReloaded, sessionClosed } from '../store/sessionSlice';
-import { BIOMETRIC_LOCK_PREFERENCE } from './idleLock';
-import { checkPasswordLocally, saveVerifier } from './passwordVerifier';
-import { readServerUrl } from './serverAddress';
-import { createSessionLifecycle } from './sessionLifecycle';
-import { createSessionVault } from './sessionVault';
-import { countUnsentEntries } from './workspace';
+import noop from 'lodash/noop.js';
+import sortBy from 'lodash/sortBy.js';
+import { ApiError } from '../api/httpClient.js';
+import { profileReloaded, sessionClosed } from '../store/sessionSlice.js';
+import { BIOMETRIC_LOCK_PREFERENCE } from './idleLock.js';
+import { checkPasswordLocally, saveVerifier } from './passwordVerifier.js';
+import { readServerUrl } from './serverAddress.js';
+import { createSessionLifecycle } from './sessionLifecycle.js';
+import { createSessionVault } from './sessionVault.js';
+import { countUnsentEntries } from './workspace.js';
 
 /** Opens, locks and closes sessions, and keeps `services.workspace` in step. */
 export function createSessionManager(services) {

@@ -1,5 +1,5 @@
-import without from 'lodash/without';
-import { StorageError } from '../sync/userStorage';
+import without from 'lodash/without.js';
+import { StorageError } from '../sync/userStorage.js';
 
 const ACTIVE_USER_KEY = 'active-user';
 const USER_IDS_KEY = 'user-ids';

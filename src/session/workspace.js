@@ -1,12 +1,12 @@
-import debounce from 'lodash/debounce';
-import { invalidateServerData } from '../api/api';
-import { toastAdded } from '../store/toastSlice';
-import { openLocalValues } from '../sync/localValues';
-import { openOutbox } from '../sync/outbox';
-import { openOutboxQueue, removeDeliveredItems } from '../sync/outboxQueue';
-import { countQueueEntries } from '../sync/queueEntries';
-import { openSavedReads, removeSavedReads } from '../sync/savedReads';
-import { openUserStorage } from '../sync/userStorage';
+import debounce from 'lodash/debounce.js';
+import { invalidateServerData } from '../api/api.js';
+import { toastAdded } from '../store/toastSlice.js';
+import { openLocalValues } from '../sync/localValues.js';
+import { openOutbox } from '../sync/outbox.js';
+import { openOutboxQueue, removeDeliveredItems } from '../sync/outboxQueue.js';
+import { countQueueEntries } from '../sync/queueEntries.js';
+import { openSavedReads, removeSavedReads } from '../sync/savedReads.js';
+import { openUserStorage } from '../sync/userStorage.js';
 
 const REFETCH_DELAY_MS = 150;
 

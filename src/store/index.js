@@ -1,9 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { api } from '../api/api';
-import { connectionSlice } from './connectionSlice';
-import { overlaySlice } from './overlaySlice';
-import { sessionSlice } from './sessionSlice';
-import { toastSlice } from './toastSlice';
+import { api } from '../api/api.js';
+import { connectionSlice } from './connectionSlice.js';
+import { overlaySlice } from './overlaySlice.js';
+import { sessionSlice } from './sessionSlice.js';
+import { toastSlice } from './toastSlice.js';
 
 export const createStore = services =>
   configureStore({

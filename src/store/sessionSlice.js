@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import isEqual from 'lodash/isEqual';
+import isEqual from 'lodash/isEqual.js';
 
 // `status` is `restoring`, `signedOut`, `choosingOrganization`, `signedIn`,
 // `storageFailed` or `openElsewhere`. `profile` is

@@ -1,6 +1,6 @@
-import noop from 'lodash/noop';
-import { invalidateServerData } from '../api/api';
-import { connectionChanged } from '../store/connectionSlice';
+import noop from 'lodash/noop.js';
+import { invalidateServerData } from '../api/api.js';
+import { connectionChanged } from '../store/connectionSlice.js';
 
 const PROBE_INTERVAL_MS = 10000;
 const NEW_NETWORK_TIMEOUT_MS = 8000;

@@ -1,6 +1,6 @@
 // The outbox as its user sees it. An entry is one item, or one shift's pings.
-import groupBy from 'lodash/groupBy';
-import { filterSendableItems, needsAnyRecord } from './sendOrder';
+import groupBy from 'lodash/groupBy.js';
+import { filterSendableItems, needsAnyRecord } from './sendOrder.js';
 
 const getEntryId = ({ id, batchField, request, refusal }) =>
   batchField ? `${request.url} ${Boolean(refusal)}` : id;

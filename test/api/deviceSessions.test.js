@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { jest } from '@jest/globals';
 import noop from 'lodash/noop.js';
 import times from 'lodash/times.js';
 import { createServerAddressSchema } from '../../rules/schemas/serverAddress.js';

@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { addDays } from '../../rules/time.js';
 import { addMember, createEmail, takeMail } from '../support/accounts.js';
 import { createAgency } from '../support/agency.js';

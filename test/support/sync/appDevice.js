@@ -1,5 +1,5 @@
 import noop from 'lodash/noop.js';
-import { createI18n } from '../../../src/i18n/index.js';
+import { createInstance } from 'i18next';
 import { createSessionServices } from '../../../src/session/createSessionServices.js';
 import { createMemoryStorage } from '../../standIns/memoryStorage.js';
 import { createAgency } from '../agency.js';
@@ -20,7 +20,7 @@ export function setUpAppDevice(server) {
       app.services = createSessionServices({
         device: app.device,
         serverUrl: app.proxy.url,
-        i18n: createI18n([]),
+        i18n: createEmptyI18n(),
       });
       app.sessions = app.services.sessions;
       await app.services.resume();
@@ -51,4 +51,11 @@ export function setUpAppDevice(server) {
   });
 
   return app;
+}
+
+/** An i18next instance with no messages, whose `t` returns the key. */
+function createEmptyI18n() {
+  const i18n = createInstance();
+  i18n.init({ lng: 'en', resources: {}, initAsync: false });
+  return i18n;
 }
