@@ -7,11 +7,13 @@ const MIN_HIT_WEIGHT = 0.55;
 
 const getPrefix = word => word.slice(0, MIN_PREFIX_LENGTH);
 
-const continuesPhrase = ({ words }, vocabulary, wordIds, position) =>
-  words.every(
-    (word, offset) =>
-      offset === 0 ||
-      compareWords(word, vocabulary[wordIds[position + offset]] ?? '') > 0,
+/** Stemming is slow, so each word of the text is compared with `word` once. */
+const createWordTest = word =>
+  memoize((candidate = '') => compareWords(word, candidate) > 0);
+
+const continuesPhrase = ({ laterWordTests }, vocabulary, wordIds, position) =>
+  laterWordTests.every((isMatch, offset) =>
+    isMatch(vocabulary[wordIds[position + offset + 1]]),
   );
 
 /** Returns, by sentence index, a map from concept index to its best weight there. */
@@ -43,7 +45,11 @@ function findPageHits({ wordIds, wordEnds }, vocabulary, phrasesByWordId) {
 /** Returns `findHits(index)`, which gives the hits of `concepts` on each page. */
 export function createMatcher(concepts) {
   const phrases = concepts.flatMap((concept, conceptIndex) =>
-    concept.phrases.map(phrase => ({ ...phrase, conceptIndex })),
+    concept.phrases.map(phrase => ({
+      ...phrase,
+      conceptIndex,
+      laterWordTests: phrase.words.slice(1).map(createWordTest),
+    })),
   );
   const phrasesByPrefix = new Map(
     Object.entries(groupBy(phrases, ({ words }) => getPrefix(words[0]))),

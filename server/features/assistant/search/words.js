@@ -4,13 +4,19 @@ import { toSearchText } from '../../../../rules/searchText.js';
 
 // Chinese has no spaces, so each of its characters is a word.
 const WORD = /\p{Script=Han}|[[\p{L}\p{N}]--\p{Script=Han}]+/gv;
+const ASCII_WORD = /[a-z0-9]+/g;
+const NON_ASCII = /[\u0080-\uffff]/;
 const MIN_RELATED_PREFIX_LENGTH = 5;
 const MIN_RELATED_PREFIX_RATIO = 0.6;
 
 /** Words that match at all share their first this many characters. */
 export const MIN_PREFIX_LENGTH = 3;
 
-export const splitIntoWords = text => toSearchText(text).match(WORD) ?? [];
+/** Most sentences are ASCII, which needs no folding and a far cheaper pattern. */
+export const splitIntoWords = text =>
+  (NON_ASCII.test(text)
+    ? toSearchText(text).match(WORD)
+    : text.toLowerCase().match(ASCII_WORD)) ?? [];
 
 function countSharedPrefix(first, second) {
   let length = 0;
