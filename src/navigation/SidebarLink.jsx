@@ -1,7 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
+import { useLayout } from '../hooks/useLayout';
 import { palette, radii, sizes, space } from '../styles/theme';
 
 const MAX_SHOWN_COUNT = 99;
@@ -17,8 +19,19 @@ const SidebarLink = ({
   onPress,
 }) => {
   const color = isActive ? palette.surface : palette.onNavy;
+  const { hasSidebar } = useLayout();
+  const linkRef = useRef(null);
+  // An opening drawer takes the keyboard's focus from the screen that it covers.
+  const takesFocus = Boolean(isActive && isFocusable && !hasSidebar);
+  useEffect(() => {
+    if (takesFocus) {
+      linkRef.current.focus();
+    }
+  }, [takesFocus]);
+
   return (
     <Touchable
+      ref={linkRef}
       aria-current={isActive ? 'page' : undefined}
       aria-expanded={isExpanded}
       tabIndex={isFocusable ? 0 : -1}

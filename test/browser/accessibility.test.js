@@ -136,12 +136,19 @@ test('no screen has a serious accessibility violation, a raw message key or an e
   await adminPage.close();
 });
 
-test('Space ticks a checkbox', async ({ page, agency: { dsp } }) => {
+test('a task is reached through the drawer and completed by keyboard', async ({
+  page,
+  agency: { dsp },
+}) => {
   await dsp.ok.post('/tasks', {
     title: 'Renew the bus pass',
     assigneeId: dsp.id,
   });
   await signIn(page, dsp);
+  await getButton(page, 'Open menu').press('Enter');
+  await expect(getButton(page, 'Home')).toBeFocused();
+  await page.getByRole('button', { name: /^Tasks/ }).press('Enter');
+  await expect(getTitle(page, 'Tasks')).toBeVisible();
   await page.getByRole('checkbox').press('Space');
   await expect(getText(page, 'You have no open tasks')).toBeVisible();
 });
