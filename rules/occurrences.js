@@ -7,15 +7,6 @@ import { addDays, addMinutes, countDays, countMinutes } from './time.js';
 export const MAX_OCCURRENCE_DAYS = 7;
 const LATE_AFTER_MINUTES = 10;
 
-export const occurrenceStatuses = [
-  'upcoming',
-  'late',
-  'running',
-  'done',
-  'missed',
-  'cancelled',
-];
-
 export const isVisit = occurrence => Boolean(occurrence.serviceId);
 
 /** A cancelled visit stays open to the worker who had already started it offline. */

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { createDaySplitter, fromEpochMinute, toSpan } from './daySpans.js';
 
-export const OVERTIME_THRESHOLD_MINUTES = 40 * 60;
+const OVERTIME_THRESHOLD_MINUTES = 40 * 60;
 
 export const manualEntryKinds = ['travel', 'training', 'leave', 'other'];
 

@@ -3,7 +3,7 @@
 // result looked up, so that first attempts need no extra query.
 import { idSchema } from '../../rules/schemas/common.js';
 import { defineTable, optional, required } from '../store/defineTable.js';
-import { noRecords } from '../store/scopes.js';
+import { getEmptyScope } from '../store/scopes.js';
 import { readIdempotencyKey } from './requestInput.js';
 
 export const receiptsTable = defineTable({
@@ -14,7 +14,7 @@ export const receiptsTable = defineTable({
     recordId: optional('uuid'),
   },
   uniqueKeys: [{ name: 'receipts_key', fields: ['staffId', 'key'] }],
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 function identifyReceipt(route, { request, actor, params }) {

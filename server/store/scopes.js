@@ -4,7 +4,7 @@ import { ANY_STAFF, hasPermission } from '../../rules/permissions.js';
 
 const EVERY_ROW = [{}];
 
-export const noRecords = () => [];
+export const getEmptyScope = () => [];
 
 export const createPermissionScope = requirement => actor =>
   hasPermission(actor, requirement) ? EVERY_ROW : [];

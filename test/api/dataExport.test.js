@@ -8,7 +8,7 @@ import {
   listExportedTables,
   parentKeys,
 } from '../../server/features/dataExport/exportedTables.js';
-import { noRecords } from '../../server/store/scopes.js';
+import { getEmptyScope } from '../../server/store/scopes.js';
 import { TEST_SECRET } from '../standIns/aggregatorServer.js';
 import { addMember } from '../support/accounts.js';
 import { createAgency } from '../support/agency.js';
@@ -110,7 +110,7 @@ function defineExportTests(server) {
 
   test('every table that has no scope is internal or has a parent', () => {
     const tables = listExportedTables(server.runtime).filter(
-      ({ name, scope }) => scope === noRecords && !parentKeys[name],
+      ({ name, scope }) => scope === getEmptyScope && !parentKeys[name],
     );
     expect(tables.map(table => table.name)).toEqual([]);
   });

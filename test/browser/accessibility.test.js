@@ -10,7 +10,7 @@ import {
 } from './support/actions.js';
 import {
   expect,
-  placeDevice,
+  setDeviceLocation,
   TABLET,
   test as base,
 } from './support/fixtures.js';
@@ -116,7 +116,7 @@ test('no screen has a serious accessibility violation, a raw message key or an e
   await entryPage.close();
 
   const fieldPage = await openPage(browser, server);
-  await placeDevice(fieldPage, 0);
+  await setDeviceLocation(fieldPage, 0);
   await signIn(fieldPage, demoLogins.dsp);
   await getButton(fieldPage, 'Open roster').click();
   await expect(getTitle(fieldPage, 'Location')).toBeVisible();

@@ -9,7 +9,7 @@ import {
   pickOption,
   signIn,
 } from './support/actions.js';
-import { expect, placeDevice, TABLET, test } from './support/fixtures.js';
+import { expect, setDeviceLocation, TABLET, test } from './support/fixtures.js';
 import { chooseRoster } from './support/rosters.js';
 
 async function searchQuickActions(page, user, text) {
@@ -68,7 +68,7 @@ test('addresses are pinned from the device and from a pasted pair', async ({
   page,
   agency,
 }) => {
-  await placeDevice(page, 0);
+  await setDeviceLocation(page, 0);
   await runQuickAction(page, agency.admin, 'Add client');
   await getField(page, 'Display name').fill('Sam');
   await getButton(page, 'Add an address').click();

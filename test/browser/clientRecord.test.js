@@ -19,7 +19,7 @@ import {
   pickOption,
   signIn,
 } from './support/actions.js';
-import { expect, placeDevice, TABLET, test } from './support/fixtures.js';
+import { expect, setDeviceLocation, TABLET, test } from './support/fixtures.js';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -70,7 +70,7 @@ test("a goal goes from its creation, through a DSP's offline taps, to the chart"
   await expect(getText(tablet, 'Target: done on 60% of tries')).toBeVisible();
 
   await scheduleVisit(agency);
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await clockIn(page);
   await page.context().setOffline(true);

@@ -11,7 +11,7 @@ import {
   openLink,
   pickOption,
 } from './support/actions.js';
-import { expect, placeDevice, test as base } from './support/fixtures.js';
+import { expect, setDeviceLocation, test as base } from './support/fixtures.js';
 import { chooseRoster } from './support/rosters.js';
 
 const PASSWORD = 'a long first password';
@@ -82,7 +82,7 @@ test('an agency goes from an empty database to its first clock-in', async ({
   await getButton(page, 'Send invitations').click();
   await getButton(page, 'Send').click();
 
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await acceptInvitation(
     page,
     readLink(await takeMail(installation, DSP_EMAIL)),

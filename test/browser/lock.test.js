@@ -9,7 +9,7 @@ import {
   signIn,
   submitCredentials,
 } from './support/actions.js';
-import { expect, placeDevice, test } from './support/fixtures.js';
+import { expect, setDeviceLocation, test } from './support/fixtures.js';
 
 async function unlock(page, { password }) {
   await getField(page, 'Password').fill(password);
@@ -23,7 +23,7 @@ test('the idle lock covers an open sheet, and gives its text back offline', asyn
 }) => {
   const shift = await startShift(agency);
   await page.clock.install();
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await page.goto(`/app/shifts/${shift.id}/active`);
   await getButton(page, 'Add activity').click();

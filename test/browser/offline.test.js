@@ -16,7 +16,7 @@ import {
   openClockIn,
   signIn,
 } from './support/actions.js';
-import { test as base, expect, placeDevice } from './support/fixtures.js';
+import { test as base, expect, setDeviceLocation } from './support/fixtures.js';
 
 const test = base.extend({
   network: async ({ server }, provide) => {
@@ -31,7 +31,7 @@ const listItems = async (user, path) => (await user.ok.get(path)).items;
 
 async function prepareVisit(page, agency, distanceM) {
   await scheduleVisit(agency);
-  await placeDevice(page, distanceM);
+  await setDeviceLocation(page, distanceM);
   await signIn(page, agency.dsp);
   await expect(getButton(page, 'Start shift')).toBeVisible();
 }

@@ -19,7 +19,7 @@ import {
   pickOption,
   signIn,
 } from './support/actions.js';
-import { expect, placeDevice, TABLET, test } from './support/fixtures.js';
+import { expect, setDeviceLocation, TABLET, test } from './support/fixtures.js';
 
 const listItems = async (user, path) => (await user.ok.get(path)).items;
 
@@ -147,7 +147,7 @@ test.describe('a roster', () => {
     await scheduleOn(agency, agency.today, {
       clientIds: clients.map(({ id }) => id),
     });
-    await placeDevice(page, 50);
+    await setDeviceLocation(page, 50);
     await signIn(page, dsp);
     await getButton(page, 'Open roster').click();
     await getButton(page, 'Continue').click();

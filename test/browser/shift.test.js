@@ -11,7 +11,7 @@ import {
   openClockIn,
   signIn,
 } from './support/actions.js';
-import { expect, placeDevice, test } from './support/fixtures.js';
+import { expect, setDeviceLocation, test } from './support/fixtures.js';
 
 const listItems = async (user, path) => (await user.ok.get(path)).items;
 
@@ -43,7 +43,7 @@ test('clocking in 50 m away starts an unflagged shift with its coordinates', asy
   page,
   agency,
 }) => {
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await clockIn(page);
   const { lat, lng } = getPointFromHome(50);
@@ -58,7 +58,7 @@ test('clocking in 2 km away needs a reason and flags the shift', async ({
   page,
   agency,
 }) => {
-  await placeDevice(page, 2000);
+  await setDeviceLocation(page, 2000);
   await signIn(page, agency.dsp);
   await openClockIn(page);
   await getButton(page, 'Clock in').click();
@@ -76,7 +76,7 @@ test('a fix worse than 100 m keeps clock-in disabled', async ({
   page,
   agency,
 }) => {
-  await placeDevice(page, 50, 250);
+  await setDeviceLocation(page, 50, 250);
   await signIn(page, agency.dsp);
   await openClockIn(page);
   await expect(getText(page, 'The GPS signal is weak')).toBeVisible();
@@ -93,7 +93,7 @@ test('double taps on Start shift and Clock in make one shift', async ({
     request =>
       request.url().endsWith('/shifts') && clockInRequests.push(request),
   );
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await getButton(page, 'Start shift').dblclick();
   await getButton(page, 'Continue').click();
@@ -107,7 +107,7 @@ test('a running shift survives a restart, and a bar leads back to it', async ({
   page,
   agency,
 }) => {
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await clockIn(page);
   await page.goto('/app/service-logs');
@@ -119,7 +119,7 @@ test('ending a 38-minute shift opens a log with 3 units and its activities', asy
   page,
   agency,
 }) => {
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   const shift = await startShift(agency, {
     clockInAt: getMinutesAgo(agency, 38),
@@ -142,7 +142,7 @@ test('a log written after the shift reaches the case manager', async ({
   page,
   agency,
 }) => {
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await clockIn(page);
   await clockOut(page);

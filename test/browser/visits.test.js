@@ -20,7 +20,7 @@ import {
   pickOption,
   signIn,
 } from './support/actions.js';
-import { expect, placeDevice, TABLET, test } from './support/fixtures.js';
+import { expect, setDeviceLocation, TABLET, test } from './support/fixtures.js';
 
 const listShifts = async ({ dsp }) => (await dsp.ok.get('/shifts')).items;
 
@@ -40,7 +40,7 @@ test('a forgotten clock-out goes through correction and approval to accepted', a
   const forgotten = await startShift(agency, {
     clockInAt: getMinutesAgo(agency, 600),
   });
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await openClockIn(page);
   await fillDateTime(page, 'End', addMinutes(forgotten.clockInAt, 120));
@@ -80,7 +80,7 @@ test('an unscheduled visit starts from Home with no connection', async ({
   page,
   agency,
 }) => {
-  await placeDevice(page, 50);
+  await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   await getButton(page, 'Start an unscheduled visit').click();
   await page.context().setOffline(true);
@@ -100,7 +100,7 @@ test('with no good fix, a visit is recorded by hand', async ({
   agency,
 }) => {
   await scheduleVisit(agency);
-  await placeDevice(page, 50, 250);
+  await setDeviceLocation(page, 50, 250);
   await signIn(page, agency.dsp);
   await openClockIn(page);
   await getButton(page, 'Record this visit by hand').click();

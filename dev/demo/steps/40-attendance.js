@@ -36,7 +36,7 @@ async function attendGroup({ users, sites, clock }, occurrence, client, delay) {
 }
 
 /** The second staff member clocks nobody in, and records their own time. */
-async function assistGroups({ users, today }) {
+async function recordGroupAssistants({ users, today }) {
   for (const group of await listPastGroups(users.spanishDsp, today)) {
     await users.spanishDsp.ok.post('/attendance/staff-times', {
       assignmentId: group.assignmentId,
@@ -50,7 +50,7 @@ async function assistGroups({ users, today }) {
 /** Works the past days of the group. On the second, one is absent and one is late. */
 export default async function seedAttendance(demo) {
   const { users, clients, today } = demo;
-  await assistGroups(demo);
+  await recordGroupAssistants(demo);
   const groups = await listPastGroups(users.dsp, today);
   for (const [index, occurrence] of groups.entries()) {
     const { assignmentId, occurrenceStart } = occurrence;

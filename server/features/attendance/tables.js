@@ -1,5 +1,5 @@
 import { defineTable, joined, required } from '../../store/defineTable.js';
-import { noRecords } from '../../store/scopes.js';
+import { getEmptyScope } from '../../store/scopes.js';
 
 /** A client who was marked absent on a group's roster. */
 export const absencesTable = defineTable({
@@ -9,7 +9,7 @@ export const absencesTable = defineTable({
     clientId: required('uuid'),
     markedBy: required('uuid'),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 /** A worker's own paid time on a group's roster. */
@@ -31,5 +31,5 @@ export const staffTimesTable = defineTable({
     serviceCode: joined('serviceId', 'services', 'code'),
     serviceName: joined('serviceId', 'services', 'name'),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });

@@ -4,7 +4,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { noRecords } from '../../store/scopes.js';
+import { getEmptyScope } from '../../store/scopes.js';
 
 const accountsTable = defineTable({
   name: 'accounts',
@@ -15,14 +15,14 @@ const accountsTable = defineTable({
     orgIds: optional('json', []),
   },
   uniqueKeys: [{ name: 'accounts_email', fields: ['email'] }],
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 const signInAttemptsTable = defineTable({
   name: 'signInAttempts',
   global: true,
   columns: { emailHash: required('text') },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 export const sessionMemberFields = [
@@ -62,7 +62,7 @@ const sessionsTable = defineTable({
     ...joinFields('staffId', 'staff', sessionMemberFields),
     ...joinFields('orgId', 'organizations', sessionOrganizationFields),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 const linkTokensTable = defineTable({
@@ -73,7 +73,7 @@ const linkTokensTable = defineTable({
     tokenHash: required('text'),
     expiresAt: required('timestamp'),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 export const authTables = [

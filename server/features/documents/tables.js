@@ -7,7 +7,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { createCaseloadFilter, noRecords } from '../../store/scopes.js';
+import { createCaseloadFilter, getEmptyScope } from '../../store/scopes.js';
 
 export const documentsTable = defineTable({
   name: 'documents',
@@ -68,5 +68,5 @@ export const documentPagesTable = defineTable({
     text: encrypted(optional('text', '')),
   },
   uniqueKeys: [{ name: 'document_pages_page', fields: ['documentId', 'page'] }],
-  scope: noRecords,
+  scope: getEmptyScope,
 });

@@ -5,7 +5,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { noRecords } from '../../store/scopes.js';
+import { getEmptyScope } from '../../store/scopes.js';
 
 /** An organization has at most one, whose id is the organization's. */
 const aggregatorAccountsTable = defineTable({
@@ -15,7 +15,7 @@ const aggregatorAccountsTable = defineTable({
     credentials: encrypted(required('json')),
     lastSequenceId: optional('integer', 0),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 /** What the aggregator last accepted for a staff member or client, by their id. */
@@ -25,7 +25,7 @@ const aggregatorPeopleTable = defineTable({
     accountKey: required('text'),
     record: encrypted(required('json')),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 /** One attempt to transfer some logs. It is deleted when it has finished. */
@@ -43,7 +43,7 @@ const transferBatchesTable = defineTable({
     /** What is unsent or awaits its result: `{ type, record, receipt? }`. */
     items: encrypted(optional('json', [])),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 export const evvTables = [

@@ -10,7 +10,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { noRecords } from '../../store/scopes.js';
+import { getEmptyScope } from '../../store/scopes.js';
 import { joinedServiceFields } from '../organization/services.js';
 
 const planColumns = {
@@ -74,7 +74,7 @@ const assignmentPeriodsTable = defineTable({
   name: 'assignmentPeriods',
   columns: { assignmentId: required('uuid'), ...periodColumns },
   joins: planJoins,
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 const assignmentExceptionsTable = defineTable({
@@ -84,7 +84,7 @@ const assignmentExceptionsTable = defineTable({
     ...planJoins,
     recurrence: joined('assignmentId', 'assignments', 'recurrence'),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 export const scheduleTables = [

@@ -11,7 +11,7 @@ import {
 import {
   createCaseloadFilter,
   createPartitionedCaseloadFilter,
-  noRecords,
+  getEmptyScope,
 } from '../../store/scopes.js';
 import { joinedServiceFields } from '../organization/services.js';
 
@@ -96,7 +96,7 @@ const locationPingsTable = defineTable({
     accuracyM: required('number'),
     mocked: optional('boolean', false),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 const shiftActivitiesTable = defineTable({
@@ -107,7 +107,7 @@ const shiftActivitiesTable = defineTable({
     type: required('text'),
     note: encrypted(optional('text', '')),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 export const shiftTables = [

@@ -9,7 +9,7 @@ import {
   optional,
   required,
 } from '../../store/defineTable.js';
-import { createPermissionScope, noRecords } from '../../store/scopes.js';
+import { createPermissionScope, getEmptyScope } from '../../store/scopes.js';
 import { reviewColumns, reviewJoins } from '../review/columns.js';
 
 function getTimesheetScope(actor) {
@@ -89,7 +89,7 @@ const timesheetAdjustmentsTable = defineTable({
   joins: {
     workedWeekStart: joined('workedTimesheetId', 'timesheets', 'weekStart'),
   },
-  scope: noRecords,
+  scope: getEmptyScope,
 });
 
 /** The period of each exported payroll file, up to the day of its export. */

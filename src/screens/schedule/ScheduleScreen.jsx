@@ -7,6 +7,7 @@ import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import Tabs from '../../components/common/Tabs';
+import { toOptions } from '../../components/fields/options';
 import { useAction } from '../../hooks/useAction';
 import { useFieldData } from '../../hooks/useFieldData';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -99,10 +100,7 @@ const ScheduleScreen = () => {
   const toolbar = (
     <>
       <Tabs
-        options={views.map(value => ({
-          value,
-          label: t(`schedule.views.${value}`),
-        }))}
+        options={toOptions(t, 'schedule.views', views)}
         value={view}
         onChange={setView}
       />

@@ -35,7 +35,7 @@ export const test = base.extend({
 });
 
 /** Grants location, with a fix `distanceM` from the agency's client. */
-export async function placeDevice(page, distanceM, accuracy = 10) {
+export async function setDeviceLocation(page, distanceM, accuracy = 10) {
   const { lat: latitude, lng: longitude } = getPointFromHome(distanceM);
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude, longitude, accuracy });
