@@ -99,8 +99,8 @@ const routes = [
     handler: renewWorkflow,
   }),
   createActionRoute(workflowType, 'void', {
-    summary: 'Void a sent or completed workflow, with a reason',
-    body: reasonBodySchema,
+    summary: 'Void a sent or completed workflow',
+    body: reasonBodySchema.partial(),
     handler: context =>
       voidWorkflow(context, context.record, context.body.reason),
   }),
