@@ -21,6 +21,8 @@ function* splitAtBreaks(paragraph) {
  * `{ size, weight, color }`, where `weight` is `regular` or `bold`.
  */
 export class Typesetter {
+  #wordWidths = new Map();
+
   constructor(document) {
     this.document = document;
   }
@@ -42,8 +44,11 @@ export class Typesetter {
 
   /** Draws one line with its top at `y`. `align` works within `width`. */
   drawLine(line, style, { x, y, width = 0, align = 'left' }) {
-    const alignRatio = { left: 0, center: 0.5, right: 1 }[align];
-    let runX = x + alignRatio * (width - this.measureText(line, style));
+    const alignRatio = { center: 0.5, right: 1 }[align];
+    let runX =
+      align === 'left'
+        ? x
+        : x + alignRatio * (width - this.measureText(line, style));
     for (const run of splitIntoFontRuns(line, style.weight)) {
       const document = this.#selectFont(run, style).fillColor(style.color);
       document.text(run.text, runX, y + style.size * 1.1, {
@@ -54,18 +59,26 @@ export class Typesetter {
     }
   }
 
+  #measureWord(word, style) {
+    const key = `${style.weight} ${style.size} ${word}`;
+    if (!this.#wordWidths.has(key)) {
+      this.#wordWidths.set(key, this.measureText(word, style));
+    }
+    return this.#wordWidths.get(key);
+  }
+
   #wrapParagraph(paragraph, style, width) {
     const lines = [''];
     let lineWidth = 0;
     for (const word of splitAtBreaks(paragraph)) {
-      const fitsOneLine = this.measureText(word.trimEnd(), style) <= width;
+      const fitsOneLine = this.#measureWord(word.trimEnd(), style) <= width;
       for (const piece of fitsOneLine ? [word] : word) {
-        if (lineWidth + this.measureText(piece.trimEnd(), style) > width) {
+        if (lineWidth + this.#measureWord(piece.trimEnd(), style) > width) {
           lines.push('');
           lineWidth = 0;
         }
         lines[lines.length - 1] += piece;
-        lineWidth += this.measureText(piece, style);
+        lineWidth += this.#measureWord(piece, style);
       }
     }
     return lines.map(line => line.trimEnd());
