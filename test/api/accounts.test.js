@@ -2,7 +2,7 @@ import times from 'lodash/times.js';
 import { addMinutes } from '../../rules/time.js';
 import {
   createEmail,
-  foundOrganization,
+  setUpOrganization,
   readLink,
   readLinkToken,
   takeMail,
@@ -23,7 +23,7 @@ describeOnEachStore('accounts', server => {
   const advanceClock = minutes =>
     server.parts.clock.setTime(addMinutes(server.parts.clock.now(), minutes));
   const createAdmin = admin =>
-    foundOrganization(server, { name: 'Maple', timezone: 'UTC', admin });
+    setUpOrganization(server, { name: 'Maple', timezone: 'UTC', admin });
 
   async function requestResetToken() {
     await postAnonymously('/auth/forgot-password', { email: user.email });

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../rules/time.js';
 import { createRecordCreator } from '../../src/api/createRecordCreator.js';
 import { BIOMETRIC_LOCK_PREFERENCE } from '../../src/session/idleLock.js';
 import { createMemoryStorage } from '../standIns/memoryStorage.js';
-import { foundOrganization } from '../support/accounts.js';
+import { setUpOrganization } from '../support/accounts.js';
 import { setUpServer } from '../support/describeOnEachStore.js';
 import { faults } from '../support/faultyProxy.js';
 import { setUpAppDevice } from '../support/sync/appDevice.js';
@@ -284,7 +284,7 @@ describe('on a signed-in device', () => {
 
   describe('signing out', () => {
     async function enterSecondOrganization() {
-      const member = await foundOrganization(server, {
+      const member = await setUpOrganization(server, {
         name: 'Lakeside',
         timezone: 'UTC',
         admin: app.agency.dsp,

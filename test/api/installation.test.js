@@ -2,7 +2,7 @@ import { createSmtpMailer } from '../../server/adapters/smtpMailer.js';
 import {
   addMember,
   createEmail,
-  foundOrganization,
+  setUpOrganization,
   takeMail,
 } from '../support/accounts.js';
 import { createInstallation } from '../support/installation.js';
@@ -79,7 +79,7 @@ describe('mail over SMTP', () => {
   });
   beforeEach(async () => {
     smtp.isRefusing = false;
-    admin = await foundOrganization(server, {
+    admin = await setUpOrganization(server, {
       name: 'Casa Peña',
       timezone: 'UTC',
       admin: { displayName: 'Ruth' },

@@ -4,7 +4,7 @@ import { seedDemoAgency } from '../../dev/demo/seedDemoAgency.js';
 import { PUBLIC } from '../../rules/permissions.js';
 import { addDays } from '../../rules/time.js';
 import { getStaffWideScope } from '../../server/store/scopes.js';
-import { addMember, foundOrganization } from '../support/accounts.js';
+import { addMember, setUpOrganization } from '../support/accounts.js';
 import { createApiClient } from '../support/apiClient.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
 
@@ -21,7 +21,7 @@ describeOnEachStore('every route', server => {
       displayName: 'New Hire',
       role: 'dsp',
     });
-    foreignAdmin = await foundOrganization(server, {
+    foreignAdmin = await setUpOrganization(server, {
       name: 'Elsewhere',
       timezone: 'UTC',
       admin: { displayName: 'Eve' },

@@ -1,5 +1,5 @@
 import { addDays, toInstant } from '../../rules/time.js';
-import { foundOrganization } from '../support/accounts.js';
+import { setUpOrganization } from '../support/accounts.js';
 import {
   addClient,
   createAgency,
@@ -139,7 +139,7 @@ describeOnEachStore('service logs', server => {
   });
 
   test('a sole approver may approve their own log, and the audit says so', async () => {
-    const owner = await foundOrganization(server, {
+    const owner = await setUpOrganization(server, {
       name: 'Solo',
       timezone: TIME_ZONE,
       admin: { displayName: 'Sam' },

@@ -1,6 +1,6 @@
 import {
   createEmail,
-  foundOrganization,
+  setUpOrganization,
   readLink,
   readLinkToken,
   takeMail,
@@ -103,7 +103,7 @@ describeOnEachStore('staff and roles', server => {
     });
 
     test("a session in another organization can't come back after signing out everywhere", async () => {
-      const elsewhere = await foundOrganization(server, {
+      const elsewhere = await setUpOrganization(server, {
         name: 'Lakeside',
         timezone: 'UTC',
         admin: dsp,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { foundOrganization } from '../support/accounts.js';
+import { setUpOrganization } from '../support/accounts.js';
 import { addClient, createAgency } from '../support/agency.js';
 import { buildTimes, correctShift, readCsvRows } from '../support/billing.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
@@ -140,7 +140,7 @@ describeOnEachStore('timesheets', server => {
   });
 
   test("an organization's only approver approves their own sheet", async () => {
-    const owner = await foundOrganization(server, {
+    const owner = await setUpOrganization(server, {
       name: 'Solo Supports',
       timezone: 'UTC',
       admin: { displayName: 'Sam Lee' },

@@ -1,6 +1,6 @@
 import {
   createEmail,
-  foundOrganization,
+  setUpOrganization,
   readLink,
   takeMail,
 } from '../support/accounts.js';
@@ -41,7 +41,7 @@ test('a member of two organizations chooses one', async ({
   agency,
   server,
 }) => {
-  await foundOrganization(server, {
+  await setUpOrganization(server, {
     name: 'Lakeside',
     timezone: 'UTC',
     admin: agency.dsp,

@@ -36,7 +36,7 @@ async function acceptInvitation(server, url, password) {
 }
 
 /** Creates an organization, and returns its admin's signed-in API client. */
-export async function foundOrganization(server, { name, timezone, admin }) {
+export async function setUpOrganization(server, { name, timezone, admin }) {
   const { displayName, email, password } = withCredentials(admin);
   const { invitationUrl } = await createOrganization(server.runtime, {
     name,

@@ -1,5 +1,5 @@
 import { toLocalDate } from '../../rules/time.js';
-import { addMember, foundOrganization } from './accounts.js';
+import { addMember, setUpOrganization } from './accounts.js';
 
 export const TIME_ZONE = 'America/New_York';
 const METERS_PER_DEGREE = 111320;
@@ -37,7 +37,7 @@ export async function addClient(admin, careTeam, values) {
 
 /** Creates an organization whose `dsp` and `manager` share one `client`. */
 export async function createAgency(server) {
-  const admin = await foundOrganization(server, {
+  const admin = await setUpOrganization(server, {
     name: 'Maple Supports',
     timezone: TIME_ZONE,
     admin: { displayName: 'Ruth Alvarez' },

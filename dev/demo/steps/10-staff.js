@@ -1,14 +1,14 @@
 import omit from 'lodash/omit.js';
 import {
   addMember,
-  foundOrganization,
+  setUpOrganization,
 } from '../../../test/support/accounts.js';
 import { demoLogins } from '../logins.js';
 
 /** Adds `demo.users`: a signed-in API client for each of `demoLogins`. */
 export default async function seedStaff(demo) {
   const { server, timeZone } = demo;
-  const admin = await foundOrganization(server, {
+  const admin = await setUpOrganization(server, {
     name: 'Maple Street Supports',
     timezone: timeZone,
     admin: demoLogins.admin,
@@ -28,7 +28,7 @@ export default async function seedStaff(demo) {
   );
 
   // This case manager also works for a second organization.
-  await foundOrganization(server, {
+  await setUpOrganization(server, {
     name: 'Lakeside Family Respite',
     timezone: 'America/Chicago',
     admin: demoLogins.secondManager,
