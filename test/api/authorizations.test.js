@@ -95,6 +95,14 @@ describeOnEachStore('authorizations', server => {
     });
   });
 
+  test("a discharged client's expiring authorization needs no attention", async () => {
+    await addAuthorization({ endDate: getDate(10) });
+    await admin.ok.post(`/clients/${agency.client.id}/discharge`, {});
+    expect(
+      await admin.ok.get('/counters', { names: 'authorizationsAtRisk' }),
+    ).toEqual({ authorizationsAtRisk: 0 });
+  });
+
   test.each([
     [24, 0],
     [25, 1],

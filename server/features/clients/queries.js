@@ -13,3 +13,13 @@ export async function createClientNameFilter(store, query) {
   });
   return { clientId: { in: clients.map(client => client.id) } };
 }
+
+/** Returns the `records` whose `clientId` is not that of a discharged client. */
+export async function excludeDischarged(orgStore, records) {
+  const clients = await orgStore.clients.findAll({
+    where: { dischargedOn: { ne: null } },
+    fields: [],
+  });
+  const dischargedIds = new Set(clients.map(({ id }) => id));
+  return records.filter(({ clientId }) => !dischargedIds.has(clientId));
+}

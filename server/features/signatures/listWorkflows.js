@@ -4,6 +4,7 @@ import { matchesSearch } from '../../../rules/searchText.js';
 import { getExpiryWindow } from '../../../rules/workflows.js';
 import { createRangeFilter } from '../../store/filters.js';
 import { findAllInPages } from '../../store/readPages.js';
+import { excludeDischarged } from '../clients/queries.js';
 import { workflowsTable } from './tables.js';
 import { attachSigners } from './workflowType.js';
 
@@ -12,11 +13,16 @@ const listFields = without(workflowsTable.defaultFields, 'history');
 /** `declined` and `expiring` select the workflows that need attention. */
 export async function createStatusFilter({ orgStore, today }, status) {
   if (status === 'expiring') {
-    return {
-      status: 'completed',
-      renewedAt: null,
-      ...createRangeFilter('expiresOn', getExpiryWindow(today)),
-    };
+    const workflows = await orgStore.workflows.findAll({
+      where: {
+        status: 'completed',
+        renewedAt: null,
+        ...createRangeFilter('expiresOn', getExpiryWindow(today)),
+      },
+      fields: ['clientId'],
+    });
+    const renewable = await excludeDischarged(orgStore, workflows);
+    return { id: { in: renewable.map(({ id }) => id) } };
   }
   if (status === 'declined') {
     const signers = await orgStore.signers.findAll({

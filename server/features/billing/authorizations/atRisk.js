@@ -5,6 +5,7 @@ import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { needsAttention } from '../../../../rules/billing/authorizations.js';
 import { DEFAULT_UNIT, getMaxUnits } from '../../../../rules/billing/units.js';
+import { excludeDischarged } from '../../clients/queries.js';
 import { sumSelectedVisits } from '../unbilledVisits.js';
 import {
   createClientFilter,
@@ -42,11 +43,12 @@ async function loadUnbilledBounds(context, { selection, setup }, filter) {
 
 /** Returns the ids of the caller's current authorizations that are about to run out or expire. */
 export async function findAtRiskIds(context, filter) {
-  const { store, today } = context;
-  const authorizations = await store.authorizations.findAll({
+  const { store, orgStore, today } = context;
+  const current = await store.authorizations.findAll({
     where: { ...filter, startDate: { lte: today }, endDate: { gte: today } },
     fields: usageFields,
   });
+  const authorizations = await excludeDischarged(orgStore, current);
   if (authorizations.length === 0) {
     return [];
   }
