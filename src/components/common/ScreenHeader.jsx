@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  titles: { paddingHorizontal: space.sm },
+  titles: { paddingHorizontal: space.sm, paddingVertical: space.xs },
 });
 
 export default ScreenHeader;

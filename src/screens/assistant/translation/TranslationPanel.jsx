@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { languageNames } from '../../../../rules/languages';
+import { contentLanguages, languageNames } from '../../../../rules/languages';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Stack from '../../../components/common/Stack';
@@ -13,7 +13,9 @@ import { useAssistantRequest } from '../useAssistantRequest';
 const TranslationPanel = ({ recordType, record, sendChanges }) => {
   const { t, i18n } = useTranslation();
   const request = useAssistantRequest('/ai/translate');
-  const [language, setLanguage] = useState(i18n.language);
+  const [language, setLanguage] = useState(
+    [i18n.language, ...contentLanguages].find(code => code !== record.language),
+  );
   const [translation, setTranslation] = useState(null);
 
   async function translateRecord() {

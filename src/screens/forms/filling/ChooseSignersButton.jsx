@@ -8,8 +8,11 @@ import { workflowType } from '../recordTypes';
 const ChooseSignersButton = ({ formId, onBeforeOpen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draft = useWorkflowPages({ formInstanceId: formId }).data?.items.find(
-    workflow => workflow.status === 'draft',
+  const workflows =
+    useWorkflowPages({ formInstanceId: formId }).data?.items ?? [];
+  const draft = workflows.find(({ status }) => status === 'draft');
+  const wasSent = workflows.some(({ status }) =>
+    ['sent', 'completed'].includes(status),
   );
 
   async function openBuilder() {
@@ -24,7 +27,8 @@ const ChooseSignersButton = ({ formId, onBeforeOpen }) => {
   return (
     <Button
       icon={workflowType.icon}
-      label={t('workflows.new')}
+      variant={wasSent ? 'secondary' : 'primary'}
+      label={t(wasSent ? 'workflows.sendToOthers' : 'workflows.new')}
       onPress={openBuilder}
     />
   );
