@@ -48,3 +48,27 @@ export const getExpiryWindow = today => ({
 /** A consent holds through the whole of its `expiresOn`. */
 export const hasExpired = ({ expiresOn }, today) =>
   expiresOn !== null && expiresOn < today;
+
+const signatureStatusesByPriority = [
+  'declined',
+  'pending',
+  'signed',
+  'expired',
+  'voided',
+];
+
+function toSignatureStatus(workflow, today) {
+  return {
+    sent: workflow.isDeclined ? 'declined' : 'pending',
+    completed: hasExpired(workflow, today) ? 'expired' : 'signed',
+    voided: 'voided',
+  }[workflow.status];
+}
+
+/** Returns one status for all the `workflows` of a form, or null if none was sent. */
+export function getSignatureStatus(workflows, today) {
+  const statuses = workflows.map(each => toSignatureStatus(each, today));
+  return (
+    signatureStatusesByPriority.find(each => statuses.includes(each)) ?? null
+  );
+}

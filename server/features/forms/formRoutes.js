@@ -30,7 +30,7 @@ const listFields = [
   'voidedAt',
 ];
 
-async function listForms({ store, query, translate }) {
+async function listForms({ store, query, translate, emitEvent }) {
   const { q, voided } = query;
   const page = await store.forms.list({
     ...query,
@@ -51,6 +51,7 @@ async function listForms({ store, query, translate }) {
       name: translation?.accepted ? translation.name : form.name,
     };
   });
+  await emitEvent('form.listing', { forms: items });
   return { ...page, items };
 }
 

@@ -10,13 +10,14 @@ import { getPrefilledValues } from './prefill.js';
 import { encodePngUrl, normalizeSignature } from './signatureImage.js';
 import { readSendableWording, toWordingRow } from './templates.js';
 
-/** Adds the `languages` that a signer could read it in. Listeners add `signatures`. */
+/** Adds the `languages` that a signer could read it in. Listeners set `signatures` and `signatureStatus`. */
 export async function presentForm(context, record) {
   const wording = await readSendableWording(context, record);
   const form = {
     ...record,
     languages: listWordingLanguages(wording),
     signatures: [],
+    signatureStatus: null,
   };
   if (form.status === 'completed') {
     await context.emitEvent('form.presenting', { form });

@@ -4,6 +4,7 @@ import { addFormSignatures } from './formSignatures.js';
 import { createStatusFilter } from './listWorkflows.js';
 import { mailTemplates } from './mail.js';
 import { requestRoutes } from './requestRoutes.js';
+import { addSignatureStatuses } from './signatureStatuses.js';
 import { signingRoutes } from './signingRoutes.js';
 import { signersTable, workflowsTable } from './tables.js';
 import { voidFormWorkflows } from './voiding.js';
@@ -31,7 +32,11 @@ export default {
   mailTemplates,
   listeners: {
     'form.deleting': deleteFormWorkflows,
-    'form.presenting': addFormSignatures,
+    'form.listing': addSignatureStatuses,
+    'form.presenting': async (context, { form }) => {
+      await addFormSignatures(context, { form });
+      await addSignatureStatuses(context, { forms: [form] });
+    },
     'form.transitioned': voidFormWorkflows,
     'workflow.deleting': ({ orgStore }, { record }) =>
       orgStore.signers.removeWhere({ workflowId: record.id }),

@@ -3,11 +3,11 @@ import StatusPill from '../../common/StatusPill';
 import SyncPill from '../../common/SyncPill';
 import RecordStatusPill from '../RecordStatusPill';
 
-const ClientRecordPills = ({ record, children }) => {
+const ClientRecordPills = ({ record, statusPill, children }) => {
   const { t } = useTranslation();
   return (
     <>
-      <RecordStatusPill record={record} />
+      {statusPill || <RecordStatusPill record={record} />}
       {children}
       {record.aiGenerated && (
         <StatusPill

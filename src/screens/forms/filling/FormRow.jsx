@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
-import ClientRecordPills from '../../../components/records/client/ClientRecordPills';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinText } from '../../../utils/joinText';
 import { formType } from '../recordTypes';
+import FormPills from './FormPills';
 
 const FormRow = ({ form, ...rowProps }) => {
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ const FormRow = ({ form, ...rowProps }) => {
       onPress={() => navigation.navigate('Form', { id: form.id })}
       {...rowProps}
     >
-      <ClientRecordPills record={form} />
+      <FormPills form={form} />
     </ListRow>
   );
 };

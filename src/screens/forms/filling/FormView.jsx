@@ -3,7 +3,6 @@ import { useWorkflowPages } from '../../../api/formsApi';
 import Card from '../../../components/common/Card';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
-import ClientRecordPills from '../../../components/records/client/ClientRecordPills';
 import ExportPdfButton from '../../../components/records/ExportPdfButton';
 import HistoryCard from '../../../components/records/HistoryCard';
 import RecordNotice from '../../../components/records/RecordNotice';
@@ -14,6 +13,7 @@ import FieldValue from '../components/FieldValue';
 import { formType } from '../recordTypes';
 import WorkflowRow from '../workflows/WorkflowRow';
 import ChooseSignersButton from './ChooseSignersButton';
+import FormPills from './FormPills';
 
 const FormView = ({ record }) => {
   const locale = useLocale();
@@ -33,7 +33,7 @@ const FormView = ({ record }) => {
       }
     >
       <Row gap="xs" wraps>
-        <ClientRecordPills record={record} />
+        <FormPills form={record} />
       </Row>
       <RecordNotice record={record} />
       {workflows.map(workflow => (
