@@ -2,6 +2,9 @@ import { createContext, useContext } from 'react';
 
 export const ConfirmationContext = createContext(null);
 
+/** The element that each sheet renders while a question is open, or null. */
+export const ConfirmationOutletContext = createContext(null);
+
 /**
  * Returns `askConfirmation({ title, message?, confirmLabel, isDestructive?,
  * reasonLabel?, onConfirm? })`, which resolves to `{ reason }`, or to null on

@@ -1,10 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 // A modal covers whatever the root draws, so each modal mounts its own host for
-// toasts and for the lock screen.
+// toasts, the lock screen and confirmations.
 export const overlaySlice = createSlice({
   name: 'overlay',
-  initialState: { toast: [], lock: [] },
+  initialState: { toast: [], lock: [], confirmation: [] },
   reducers: {
     hostMounted(state, { payload: { overlay, hostId } }) {
       state[overlay].push(hostId);

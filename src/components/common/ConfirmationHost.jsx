@@ -1,6 +1,10 @@
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { ConfirmationContext } from '../../hooks/useConfirmation';
+import {
+  ConfirmationContext,
+  ConfirmationOutletContext,
+} from '../../hooks/useConfirmation';
+import ConfirmationOutlet from './ConfirmationOutlet';
 import ConfirmationSheet from './ConfirmationSheet';
 
 const ConfirmationHost = ({ children }) => {
@@ -21,10 +25,20 @@ const ConfirmationHost = ({ children }) => {
   const userId = useSelector(state => state.session.profile?.user.id);
   useLayoutEffect(() => setQuestion(null), [userId]);
 
+  // iOS presents a second modal only from inside the first. So the root and each
+  // open sheet render an outlet, and the topmost one shows the question.
+  const outlet = question && (
+    <ConfirmationOutlet>
+      <ConfirmationSheet {...question} />
+    </ConfirmationOutlet>
+  );
+
   return (
     <ConfirmationContext.Provider value={askConfirmation}>
-      {children}
-      {question && <ConfirmationSheet {...question} />}
+      {outlet}
+      <ConfirmationOutletContext.Provider value={outlet}>
+        {children}
+      </ConfirmationOutletContext.Provider>
     </ConfirmationContext.Provider>
   );
 };

@@ -1,14 +1,17 @@
 import noop from 'lodash/noop';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmationOutletContext } from '../../hooks/useConfirmation';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { useLayout } from '../../hooks/useLayout';
 import { palette, radii, space } from '../../styles/theme';
@@ -19,6 +22,10 @@ import Row from './Row';
 import Stack from './Stack';
 import ToastStack from './ToastStack';
 
+// iOS refuses to present or dismiss a modal while another one is animating, as
+// when one sheet replaces another.
+const ANIMATION_TYPE = Platform.select({ ios: 'none', default: 'fade' });
+
 /**
  * A modal: a bottom sheet on a phone, and a dialog on wider screens. Mount it
  * to open it. With `scrolls={false}` it has a fixed height, for a list.
@@ -28,17 +35,19 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const { hasSidebar: isDialog } = useLayout();
   const isLocked = useIsLocked();
+  const confirmationOutlet = useContext(ConfirmationOutletContext);
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={isLocked ? t('lock.title') : title}
       onRequestClose={isLocked ? noop : onClose}
     >
+      {confirmationOutlet}
       <LockGate>
         <KeyboardAvoidingView
           behavior="padding"

@@ -5,14 +5,19 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { NativeModules } from 'react-native';
+import { Modal, NativeModules } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import DateTimeInput from '../../../native/DateTimeInput';
 import PdfView from '../../../native/PdfView';
 import SignaturePad from '../../../native/SignaturePad';
+import Button from '../../../src/components/common/Button';
+import ConfirmationHost from '../../../src/components/common/ConfirmationHost';
+import Sheet from '../../../src/components/common/Sheet';
+import { useConfirmation } from '../../../src/hooks/useConfirmation';
 import { createI18n } from '../../../src/i18n';
 import { createStore } from '../../../src/store';
 import { phone } from '../standIns/phone';
@@ -139,5 +144,37 @@ describe('DateTimeInput', () => {
         expect(onChange).toHaveBeenCalledWith(expected);
       },
     );
+  });
+});
+
+describe('a confirmation', () => {
+  const RemoveButton = () => {
+    const askConfirmation = useConfirmation();
+    const askToRemove = () => {
+      askConfirmation({ title: 'Remove the rule?', confirmLabel: 'Yes' });
+    };
+    return <Button label="Remove" onPress={askToRemove} />;
+  };
+
+  async function askFrom(content) {
+    renderWithProviders(<ConfirmationHost>{content}</ConfirmationHost>);
+    await act(async () => fireEvent.press(screen.getByText('Remove')));
+  }
+
+  test('opens when no sheet is open', async () => {
+    await askFrom(<RemoveButton />);
+    expect(screen.getByText('Remove the rule?')).toBeOnTheScreen();
+  });
+
+  test("opens inside the open sheet, since iOS can't present sibling modals", async () => {
+    await askFrom(
+      <Sheet title="Rule">
+        <RemoveButton />
+      </Sheet>,
+    );
+    const modals = screen.UNSAFE_getAllByType(Modal);
+    expect(modals).toHaveLength(2);
+    expect(within(modals[0]).getByText('Rule')).toBeOnTheScreen();
+    expect(within(modals[0]).getByText('Remove the rule?')).toBeOnTheScreen();
   });
 });
