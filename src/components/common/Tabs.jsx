@@ -22,6 +22,7 @@ const Tabs = ({ options, value, onChange }) => {
   return (
     <View style={styles.bar}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         ref={scrollerRef}
         horizontal
         showsHorizontalScrollIndicator={false}

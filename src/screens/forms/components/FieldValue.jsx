@@ -11,6 +11,7 @@ const FieldValue = ({ field: { type, label, text, image } }) =>
       <AppText variant="caption">{label}</AppText>
       {image ? (
         <Image
+          accessible
           aria-label={label}
           source={{ uri: image }}
           resizeMode="contain"

@@ -32,6 +32,7 @@ const SignatureField = ({
         <View style={[styles.pad, Boolean(error) && styles.invalid]}>
           {value && !hasDrawn ? (
             <Image
+              accessible
               aria-label={label}
               source={{ uri: value }}
               resizeMode="contain"
