@@ -1,6 +1,14 @@
 // The real routes over the in-memory store. The React Native preset can't load
 // the server, so it runs in this child process, which takes commands by IPC.
 import { randomUUID } from 'node:crypto';
+import { demoLogins } from '../../../dev/demo/logins.js';
+import { seedDemoAgency } from '../../../dev/demo/seedDemoAgency.js';
+import {
+  buildAdminExamples,
+  buildEntryExamples,
+  buildFieldExamples,
+  buildManagerExamples,
+} from '../../browser/support/screenExamples.js';
 import { addClient, createAgency, HOME_ADDRESS } from '../../support/agency.js';
 import { createForm, drawOnPad, sendWorkflow } from '../../support/forms.js';
 import { startTestServer } from '../../support/startTestServer.js';
@@ -9,8 +17,19 @@ import { scheduleVisit, startShift } from '../../support/visits.js';
 const server = await startTestServer({ store: 'memory' });
 let agency;
 
-// Every command but `createAgency` acts on the latest agency.
+// Every command but `seedDemo` and `createAgency` acts on the latest agency.
 const commands = {
+  async seedDemo() {
+    await seedDemoAgency(server);
+    const { demo } = server;
+    const examples = {
+      entry: await buildEntryExamples(demo),
+      dsp: await buildFieldExamples(demo),
+      manager: await buildManagerExamples(demo),
+      admin: await buildAdminExamples(demo),
+    };
+    return { serverUrl: server.url, logins: demoLogins, examples };
+  },
   async createAgency() {
     agency = await createAgency(server);
     return { serverUrl: server.url, dsp: agency.dsp, address: HOME_ADDRESS };
