@@ -75,6 +75,7 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
         </>
       }
       refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
       windowSize={7}
       contentContainerStyle={styles.content}
     />

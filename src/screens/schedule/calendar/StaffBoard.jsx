@@ -58,6 +58,7 @@ const StaffBoard = ({
       ListHeaderComponentStyle={styles.header}
       stickyHeaderIndices={[1]}
       refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
       maxToRenderPerBatch={2}
       windowSize={5}

@@ -98,6 +98,7 @@ const TimeGrid = ({
     <ScrollView
       stickyHeaderIndices={[1]}
       refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       <View style={styles.header}>{header}</View>
