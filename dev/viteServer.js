@@ -18,6 +18,7 @@ const pageRouting = {
           ? SIGNER_PAGE
           : APP_PAGE;
         request.url = `/app/${page}`;
+        request.originalUrl = request.url;
       }
       next();
     });

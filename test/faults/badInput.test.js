@@ -14,7 +14,10 @@ const routeNames = (await loadFeatures())
   .flatMap(feature => feature.routes ?? [])
   .map(getRouteName);
 
-const server = setUpServer({ store: 'postgres' });
+const server = setUpServer({
+  store: 'postgres',
+  settings: { logLevel: 'silent' },
+});
 let demoRequests;
 
 beforeAll(async () => {
