@@ -1,6 +1,6 @@
 import { addDays } from '../../rules/time.js';
 import { addMember, createEmail, takeMail } from '../support/accounts.js';
-import { createAgency } from '../support/agency.js';
+import { addClient, createAgency } from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
 import {
   buildSigner,
@@ -280,11 +280,52 @@ describeOnEachStore('signature workflows', server => {
       },
     );
 
+    test('stops expiring once its client is discharged', async () => {
+      const client = await addClient(agency.admin, [manager]);
+      const consent = await completeWorkflow(
+        await sendWorkflow(
+          { ...agency, client },
+          { expiresOn: addDays(agency.today, 10) },
+        ),
+      );
+      await agency.admin.ok.post(`/clients/${client.id}/discharge`, {});
+      expect(await isListedAsExpiring(consent)).toBe(false);
+    });
+
     test('stops expiring once its renewal is signed', async () => {
       const consent = await completeConsent(10);
       const { body: renewal } = await runAction(consent, 'renew');
       await completeWorkflow((await runAction(renewal, 'send')).body);
       expect(await isListedAsExpiring(consent)).toBe(false);
+    });
+  });
+
+  describe("the signature status of a DSP's form", () => {
+    const readStatus = async ({ formInstanceId }) =>
+      (await agency.dsp.ok.get(`/forms/${formInstanceId}`)).signatureStatus;
+
+    test('is pending after sending', async () => {
+      expect(await readStatus(await sendWorkflow(agency))).toBe('pending');
+    });
+
+    test('is signed after the last signature', async () => {
+      const workflow = await completeWorkflow(await sendWorkflow(agency));
+      expect(await readStatus(workflow)).toBe('signed');
+    });
+
+    test('is voided after the consent is withdrawn', async () => {
+      const workflow = await completeWorkflow(await sendWorkflow(agency));
+      await runAction(workflow, 'void', { reason: 'Consent withdrawn' });
+      expect(await readStatus(workflow)).toBe('voided');
+    });
+
+    test('is listed as declined after a refusal', async () => {
+      const { signers, formInstanceId } = await sendWorkflow(agency);
+      await (await followMailedLink(server, signers[0])).decline('Not yet.');
+      const { items } = await agency.dsp.ok.get('/forms');
+      expect(
+        items.find(({ id }) => id === formInstanceId).signatureStatus,
+      ).toBe('declined');
     });
   });
 
