@@ -7,8 +7,13 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 
 export const isTimeZone = name => moment.tz.zone(name) !== null;
 
-export const toLocalDate = (instant, timeZone) =>
-  moment(new Date(instant)).tz(timeZone).format(DATE_FORMAT);
+export function toLocalDate(instant, timeZone) {
+  const epochMs = new Date(instant).getTime();
+  const offsetMs = moment.tz.zone(timeZone).utcOffset(epochMs) * MINUTE_MS;
+  return new Date(epochMs - offsetMs)
+    .toISOString()
+    .slice(0, DATE_FORMAT.length);
+}
 
 /** Returns the wall-clock time of `instant` as `HH:mm`. */
 export const toLocalTime = (instant, timeZone) =>

@@ -3,6 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import i18next from 'i18next';
+import memoize from 'lodash/memoize.js';
 import merge from 'lodash/merge.js';
 import { contentLanguages, interfaceLanguages } from '../rules/languages.js';
 
@@ -52,8 +53,9 @@ export async function loadTranslator(features) {
     fallbackLng: 'en',
     interpolation: { escapeValue: false },
   });
+  const getFixedTranslator = memoize(language => i18n.getFixedT(language));
   return (languageTag = 'en') => {
     const language = languageTag.slice(0, 2).toLowerCase();
-    return i18n.getFixedT(language in resources ? language : 'en');
+    return getFixedTranslator(language in resources ? language : 'en');
   };
 }

@@ -1,9 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import {
-  describeCaller,
-  isAccessCurrent,
-  readAccess,
-} from '../features/auth/loadActor.js';
+import { isAccessCurrent, readAccess } from '../features/auth/loadActor.js';
 
 const MAX_REMEMBERED_SESSIONS = 5000;
 
@@ -20,13 +16,13 @@ export function createCallerTransactions(transact) {
     transact(orgId, async context => {
       const access = await readAccess(context, sessionId);
       lastAccessBySession.set(sessionId, access);
-      return work(context, describeCaller(orgId, access));
+      return work(context, access.caller);
     });
 
   const transactWithAccess = (orgId, access, work) =>
     transact(orgId, async context => {
       const isCurrent = isAccessCurrent(context, access);
-      const result = work(context, describeCaller(orgId, access));
+      const result = work(context, access.caller);
       await Promise.allSettled([isCurrent, result]);
       if (!(await isCurrent)) {
         throw new StaleAccessError();

@@ -95,7 +95,8 @@ export class PostgresTransaction {
   }
 
   async select(table, query) {
-    return (await this.#execute(table, buildSelect(table, query))).rows;
+    query.statement ??= buildSelect(table, query);
+    return (await this.#execute(table, query.statement)).rows;
   }
 
   async aggregate(table, query) {

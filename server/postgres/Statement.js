@@ -7,6 +7,9 @@ const sqlTypes = {
   json: 'jsonb',
 };
 
+// Field lists come from the code, never from a request, so they are few.
+const projections = new Map();
+
 /**
  * Collects the parameters of one statement on `table`, whose alias is `t`.
  * Identifiers come only from table definitions, and every value is bound.
@@ -53,6 +56,15 @@ export class Statement {
 
   /** Selects `fields` from `source`, with one index lookup per joined row. */
   compileProjection(fields, source) {
+    const key = `${this.table.name} ${fields}`;
+    if (!projections.has(key)) {
+      projections.set(key, this.#buildProjection(fields));
+    }
+    const { columns, joins } = projections.get(key);
+    return `SELECT ${columns} FROM ${source} ${joins}`;
+  }
+
+  #buildProjection(fields) {
     const joinClauses = new Map();
     const columns = fields.map(field => {
       const join = this.table.joins[field];
@@ -66,8 +78,10 @@ export class Statement {
       );
       return `"${join.foreignKey}"."${join.sqlName}" AS "${field}"`;
     });
-    const joins = [...joinClauses.values()].join('');
-    return `SELECT ${columns.join(', ')} FROM ${source}${joins}`;
+    return {
+      columns: columns.join(', '),
+      joins: [...joinClauses.values()].join(''),
+    };
   }
 
   #compileComparison({ field, operator, value }) {

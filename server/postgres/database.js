@@ -26,12 +26,12 @@ typeParsers.setTypeParser(TIMESTAMPTZ, toIsoInstant);
 typeParsers.setTypeParser(INT8, Number);
 typeParsers.setTypeParser(NUMERIC, Number);
 
-/** Sends all that is written within one tick in one system call. */
+/** Sends all that is written in one turn of the event loop in one system call. */
 class CoalescingSocket extends Socket {
   write(...args) {
     if (this.writableLength === 0) {
       this.cork();
-      process.nextTick(() => this.uncork());
+      setImmediate(() => this.uncork());
     }
     return super.write(...args);
   }

@@ -65,7 +65,9 @@ const needsMerge = ({ branches, sort, limit, forUpdate }) =>
   sort !== 'id' &&
   !forUpdate &&
   (branches.length > 1 ||
-    branches.flat().some(each => each.operator === 'partitions'));
+    branches.some(conditions =>
+      conditions.some(each => each.operator === 'partitions'),
+    ));
 
 function compileRows(statement, query) {
   if (needsMerge(query)) {

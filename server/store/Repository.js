@@ -44,21 +44,42 @@ export class Repository {
   }
 
   /** Returns the first match or null. `options` are those of `findAll`. */
-  async find(where, options) {
-    const [record] = await this.findAll({ ...options, where, limit: 1 });
+  async find(where, { fields, sort, direction, forUpdate } = {}) {
+    const options = { where, fields, sort, direction, forUpdate, limit: 1 };
+    const [record] = await this.findAll(options);
     return record ?? null;
   }
 
   /** Null sorts as the largest value. Every record includes its `id`. */
-  async findAll({ where, fields, direction = 'asc', ...options } = {}) {
-    const rows = await this.transaction.select(this.table, {
-      ...options,
-      direction,
+  async findAll(options) {
+    return this.runQuery(this.prepareQuery(options));
+  }
+
+  /** Returns a query for `runQuery`. One that is kept is compiled only once. */
+  prepareQuery({
+    where,
+    fields,
+    sort,
+    direction = 'asc',
+    after,
+    limit,
+    forUpdate,
+  } = {}) {
+    return {
       branches: this.#toBranches(where),
       fields: fields
         ? [...new Set(['id', ...fields])]
         : this.table.defaultFields,
-    });
+      sort,
+      direction,
+      after,
+      limit,
+      forUpdate,
+    };
+  }
+
+  async runQuery(query) {
+    const rows = await this.transaction.select(this.table, query);
     return rows.map(row => this.#decode(row));
   }
 
@@ -180,13 +201,13 @@ export class Repository {
   /** Returns a list of conditions for each alternative of the scope. */
   #toBranches(where = {}) {
     const scopeFilters = this.actor ? this.table.scope(this.actor) : [{}];
-    const conditions = toConditions(this.table, {
-      and: [this.#getOrganizationValues(), where],
-    });
-    return scopeFilters.map(filter => [
-      ...conditions,
-      ...toConditions(this.table, filter),
-    ]);
+    const conditions = toConditions(
+      this.table,
+      this.#getOrganizationValues(),
+    ).concat(toConditions(this.table, where));
+    return scopeFilters.map(filter =>
+      conditions.concat(toConditions(this.table, filter)),
+    );
   }
 
   #getOrganizationValues() {

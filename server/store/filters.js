@@ -40,17 +40,17 @@ function toComparison(table, field, operator, value) {
  * Flattens `filter` into the conditions that the databases evaluate. Each is
  * `{ field, operator, value }` or `{ alternatives: [conditions] }`.
  */
-export function toConditions(table, filter) {
-  const conditions = [];
-  for (const [key, value] of Object.entries(filter)) {
+export function toConditions(table, filter, conditions = []) {
+  for (const key of Object.keys(filter)) {
+    const value = filter[key];
     if (key === 'and') {
-      conditions.push(...value.flatMap(each => toConditions(table, each)));
+      value.forEach(each => toConditions(table, each, conditions));
     } else if (key === 'or') {
       const alternatives = value.map(each => toConditions(table, each));
       conditions.push({ alternatives });
     } else if (value !== null && typeof value === 'object') {
-      for (const [operator, operand] of Object.entries(value)) {
-        conditions.push(toComparison(table, key, operator, operand));
+      for (const operator of Object.keys(value)) {
+        conditions.push(toComparison(table, key, operator, value[operator]));
       }
     } else {
       conditions.push(toComparison(table, key, 'eq', value));

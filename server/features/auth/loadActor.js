@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { getMemberPermissions } from '../../../rules/permissions.js';
 import { toLocalDate } from '../../../rules/time.js';
 import { UnauthorizedError } from '../../http/errors.js';
-import { findCaseloadClientIds } from '../caseloads/queries.js';
+import { listClientIds, prepareCaseloadQuery } from '../caseloads/queries.js';
 import { sessionMemberFields, sessionOrganizationFields } from './tables.js';
 
 const fields = [
@@ -12,42 +12,8 @@ const fields = [
 ];
 const caseloadRoles = ['dsp', 'case_manager'];
 
-async function getActiveSession(store, sessionId) {
-  const session = await store.sessions.find({ id: sessionId }, { fields });
-  if (!session?.active) {
-    throw new UnauthorizedError();
-  }
-  return session;
-}
-
-const findClientIds = (store, { staffId, role }, today) =>
-  caseloadRoles.includes(role)
-    ? findCaseloadClientIds(store, staffId, today)
-    : [];
-
-/** Reads all that decides what the session `sessionId` may do at this moment. */
-export async function readAccess({ store, now }, sessionId) {
-  const session = await getActiveSession(store, sessionId);
-  const today = toLocalDate(now, session.timezone);
-  return {
-    session,
-    today,
-    clientIds: await findClientIds(store, session, today),
-  };
-}
-
-/** Tells, in one round trip, whether `readAccess` would still return `access`. */
-export async function isAccessCurrent({ store, now }, access) {
-  const today = toLocalDate(now, access.session.timezone);
-  const [session, clientIds] = await Promise.all([
-    store.sessions.find({ id: access.session.id }, { fields }),
-    findClientIds(store, access.session, today),
-  ]);
-  return isDeepStrictEqual({ session, today, clientIds }, access);
-}
-
 /** Returns the `{ actor, organization, today }` of a request's context. */
-export function describeCaller(orgId, { session, today, clientIds }) {
+function describeCaller(orgId, { session, today, caseloads }) {
   const actor = {
     id: session.staffId,
     sessionId: session.id,
@@ -56,7 +22,7 @@ export function describeCaller(orgId, { session, today, clientIds }) {
     role: session.role,
     language: session.language,
     permissions: getMemberPermissions(session, session.rolePermissions),
-    clientIds,
+    clientIds: listClientIds(caseloads),
   };
   const organization = { id: orgId };
   for (const field of sessionOrganizationFields) {
@@ -65,6 +31,46 @@ export function describeCaller(orgId, { session, today, clientIds }) {
   return { actor, organization, today };
 }
 
+const findCaseloads = (store, query) =>
+  query ? store.caseloads.runQuery(query) : [];
+
+/** Reads all that decides what the session `sessionId` may do at this moment. */
+export async function readAccess({ store, now }, sessionId) {
+  const sessionQuery = store.sessions.prepareQuery({
+    where: { id: sessionId },
+    fields,
+  });
+  const [session] = await store.sessions.runQuery(sessionQuery);
+  if (!session?.active) {
+    throw new UnauthorizedError();
+  }
+  const today = toLocalDate(now, session.timezone);
+  const caseloadQuery = caseloadRoles.includes(session.role)
+    ? prepareCaseloadQuery(store, session.staffId, today)
+    : null;
+  const facts = {
+    session,
+    today,
+    caseloads: await findCaseloads(store, caseloadQuery),
+  };
+  return {
+    sessionQuery,
+    caseloadQuery,
+    facts,
+    caller: describeCaller(store.orgId, facts),
+  };
+}
+
+/** Tells, in one round trip, whether `readAccess` would still return `access`. */
+export async function isAccessCurrent({ store, now }, access) {
+  const today = toLocalDate(now, access.facts.session.timezone);
+  const [[session], caseloads] = await Promise.all([
+    store.sessions.runQuery(access.sessionQuery),
+    findCaseloads(store, access.caseloadQuery),
+  ]);
+  return isDeepStrictEqual({ session, today, caseloads }, access.facts);
+}
+
 /** Reads the caller's current role, permissions, organization and caseload. */
-export const loadActor = async (context, { orgId, sessionId }) =>
-  describeCaller(orgId, await readAccess(context, sessionId));
+export const loadActor = async (context, { sessionId }) =>
+  (await readAccess(context, sessionId)).caller;

@@ -2,6 +2,7 @@ import { createSigner, createVerifier } from 'fast-jwt';
 import { UnauthorizedError } from '../../http/errors.js';
 import { deriveKey } from '../../store/cipher.js';
 
+const MAX_CACHED_TOKENS = 5000;
 const ACCESS_LIFETIME_SECONDS = 15 * 60;
 export const REFRESH_LIFETIME_SECONDS = 30 * 24 * 60 * 60;
 
@@ -13,6 +14,7 @@ function createTokenCodec({ settings, clock }, purpose, lifetimeSeconds) {
     key,
     algorithms: ['HS256'],
     ignoreExpiration: true,
+    cache: MAX_CACHED_TOKENS,
   });
   const getEpochSeconds = () => Math.floor(Date.parse(clock.now()) / 1000);
 

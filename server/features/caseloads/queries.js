@@ -9,10 +9,17 @@ export const createActiveCaseloadFilter = date => ({
   ...createUnendedCaseloadFilter(date),
 });
 
-export async function findCaseloadClientIds(store, staffId, date) {
-  const caseloads = await store.caseloads.findAll({
+export const prepareCaseloadQuery = (store, staffId, date) =>
+  store.caseloads.prepareQuery({
     where: { staffId, ...createActiveCaseloadFilter(date) },
     fields: ['clientId'],
   });
-  return [...new Set(caseloads.map(caseload => caseload.clientId))];
-}
+
+export const listClientIds = caseloads => [
+  ...new Set(caseloads.map(caseload => caseload.clientId)),
+];
+
+export const findCaseloadClientIds = async (store, staffId, date) =>
+  listClientIds(
+    await store.caseloads.runQuery(prepareCaseloadQuery(store, staffId, date)),
+  );

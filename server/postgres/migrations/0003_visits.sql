@@ -167,6 +167,9 @@ CREATE INDEX ON service_logs (org_id, client_id, created_at, id)
   INCLUDE (submitted_at, author_id);
 CREATE INDEX ON service_logs (org_id, client_id, submitted_at, id)
   INCLUDE (author_id);
+CREATE INDEX ON service_logs (org_id, client_id, staff_id, service_date, id)
+  INCLUDE (created_at, submitted_at, author_id);
+CREATE INDEX ON service_logs (org_id, status, service_date, id);
 CREATE INDEX ON service_logs (org_id, status, client_id);
 CREATE INDEX ON service_logs (org_id, author_id, status);
 CREATE INDEX ON service_logs (org_id, evv_status);

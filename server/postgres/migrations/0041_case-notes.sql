@@ -33,6 +33,8 @@ CREATE INDEX ON case_notes (org_id, author_id, submitted_at, id);
 CREATE INDEX ON case_notes (org_id, client_id, service_date, id);
 CREATE INDEX ON case_notes (org_id, client_id, created_at, id);
 CREATE INDEX ON case_notes (org_id, client_id, submitted_at, id);
+CREATE INDEX ON case_notes (org_id, client_id, author_id, service_date, id);
+CREATE INDEX ON case_notes (org_id, status, service_date, id);
 CREATE INDEX ON case_notes (org_id, status, client_id);
 CREATE INDEX ON case_notes (org_id, author_id, status);
 CALL enable_organization_security('case_notes');
