@@ -60,13 +60,16 @@ function compileMergedPage(statement, query) {
   return `SELECT whole.* FROM (SELECT * FROM (${union}) t${order}) keys, LATERAL (SELECT * FROM "${statement.table.sqlName}" WHERE org_id = keys.org_id AND id = keys.id LIMIT 1) whole`;
 }
 
+// These are tested in an index, so that only the matching rows are fetched.
+const keyFirstOperators = ['partitions', 'contains'];
+
 const needsMerge = ({ branches, sort, limit, forUpdate }) =>
   Boolean(sort && limit) &&
   sort !== 'id' &&
   !forUpdate &&
   (branches.length > 1 ||
     branches.some(conditions =>
-      conditions.some(each => each.operator === 'partitions'),
+      conditions.some(each => keyFirstOperators.includes(each.operator)),
     ));
 
 function compileRows(statement, query) {
