@@ -46,7 +46,7 @@ CREATE TABLE clients (
   communication bytea NOT NULL,
   PRIMARY KEY (org_id, id)
 );
-CREATE INDEX ON clients (org_id, search_text, id) INCLUDE (discharged_on);
+CREATE INDEX ON clients (org_id, search_text, id);
 CALL enable_organization_security('clients');
 
 CREATE TABLE caseloads (
