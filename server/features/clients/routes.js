@@ -27,25 +27,16 @@ const dischargeFilters = {
   any: {},
 };
 
-async function listClients({ store, query }) {
-  const fields = ['displayName', 'language', 'programCodes', 'dischargedOn'];
-  const sort = 'searchText';
-  const where = {
-    ...dischargeFilters[query.discharged],
-    ...createSearchFilter(query.q),
-  };
-  if (!query.q) {
-    return store.clients.list({ ...query, where, fields, sort });
-  }
-  // A search may pass over every client, so it reads ids from the index alone.
-  const page = await store.clients.list({ ...query, where, fields: [], sort });
-  const items = await store.clients.findAll({
-    where: { id: { in: page.items.map(client => client.id) } },
-    fields,
-    sort,
+const listClients = ({ store, query }) =>
+  store.clients.list({
+    cursor: query.cursor,
+    limit: query.limit,
+    where: {
+      and: [dischargeFilters[query.discharged], createSearchFilter(query.q)],
+    },
+    fields: ['displayName', 'language', 'programCodes', 'dischargedOn'],
+    sort: 'searchText',
   });
-  return { ...page, items };
-}
 
 async function listDuplicates({ store, body }) {
   const clients = await findAllInPages(store.clients, {
