@@ -11,23 +11,34 @@ import FlaggedPill from './FlaggedPill';
 const ShiftPills = ({ shift }) => {
   const { t } = useTranslation();
   const pills = [
-    !shift.effectiveEnd && ['stillRunning', 'record-circle-outline', 'good'],
-    shift.status === 'ended' && ['done', 'check-circle-outline', 'good'],
-    shift.confirmedAt && ['confirmed', 'account-check-outline', 'good'],
-    isCancelled(shift) && ['cancelled', 'cancel', 'bad'],
-    shift.offline && ['recordedOffline', 'cloud-off-outline', 'neutral'],
+    !shift.effectiveEnd && [
+      t('shifts.stillRunning'),
+      'record-circle-outline',
+      'good',
+    ],
+    shift.status === 'ended' && [
+      t('shifts.done'),
+      'check-circle-outline',
+      'good',
+    ],
+    shift.confirmedAt && [
+      t('shifts.confirmed'),
+      'account-check-outline',
+      'good',
+    ],
+    isCancelled(shift) && [t('shifts.cancelled'), 'cancel', 'bad'],
+    shift.offline && [
+      t('shifts.recordedOffline'),
+      'cloud-off-outline',
+      'neutral',
+    ],
   ].filter(Boolean);
 
   return (
     <Row gap="xs" wraps>
       {hasUnconfirmedFlags(shift) && <FlaggedPill />}
-      {pills.map(([key, icon, tone]) => (
-        <StatusPill
-          key={key}
-          icon={icon}
-          tone={tone}
-          label={t(`shifts.${key}`)}
-        />
+      {pills.map(([label, icon, tone]) => (
+        <StatusPill key={icon} icon={icon} tone={tone} label={label} />
       ))}
       <SyncPill record={shift} />
     </Row>
