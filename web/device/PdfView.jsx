@@ -38,10 +38,15 @@ const PdfView = ({ bytes, page = 1, onPageChange, onError }) => {
     eventBus.on('pagechanging', () => reportPage(viewer));
 
     const loadingTask = loadPdf(bytes);
-    loadingTask.promise.then(
-      pdf => viewer.setDocument(pdf),
-      error => !controller.signal.aborted && reportError(error),
-    );
+    loadingTask.promise
+      .then(async pdf => {
+        // If the view closes while `PDFViewer` awaits page 1, it leaves a rejection
+        // unhandled. Loaded here, that page is cached before the viewer asks.
+        await pdf.getPage(1);
+        controller.signal.throwIfAborted();
+        viewer.setDocument(pdf);
+      })
+      .catch(error => !controller.signal.aborted && reportError(error));
     return () => {
       controller.abort();
       resizeObserver.disconnect();
