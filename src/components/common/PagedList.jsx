@@ -37,6 +37,7 @@ const PagedList = ({
 
   return (
     <FlatList
+      tabIndex={0}
       data={items}
       renderItem={({ item }) => (
         <PagedListItem item={item} renderItem={renderItem} />

@@ -89,6 +89,7 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
             </Row>
             {scrolls ? (
               <ScrollView
+                tabIndex={0}
                 contentContainerStyle={styles.content}
                 keyboardShouldPersistTaps="handled"
               >
