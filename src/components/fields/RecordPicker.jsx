@@ -6,6 +6,7 @@ import RecordPickerSheet from './RecordPickerSheet';
 /**
  * An incremental picker over a `source` of `pickerSources.js`. The value is the
  * picked record, or with `isMultiple` a list of them. `emptyLabel` offers null.
+ * `onPick(record)` gets each tapped record, before `onChange`.
  */
 const RecordPicker = ({
   source,
@@ -13,6 +14,7 @@ const RecordPicker = ({
   emptyLabel,
   isMultiple,
   value,
+  onPick,
   onChange,
   ...triggerProps
 }) => {
@@ -21,6 +23,9 @@ const RecordPicker = ({
 
   const selectRecord = record => {
     setIsOpen(Boolean(isMultiple));
+    if (record) {
+      onPick?.(record);
+    }
     onChange(isMultiple ? xorBy(selectedRecords, [record], 'id') : record);
   };
 
@@ -29,8 +34,8 @@ const RecordPicker = ({
       <PickerTrigger
         icon={source.icon}
         placeholder={emptyLabel}
-        {...triggerProps}
         text={selectedRecords.map(source.getLabel).join(', ')}
+        {...triggerProps}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
