@@ -6,6 +6,7 @@ const comparisons = {
   lt: (stored, value) => stored !== null && stored < value,
   lte: (stored, value) => stored !== null && stored <= value,
   in: (stored, values) => stored !== null && values.includes(stored),
+  notIn: (stored, values) => stored !== null && !values.includes(stored),
   partitions: (stored, values) => values.includes(stored),
   contains: (stored, value) => stored !== null && stored.includes(value),
   includesAny: (stored, values) => stored.some(each => values.includes(each)),

@@ -95,6 +95,8 @@ export class Statement {
       case 'in':
       case 'partitions':
         return `${column} = ANY(${this.bindArray(field, value)})`;
+      case 'notIn':
+        return `${column} <> ALL(${this.bindArray(field, value)})`;
       case 'contains':
         return `strpos(${column}, ${this.bind(value)}) > 0`;
       case 'includesAny':

@@ -3,9 +3,16 @@ import { HttpError } from '../http/errors.js';
 
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT'];
 
+export const getStoragePath = (orgId, fileId) => `${orgId}/${fileId}`;
+
 /** Encrypts `bytes` into the file store, and returns the new `storagePath`. */
-export async function writeEncryptedFile({ parts, cipher }, orgId, bytes) {
-  const storagePath = `${orgId}/${randomUUID()}`;
+export async function writeEncryptedFile(
+  { parts, cipher },
+  orgId,
+  bytes,
+  fileId = randomUUID(),
+) {
+  const storagePath = getStoragePath(orgId, fileId);
   try {
     await parts.files.write(storagePath, cipher.encrypt(bytes, storagePath));
   } catch (error) {

@@ -1,6 +1,6 @@
 // A filter maps fields to a value, null, or operators: `ne`, `gt`, `gte`, `lt`,
-// `lte`, `in`, `contains` (substring), `includesAny` and `includesNone` (a JSON
-// list of strings that has one, or none, of the given ones) and `partitions`.
+// `lte`, `in`, `notIn`, `contains` (substring), `includesAny` and `includesNone` (a
+// JSON list of strings that has one, or none, of the given ones) and `partitions`.
 // The keys `or` and `and` take lists of filters. `partitions` matches like `in`;
 // it tells PostgreSQL to read each value's first page from an index, and merge.
 import { toSearchTerms } from '../../rules/searchText.js';
