@@ -1,16 +1,23 @@
 const PAGE_SIZE = 500;
 
 /**
- * Yields every record of a list, one page in memory at a time.
+ * Yields the items of each page of a list, one page in memory at a time.
  * `listPage({ cursor, limit })` resolves to `{ items, nextCursor }`.
  */
-export async function* readPages(listPage) {
+export async function* readBatches(listPage, limit = PAGE_SIZE) {
   let cursor;
   do {
-    const page = await listPage({ cursor, limit: PAGE_SIZE });
-    yield* page.items;
+    const page = await listPage({ cursor, limit });
+    yield page.items;
     cursor = page.nextCursor;
   } while (cursor);
+}
+
+/** Like `readBatches`, one record at a time. */
+export async function* readPages(listPage) {
+  for await (const records of readBatches(listPage)) {
+    yield* records;
+  }
 }
 
 /** Reads in pages, so that decrypting many rows doesn't stall other requests. */
