@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { v7 as createId } from 'uuid';
 import { createRecordCreator } from '../api/createRecordCreator';
 import { useCreateResource, useUpdateResource } from '../api/resourceApi';
+import { useWorkspace } from './useWorkspace';
 
 /**
  * Returns the `id` of a form's new record under `path`, and
@@ -9,17 +9,26 @@ import { useCreateResource, useUpdateResource } from '../api/resourceApi';
  * replaces the plain POST and PATCH with `{ create(data), update(changes) }`.
  */
 export function useNewRecord(path) {
+  const { localValues } = useWorkspace();
   const createResource = useCreateResource();
   const updateResource = useUpdateResource();
-  const [id] = useState(() => createId());
-  const [createRecord] = useState(() => createRecordCreator(id));
+  const buildCreator = () => createRecordCreator(localValues, path);
+  const [creator, setCreator] = useState(buildCreator);
   const plainRequests = {
     create: data => createResource({ url: path, data }),
-    update: data => updateResource({ url: `${path}/${id}`, data }),
+    update: data => updateResource({ url: `${path}/${creator.id}`, data }),
   };
-  return {
-    id,
-    createRecord: (values, requests = plainRequests) =>
-      createRecord(values, requests),
-  };
+
+  async function createRecord(values, requests = plainRequests) {
+    try {
+      return await creator.createRecord(values, requests);
+    } catch (error) {
+      if (error.code === 'createdEarlier') {
+        setCreator(buildCreator());
+      }
+      throw error;
+    }
+  }
+
+  return { id: creator.id, createRecord };
 }

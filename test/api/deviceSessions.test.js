@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import noop from 'lodash/noop.js';
 import times from 'lodash/times.js';
 import { createServerAddressSchema } from '../../rules/schemas/serverAddress.js';
@@ -211,24 +210,57 @@ describe('on a signed-in device', () => {
     });
   });
 
-  describe('a create that is retried with edits', () => {
+  describe('a create that is retried', () => {
+    /** Returns the `save(values)` of a newly opened form for a record under `path`. */
+    function openForm(path) {
+      const { http, localValues } = app.services.workspace;
+      const { id, createRecord } = createRecordCreator(localValues, path);
+      const sendRequest = async config => (await http.request(config)).data;
+      return values =>
+        createRecord(values, {
+          create: data => sendRequest({ method: 'POST', url: path, data }),
+          update: data =>
+            sendRequest({ method: 'PATCH', url: `${path}/${id}`, data }),
+        });
+    }
+
     /** Sends a create that meets `fault`, and returns `retryCreate(edits)`. */
     async function failFirstCreate(path, values, fault) {
       await app.signIn(app.agency.admin);
-      const id = randomUUID();
-      const createRecord = createRecordCreator(id);
-      const sendRequest = async config =>
-        (await app.services.workspace.http.request(config)).data;
-      const requests = {
-        create: data => sendRequest({ method: 'POST', url: path, data }),
-        update: data =>
-          sendRequest({ method: 'PATCH', url: `${path}/${id}`, data }),
-      };
+      const save = openForm(path);
       app.proxy.setFault(fault);
-      await expect(createRecord(values, requests)).rejects.toThrow();
+      await expect(save(values)).rejects.toThrow();
       app.proxy.setFault(faults.none);
-      return edits => createRecord({ ...values, ...edits }, requests);
+      return edits => save({ ...values, ...edits });
     }
+
+    describe('in a reopened form', () => {
+      const sam = { displayName: 'Sam Lee' };
+      const bea = { displayName: 'Bea Lee' };
+      const listClients = async () =>
+        (await app.agency.admin.ok.get('/clients', { q: 'Lee' })).items;
+
+      test('leaves one record after a lost reply', async () => {
+        await failFirstCreate('/clients', sam, faults.loseReply);
+        await openForm('/clients')(sam);
+        expect(await listClients()).toMatchObject([sam]);
+      });
+
+      test("doesn't overwrite the stored record with another", async () => {
+        await failFirstCreate('/clients', sam, faults.loseReply);
+        await expect(openForm('/clients')(bea)).rejects.toMatchObject({
+          code: 'createdEarlier',
+        });
+        await openForm('/clients')(bea);
+        expect(await listClients()).toMatchObject([bea, sam]);
+      });
+
+      test('saves other values if the first request never arrived', async () => {
+        await failFirstCreate('/clients', sam, faults.dropRequest);
+        await openForm('/clients')(bea);
+        expect(await listClients()).toMatchObject([bea]);
+      });
+    });
 
     test.each(['loseReply', 'dropRequest'])(
       'leaves one record with the edits after %s',

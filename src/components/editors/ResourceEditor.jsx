@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDeleteResource, useUpdateResource } from '../../api/resourceApi';
+import { useDeleteResource } from '../../api/resourceApi';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useConflictPrompt } from '../../hooks/useConflictPrompt';
-import { useNewRecord } from '../../hooks/useNewRecord';
-import { useNotifier } from '../../hooks/useNotifier';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import Button from '../common/Button';
 import Screen from '../common/Screen';
 
@@ -25,29 +23,14 @@ const ResourceEditor = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { notifySuccess } = useNotifier();
   const askConfirmation = useConfirmation();
-  const saveEdit = useConflictPrompt();
-  const updateResource = useUpdateResource();
   const deleteResource = useDeleteResource();
-  const { id: newId, createRecord } = useNewRecord(path);
-  const url = `${path}/${id}`;
-
-  const sendForm = form.createSubmitHandler((values, edit) =>
-    id
-      ? saveEdit(data => updateResource({ url, data }), edit)
-      : createRecord(values),
-  );
-
-  const save = async () => {
-    await sendForm();
-    notifySuccess(t('common.saved'));
-    if (!id && onCreated) {
-      onCreated({ ...form.getValues(), id: newId });
-    } else {
-      navigation.goBack();
-    }
-  };
+  const save = useSaveRecord(form, {
+    path,
+    id,
+    onSaved: record =>
+      !id && onCreated ? onCreated(record) : navigation.goBack(),
+  });
 
   const confirmDelete = () =>
     askConfirmation({
@@ -55,7 +38,7 @@ const ResourceEditor = ({
       confirmLabel: t('common.delete'),
       isDestructive: true,
       async onConfirm() {
-        await deleteResource(url);
+        await deleteResource(`${path}/${id}`);
         form.discardDraft();
         (onDeleted ?? navigation.goBack)();
       },

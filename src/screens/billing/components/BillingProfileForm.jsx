@@ -4,7 +4,6 @@ import {
   billingProfileFields,
   billingProfileSchema,
 } from '../../../../rules/schemas/billingSetup';
-import { useUpdateResource } from '../../../api/resourceApi';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
@@ -12,9 +11,8 @@ import Screen from '../../../components/common/Screen';
 import CodeField from '../../../components/fields/CodeField';
 import FormField from '../../../components/fields/FormField';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
-import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useNotifier } from '../../../hooks/useNotifier';
+import { useSaveRecord } from '../../../hooks/useSaveRecord';
 import { billingIcons } from '../icons';
 
 const digitInput = { keyboardType: 'number-pad' };
@@ -23,21 +21,14 @@ const codeInput = { as: CodeField };
 const BillingProfileForm = ({ profile }) => {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { notifySuccess } = useNotifier();
-  const saveEdit = useConflictPrompt();
-  const updateResource = useUpdateResource();
   const form = useDraftForm({
     draftKey: 'billingProfile',
     schema: billingProfileSchema,
     defaultValues: pick(profile, billingProfileFields),
   });
-  const save = form.createSubmitHandler(async (values, edit) => {
-    await saveEdit(
-      data => updateResource({ url: '/billing-profile', data }),
-      edit,
-    );
-    notifySuccess(t('common.saved'));
-    closeScreen();
+  const save = useSaveRecord(form, {
+    url: '/billing-profile',
+    onSaved: closeScreen,
   });
 
   const renderField = (name, props) => (
