@@ -8,6 +8,7 @@ import {
   setUpServer,
 } from '../support/describeOnEachStore.js';
 import { buildClientRoster, createUpload } from '../support/rosters.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const postRoster = (user, path, ...lines) =>
   user.post(`/imports/${path}`, createUpload(lines.join('\n')));
@@ -116,6 +117,33 @@ describeOnEachStore('saving an import', server => {
     ]);
     await admin.ok.post('/staff/invite-all');
     expect((await takeMail(server, email)).to.name).toBe('Noor Haddad');
+  });
+});
+
+describe('a running import', () => {
+  const server = setUpServer({ store: 'postgres' });
+
+  test('reports how many rows it has checked', async () => {
+    const { admin, client } = await createAgency(server);
+    let reply;
+    // The import waits for this lock once it has checked its rows.
+    const progress = await server.runtime.transact(
+      client.orgId,
+      async ({ store }) => {
+        await store.acquireLock('caseloads');
+        reply = postRoster(admin, 'clients', buildClientRoster(201));
+        return waitUntil(async () => {
+          const latest = await admin.ok.get('/imports/progress');
+          return latest.doneCount > 1 && latest;
+        });
+      },
+    );
+    await reply;
+    expect(progress).toEqual({
+      step: 'checking',
+      doneCount: 201,
+      rowCount: 201,
+    });
   });
 });
 

@@ -9,6 +9,7 @@ import { clientRoster } from './clientRoster.js';
 import { describePlan } from './describePlan.js';
 import { parseInChildProcess } from './parsing/parseInChildProcess.js';
 import { planImport } from './planImport.js';
+import { readProgress, trackProgress } from './progress.js';
 import { savePlan } from './savePlan.js';
 import { staffRoster } from './staffRoster.js';
 
@@ -36,7 +37,10 @@ async function applyRoster(context, rosterType, roster) {
   return result;
 }
 
-async function importRoster({ request, query, today, transact }, rosterType) {
+async function importRoster(
+  { request, actor, query, today, transact },
+  rosterType,
+) {
   const { bytes } = await readUpload(request);
   const roster = await parseInChildProcess({
     bytes,
@@ -45,7 +49,11 @@ async function importRoster({ request, query, today, transact }, rosterType) {
     sheet: query.sheet,
     columns: query.columns,
   });
-  return transact(context => applyRoster(context, rosterType, roster));
+  return trackProgress(actor, reportProgress =>
+    transact(context =>
+      applyRoster({ ...context, reportProgress }, rosterType, roster),
+    ),
+  );
 }
 
 export const importRoutes = [
@@ -68,5 +76,12 @@ export const importRoutes = [
     audit: 'import.staff',
     transaction: false,
     handler: context => importRoster(context, staffRoster),
+  },
+  {
+    method: 'GET',
+    url: '/imports/progress',
+    summary: "Count the rows that the caller's running import has handled",
+    permission: [CLIENT_IMPORT, STAFF_IMPORT],
+    handler: readProgress,
   },
 ];

@@ -95,6 +95,11 @@ export async function planImport(context, rosterType, rows) {
       problems.push({ ...error.problem, row: row.number });
     }
     if (index % ROWS_PER_TURN === 0) {
+      context.reportProgress({
+        step: 'checking',
+        doneCount: index + 1,
+        rowCount: rows.length,
+      });
       await yieldToEventLoop();
     }
   }

@@ -10,8 +10,11 @@ export async function savePlan(context, rosterType, plan) {
   const { kind, toRow, auditActions } = rosterType;
   const repository = context.store[kind];
   const toRows = entries => entries.map(({ record }) => toRow(record));
-  const auditEntries = (action, entries) =>
-    recordAudits(
+  const rowCount = plan.creates.length + plan.updates.length;
+  let doneCount = 0;
+
+  async function finishBatch(action, entries) {
+    await recordAudits(
       context,
       entries.map(({ record, changedFields }) => ({
         action,
@@ -21,10 +24,13 @@ export async function savePlan(context, rosterType, plan) {
         details: { imported: true },
       })),
     );
+    doneCount += entries.length;
+    context.reportProgress({ step: 'saving', doneCount, rowCount });
+  }
 
   for (const entries of chunk(plan.creates, BATCH_SIZE)) {
     await repository.insertMany(toRows(entries));
-    await auditEntries(auditActions.create, entries);
+    await finishBatch(auditActions.create, entries);
   }
   // Only the changed fields are written, so a colleague's edit of others stands.
   const updateGroups = groupBy(plan.updates, entry =>
@@ -37,7 +43,7 @@ export async function savePlan(context, rosterType, plan) {
       ...entries[0].changedFields,
       'searchText',
     ]);
-    await auditEntries(auditActions.update, entries);
+    await finishBatch(auditActions.update, entries);
   }
   await saveLinks(context, plan.caseloads);
   await rosterType.afterSave?.(context, plan);

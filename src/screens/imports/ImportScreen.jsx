@@ -28,7 +28,7 @@ const ImportScreen = ({ route }) => {
   }
 
   const footer = progress ? (
-    <ImportProgress progress={progress} preview={upload?.preview} />
+    <ImportProgress progress={progress} />
   ) : (
     <>
       {Boolean(errorMessage) && (

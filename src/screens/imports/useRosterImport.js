@@ -8,7 +8,7 @@ import { describeError } from '../../utils/describeError';
 /**
  * The state of importing a roster of `kind`. `upload` is `{ file, choices,
  * preview }` once a file has been read. While a request runs, `progress` is
- * `{ step, uploadedFraction }`.
+ * as `useSendRoster` reports it.
  */
 export function useRosterImport(kind) {
   const { t } = useTranslation();
@@ -20,11 +20,10 @@ export function useRosterImport(kind) {
   const [result, setResult] = useState(null);
 
   /** Resolves to the reply, or to null after a failure. */
-  async function sendWithProgress(step, file, params) {
-    const showProgress = uploadedFraction =>
-      setProgress(current => current && { step, uploadedFraction });
+  async function sendWithProgress(file, params) {
+    const showProgress = latest => setProgress(current => current && latest);
     setErrorMessage(null);
-    setProgress({ step, uploadedFraction: 0 });
+    setProgress({ step: 'uploading', fraction: 0 });
     try {
       return await sendRoster(file, params, showProgress);
     } catch (error) {
@@ -36,7 +35,7 @@ export function useRosterImport(kind) {
   }
 
   async function previewFile(file, choices) {
-    const preview = await sendWithProgress('checking', file, {
+    const preview = await sendWithProgress(file, {
       ...choices,
       dryRun: true,
     });
@@ -84,7 +83,7 @@ export function useRosterImport(kind) {
 
     async confirm(options) {
       setResult(
-        await sendWithProgress('saving', upload.file, {
+        await sendWithProgress(upload.file, {
           ...upload.choices,
           ...options,
         }),

@@ -6,23 +6,23 @@ import Stack from '../../../components/common/Stack';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { sizes } from '../../../styles/theme';
 
-const ImportProgress = ({ progress: { step, uploadedFraction }, preview }) => {
+const ImportProgress = ({ progress: { step, fraction, ...counts } }) => {
   const { t } = useTranslation();
   const format = useFormatter();
-  const isUploading = uploadedFraction < 1;
-  const label = isUploading
-    ? t('imports.uploading', { percent: format.toPercent(uploadedFraction) })
-    : t(`imports.${step}`, {
-        count: preview && preview.created + preview.updated,
-      });
+  const label = t(`imports.steps.${step}`, {
+    ...counts,
+    percent: format.toPercent(fraction ?? 0),
+  });
 
   return (
-    <Stack gap="sm" aria-live="polite" style={styles.progress}>
-      <AppText variant="strong">{label}</AppText>
+    <Stack gap="sm" style={styles.progress}>
+      <AppText variant="strong" isNumeric>
+        {label}
+      </AppText>
       <ProgressBar
         label={label}
-        progress={uploadedFraction}
-        indeterminate={!isUploading}
+        progress={fraction ?? 0}
+        indeterminate={fraction === null}
       />
     </Stack>
   );
