@@ -1,3 +1,5 @@
+import { addMinutes } from '../../rules/time.js';
+import { fixedSettings } from '../../server/settings.js';
 import {
   AGGREGATOR_ERROR,
   AGGREGATOR_REFUSAL,
@@ -7,7 +9,10 @@ import { addClient, createAgency } from '../support/agency.js';
 import { setUpAggregator, waitForEvvStatus } from '../support/aggregators.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createDatabase } from '../support/databases.js';
-import { describeOnEachStore } from '../support/describeOnEachStore.js';
+import {
+  describeOnEachStore,
+  setUpServer,
+} from '../support/describeOnEachStore.js';
 import { startTestServer } from '../support/startTestServer.js';
 import {
   createApprovedLog,
@@ -263,6 +268,36 @@ describeOnEachStore('EVV transfer', server => {
         { staffName: 'Maya Thompson', ...counts },
       ]);
     });
+  });
+});
+
+describe('the first attempt', () => {
+  const server = setUpServer({
+    store: 'memory',
+    settings: { transferDelaysSeconds: fixedSettings.transferDelaysSeconds },
+  });
+
+  /** Approves two logs `gapSeconds` apart, and returns the delay of each batch. */
+  async function listBatchDelays(gapSeconds) {
+    const { clock, queue } = server.parts;
+    const agency = await createAgency(server);
+    const startedAt = clock.now();
+    const readClock = jest.spyOn(clock, 'now').mockReturnValue(startedAt);
+    const sendJob = jest.spyOn(queue, 'send').mockResolvedValue();
+    await createApprovedLog(agency, { clockInAt: getMinutesAgo(agency, 600) });
+    readClock.mockReturnValue(addMinutes(startedAt, gapSeconds / 60));
+    await createApprovedLog(agency);
+    return sendJob.mock.calls.map(([, job]) => job.delaySeconds);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('shares a batch that leaves the later log a full minute', async () => {
+    expect(await listBatchDelays(5)).toEqual([66]);
+  });
+
+  test("doesn't join a batch that is due in less than a minute", async () => {
+    expect(await listBatchDelays(7)).toEqual([66, 66]);
   });
 });
 

@@ -4,6 +4,7 @@ import {
   hasUnconfirmedTimes,
   isCancelled,
 } from '../../../rules/shiftReview.js';
+import { addMinutes } from '../../../rules/time.js';
 import { findByIds } from '../../store/findByIds.js';
 import { openConnection } from './accounts.js';
 
@@ -11,6 +12,8 @@ export const TRANSFER_JOB_NAME = 'transfer-visits';
 
 // The lower of the aggregators' limits for one call.
 const MAX_BATCH_SIZE = 100;
+// How long a new batch takes more logs, as a fraction of the first delay.
+const JOIN_WINDOW_FRACTION = 0.1;
 
 const statusesByNotice = {
   withdrawn: 'not_sent',
@@ -64,32 +67,46 @@ export async function selectSendableLogs(context, connection, logs) {
   return sendable;
 }
 
-/** First attempts share the batch that is still waiting, if it has room. */
-async function reserveBatch(context, logCount, attemptIndex) {
-  const batches = context.orgStore.transferBatches;
-  const waitingBatch =
-    attemptIndex === 0 &&
-    (await batches.find(
-      {
-        attemptIndex,
-        startedAt: null,
-        logCount: { lte: MAX_BATCH_SIZE - logCount },
-      },
-      { fields: ['logCount'], forUpdate: true },
-    ));
-  if (waitingBatch) {
+/** Adds `logCount` logs to a batch that is younger than `windowSeconds`, if one has room. */
+async function joinOpenBatch({ orgStore, now }, logCount, windowSeconds) {
+  const batches = orgStore.transferBatches;
+  const batch = await batches.find(
+    {
+      attemptIndex: 0,
+      startedAt: null,
+      createdAt: { gt: addMinutes(now, -windowSeconds / 60) },
+      logCount: { lte: MAX_BATCH_SIZE - logCount },
+    },
+    { fields: ['logCount'], forUpdate: true },
+  );
+  if (batch) {
     await batches.updateWhere(
-      { id: waitingBatch.id },
-      { logCount: waitingBatch.logCount + logCount },
+      { id: batch.id },
+      { logCount: batch.logCount + logCount },
     );
-    return waitingBatch.id;
   }
-  const [batchId] = await batches.insertMany([{ attemptIndex, logCount }]);
-  const { transferDelaysSeconds } = context.parts.settings;
-  await context.enqueueJob(
+  return batch?.id;
+}
+
+/** First attempts share a batch. Its delay starts once no more logs can join. */
+async function reserveBatch(context, logCount, attemptIndex) {
+  const { orgStore, parts, enqueueJob } = context;
+  const delaySeconds = parts.settings.transferDelaysSeconds[attemptIndex];
+  const windowSeconds =
+    attemptIndex === 0 ? delaySeconds * JOIN_WINDOW_FRACTION : 0;
+  const openBatchId =
+    windowSeconds > 0 &&
+    (await joinOpenBatch(context, logCount, windowSeconds));
+  if (openBatchId) {
+    return openBatchId;
+  }
+  const [batchId] = await orgStore.transferBatches.insertMany([
+    { attemptIndex, logCount },
+  ]);
+  await enqueueJob(
     TRANSFER_JOB_NAME,
     { batchId, stepIndex: 0 },
-    { delaySeconds: transferDelaysSeconds[attemptIndex] },
+    { delaySeconds: windowSeconds + delaySeconds },
   );
   return batchId;
 }
