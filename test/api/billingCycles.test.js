@@ -305,6 +305,14 @@ describeOnEachStore('billing cycles', server => {
     expect((await admin.post(path)).body.code).toBe('client_data_removed');
   });
 
+  test('a visit that is voided after locking stops the export', async () => {
+    const log = await approveVisit(DATE, 60);
+    const cycle = await lockCycle();
+    await voidLog(log);
+    const { body } = await admin.post(`/billing-cycles/${cycle.id}/export`);
+    expect(body.code).toBe('cycle_changed');
+  });
+
   test('a billed visit that is voided is an adjustment until it is resolved', async () => {
     const log = await approveVisit(DATE, 60);
     await exportCycle();

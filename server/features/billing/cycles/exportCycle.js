@@ -4,6 +4,7 @@ import keyBy from 'lodash/keyBy.js';
 import { toTestCopy } from '../../../../rules/billing/claimFile.js';
 import { toDollarText } from '../../../../rules/billing/money.js';
 import { createCsvStreamResponse } from '../../../http/csv.js';
+import { ConflictError } from '../../../http/errors.js';
 import { FileResponse } from '../../../http/FileResponse.js';
 import {
   readEncryptedFile,
@@ -95,11 +96,14 @@ export async function saveFile({ store, runtime }, cycle, { bytes, ...file }) {
 }
 
 export async function exportCycle(context) {
-  const { record: cycle } = context;
+  const { store, record: cycle } = context;
   if (cycle.status === 'exported') {
     return cycle;
   }
   requireCycleStatus(cycle, 'locked');
+  if ((await store.billingAdjustments.count({ cycleId: cycle.id })) > 0) {
+    throw new ConflictError('cycle_changed');
+  }
   for (const file of await buildFiles(context, cycle)) {
     await saveFile(context, cycle, file);
   }

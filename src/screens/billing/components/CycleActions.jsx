@@ -88,6 +88,7 @@ const CycleActions = ({ cycle }) => {
       <Button
         icon="export-variant"
         label={t('billing.export.label')}
+        disabled={cycle.adjustmentCount > 0}
         onPress={confirmExport}
       />
     </ButtonRow>
