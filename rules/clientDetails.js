@@ -1,3 +1,4 @@
+import { areValidDiagnoses } from './billing/claimData.js';
 import { hasCoordinates } from './location.js';
 import { listNameKeys } from './names.js';
 import { toSearchText } from './searchText.js';
@@ -10,9 +11,10 @@ const requiredDetails = {
   legalName: client => Boolean(client.firstName && client.lastName),
   dob: client => Boolean(client.dob),
   medicaidId: client => Boolean(client.medicaidId),
-  address: client => client.addresses.some(isPostalAddress),
+  address: ({ addresses: [firstAddress = {}] }) =>
+    isPostalAddress(firstAddress),
   coordinates: client => client.addresses.some(hasCoordinates),
-  diagnosisCodes: client => client.diagnosisCodes.length > 0,
+  diagnosisCodes: client => areValidDiagnoses(client.diagnosisCodes),
 };
 
 export const listMissingDetails = client =>

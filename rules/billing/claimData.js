@@ -16,6 +16,9 @@ export const toClaimText = (text, maxLength) =>
 
 const toClaimCode = text => text.toUpperCase().replace(/[^A-Z0-9]/g, '');
 
+export const areValidDiagnoses = codes =>
+  codes.length > 0 && codes.every(code => ICD_10_CODE.test(toClaimCode(code)));
+
 /** The claim carries the client's first address. */
 export function toSubscriber(client) {
   const [{ line1 = '', city = '', state = '', zip = '' } = {}] =
@@ -36,7 +39,6 @@ export function toSubscriber(client) {
 
 /** Names the parts of a `toSubscriber` result that a payer would refuse. */
 export function findMissingClientFields(subscriber) {
-  const { diagnosisCodes } = subscriber;
   const validity = {
     name: subscriber.firstName && subscriber.lastName,
     dob: subscriber.dob,
@@ -46,9 +48,7 @@ export function findMissingClientFields(subscriber) {
       subscriber.city.length >= 2 &&
       /^[A-Z]{2}$/.test(subscriber.state) &&
       /^\d{5}(\d{4})?$/.test(subscriber.zip),
-    diagnosis:
-      diagnosisCodes.length > 0 &&
-      diagnosisCodes.every(code => ICD_10_CODE.test(code)),
+    diagnosis: areValidDiagnoses(subscriber.diagnosisCodes),
   };
   return Object.keys(validity).filter(field => !validity[field]);
 }

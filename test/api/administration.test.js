@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import times from 'lodash/times.js';
 import Papa from 'papaparse';
 import { limits } from '../../rules/limits.js';
@@ -79,6 +80,18 @@ describeOnEachStore('administration', server => {
         },
       ]);
     });
+
+    test.each([
+      ['address', { addresses: [{ city: 'Columbus' }, HOME_ADDRESS] }],
+      ['diagnosisCodes', { diagnosisCodes: ['Autism'] }],
+    ])(
+      'the roster names the %s that would hold a claim',
+      async (name, values) => {
+        await admin.ok.patch(`/clients/${agency.client.id}`, values);
+        const { items } = await admin.ok.get('/clients/roster');
+        expect(items).toMatchObject([{ missingDetails: [name] }]);
+      },
+    );
 
     test('a client whose only staff member is deactivated counts as unassigned', async () => {
       await addClient(admin, [dsp]);
@@ -315,6 +328,18 @@ describeOnEachStore('administration', server => {
       expect(site.address).toMatchObject({
         ...HOME_ADDRESS,
         label: 'Maple Center',
+      });
+    });
+
+    test("a new service doesn't replace the one that has its code", async () => {
+      const { body } = await admin.post('/services', {
+        id: randomUUID(),
+        code: 'T1019',
+        name: 'Personal care, in a group',
+        evvRequired: false,
+      });
+      expect(body.fields).toEqual({
+        code: 'Personal care already has this code.',
       });
     });
 

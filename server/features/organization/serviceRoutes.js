@@ -4,6 +4,7 @@ import {
   newServiceSchema,
   servicePatchSchema,
 } from '../../../rules/schemas/organization.js';
+import { HttpError } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
 import { listCatalog } from './catalog.js';
 import { toServiceRow } from './services.js';
@@ -13,8 +14,15 @@ const managePermissions = ['organization-manage', 'billing-manage'];
 const updateService = (store, service, changes) =>
   store.services.update(service.id, toServiceRow({ ...service, ...changes }));
 
+/** A body with its own `id` asks for a new record, so it can't take over another. */
 async function saveService({ store, body: { id, ...values } }) {
   const existing = await store.services.find({ code: values.code });
+  if (existing && id) {
+    throw new HttpError(409, 'service_code_taken', {
+      field: 'code',
+      params: { name: existing.name },
+    });
+  }
   return existing
     ? updateService(store, existing, { active: true, ...values })
     : store.services.insert(toServiceRow({ id, ...values }));
@@ -32,7 +40,7 @@ export const serviceRoutes = [
   {
     method: 'POST',
     url: '/services',
-    summary: 'Add a service, or update the one that has this code',
+    summary: 'Add a service. With no `id`, one that has this code is updated',
     permission: managePermissions,
     table: 'services',
     status: 201,
