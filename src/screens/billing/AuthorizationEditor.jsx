@@ -16,8 +16,8 @@ import CodeField from '../../components/fields/CodeField';
 import FormField from '../../components/fields/FormField';
 import NumberField from '../../components/fields/NumberField';
 import { serviceSource } from '../../components/fields/pickerSources';
+import RecordIdField from '../../components/fields/RecordIdField';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import NamedIdField from './components/NamedIdField';
 import UsageBar from './components/UsageBar';
 import { billingClientSource, payerSource } from './pickerSources';
 
@@ -98,12 +98,17 @@ const AuthorizationEditor = ({ record, clientId, shiftId }) => {
           </>
         ) : (
           parties.map(({ name, source, labelKey }) => (
-            <NamedIdField
+            <FormField
               key={name}
               form={form}
-              name={name}
+              name={`${name}Id`}
+              as={RecordIdField}
               source={source}
               label={t(labelKey)}
+              initialText={form.watch(`${name}Name`)}
+              onPick={party =>
+                form.setValue(`${name}Name`, source.getLabel(party))
+              }
             />
           ))
         )}

@@ -15,10 +15,10 @@ import CodeField from '../../components/fields/CodeField';
 import FormField from '../../components/fields/FormField';
 import { toOptions } from '../../components/fields/options';
 import { serviceSource } from '../../components/fields/pickerSources';
+import RecordIdField from '../../components/fields/RecordIdField';
 import SelectField from '../../components/fields/SelectField';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import ModifiersField from './components/ModifiersField';
-import NamedIdField from './components/NamedIdField';
 import RateFields, { blankRate } from './components/RateFields';
 
 const ServiceTermsEditor = ({ record: terms, payerId }) => {
@@ -39,6 +39,11 @@ const ServiceTermsEditor = ({ record: terms, payerId }) => {
     defaultValues: { ...emptyValues, ...pick(terms, Object.keys(emptyValues)) },
   });
 
+  function adoptService({ name, code }) {
+    form.setValue('serviceName', name);
+    form.setValue('procedureCode', code);
+  }
+
   return (
     <ResourceEditor
       title={terms?.serviceName ?? t('payers.addService')}
@@ -50,12 +55,14 @@ const ServiceTermsEditor = ({ record: terms, payerId }) => {
     >
       <Card>
         {!terms && (
-          <NamedIdField
+          <FormField
             form={form}
-            name="service"
+            name="serviceId"
+            as={RecordIdField}
             source={serviceSource}
             label={t('terms.labels.service')}
-            onSelect={service => form.setValue('procedureCode', service.code)}
+            initialText={form.getValues('serviceName')}
+            onPick={adoptService}
           />
         )}
         <Columns minWidth={130} gap="sm">

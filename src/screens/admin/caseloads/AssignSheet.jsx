@@ -7,24 +7,23 @@ import {
   clientSource,
   staffSource,
 } from '../../../components/fields/pickerSources';
+import RecordIdField from '../../../components/fields/RecordIdField';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useToday } from '../../../hooks/useNow';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { joinText } from '../../../utils/joinText';
 import LabelledField from '../components/LabelledField';
-import IdPicker from './IdPicker';
 import LinkFields from './LinkFields';
 
 const AssignSheet = ({ member, client, onClose }) => {
   const { t } = useTranslation();
   const { notifySuccess } = useNotifier();
   const assignCaseload = useAssignCaseload();
-  const clients = client ? [client] : [];
   const form = useValidatedForm({
     schema: caseloadAssignmentSchema,
     defaultValues: {
       staffId: member?.id,
-      clientIds: clients.map(({ id }) => id),
+      clientIds: client ? [client.id] : [],
       role: 'primary',
       startDate: useToday(),
       endDate: null,
@@ -53,16 +52,16 @@ const AssignSheet = ({ member, client, onClose }) => {
       <LabelledField
         form={form}
         name="staffId"
-        as={IdPicker}
+        as={RecordIdField}
         source={staffSource}
-        initialSelection={member}
+        initialText={member?.displayName}
       />
       <LabelledField
         form={form}
         name="clientIds"
-        as={IdPicker}
+        as={RecordIdField}
         source={clientSource}
-        initialSelection={clients}
+        initialText={client?.displayName}
         isMultiple
       />
       <LinkFields form={form} />

@@ -9,11 +9,11 @@ import {
   anyStaffSource,
   staffSource,
 } from '../../../components/fields/pickerSources';
+import RecordIdField from '../../../components/fields/RecordIdField';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useToday } from '../../../hooks/useNow';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import LabelledField from '../components/LabelledField';
-import IdPicker from './IdPicker';
 
 const TransferSheet = ({ member, onClose }) => {
   const { t } = useTranslation();
@@ -44,14 +44,14 @@ const TransferSheet = ({ member, onClose }) => {
       <LabelledField
         form={form}
         name="fromStaffId"
-        as={IdPicker}
+        as={RecordIdField}
         source={anyStaffSource}
-        initialSelection={member}
+        initialText={member?.displayName}
       />
       <LabelledField
         form={form}
         name="toStaffId"
-        as={IdPicker}
+        as={RecordIdField}
         source={staffSource}
       />
       <LabelledField form={form} name="startDate" as={DateField} />
