@@ -17,6 +17,8 @@ import { useServices } from '../hooks/useServices';
  *   storage from other tabs, and calls `onLost` when one takes it back.
  * @property {() => void} [reloadAfterChunkError] Browser only. Reloads the page
  *   if a part of the app has failed to download.
+ * @property {(language: string) => void} [setPageLanguage] Browser only. Selects
+ *   the screen reader's pronunciation.
  * @property {Function} DateTimeInput A component that takes `mode` (`date` or
  *   `time`), `value` (`YYYY-MM-DD`, `HH:mm` or null), `onChange(value)`,
  *   `label`, `displayText` and `textStyle`.

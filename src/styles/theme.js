@@ -6,7 +6,7 @@ export const palette = {
   quiet: '#475569',
   faint: '#617086',
   line: '#E2E8F0',
-  fieldLine: '#CBD5E1',
+  fieldLine: '#8492A6',
   page: '#F8FAFC',
   surface: '#FFFFFF',
   navy: '#081625',
@@ -43,7 +43,6 @@ export const radii = {
   md: 16,
   lg: 20,
   xl: 24,
-  xxl: 32,
   panel: 40,
   pill: 999,
 };

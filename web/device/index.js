@@ -16,6 +16,9 @@ export const browserDevice = {
   pickers,
   share,
   reloadAfterChunkError,
+  setPageLanguage(language) {
+    document.documentElement.lang = language;
+  },
   biometrics: {
     isAvailable: async () => false,
     authenticate: async () => false,

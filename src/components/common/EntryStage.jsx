@@ -1,14 +1,9 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { gradients, palette, radii, shadows, space } from '../../styles/theme';
 import AppText from './AppText';
 import Gradient from './Gradient';
+import KeyboardFrame from './KeyboardFrame';
 import Logo from './Logo';
 import Stack from './Stack';
 
@@ -19,8 +14,8 @@ const EntryStage = ({ title, message, children }) => (
     <Gradient colors={gradients.stage} />
     <View style={[styles.disc, styles.indigoDisc]} />
     <View style={[styles.disc, styles.emeraldDisc]} />
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView style={styles.fill}>
+    <SafeAreaView style={styles.fill}>
+      <KeyboardFrame style={styles.fill}>
         <ScrollView
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
@@ -48,8 +43,8 @@ const EntryStage = ({ title, message, children }) => (
             {children}
           </Stack>
         </ScrollView>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardFrame>
+    </SafeAreaView>
   </View>
 );
 

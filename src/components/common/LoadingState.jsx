@@ -6,7 +6,8 @@ const LoadingState = () => {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={palette.brand}
       style={styles.spinner}

@@ -1,13 +1,8 @@
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
 import { palette, sizes, space } from '../../styles/theme';
+import KeyboardFrame from './KeyboardFrame';
 import ScreenHeader from './ScreenHeader';
 
 /**
@@ -31,8 +26,8 @@ const Screen = ({
   const widthStyle = [styles.column, isWide && styles.wideColumn];
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <SafeAreaView style={styles.frame}>
+    <SafeAreaView style={styles.frame}>
+      <KeyboardFrame style={styles.frame}>
         <ScreenHeader title={title} subtitle={subtitle} actions={actions} />
         {toolbar}
         {scrolls ? (
@@ -58,8 +53,8 @@ const Screen = ({
             <View style={[widthStyle, styles.footerContent]}>{footer}</View>
           </View>
         )}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardFrame>
+    </SafeAreaView>
   );
 };
 

@@ -2,7 +2,6 @@ import noop from 'lodash/noop';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  KeyboardAvoidingView,
   Modal,
   Platform,
   Pressable,
@@ -17,6 +16,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { palette, radii, space } from '../../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import KeyboardFrame from './KeyboardFrame';
 import LockGate from './LockGate';
 import Row from './Row';
 import Stack from './Stack';
@@ -49,8 +49,7 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
     >
       {confirmationOutlet}
       <LockGate>
-        <KeyboardAvoidingView
-          behavior="padding"
+        <KeyboardFrame
           style={[
             styles.scrim,
             isDialog && styles.dialogScrim,
@@ -64,6 +63,7 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
             style={StyleSheet.absoluteFill}
           />
           <View
+            onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
               isDialog ? styles.dialog : { paddingBottom: insets.bottom },
@@ -100,7 +100,7 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
-        </KeyboardAvoidingView>
+        </KeyboardFrame>
       </LockGate>
       <ToastStack />
     </Modal>

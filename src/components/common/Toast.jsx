@@ -1,19 +1,19 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { toastDismissed } from '../../store/toastSlice';
-import { palette, radii, shadows, space } from '../../styles/theme';
+import { palette, radii, shadows, space, tones } from '../../styles/theme';
 import AppText from './AppText';
+import Icon from './Icon';
 import IconButton from './IconButton';
-import IconTile from './IconTile';
 import Row from './Row';
-import Stack from './Stack';
 
 const appearances = {
-  good: { icon: 'check', durationMs: 2500 },
-  notice: { icon: 'information-outline', durationMs: 4000 },
-  bad: { icon: 'alert-circle-outline', durationMs: 7000 },
+  good: { icon: 'check-circle', durationMs: 2500 },
+  notice: { icon: 'information', durationMs: 4000 },
+  bad: { icon: 'alert-circle', durationMs: 7000 },
 };
 
 const Toast = ({ id, tone, message }) => {
@@ -21,18 +21,22 @@ const Toast = ({ id, tone, message }) => {
   const dispatch = useDispatch();
   const { icon, durationMs } = appearances[tone];
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => dispatch(toastDismissed(id)), durationMs);
     return () => clearTimeout(timer);
   }, [dispatch, id, message, durationMs]);
 
   return (
-    <Row role="alert" gap="md" style={styles.toast}>
-      <IconTile icon={icon} tone={tone} size={34} />
-      <Stack fills>
-        <AppText variant="strong">{message}</AppText>
-      </Stack>
+    <Row role="alert" gap="none" style={styles.toast}>
+      <Icon name={icon} size={24} color={tones[tone].color} />
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={1.4}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
       <IconButton
         icon="close"
         label={t('common.dismiss')}
@@ -54,6 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
     boxShadow: shadows.raised,
   },
+  message: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xs },
 });
 
 export default Toast;

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { palette, sizes, space } from '../../styles/theme';
+import { joinLines } from '../../utils/joinText';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -16,10 +17,10 @@ const CheckboxField = ({
   onChange,
   disabled,
 }) => (
-  <FieldFrame error={error}>
+  <FieldFrame label={label} hidesLabel error={error}>
     <Touchable
       role="checkbox"
-      aria-label={label}
+      aria-label={joinLines(label, hint)}
       aria-checked={Boolean(value)}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -39,7 +39,7 @@ const DateTimeField = ({
   };
 
   return (
-    <FieldFrame hint={hint} error={error}>
+    <FieldFrame label={label} hidesLabel hint={hint} error={error}>
       <Columns minWidth={140} gap="sm">
         <DateField
           label={t('common.dateOf', { label })}

@@ -31,13 +31,13 @@ const styles = StyleSheet.create({
     paddingLeft: space.md + 2,
     paddingRight: space.xs,
     borderRadius: radii.md,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderColor: palette.fieldLine,
     backgroundColor: palette.surface,
   },
   focused: {
     borderColor: palette.brand,
-    boxShadow: `0 0 0 3px ${palette.brandTint}`,
+    boxShadow: `0 0 0 1px ${palette.brand}, 0 0 0 4px ${palette.brandTint}`,
   },
   invalid: { borderColor: palette.bad },
 });

@@ -31,7 +31,7 @@ const SelectField = ({
       />
       {isOpen && (
         <Sheet title={triggerProps.label} onClose={() => setIsOpen(false)}>
-          <Stack gap="xs">
+          <Stack role="radiogroup" aria-label={triggerProps.label} gap="xs">
             {allOptions.map(option => (
               <OptionRow
                 key={String(option.value)}

@@ -7,14 +7,15 @@ import Stack from '../common/Stack';
 import FieldFrame from './FieldFrame';
 
 const SwitchField = ({ label, hint, error, value, onChange, disabled }) => (
-  <FieldFrame error={error}>
+  <FieldFrame label={label} hidesLabel error={error}>
     <Row gap="md" style={styles.row}>
       <Stack gap="none" fills>
         <AppText variant="strong">{label}</AppText>
         {hint && <AppText variant="caption">{hint}</AppText>}
       </Stack>
       <Switch
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

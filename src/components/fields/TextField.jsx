@@ -21,8 +21,11 @@ const TextField = ({
     <FieldBox icon={icon} hasError={Boolean(error)}>
       <TextInput
         aria-label={label}
+        aria-invalid={Boolean(error)}
         placeholderTextColor={palette.faint}
         multiline={Boolean(rows)}
+        // iOS then scrolls the screen, not the input, to keep the caret in view.
+        scrollEnabled={false}
         value={value ?? ''}
         onChangeText={onChange}
         {...props}

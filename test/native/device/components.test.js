@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {
   act,
+  configure,
   fireEvent,
   render,
   screen,
@@ -9,20 +10,30 @@ import {
 } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Modal, NativeModules } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Modal,
+  NativeModules,
+} from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import DateTimeInput from '../../../native/DateTimeInput';
 import PdfView from '../../../native/PdfView';
 import SignaturePad from '../../../native/SignaturePad';
 import Button from '../../../src/components/common/Button';
 import ConfirmationHost from '../../../src/components/common/ConfirmationHost';
+import KeyboardFrame from '../../../src/components/common/KeyboardFrame';
 import Sheet from '../../../src/components/common/Sheet';
+import CheckboxField from '../../../src/components/fields/CheckboxField';
+import TextField from '../../../src/components/fields/TextField';
 import { useConfirmation } from '../../../src/hooks/useConfirmation';
 import { createI18n } from '../../../src/i18n';
 import { createStore } from '../../../src/store';
 import { phone } from '../standIns/phone';
 import { injectJavaScript } from '../standIns/webView';
 import { describeOnPlatform } from '../support/describeOnPlatform';
+
+configure({ asyncUtilTimeout: 20000 });
 
 const onChange = jest.fn();
 
@@ -176,5 +187,43 @@ describe('a confirmation', () => {
     expect(modals).toHaveLength(2);
     expect(within(modals[0]).getByText('Rule')).toBeOnTheScreen();
     expect(within(modals[0]).getByText('Remove the rule?')).toBeOnTheScreen();
+  });
+});
+
+test.each([TextField, CheckboxField])(
+  'the screen reader says the error of a %p with its label',
+  Field => {
+    render(<Field label="Consent" error="This is required." />);
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls,
+    ).toEqual([['Consent\nThis is required.', { queue: true }]]);
+  },
+);
+
+describeOnPlatform('android', () => {
+  const emitKeyboardEvent = (eventName, screenY) =>
+    act(async () =>
+      DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY } }),
+    );
+
+  beforeEach(async () => {
+    render(<KeyboardFrame testID="frame" />);
+    await act(() =>
+      screen.getByTestId('frame').props.onLayout({
+        persist: jest.fn(),
+        nativeEvent: { layout: { y: 0, height: 800 } },
+      }),
+    );
+    await emitKeyboardEvent('keyboardDidShow', 500);
+  });
+
+  test('content ends above the keyboard', () => {
+    expect(screen.getByTestId('frame')).toHaveStyle({ paddingBottom: 300 });
+  });
+
+  test('a hidden keyboard leaves no gap', async () => {
+    // Android sends the window's height without the system bars.
+    await emitKeyboardEvent('keyboardDidHide', 728);
+    expect(screen.getByTestId('frame')).toHaveStyle({ paddingBottom: 0 });
   });
 });
