@@ -16,6 +16,7 @@ const RecordPicker = ({
   value,
   onPick,
   onChange,
+  text,
   ...triggerProps
 }) => {
   const [isOpen, setIsOpen] = useState(false);
@@ -34,7 +35,7 @@ const RecordPicker = ({
       <PickerTrigger
         icon={source.icon}
         placeholder={emptyLabel}
-        text={selectedRecords.map(source.getLabel).join(', ')}
+        text={text ?? selectedRecords.map(source.getLabel).join(', ')}
         {...triggerProps}
         onPress={() => setIsOpen(true)}
       />
