@@ -1,7 +1,7 @@
 // A correction is `{ id, clockInAt, clockOutAt, reason, status, ... }`, where a
 // null time is left as it is. Its status is `pending`, `confirmed`, `declined`,
 // or `replaced` by a later request.
-import { createFlag, mergeFlags } from './shiftFlags.js';
+import { createFlag, hasStatedEnd, mergeFlags } from './shiftFlags.js';
 import {
   getEffectiveTimes,
   isPossibleLength,
@@ -52,7 +52,7 @@ export function findTimeProblem(shift, correction, latestAt) {
 /**
  * Returns the changes that record `request` as the pending correction of `shift`.
  * A stated end stops a running shift at once, so that the next one can start.
- * It is stored as an adjusted time, and `clockOutAt` stays null.
+ * It is an adjusted time, which `clockOutAt` mirrors until one is captured.
  */
 export function getCorrectionRequestChanges(shift, request) {
   const earlierCorrections = shift.corrections.map(each =>
@@ -76,7 +76,7 @@ export function getCorrectionRequestChanges(shift, request) {
 /** Tells whether the end of `shift` rests only on its worker's statement. */
 export const hasUnconfirmedEnd = shift =>
   Boolean(shift.effectiveEnd) &&
-  !shift.clockOutAt &&
+  hasStatedEnd(shift) &&
   !shift.corrections.some(
     ({ status, clockOutAt }) => status === 'confirmed' && clockOutAt,
   );

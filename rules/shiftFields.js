@@ -1,4 +1,4 @@
-import { getShiftStatus } from './shiftFlags.js';
+import { getShiftStatus, hasStatedEnd } from './shiftFlags.js';
 import { getEffectiveTimes } from './shiftTimes.js';
 import { toLocalDate } from './time.js';
 
@@ -6,6 +6,7 @@ import { toLocalDate } from './time.js';
 export function deriveShiftFields(shift, timeZone) {
   const { start, end, minutes } = getEffectiveTimes(shift);
   return {
+    ...(hasStatedEnd(shift) && { clockOutAt: end }),
     effectiveStart: start,
     effectiveEnd: end,
     serviceDate: toLocalDate(start, timeZone),

@@ -30,6 +30,9 @@ export function getClockOutFlags({ shift, fix, nearest, reason }) {
 export const hasFlag = (shift, code) =>
   shift.flags.some(flag => flag.code === code);
 
+/** Tells whether `clockOutAt` is a time that someone stated, and not a captured one. */
+export const hasStatedEnd = shift => hasFlag(shift, 'no_clock_out');
+
 export const omitFlag = (shift, code) =>
   shift.flags.filter(flag => flag.code !== code);
 

@@ -1,28 +1,48 @@
-import { getEffectiveTimes } from './shiftTimes.js';
 import { countSharedMinutes } from './time.js';
 
 const HANDOVER_MINUTES = 15;
 
-function countOverlapMinutes(firstShift, secondShift) {
-  const first = getEffectiveTimes(firstShift);
-  const second = getEffectiveTimes(secondShift);
-  return Math.max(0, countSharedMinutes(first, second));
-}
+/** The stored fields of a shift that `isOverlap` reads. */
+export const overlapFields = [
+  'staffId',
+  'clientId',
+  'groupId',
+  'assignmentId',
+  'plannedStart',
+  'plannedEnd',
+  'effectiveStart',
+  'effectiveEnd',
+];
+
+const getWorkedPeriod = shift => ({
+  start: shift.effectiveStart,
+  end: shift.effectiveEnd,
+});
+
+const getPlannedPeriod = shift => ({
+  start: shift.plannedStart,
+  end: shift.plannedEnd,
+});
 
 export const isSameGroup = (first, second) =>
   Boolean(first.groupId) && first.groupId === second.groupId;
 
 const isPlannedTwoToOne = (first, second) =>
-  Boolean(first.assignmentId && second.assignmentId) &&
+  Boolean(first.plannedStart && second.plannedStart) &&
   first.assignmentId !== second.assignmentId &&
-  !isSameGroup(first, second);
+  !isSameGroup(first, second) &&
+  countSharedMinutes(getPlannedPeriod(first), getPlannedPeriod(second)) >
+    HANDOVER_MINUTES;
 
 /**
  * Tells whether two ended shifts claim the same time. Members of one group, a
  * handover and planned two-to-one support don't.
  */
 export function isOverlap(first, second) {
-  const sharedMinutes = countOverlapMinutes(first, second);
+  const sharedMinutes = countSharedMinutes(
+    getWorkedPeriod(first),
+    getWorkedPeriod(second),
+  );
   const isSameClient = first.clientId === second.clientId;
   if (first.staffId === second.staffId) {
     return sharedMinutes > 0 && (isSameClient || !isSameGroup(first, second));

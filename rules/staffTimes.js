@@ -1,6 +1,7 @@
 // A staff time is a worker's own start and end on a group's roster. It is paid
 // like a shift, and has no client, so it is never billed.
 import max from 'lodash/max.js';
+import { MAX_DISTANCE_M } from './location.js';
 import { addMinutes } from './time.js';
 
 const PLAN_TOLERANCE_MINUTES = 15;
@@ -15,6 +16,12 @@ export const getStaffTimeSpan = ({ clockInAt, clockOutAt }, occurrence) => ({
 export const isWithinPlan = ({ effectiveStart, effectiveEnd }, occurrence) =>
   effectiveStart >= addMinutes(occurrence.start, -PLAN_TOLERANCE_MINUTES) &&
   effectiveEnd <= addMinutes(occurrence.end, PLAN_TOLERANCE_MINUTES);
+
+/** Tells whether both ends were located at one of the group's places. */
+export const isClockedOnSite = ({ clockInDistanceM, clockOutDistanceM }) =>
+  [clockInDistanceM, clockOutDistanceM].every(
+    distanceM => distanceM !== null && distanceM <= MAX_DISTANCE_M,
+  );
 
 /** Returns the shifts and the staff time of the worker whom `occurrence` plans. */
 export const listWorkedSpans = ({ staffId, shifts, staffTime }) => [

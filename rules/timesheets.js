@@ -31,9 +31,9 @@ export function getEntryKind({ source, shiftId, serviceCode }) {
 }
 
 /** A staff time on a group's roster counts as a shift does, and has no client. */
-const describeOrigin = ({ id, clientId, isStaffTime, unconfirmed }) =>
+const describeOrigin = ({ id, clientId, isStaffTime }) =>
   isStaffTime
-    ? { shiftId: null, clientId: null, unconfirmed }
+    ? { shiftId: null, clientId: null, staffTimeId: id }
     : { shiftId: id, clientId };
 
 /** After a change of time zone, a sheet's first or last hours have another date. */

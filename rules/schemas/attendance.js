@@ -1,8 +1,13 @@
 import * as z from 'zod';
-import { createDateRangeSchema, idSchema, instantSchema } from './common.js';
+import {
+  createDateRangeSchema,
+  idSchema,
+  instantSchema,
+  reasonSchema,
+} from './common.js';
 import { personFilterShape } from './schedule.js';
 import { createTimeCheck } from './shiftReview.js';
-import { clockOutSchema } from './shifts.js';
+import { clockOutSchema, fixSchema } from './shifts.js';
 
 export const attendanceQuerySchema = createDateRangeSchema({
   by: z.enum(['client', 'staff']).default('client'),
@@ -32,9 +37,18 @@ const staffTimeShape = {
 export const staffTimeSchema = z.object({
   ...rosterShape,
   ...staffTimeShape,
+  clockInFix: fixSchema.nullish(),
+  clockOutFix: fixSchema.nullish(),
   manual: z.boolean().default(false),
   offline: z.boolean().default(false),
 });
 
 export const createStaffTimeFormSchema = getNow =>
   z.object(staffTimeShape).superRefine(createTimeCheck({}, getNow));
+
+export const staffTimeCorrectionSchema = z.object({
+  staffTimeId: idSchema,
+  clockInAt: instantSchema,
+  clockOutAt: instantSchema,
+  reason: reasonSchema,
+});

@@ -40,13 +40,14 @@ export const clockOutSchema = z.object({
   reason: remarkSchema.nullish(),
 });
 
-const pingSchema = z.object({
-  at: instantSchema,
+export const fixSchema = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
   accuracyM: accuracySchema,
   mocked: z.boolean().default(false),
 });
+
+const pingSchema = fixSchema.extend({ at: instantSchema });
 
 /** One ping, or a batch as `{ pings }`. */
 export const pingsSchema = z.union([

@@ -6,6 +6,8 @@
 // - `recordType`, `recordId`, `preview`, `isCreate`: what `overlayRecords` shows.
 // - `dependsOn`: ids of the records whose refusal must hold it back.
 // - `reportsOffline`: send `offline`, true unless it went out as it happened.
+// - `resendsAsLate`: if it is refused as it happens, send it again with `offline`,
+//   which the server keeps and flags. A parked clock-out would leave a shift running.
 // - `batchField`: send it with others for its URL, as a list under this field.
 // - `createFields`: the same change as fields of the record's create request.
 import PQueue from 'p-queue';
@@ -16,13 +18,8 @@ import { buildRequest, findNextBatch } from './sendOrder.js';
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60000;
 
-const isRefusal = ({ status }) =>
+export const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
-
-// The server refuses a live clock-out that it keeps and flags as late work, such
-// as one from a clock that jumped back. Its author can't correct it, and parking it
-// would leave the shift running, so it is sent again as late.
-const isAcceptedLate = item => item.reportsOffline && !item.isCreate;
 
 const mergeIntoItem = (item, { data, preview }) => ({
   ...item,
@@ -113,7 +110,7 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
       if (isStopped || !isRefusal(error)) {
         throw error;
       }
-      if (!isLate && isAcceptedLate(batch[0])) {
+      if (!isLate && batch[0].resendsAsLate) {
         return;
       }
       const refusal = { ...error, message: error.message };

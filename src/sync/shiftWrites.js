@@ -1,5 +1,6 @@
 // Builds the outbox writes of a shift. Each preview applies the rules that the
 // server will, so that an offline shift reads as it does once it is sent.
+import pick from 'lodash/pick.js';
 import { findNearestPlace, getVisitPlaces } from '../../rules/location.js';
 import { getClockOutChanges } from '../../rules/shiftClockOut.js';
 import { getCorrectionRequestChanges } from '../../rules/shiftCorrections.js';
@@ -13,6 +14,15 @@ export function locateFix({ clients, sites }, { clientId, siteId }, fix) {
     ? findNearestPlace(fix, getVisitPlaces({ fix, client, sites, siteId }))
     : null;
 }
+
+const visitFields = [
+  'id',
+  'clientId',
+  'assignmentId',
+  'occurrenceStart',
+  'groupId',
+  'serviceCode',
+];
 
 const describeShiftWrite = (shift, key) => ({
   recordType: 'shift',
@@ -29,8 +39,6 @@ export function buildClockInWrite(
   visit,
   { at, fix, nearest, reason, timeZone },
 ) {
-  const { id, clientId, assignmentId, occurrenceStart, groupId, serviceCode } =
-    visit;
   const captured = {
     clockInAt: at,
     clockInLat: fix?.lat,
@@ -54,12 +62,7 @@ export function buildClockInWrite(
       method: 'POST',
       url: '/shifts',
       data: {
-        id,
-        clientId,
-        assignmentId,
-        occurrenceStart,
-        groupId,
-        serviceCode,
+        ...pick(visit, visitFields),
         ...captured,
         mocked: fix?.mocked,
         reason,
@@ -74,21 +77,24 @@ const previewChanges = (shift, changes, timeZone) => ({
   ...deriveShiftFields({ ...shift, ...changes }, timeZone),
 });
 
+/** Returns the body of a clock-out. `fix` may be null. */
+export const toClockOutBody = ({ at, fix, reason }) => ({
+  clockOutAt: at,
+  clockOutLat: fix?.lat,
+  clockOutLng: fix?.lng,
+  clockOutAccuracyM: fix?.accuracyM,
+  mocked: fix?.mocked,
+  reason,
+});
+
 export function buildClockOutWrite(shift, { timeZone, ...event }) {
-  const { at, fix, reason } = event;
   return {
     ...describeShiftWrite(shift, 'clockOut'),
+    resendsAsLate: true,
     request: {
       method: 'POST',
       url: `/shifts/${shift.id}/clock-out`,
-      data: {
-        clockOutAt: at,
-        clockOutLat: fix?.lat,
-        clockOutLng: fix?.lng,
-        clockOutAccuracyM: fix?.accuracyM,
-        mocked: fix?.mocked,
-        reason,
-      },
+      data: toClockOutBody(event),
     },
     preview: previewChanges(shift, getClockOutChanges(shift, event), timeZone),
   };
@@ -102,6 +108,7 @@ export function buildCorrectionWrite(shift, correction, timeZone) {
   });
   return {
     ...describeShiftWrite(shift, 'correction'),
+    resendsAsLate: true,
     request: {
       method: 'POST',
       url: `/shifts/${shift.id}/corrections`,

@@ -297,4 +297,64 @@ describeOnEachStore('assignments', server => {
       expect(await listField('needsCover', THU, FRI)).toEqual([false, true]);
     });
   });
+
+  describe('a caseload that moves to a colleague', () => {
+    let colleague;
+
+    beforeEach(async () => {
+      colleague = await addColleague(agency, []);
+    });
+
+    const transferCaseload = startDate =>
+      admin.ok.post('/caseloads/transfer', {
+        fromStaffId: dsp.id,
+        toStaffId: colleague.id,
+        startDate,
+      });
+
+    test('takes its visits along from the start date', async () => {
+      await scheduleDaily();
+      await transferCaseload(FRI);
+      expect(await listField('staffId', THU, SAT)).toEqual([
+        dsp.id,
+        colleague.id,
+        colleague.id,
+      ]);
+    });
+
+    test('leaves a visit that has been started', async () => {
+      const assignment = await scheduleDaily(buildTimes(MON, '11:00', '15:00'));
+      await startShift(agency, { assignmentId: assignment.id });
+      await transferCaseload(WED);
+      expect(await listField('staffId', WED, THU)).toEqual([
+        dsp.id,
+        colleague.id,
+      ]);
+    });
+
+    test('leaves a date that was handed to someone else', async () => {
+      await changeSeries(await scheduleDaily(), 'this', FRI, {
+        staffId: manager.id,
+      });
+      await transferCaseload(THU);
+      expect(await listField('staffId', THU, FRI)).toEqual([
+        colleague.id,
+        manager.id,
+      ]);
+    });
+
+    test('reports a series that would double-book the colleague', async () => {
+      await scheduleDaily();
+      await scheduleOn(agency, FRI, {
+        staffId: colleague.id,
+        clientIds: [],
+        serviceCode: null,
+        title: 'Training',
+      });
+      expect(await transferCaseload(THU)).toMatchObject({
+        movedAssignmentCount: 0,
+        uncoveredAssignmentCount: 1,
+      });
+    });
+  });
 });

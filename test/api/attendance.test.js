@@ -1,4 +1,8 @@
-import { addClient, createAgency } from '../support/agency.js';
+import {
+  addClient,
+  createAgency,
+  getPointFromHome,
+} from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
 import {
   addColleague,
@@ -15,6 +19,8 @@ import {
 } from '../support/visits.js';
 
 const TODAY = '2026-10-14';
+
+const buildFix = meters => ({ ...getPointFromHome(meters), accuracyM: 10 });
 
 describeOnEachStore('a group that two staff share', server => {
   let agency, manager, dsp, colleague, ana, marcus, clientIds;
@@ -165,6 +171,8 @@ describeOnEachStore('a group that two staff share', server => {
         ...colleagueRoster,
         clockInAt: toAgencyInstant(TODAY, start),
         clockOutAt: end && toAgencyInstant(TODAY, end),
+        clockInFix: buildFix(20),
+        clockOutFix: buildFix(20),
         ...values,
       });
     const readSheet = (date = TODAY) =>
@@ -173,7 +181,7 @@ describeOnEachStore('a group that two staff share', server => {
     test('is paid although they clock nobody in', async () => {
       await workShift(agency, buildArrival(ana));
       await recordTime('09:30');
-      await recordTime('09:30', '10:50');
+      await recordTime('09:30', '10:50', { clockInFix: null });
       expect(await readSheet()).toMatchObject({
         totalMinutes: 80,
         entries: [{ shiftId: null, unconfirmed: false }],
@@ -198,6 +206,12 @@ describeOnEachStore('a group that two staff share', server => {
       ['was never ended', ['09:40', null], 80],
       ['was typed', ['09:30', '11:00', { manual: true }], 90],
       ['is outside the plan', ['09:30', '11:30'], 120],
+      [
+        'began far away',
+        ['09:30', '11:00', { clockInFix: buildFix(2000) }],
+        90,
+      ],
+      ['ended with no location', ['09:30', '11:00', { clockOutFix: null }], 90],
     ])('is paid and marked if it %s', async (_, times, minutes) => {
       await recordTime(...times);
       expect((await readSheet()).entries).toMatchObject([
@@ -221,6 +235,68 @@ describeOnEachStore('a group that two staff share', server => {
       expect((await readSheet()).entries).toMatchObject([
         { minutes: 90, unconfirmed: true },
       ]);
+    });
+
+    test('keeps its occurrence from being cancelled', async () => {
+      await recordTime('09:30');
+      const reply = await manager.delete(
+        `/assignments/${colleagueRoster.assignmentId}`,
+      );
+      expect(reply.body.code).toBe('occurrence_worked');
+    });
+
+    describe('when it is corrected', () => {
+      let sheet;
+
+      beforeEach(async () => {
+        await recordTime('09:30');
+        sheet = await readSheet();
+      });
+
+      const postCorrection = (user, sheetId = sheet.id) =>
+        user.post(`/timesheets/${sheetId}/staff-time-corrections`, {
+          staffTimeId: sheet.entries[0].staffTimeId,
+          clockInAt: toAgencyInstant(TODAY, '09:45'),
+          clockOutAt: toAgencyInstant(TODAY, '10:30'),
+          reason: 'He left early.',
+        });
+
+      test("pays the approver's times, and keeps the worker's", async () => {
+        await postCorrection(agency.admin);
+        expect((await readSheet()).entries).toMatchObject([
+          {
+            minutes: 45,
+            unconfirmed: false,
+            staffTime: { clockInAt: toAgencyInstant(TODAY, '09:30') },
+          },
+        ]);
+      });
+
+      test("refuses the worker's next change", async () => {
+        await postCorrection(agency.admin);
+        expect((await recordTime('09:30', '11:00')).body.code).toBe(
+          'staff_time_corrected',
+        );
+      });
+
+      test("isn't undone by an end that arrives late", async () => {
+        await postCorrection(agency.admin);
+        const { status } = await recordTime('09:30', '11:00', {
+          offline: true,
+        });
+        expect([status, (await readSheet()).totalMinutes]).toEqual([200, 45]);
+      });
+
+      test("needs the worker's own approver", async () => {
+        expect((await postCorrection(manager)).status).toBe(404);
+      });
+
+      test("can't be reached through another worker's timesheet", async () => {
+        const otherSheet = await dsp.ok.get('/timesheets/week');
+        expect((await postCorrection(agency.admin, otherSheet.id)).status).toBe(
+          404,
+        );
+      });
     });
 
     test('counts in their attendance', async () => {

@@ -163,11 +163,20 @@ describeOnEachStore('shift review', server => {
     expect((await dsp.ok.post('/shifts', clockIn)).status).toBe('active');
   });
 
-  test('a stated end is flagged, and is not stored as captured', async () => {
+  test('clockOutAt follows a correction of a stated end', async () => {
+    const shift = await startShift(agency);
+    await postCorrection(dsp, shift, 30);
+    await postCorrection(manager, shift, 20, { confirm: true });
+    expect((await readShift(shift)).clockOutAt).toBe(
+      addMinutes(shift.clockInAt, 20),
+    );
+  });
+
+  test('a stated end sets clockOutAt, flagged as not captured', async () => {
     const shift = await startShift(agency);
     await postCorrection(dsp, shift, 30);
     expect(await readShift(shift)).toMatchObject({
-      clockOutAt: null,
+      clockOutAt: addMinutes(shift.clockInAt, 30),
       minutes: 30,
       flags: [{ code: 'no_clock_out' }],
     });
@@ -202,6 +211,23 @@ describeOnEachStore('shift review', server => {
     await postCorrection(manager, first, 45, { confirm: true });
     const shifts = await Promise.all([first, second].map(readShift));
     expect(shifts.map(getFlagCodes)).toEqual([[], []]);
+  });
+
+  test.each([
+    ['planned for the same hours are not flagged', 120, []],
+    ['planned back to back are flagged', 60, ['overlap']],
+  ])('two concurrent shifts %s', async (_, minutesAgo, expectedCodes) => {
+    async function workAssignment(worker, plannedMinutesAgo) {
+      const workerAgency = { ...agency, dsp: worker };
+      const { id: assignmentId } = await scheduleVisit(workerAgency, {
+        start: getMinutesAgo(agency, plannedMinutesAgo),
+        end: getMinutesAgo(agency, plannedMinutesAgo - 60),
+      });
+      return workShift(workerAgency, { assignmentId, minutes: 90 });
+    }
+    await workAssignment(dsp, 120);
+    const shift = await workAssignment(manager, minutesAgo);
+    expect(getFlagCodes(shift)).toEqual(expectedCodes);
   });
 
   test('overlapping shifts that end at once are both flagged', async () => {

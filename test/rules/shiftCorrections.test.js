@@ -40,12 +40,23 @@ const runningShift = applyChanges({
 });
 
 test('no request changes a captured time', () => {
+  const captured = {
+    clockInAt: CLOCK_IN_AT,
+    clockOutAt: addMinutes(CLOCK_IN_AT, 60),
+  };
+  const endedShift = applyChanges(runningShift, captured);
   fc.assert(
     fc.property(anyRequests, requests => {
-      expect(requests.reduce(applyRequest, runningShift)).toMatchObject({
-        clockInAt: CLOCK_IN_AT,
-        clockOutAt: null,
-      });
+      expect(requests.reduce(applyRequest, endedShift)).toMatchObject(captured);
+    }),
+  );
+});
+
+test('clockOutAt is null exactly while a shift is running', () => {
+  fc.assert(
+    fc.property(anyRequests, requests => {
+      const shift = requests.reduce(applyRequest, runningShift);
+      expect(shift.clockOutAt).toBe(shift.effectiveEnd);
     }),
   );
 });

@@ -2,12 +2,20 @@ import fc from 'fast-check';
 import { isOverlap } from '../../rules/shiftOverlap.js';
 import { addMinutes } from '../../rules/time.js';
 
+const getInstant = minute => addMinutes('2027-01-08T14:00:00Z', minute);
+
 const buildShift = ({ start = 0, minutes = 60, ...values }) => ({
   staffId: 'maya',
   clientId: 'ana',
-  clockInAt: addMinutes('2027-01-08T14:00:00Z', start),
-  clockOutAt: addMinutes('2027-01-08T14:00:00Z', start + minutes),
+  effectiveStart: getInstant(start),
+  effectiveEnd: getInstant(start + minutes),
   ...values,
+});
+
+const buildPlan = (assignmentId, start = 0) => ({
+  assignmentId,
+  plannedStart: getInstant(start),
+  plannedEnd: getInstant(start + 60),
 });
 
 test.each([
@@ -23,9 +31,15 @@ test.each([
   ['a handover of 16 minutes', {}, { staffId: 'luis', start: 44 }, true],
   [
     'planned two-to-one support',
-    { assignmentId: 'a' },
-    { staffId: 'luis', assignmentId: 'b' },
+    buildPlan('a'),
+    { staffId: 'luis', ...buildPlan('b') },
     false,
+  ],
+  [
+    'visits planned back to back, and worked at once',
+    buildPlan('a'),
+    { staffId: 'luis', ...buildPlan('b', 60) },
+    true,
   ],
   [
     'one group member clocked in twice',

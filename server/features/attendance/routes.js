@@ -3,13 +3,14 @@ import {
   absenceSchema,
   attendanceQuerySchema,
   departureSchema,
+  staffTimeCorrectionSchema,
   staffTimeSchema,
 } from '../../../rules/schemas/attendance.js';
 import { presentWholeList } from '../schedule/routes.js';
 import { exportTotals, exportVisits } from './csv.js';
 import { listAttendanceVisits, sumAttendance } from './report.js';
 import { markAbsence, recordDeparture } from './roster.js';
-import { recordStaffTime } from './staffTimes.js';
+import { correctStaffTime, recordStaffTime } from './staffTimes.js';
 
 const report = {
   method: 'GET',
@@ -72,5 +73,15 @@ export const attendanceRoutes = [
     body: staffTimeSchema,
     audit: 'attendance.staffTime',
     handler: recordStaffTime,
+  },
+  {
+    method: 'POST',
+    url: '/timesheets/:id/staff-time-corrections',
+    summary: "Confirm or correct a worker's own time with a group",
+    permission: 'timesheet-approve',
+    parentTable: 'timesheets',
+    body: staffTimeCorrectionSchema,
+    audit: 'attendance.correctStaffTime',
+    handler: correctStaffTime,
   },
 ];

@@ -1,4 +1,10 @@
-import { defineTable, joined, required } from '../../store/defineTable.js';
+import {
+  defineTable,
+  encrypted,
+  joined,
+  optional,
+  required,
+} from '../../store/defineTable.js';
 import { getEmptyScope } from '../../store/scopes.js';
 
 /** A client who was marked absent on a group's roster. */
@@ -20,11 +26,18 @@ export const staffTimesTable = defineTable({
     assignmentId: required('uuid'),
     occurrenceStart: required('timestamp'),
     serviceId: required('uuid'),
+    // As the worker recorded them. A distance is null without a usable fix.
+    clockInAt: required('timestamp'),
+    clockInDistanceM: optional('integer'),
+    clockOutAt: optional('timestamp'),
+    clockOutDistanceM: optional('integer'),
+    /** An approver's, shaped like a shift's. The last one gives the times that count. */
+    corrections: encrypted(optional('json', [])),
     effectiveStart: required('timestamp'),
     effectiveEnd: required('timestamp'),
     running: required('boolean'),
     manual: required('boolean'),
-    /** Set unless both ends were clocked, within the worker's planned hours. */
+    /** Set unless it was clocked on site within the planned hours, or corrected. */
     unconfirmed: required('boolean'),
   },
   joins: {

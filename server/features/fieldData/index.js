@@ -4,7 +4,7 @@ import { ANY_STAFF } from '../../../rules/permissions.js';
 import { addDays, getStartOfDay } from '../../../rules/time.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
 import { findOwnDrafts } from '../review/queries.js';
-import { findOwnOccurrences } from '../schedule/occurrences.js';
+import { readSchedule } from '../schedule/occurrences.js';
 import { serviceLogType } from '../serviceLogs/recordType.js';
 import { OFFLINE_WINDOW_DAYS } from '../shifts/authorizeFieldWork.js';
 import { attachActivities } from '../shifts/activities.js';
@@ -59,7 +59,7 @@ async function readFieldData(context) {
   const from = addDays(today, -1);
   const to = addDays(today, OFFLINE_WINDOW_DAYS);
   const [cancelledOccurrences, occurrences] = partition(
-    await findOwnOccurrences(context, { from, to }),
+    await readSchedule(context, { from, to }),
     'cancelled',
   );
   const shifts = await findRecentShifts(context, from);

@@ -13,26 +13,35 @@ import { Calendar } from './Calendar.js';
 import { loadSeries } from './series.js';
 import { reachesDate } from './seriesChanges.js';
 
-async function findLastWorkedDate({ orgStore }, calendar, assignmentId) {
+/** Returns the last `occurrenceStart` among the shifts and staff times in `where`. */
+async function findLastWorkedStart({ orgStore }, where) {
+  const options = {
+    sort: 'occurrenceStart',
+    direction: 'desc',
+    fields: ['occurrenceStart'],
+  };
   const shift = await orgStore.shifts.find(
-    { assignmentId, occurrenceStart: { ne: null }, ...notCancelledFilter },
-    { sort: 'occurrenceStart', direction: 'desc', fields: ['occurrenceStart'] },
+    { ...where, ...notCancelledFilter },
+    options,
   );
-  return shift && calendar.getDate(shift.occurrenceStart);
+  const staffTime = await orgStore.staffTimes.find(where, options);
+  return max([shift?.occurrenceStart, staffTime?.occurrenceStart]);
 }
 
-async function requireUnworked(
-  { orgStore },
-  { assignmentId, occurrenceStart },
-) {
-  const where = { assignmentId, occurrenceStart, ...notCancelledFilter };
-  if (await orgStore.shifts.count(where)) {
+async function findLastWorkedDate(context, calendar, assignmentId) {
+  const where = { assignmentId, occurrenceStart: { ne: null } };
+  const start = await findLastWorkedStart(context, where);
+  return start && calendar.getDate(start);
+}
+
+async function requireUnworked(context, { assignmentId, occurrenceStart }) {
+  if (await findLastWorkedStart(context, { assignmentId, occurrenceStart })) {
     throw new ConflictError('occurrence_worked');
   }
 }
 
 /** "All" starts after what is history: the worked occurrences and the missed ones. */
-async function findFirstOpenDate(context, calendar, series) {
+export async function findFirstOpenDate(context, calendar, series) {
   const { today, now } = context;
   const lastWorkedDate = await findLastWorkedDate(context, calendar, series.id);
   const hasEndedToday = calendar.findOccurrence(series, today)?.end <= now;

@@ -13,7 +13,7 @@ import { attachGroups, buildGroups } from './groups.js';
 import { collectClientIds, loadOccurrences } from './loadOccurrences.js';
 import { reachesDate } from './seriesChanges.js';
 
-const getYearFrom = from => ({
+export const getYearFrom = from => ({
   from,
   to: addDays(from, limits.scheduleRangeDays - 1),
 });

@@ -8,11 +8,26 @@ const isActivityWithinVisit = (activity, visit) =>
   isVisit(visit) &&
   (!activity.staffId || activity.staffId === visit.staffId);
 
-/** Returns the ids of the people whom both occurrences claim at once. */
+const listConcurrent = (occurrence, occurrencesByDate) =>
+  listDates(occurrence.date, occurrence.endDate)
+    .flatMap(date => occurrencesByDate.get(date) ?? [])
+    .filter(
+      other =>
+        other.id !== occurrence.id && countSharedMinutes(occurrence, other) > 0,
+    );
+
+/** Returns the ids of those of `proposed` that share time with any of `occurrences`. */
+export function findConcurrentIds(proposed, occurrences) {
+  const occurrencesByDate = groupByDate(occurrences);
+  return new Set(
+    proposed
+      .filter(each => listConcurrent(each, occurrencesByDate).length > 0)
+      .map(each => each.id),
+  );
+}
+
+/** Returns the ids of the people whom two concurrent occurrences both claim. */
 function findClaimedIds(first, second) {
-  if (countSharedMinutes(first, second) <= 0) {
-    return [];
-  }
   const clientIds = intersection(first.clientIds, second.clientIds);
   const isNested =
     isActivityWithinVisit(first, second) ||
@@ -37,10 +52,7 @@ export function findDoubleBookings(proposed, occurrences) {
   const occurrencesByDate = groupByDate(occurrences);
   const bookingsByPersonId = new Map();
   for (const occurrence of proposed) {
-    const others = listDates(occurrence.date, occurrence.endDate)
-      .flatMap(date => occurrencesByDate.get(date) ?? [])
-      .filter(other => other.id !== occurrence.id);
-    for (const other of others) {
+    for (const other of listConcurrent(occurrence, occurrencesByDate)) {
       for (const personId of findClaimedIds(occurrence, other)) {
         if (!bookingsByPersonId.has(personId)) {
           bookingsByPersonId.set(personId, { other, proposedIds: new Set() });

@@ -1,4 +1,5 @@
 import { assignmentRoutes } from './assignmentRoutes.js';
+import { transferAssignments } from './caseloadTransfer.js';
 import { findLateVisits } from './occurrences.js';
 import { scheduleRoutes } from './routes.js';
 import { scheduleTables } from './tables.js';
@@ -6,6 +7,7 @@ import { scheduleTables } from './tables.js';
 export default {
   tables: scheduleTables,
   routes: [...assignmentRoutes, ...scheduleRoutes],
+  listeners: { 'caseload.transferred': transferAssignments },
   counters: {
     lateVisits: {
       permission: 'schedule-manage',

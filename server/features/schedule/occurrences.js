@@ -4,8 +4,6 @@ import { ForbiddenError } from '../../http/errors.js';
 import { createPersonFilter, loadOccurrences } from './loadOccurrences.js';
 import { presentOccurrences } from './presentOccurrences.js';
 
-export { resolveShiftOccurrence } from './shiftOccurrence.js';
-
 const MAX_LISTED_OCCURRENCES = 20000;
 
 /** Returns the organization's occurrences that aren't cancelled, whoever asks. */
@@ -47,10 +45,6 @@ export async function readSchedule(
   );
   return presentOccurrences(context, occurrences);
 }
-
-/** Returns the caller's occurrences, with the cancelled ones. */
-export const findOwnOccurrences = (context, { from, to }) =>
-  readSchedule(context, { from, to });
 
 /** Returns today's visits that nobody has started in time. */
 export async function findLateVisits(context) {

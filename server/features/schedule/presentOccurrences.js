@@ -6,6 +6,7 @@ import {
   getOccurrenceId,
   getOccurrenceStatus,
 } from '../../../rules/occurrences.js';
+import { findByIds } from '../../store/findByIds.js';
 import { notCancelledFilter } from '../shifts/queries.js';
 import { loadCoverage } from './coverage.js';
 import { collectClientIds, filterClients } from './loadOccurrences.js';
@@ -71,14 +72,6 @@ async function loadStaffTimesByKey({ orgStore }, occurrences) {
   return keyBy(staffTimes, getStaffTimeKey);
 }
 
-async function loadClientsById({ orgStore }, occurrences) {
-  const clients = await orgStore.clients.findAll({
-    where: { id: { in: collectClientIds(occurrences) } },
-    fields: ['displayName'],
-  });
-  return keyBy(clients, 'id');
-}
-
 /** Relief staff also see the name on a coming visit that their caseload will cover. */
 function hideUnreadableClients({ actor, today }, occurrences, isCovered) {
   const caseloadIds = new Set(actor.clientIds);
@@ -104,7 +97,11 @@ export async function presentOccurrences(context, loadedOccurrences) {
   if (occurrences.length === 0) {
     return [];
   }
-  const clientsById = await loadClientsById(context, occurrences);
+  const clientsById = await findByIds(
+    context.orgStore.clients,
+    collectClientIds(occurrences),
+    ['displayName'],
+  );
   const shiftsById = await loadShiftsByOccurrenceId(context, occurrences);
   const absenceKeys = await loadAbsenceKeys(context, occurrences);
   const staffTimesByKey = await loadStaffTimesByKey(context, occurrences);

@@ -71,6 +71,35 @@ export function cancelFrom(calendar, series, fromDate) {
   });
 }
 
+/** Gives `toStaffId` the plans of `fromStaffId` for `clientIds`, from `fromDate` on. */
+export function reassignFrom(
+  series,
+  fromDate,
+  { fromStaffId, toStaffId, clientIds },
+) {
+  const isMatch = plan =>
+    plan.staffId === fromStaffId &&
+    plan.clientIds.some(id => clientIds.includes(id));
+  const periods = series.periods.flatMap(period => {
+    if (!isMatch(period) || !reachesDate(period, fromDate)) {
+      return period;
+    }
+    const reassigned = { ...period, staffId: toStaffId };
+    return period.firstDate >= fromDate
+      ? reassigned
+      : [
+          { ...period, lastDate: addDays(fromDate, -1) },
+          { ...reassigned, firstDate: fromDate },
+        ];
+  });
+  const exceptions = series.exceptions.map(exception =>
+    isMatch(exception) && exception.ruleDate >= fromDate
+      ? { ...exception, staffId: toStaffId }
+      : exception,
+  );
+  return { ...series, periods, exceptions };
+}
+
 /** Gives `periods` one `recurrence` that counts from `anchorDate`. */
 function applyPattern(calendar, periods, fromDate, { recurrence, anchorDate }) {
   const anchored = periods.map(period => ({

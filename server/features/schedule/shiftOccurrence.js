@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy.js';
 import { MAX_OCCURRENCE_DAYS } from '../../../rules/occurrences.js';
 import { addDays, addMinutes, countMinutes } from '../../../rules/time.js';
-import { ConflictError, FieldError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { Calendar } from './Calendar.js';
 import { loadGroups } from './loadOccurrences.js';
 import { loadSeries } from './series.js';
@@ -68,19 +68,6 @@ async function checkLiveClockIn(context, plan, clientId) {
   }
 }
 
-/** An offline shift keeps the service that its device showed at the time. */
-async function resolveServiceId({ orgStore }, plan, { offline, serviceCode }) {
-  const shownService =
-    offline &&
-    serviceCode &&
-    (await orgStore.services.find({ code: serviceCode }, { fields: [] }));
-  const serviceId = shownService ? shownService.id : plan.serviceId;
-  if (!serviceId) {
-    throw new FieldError('serviceCode', 'service_required');
-  }
-  return serviceId;
-}
-
 /**
  * Returns the shift columns that come from the assignment named in a clock-in.
  * An offline one is accepted whatever has happened to the assignment since; if
@@ -101,10 +88,12 @@ export async function resolveShiftOccurrence(context, clockIn) {
   return {
     ...(plan.clientIds.includes(clientId) && {
       assignmentId,
-      occurrenceStart: occurrence?.occurrenceStart ?? null,
+      occurrenceStart: occurrence?.occurrenceStart,
+      plannedStart: occurrence?.start,
+      plannedEnd: occurrence?.end,
     }),
     groupId: plan.groupId ?? clockIn.groupId,
-    serviceId: await resolveServiceId(context, plan, clockIn),
+    serviceId: plan.serviceId,
     siteId: plan.siteId,
   };
 }

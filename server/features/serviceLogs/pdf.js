@@ -1,3 +1,4 @@
+import { hasStatedEnd } from '../../../rules/shiftFlags.js';
 import { isAdjusted } from '../../../rules/shiftTimes.js';
 import { getDisplayStatus } from '../../../rules/statusTransitions.js';
 import { createPdfResponse } from '../../pdf/createPdf.js';
@@ -38,7 +39,8 @@ function listVisitFacts(pdf, log) {
     service: `${log.serviceName} (${log.serviceCode})`,
     serviceDate: format.toDate(log.serviceDate),
     clockIn: describeClockEvent(pdf, shift, 'clockIn'),
-    clockOut: describeClockEvent(pdf, shift, 'clockOut'),
+    clockOut:
+      !hasStatedEnd(shift) && describeClockEvent(pdf, shift, 'clockOut'),
     adjustedTimes:
       isAdjusted(shift) &&
       format.toTimeRange(shift.effectiveStart, shift.effectiveEnd),

@@ -7,20 +7,25 @@ import { ForbiddenError } from '../../http/errors.js';
 
 const MAX_CLOCK_SKEW_MINUTES = 5;
 
-/** Returns `{ place, distanceM }` for the visit's nearest pinned place, or null. */
-export async function locateFix({ orgStore }, { clientId, siteId }, fix) {
-  if (!fix) {
-    return null;
-  }
-  const client = await orgStore.clients.get(clientId, {
+/** Returns `{ place, distanceM }` for the plan's nearest pinned place, or null. */
+export async function locateFix({ orgStore }, { clientIds, siteId }, fix) {
+  const clients = await orgStore.clients.findAll({
+    where: { id: { in: clientIds } },
     fields: ['addresses'],
   });
   const sites = await orgStore.sites.findAll({
     where: { active: true },
     fields: ['address'],
   });
-  return findNearestPlace(fix, getVisitPlaces({ fix, client, sites, siteId }));
+  return findNearestPlace(
+    fix,
+    clients.flatMap(client => getVisitPlaces({ fix, client, sites, siteId })),
+  );
 }
+
+/** Like `locateFix`, for one shift. `fix` may be null. */
+export const locateShiftFix = (context, { clientId, siteId }, fix) =>
+  fix && locateFix(context, { clientIds: [clientId], siteId }, fix);
 
 /** Flags a device whose clock is off, or whose `eventAt` is in the future. */
 export function getDeviceClockFlags({ clockSkewMs, now }, eventAt) {

@@ -7,10 +7,9 @@ import {
 import { createFlag, getClockInFlags } from '../../../rules/shiftFlags.js';
 import { toLocalDate } from '../../../rules/time.js';
 import { ConflictError, FieldError } from '../../http/errors.js';
-import { getServiceByCode } from '../organization/services.js';
-import { resolveShiftOccurrence } from '../schedule/occurrences.js';
+import { resolveShiftOccurrence } from '../schedule/shiftOccurrence.js';
 import { authorizeFieldWork } from './authorizeFieldWork.js';
-import { getDeviceClockFlags, locateFix } from './clockEvents.js';
+import { getDeviceClockFlags, locateShiftFix } from './clockEvents.js';
 import { insertShift } from './saveShift.js';
 
 /** Returns null for a manual visit. */
@@ -31,19 +30,35 @@ function readFix(body) {
   };
 }
 
-async function resolvePlan(context) {
-  const { store, body } = context;
-  if (body.assignmentId) {
-    return resolveShiftOccurrence(context, body);
+/** An offline shift keeps the service that its device showed at the time. */
+async function resolveServiceId(context, plannedServiceId) {
+  const { offline, serviceCode: code } = context.body;
+  if (plannedServiceId && !offline) {
+    return plannedServiceId;
   }
-  if (!body.serviceCode) {
-    throw new FieldError('serviceCode', 'service_required');
-  }
-  const service = await getServiceByCode(store, body.serviceCode);
-  if (!service.active && !body.offline) {
+  const service =
+    code &&
+    (await context.store.services.find({ code }, { fields: ['active'] }));
+  if (service && !service.active && !offline) {
     throw new FieldError('serviceCode', 'service_retired');
   }
-  return { serviceId: service.id };
+  const serviceId = service?.id ?? plannedServiceId;
+  if (!serviceId) {
+    const errorCode = code ? 'unknown_service' : 'service_required';
+    throw new FieldError('serviceCode', errorCode, { code });
+  }
+  return serviceId;
+}
+
+async function resolvePlan(context) {
+  const { body } = context;
+  const plan = body.assignmentId
+    ? await resolveShiftOccurrence(context, body)
+    : {};
+  return {
+    ...plan,
+    serviceId: await resolveServiceId(context, plan.serviceId),
+  };
 }
 
 /** A late shift from an offline device may be from before the running one. */
@@ -108,7 +123,7 @@ export async function clockIn(context) {
   const fix = readFix(body);
   await orgStore.acquireLock(`shifts:${actor.id}`);
   const visit = { clientId, groupId, ...(await resolvePlan(context)) };
-  const nearest = await locateFix(context, visit, fix);
+  const nearest = await locateShiftFix(context, visit, fix);
   const hasConflict = await hasConflictingShift(context, visit);
   if (!offline) {
     checkLiveClockIn({ fix, nearest, reason, hasConflict, isDischarged });

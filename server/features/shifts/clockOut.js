@@ -1,10 +1,10 @@
 import { hasCoordinates } from '../../../rules/location.js';
 import { getClockOutChanges } from '../../../rules/shiftClockOut.js';
-import { mergeFlags } from '../../../rules/shiftFlags.js';
+import { hasStatedEnd, mergeFlags } from '../../../rules/shiftFlags.js';
 import { ConflictError, FieldError } from '../../http/errors.js';
 import {
   getDeviceClockFlags,
-  locateFix,
+  locateShiftFix,
   requireOwnShift,
 } from './clockEvents.js';
 import { updateShift } from './saveShift.js';
@@ -22,7 +22,7 @@ function readFix(body) {
 /** Ends `shift` with a body of `clockOutSchema`. The caller authorizes it. */
 export async function endShift(context, shift, body) {
   const { clockOutAt } = body;
-  if (shift.clockOutAt) {
+  if (shift.clockOutAt && !hasStatedEnd(shift)) {
     // A coworker or another device ended it first, which the sender can't know.
     // A refusal would hold back the log that follows in its outbox.
     if (shift.clockOutAt === clockOutAt || shift.groupId || body.offline) {
@@ -40,7 +40,7 @@ export async function endShift(context, shift, body) {
   const changes = getClockOutChanges(shift, {
     at: clockOutAt,
     fix,
-    nearest: await locateFix(context, shift, fix),
+    nearest: await locateShiftFix(context, shift, fix),
     reason: body.reason || null,
   });
   return updateShift(context, shift, {

@@ -7,9 +7,8 @@ import { flagShift } from './saveShift.js';
 export async function addPings(context) {
   const { orgStore, record: shift, body } = context;
   requireOwnShift(context, shift);
-  const endedAt = shift.clockOutAt ?? shift.effectiveEnd;
   const pings = uniqBy(body.pings ?? [body], 'at').filter(
-    ping => !endedAt || ping.at <= endedAt,
+    ping => !shift.clockOutAt || ping.at <= shift.clockOutAt,
   );
   const storedPings = await orgStore.locationPings.findAll({
     where: { shiftId: shift.id, at: { in: pings.map(ping => ping.at) } },

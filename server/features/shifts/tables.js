@@ -40,6 +40,9 @@ export const shiftsTable = defineTable({
     serviceId: required('uuid'),
     assignmentId: optional('uuid'),
     occurrenceStart: optional('timestamp'),
+    // The occurrence's times at clock-in.
+    plannedStart: optional('timestamp'),
+    plannedEnd: optional('timestamp'),
     groupId: optional('uuid'),
     siteId: optional('uuid'),
     clockInAt: required('timestamp'),

@@ -1,10 +1,11 @@
-import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import { hasUnconfirmedTimes } from '../../../rules/shiftReview.js';
 import {
   buildShiftEntries,
   getSheetTotals,
   isEditableSheet,
 } from '../../../rules/timesheets.js';
+import { findByIds } from '../../store/findByIds.js';
 
 export const presentManualEntry = entry => ({
   ...entry,
@@ -36,10 +37,7 @@ export async function readLiveShiftEntries({ orgStore, organization }, sheet) {
     where,
     fields: [...fields, 'clientId'],
   });
-  const staffTimes = await orgStore.staffTimes.findAll({
-    where,
-    fields: [...fields, 'unconfirmed'],
-  });
+  const staffTimes = await orgStore.staffTimes.findAll({ where, fields });
   return buildShiftEntries(
     [...shifts, ...staffTimes.map(each => ({ ...each, isStaffTime: true }))],
     sheet,
@@ -80,22 +78,28 @@ export async function readSheetContent(context, sheet) {
 
 /** A client outside the caller's caseload has neither a name nor an id. */
 async function presentShiftEntries({ store, orgStore }, shiftEntries) {
-  const shifts = await orgStore.shifts.findAll({
-    where: { id: { in: shiftEntries.flatMap(entry => entry.shiftId ?? []) } },
-    fields: ['manual', 'confirmedAt', 'hasPendingCorrection'],
-  });
-  const shiftsById = keyBy(shifts, 'id');
-  const clients = await store.clients.findAll({
-    where: { id: { in: shiftEntries.flatMap(entry => entry.clientId ?? []) } },
-    fields: ['displayName'],
-  });
-  const clientsById = keyBy(clients, 'id');
+  const shiftsById = await findByIds(
+    orgStore.shifts,
+    map(shiftEntries, 'shiftId'),
+    ['manual', 'confirmedAt', 'hasPendingCorrection'],
+  );
+  const staffTimesById = await findByIds(
+    orgStore.staffTimes,
+    map(shiftEntries, 'staffTimeId'),
+  );
+  const clientsById = await findByIds(
+    store.clients,
+    map(shiftEntries, 'clientId'),
+    ['displayName'],
+  );
   return shiftEntries.map(entry => ({
     ...entry,
     clientId: clientsById[entry.clientId]?.id ?? null,
     clientName: clientsById[entry.clientId]?.displayName ?? null,
+    staffTime: staffTimesById[entry.staffTimeId],
     unconfirmed:
-      entry.unconfirmed ?? hasUnconfirmedTimes(shiftsById[entry.shiftId]),
+      staffTimesById[entry.staffTimeId]?.unconfirmed ??
+      hasUnconfirmedTimes(shiftsById[entry.shiftId]),
   }));
 }
 

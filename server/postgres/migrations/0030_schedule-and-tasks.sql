@@ -39,6 +39,9 @@ CREATE INDEX ON assignment_exceptions (org_id, start);
 CREATE INDEX ON assignment_exceptions (org_id, rule_date);
 CALL enable_organization_security('assignment_exceptions');
 
+ALTER TABLE shifts
+  ADD COLUMN planned_start timestamptz(3),
+  ADD COLUMN planned_end timestamptz(3);
 CREATE INDEX ON shifts (org_id, assignment_id, occurrence_start)
   WHERE assignment_id IS NOT NULL;
 

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 import { getStaffTimeSpan } from '../../../../rules/staffTimes';
+import { toClockOutBody } from '../../../sync/shiftWrites';
 
 const identifyRoster = occurrence =>
   pick(occurrence, 'assignmentId', 'occurrenceStart');
@@ -21,34 +22,27 @@ export const buildAbsenceWrite = (occurrence, client, absent) => ({
   preview: { absent },
 });
 
-/** Ends the `shift` that a coworker started for `client`. `fix` may be null. */
-export const buildDepartureWrite = (
-  occurrence,
-  { client, shift },
-  { at, fix },
-) => ({
+/** Ends the `shift` that a coworker started for `client`. `event` is `{ at, fix }`. */
+export const buildDepartureWrite = (occurrence, { client, shift }, event) => ({
   recordType: 'departure',
   recordId: shift.id,
   isCreate: true,
   label: { key: 'clockOut', clientName: client.displayName },
   reportsOffline: true,
+  resendsAsLate: true,
   request: {
     method: 'POST',
     url: '/attendance/departures',
     data: {
       ...identifyRoster(occurrence),
       shiftId: shift.id,
-      clockOutAt: at,
-      clockOutLat: fix?.lat,
-      clockOutLng: fix?.lng,
-      clockOutAccuracyM: fix?.accuracyM,
-      mocked: fix?.mocked,
+      ...toClockOutBody(event),
     },
   },
-  preview: { effectiveEnd: at },
+  preview: { effectiveEnd: event.at },
 });
 
-/** `times` is `{ clockInAt, clockOutAt?, manual? }`, and replaces any earlier ones. */
+/** `times` are the fields of `staffTimeSchema`, and replace any earlier ones. */
 export const buildStaffTimeWrite = (occurrence, times) => ({
   recordType: 'staffTime',
   recordId: occurrence.id,

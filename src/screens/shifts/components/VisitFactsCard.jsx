@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasStatedEnd } from '../../../../rules/shiftFlags';
 import { isAdjusted } from '../../../../rules/shiftTimes';
 import { countUnits } from '../../../../rules/units';
 import Card from '../../../components/common/Card';
@@ -27,9 +28,12 @@ const VisitFactsCard = ({ shift, action, children }) => {
     },
     {
       label: t('terms.labels.clockOut'),
-      value: shift.clockOutAt
-        ? describeTime(shift.clockOutAt)
-        : t(shift.effectiveEnd ? 'shifts.notCaptured' : 'shifts.stillRunning'),
+      value:
+        shift.clockOutAt && !hasStatedEnd(shift)
+          ? describeTime(shift.clockOutAt)
+          : t(
+              shift.effectiveEnd ? 'shifts.notCaptured' : 'shifts.stillRunning',
+            ),
       detail: describeDistance(shift.clockOutDistanceM),
     },
     {
