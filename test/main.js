@@ -7,6 +7,9 @@ const JEST = 'node_modules/jest/bin/jest.js';
 
 const JEST_FOR_SERVER = [JEST, '--config=jest.server.config.js'];
 
+// A Friday morning in the test agency's zone, hours away from a change of date.
+const DEFAULT_START_TIME = '2027-01-08T10:00-05:00';
+
 // `faults` takes minutes, since it waits for real restarts and retries.
 const defaultSuiteNames = ['server', 'native', 'browser'];
 
@@ -28,6 +31,15 @@ const runSuite = (commands, extraArguments) =>
     return spawnSync(process.execPath, args, { stdio: 'inherit' }).status === 0;
   });
 
+function setClockOffset() {
+  const startTime = process.env.TEST_START_TIME ?? DEFAULT_START_TIME;
+  const offsetMs = Date.parse(startTime) - Date.now();
+  if (Number.isNaN(offsetMs)) {
+    throw new Error(`TEST_START_TIME must be like ${DEFAULT_START_TIME}.`);
+  }
+  process.env.TEST_CLOCK_OFFSET_MS = offsetMs;
+}
+
 async function runSuites([suiteName, ...extraArguments]) {
   if (suiteName && !suites[suiteName]) {
     throw new Error(
@@ -35,6 +47,10 @@ async function runSuites([suiteName, ...extraArguments]) {
     );
   }
   getChromiumLaunchOptions();
+  // The fault tests start the real entry point, which reads the system's clock.
+  if (suiteName !== 'faults') {
+    setClockOffset();
+  }
   if (!process.env.TEST_DATABASE_URL) {
     const cluster = await startPostgresCluster();
     process.env.TEST_DATABASE_URL = cluster.url;

@@ -36,6 +36,9 @@ const test = base.extend({
   baseURL: ({ installation }, provide) => provide(installation.url),
 });
 
+// The real entry point reads the system's clock.
+test.use({ browserClockOffsetMs: 0 });
+
 async function acceptInvitation(page, url) {
   await page.goto(url);
   await getField(page, 'New password').fill(PASSWORD);

@@ -1,10 +1,31 @@
 import { test as base, expect } from '@playwright/test';
 import { createAgency, getPointFromHome } from '../../support/agency.js';
+import {
+  CLOCK_OFFSET_MS,
+  installTestClock,
+  shiftDate,
+} from '../../support/clock.js';
 import { startTestServer } from '../../support/startTestServer.js';
+
+installTestClock();
 
 export const TABLET = { width: 1180, height: 820 };
 
 export const test = base.extend({
+  browserClockOffsetMs: [CLOCK_OFFSET_MS, { option: true }],
+
+  /** Moves `Date` to the test clock in every context that the test opens. */
+  browserClock: [
+    async ({ browser, browserClockOffsetMs }, provide) => {
+      const installClock = context =>
+        context.addInitScript(shiftDate, browserClockOffsetMs);
+      browser.on('context', installClock);
+      await provide();
+      browser.off('context', installClock);
+    },
+    { auto: true },
+  ],
+
   /** The real routes on PostgreSQL, serving the built app. One per worker. */
   server: [
     // Playwright requires a destructuring pattern here.

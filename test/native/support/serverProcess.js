@@ -10,9 +10,12 @@ import {
   buildManagerExamples,
 } from '../../browser/support/screenExamples.js';
 import { addClient, createAgency, HOME_ADDRESS } from '../../support/agency.js';
+import { installTestClock } from '../../support/clock.js';
 import { createForm, drawOnPad, sendWorkflow } from '../../support/forms.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import { scheduleVisit, startShift } from '../../support/visits.js';
+
+installTestClock();
 
 const server = await startTestServer({ store: 'memory' });
 let agency;

@@ -1,6 +1,9 @@
 import { AppState, NativeModules, Platform } from 'react-native';
+import { installTestClock } from '../../support/clock';
 import { addAppStateListener, resetPhone } from '../standIns/phone';
 import { nativeModules } from '../standIns/nativeModules';
+
+installTestClock();
 
 // Node has these, and React Native's Hermes doesn't.
 delete globalThis.TextDecoder;
