@@ -3,15 +3,16 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { limits } from '../rules/limits.js';
 import { PUBLIC } from '../rules/permissions.js';
-import { registerBrowserApp } from './http/browserApp.js';
+import { serveBrowserApp } from './http/browserApp.js';
 import {
   createErrorHandler,
   createRouterErrorHandler,
 } from './http/errorHandler.js';
+import { NotFoundError } from './http/errors.js';
 import { FileResponse } from './http/FileResponse.js';
 import { handleRequest } from './http/handleRequest.js';
 import { registerOpenApi } from './http/openapi.js';
-import { setResponseHeaders } from './http/responseHeaders.js';
+import { apiHeaders } from './http/responseHeaders.js';
 import { startJobWorkers } from './jobs.js';
 import { createLoggerOptions } from './logging.js';
 import { createRuntime } from './runtime.js';
@@ -29,7 +30,7 @@ function registerRoute(app, runtime, route) {
     },
     handler: async (request, reply) => {
       const result = await handleRequest(runtime, route, request, reply);
-      reply.code(route.status).header('cache-control', 'no-store');
+      reply.code(route.status).headers(apiHeaders);
       return result instanceof FileResponse
         ? result.sendTo(reply)
         : reply.send(result);
@@ -64,14 +65,18 @@ export async function buildServer(parts) {
   });
   app.decorate('runtime', runtime);
   app.setErrorHandler(createErrorHandler(runtime));
+  app.setNotFoundHandler(() => {
+    throw new NotFoundError();
+  });
   registerJsonParser(app);
-  app.addHook('onRequest', setResponseHeaders);
   await app.register(rateLimit, { global: false });
   await app.register(multipart, {
     limits: { fileSize: limits.uploadBytes, files: 1, fields: 20 },
   });
   await registerOpenApi(app);
-  await registerBrowserApp(app, parts.settings.browserAppDirectory);
+  await app.register(serveBrowserApp, {
+    directory: parts.settings.browserAppDirectory,
+  });
   runtime.routes.forEach(route => registerRoute(app, runtime, route));
 
   app.addHook('onReady', () => startJobWorkers(runtime, app.log));

@@ -1,9 +1,10 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { NotFoundError } from './errors.js';
+import { setPageHeaders } from './responseHeaders.js';
 
-/** Serves the browser build in `directory` at `/app/`, as a single-page app. */
-export async function registerBrowserApp(app, directory) {
+/** A Fastify plugin that serves the build in `directory` at `/app/`, as a single-page app. */
+export async function serveBrowserApp(app, { directory }) {
+  app.addHook('onRequest', setPageHeaders);
   await app.register(fastifyStatic, {
     root: path.join(directory, 'assets'),
     prefix: '/app/assets/',
@@ -21,7 +22,4 @@ export async function registerBrowserApp(app, directory) {
   app.get('/app/sw.js', createFileHandler('sw.js'));
   app.get('/app/sign/:token', createFileHandler('sign.html'));
   app.get('/app/*', createFileHandler('index.html'));
-  app.setNotFoundHandler(() => {
-    throw new NotFoundError();
-  });
 }

@@ -1,6 +1,6 @@
 import { limits } from '../../rules/limits.js';
 import { HttpError } from './errors.js';
-import { setResponseHeaders } from './responseHeaders.js';
+import { apiHeaders } from './responseHeaders.js';
 
 const frameworkErrorCodes = {
   404: 'not_found',
@@ -35,15 +35,16 @@ export const createErrorHandler = runtime => (error, request, reply) => {
   const translate = runtime.getTranslator(request.headers['accept-language']);
   const message = translate(`errors.${code}`, params);
   const fields = field && { [field]: message };
-  return reply.code(status).send({ code, message, fields, ...details });
+  return reply
+    .code(status)
+    .headers(apiHeaders)
+    .send({ code, message, fields, ...details });
 };
 
-/** Handles a URL that the router can't parse, for which no hook has run. */
+/** Handles a URL that the router can't parse. */
 export const createRouterErrorHandler = runtime => (error, request, reply) =>
-  setResponseHeaders(request, reply, () =>
-    createErrorHandler(runtime)(
-      new HttpError(error.statusCode, 'malformed_request'),
-      request,
-      reply,
-    ),
+  createErrorHandler(runtime)(
+    new HttpError(error.statusCode, 'malformed_request'),
+    request,
+    reply,
   );

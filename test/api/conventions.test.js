@@ -16,6 +16,29 @@ describeOnEachStore('API conventions', server => {
     agency = await createAgency(server);
   });
 
+  test.each(['/clients', '/missing'])(
+    "the reply to %s can't be cached, sniffed or run as a page",
+    async path => {
+      const { headers } = await agency.admin.get(path);
+      expect(Object.fromEntries(headers)).toMatchObject({
+        'cache-control': 'no-store',
+        'content-security-policy':
+          expect.stringContaining("default-src 'none'"),
+        'x-content-type-options': 'nosniff',
+      });
+    },
+  );
+
+  test('the browser app allows only its own scripts, and sends no referrer', async () => {
+    const { headers } = await fetch(`${server.url}/app`, {
+      redirect: 'manual',
+    });
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-security-policy': expect.stringContaining("script-src 'self'"),
+      'referrer-policy': 'no-referrer',
+    });
+  });
+
   test('repeating a create with its id returns the same record', async () => {
     const client = { id: randomUUID(), displayName: 'Grace' };
     const first = await agency.admin.ok.post('/clients', client);
