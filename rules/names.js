@@ -1,8 +1,9 @@
 // A `person` is a client or a staff member: `{ displayName, firstName, lastName }`.
+import { limits } from './limits.js';
 import { toSearchText } from './searchText.js';
 
-// Folding can lengthen a text, and a PostgreSQL index entry holds 2,704 bytes.
-const MAX_SEARCH_TEXT_LENGTH = 800;
+// PostgreSQL stores the text once for each of its trigrams.
+const MAX_SEARCH_TEXT_LENGTH = limits.nameLength;
 
 export const getPersonSearchText = ({ displayName, firstName, lastName }) =>
   [...new Set(toSearchText(displayName, firstName, lastName).split(' '))]

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { Statement } from './Statement.js';
 
 /** Compiles the keyset condition. Null is the largest sort value. */
@@ -19,36 +20,42 @@ function compileAfter(statement, { sort, direction, after }) {
     : laterValues;
 }
 
-function compileOrder(statement, { sort, direction }) {
+const compileAfterClause = (statement, query) =>
+  query.after ? ` AND ${compileAfter(statement, query)}` : '';
+
+function compileOrder(statement, { sort, direction }, alias = 't') {
   if (!sort) {
     return '';
   }
   const keyword = direction === 'desc' ? 'DESC' : 'ASC';
-  return ` ORDER BY t.${statement.quoteColumn(sort)} ${keyword}, t.id ${keyword}`;
+  return ` ORDER BY ${alias}.${statement.quoteColumn(sort)} ${keyword}, ${alias}.id ${keyword}`;
 }
 
 // A literal limit lets PostgreSQL reuse the prepared statement's plan.
 const compileLimit = ({ limit }) => (limit ? ` LIMIT ${Number(limit)}` : '');
 
+const compilePageOrder = (statement, query) =>
+  compileOrder(statement, query) + compileLimit(query);
+
 function compileScan(statement, query, columns, condition) {
-  const after = query.after ? ` AND ${compileAfter(statement, query)}` : '';
-  const order = compileOrder(statement, query) + compileLimit(query);
+  const after = compileAfterClause(statement, query);
+  const order = compilePageOrder(statement, query);
   return `SELECT ${columns} FROM "${statement.table.sqlName}" t WHERE (${condition})${after}${order}`;
 }
 
 /** Selects the keys of one branch's first page, per partition if it has any. */
 function compileBranchKeys(statement, query, conditions) {
   const keys = `t.org_id, t.id, t.${statement.quoteColumn(query.sort)}`;
-  const partition = conditions.find(each => each.operator === 'partitions');
+  const partitions = conditions.find(each => each.operator === 'partitions');
   const condition = statement.compileConditions(
-    conditions.filter(each => each !== partition),
+    conditions.filter(each => each !== partitions),
   );
-  if (!partition) {
+  if (!partitions) {
     return `(${compileScan(statement, query, keys, condition)})`;
   }
-  const values = statement.bindArray(partition.field, partition.value);
-  const inPartition = `${condition} AND t.${statement.quoteColumn(partition.field)} = partition.value`;
-  return `(SELECT page.* FROM unnest(${values}) partition(value), LATERAL (${compileScan(statement, query, keys, inPartition)}) page)`;
+  const values = statement.bindArray(partitions.field, partitions.value);
+  const inPartition = `${condition} AND t.${statement.quoteColumn(partitions.field)} = partition.value`;
+  return `(SELECT t.* FROM unnest(${values}) partition(value), LATERAL (${compileScan(statement, query, keys, inPartition)}) t${compilePageOrder(statement, query)})`;
 }
 
 /** An OR can't follow an index's order, so each branch is paged, then merged. */
@@ -56,7 +63,7 @@ function compileMergedPage(statement, query) {
   const union = query.branches
     .map(conditions => compileBranchKeys(statement, query, conditions))
     .join(' UNION ');
-  const order = compileOrder(statement, query) + compileLimit(query);
+  const order = compilePageOrder(statement, query);
   return `SELECT whole.* FROM (SELECT * FROM (${union}) t${order}) keys, LATERAL (SELECT * FROM "${statement.table.sqlName}" WHERE org_id = keys.org_id AND id = keys.id LIMIT 1) whole`;
 }
 
@@ -72,7 +79,39 @@ const needsMerge = ({ branches, sort, limit, forUpdate }) =>
       conditions.some(each => keyFirstOperators.includes(each.operator)),
     ));
 
+const TRIGRAM_PATTERN = /^.{3}/u;
+const trigramFields = ['orgId', 'id', 'searchText'];
+
+/** Returns three characters that every match of a name search has, if there are any. */
+function findTrigram(table, { branches, sort, forUpdate }) {
+  const canUseTrigrams =
+    table.trigramTable &&
+    sort === 'searchText' &&
+    branches.length === 1 &&
+    !forUpdate;
+  if (!canUseTrigrams) {
+    return undefined;
+  }
+  return branches[0]
+    .filter(({ field, operator }) => field === sort && operator === 'contains')
+    .flatMap(({ value }) => value.match(TRIGRAM_PATTERN) ?? [])[0];
+}
+
+function compileTrigramPage(statement, query, trigram) {
+  const { sqlName, trigramTable } = statement.table;
+  const [keyCondition, rowCondition] = partition(query.branches[0], each =>
+    trigramFields.includes(each.field),
+  ).map(conditions => statement.compileConditions(conditions));
+  const keys = `SELECT * FROM "${trigramTable}" t WHERE trigram = ${statement.bind(trigram)} AND ${keyCondition}${compileAfterClause(statement, query)}`;
+  const row = `SELECT * FROM "${sqlName}" t WHERE org_id = keys.org_id AND id = keys.id AND ${rowCondition} LIMIT 1`;
+  return `SELECT whole.* FROM (${keys}) keys, LATERAL (${row}) whole${compileOrder(statement, query, 'keys')}${compileLimit(query)}`;
+}
+
 function compileRows(statement, query) {
+  const trigram = findTrigram(statement.table, query);
+  if (trigram) {
+    return compileTrigramPage(statement, query, trigram);
+  }
   if (needsMerge(query)) {
     return compileMergedPage(statement, query);
   }

@@ -41,6 +41,7 @@ export const joinStaffName = foreignKey =>
  *   organization. `name` is the SQL constraint or index.
  * - `lockParent`: `{ table, field }`, the row that `getForUpdate` locks first, so
  *   that writes which change both rows can't deadlock.
+ * - `trigramTable`: the SQL table that indexes `searchText` for `contains`.
  * - `scope(actor)`: the filters of which a row must match one to be visible.
  */
 export function defineTable({
@@ -49,6 +50,7 @@ export function defineTable({
   joins = {},
   uniqueKeys = [],
   lockParent,
+  trigramTable,
   scope,
   global = false,
 }) {
@@ -72,6 +74,7 @@ export function defineTable({
     joins,
     uniqueKeys,
     lockParent,
+    trigramTable,
     scope,
     global,
     encryptedFields: fields.filter(field => allColumns[field].encrypted),

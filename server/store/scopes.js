@@ -44,11 +44,12 @@ export const createReviewedScope =
     if (actor.role === 'admin') {
       return [isPublished];
     }
+    const isOwnDraft = { authorId: actor.id, status: 'draft' };
+    if (actor.clientIds.length === 0) {
+      return [isOwnDraft];
+    }
     const isReadable = hasPermission(actor, readPermission)
       ? createPartitionedCaseloadFilter(actor)
       : { [ownerField]: actor.id, ...createCaseloadFilter(actor) };
-    return [
-      { ...isReadable, ...isPublished },
-      { authorId: actor.id, status: 'draft' },
-    ];
+    return [{ ...isReadable, ...isPublished }, isOwnDraft];
   };

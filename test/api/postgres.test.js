@@ -30,6 +30,21 @@ test('a transaction with no organization sees no rows', async () => {
   expect(await queryAsServer(null, 'SELECT id FROM clients')).toEqual([]);
 });
 
+test('a connection keeps no organization that a transaction entered', async () => {
+  await server.parts.database.transact(orgId, transaction =>
+    transaction.enterOrganization(otherAgency.admin.orgId),
+  );
+  const rows = await queryAsServer(orgId, 'SELECT id FROM clients');
+  expect(rows).toEqual([{ id: agency.client.id }]);
+});
+
+test("a rollback doesn't return a connection to its previous organization", async () => {
+  await queryAsServer(otherAgency.admin.orgId, 'SELECT 1');
+  await expect(queryAsServer(orgId, 'SELECT 1 / 0')).rejects.toThrow('zero');
+  const rows = await queryAsServer(orgId, 'SELECT id FROM clients');
+  expect(rows).toEqual([{ id: agency.client.id }]);
+});
+
 test('PostgreSQL refuses to move a row into another organization', async () => {
   const update = queryAsServer(orgId, 'UPDATE services SET org_id = $1', [
     otherAgency.admin.orgId,
@@ -51,7 +66,7 @@ test('the migrations create the columns that the table definitions declare', asy
     server.databaseUrl,
     `SELECT table_name || '.' || column_name AS name, is_nullable = 'YES' AS nullable,
        data_type = 'bytea' AS encrypted
-     FROM information_schema.columns WHERE table_schema = 'public' AND table_name <> 'migrations'`,
+     FROM information_schema.columns WHERE table_schema = 'public' AND table_name NOT IN ('migrations', 'client_trigrams')`,
   );
   const expected = server.runtime.tables.flatMap(table =>
     Object.values(table.columns).map(column => ({

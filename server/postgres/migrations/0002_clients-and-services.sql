@@ -46,7 +46,8 @@ CREATE TABLE clients (
   communication bytea NOT NULL,
   PRIMARY KEY (org_id, id)
 );
-CREATE INDEX ON clients (org_id, search_text, id);
+-- Holds every column that a short search reads, so the scan skips the wide rows.
+CREATE INDEX ON clients (org_id, search_text, id) INCLUDE (discharged_on);
 CALL enable_organization_security('clients');
 
 CREATE TABLE caseloads (

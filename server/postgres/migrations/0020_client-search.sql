@@ -1,3 +1,36 @@
--- Holds every column that a name search reads, so the scan skips the wide rows.
-DROP INDEX clients_org_id_search_text_id_idx;
-CREATE INDEX ON clients (org_id, search_text, id) INCLUDE (discharged_on);
+-- A name search reads only the clients who share three characters with the query,
+-- in name order. pg_trgm can't do this: row security keeps its index from being used.
+CREATE TABLE client_trigrams (
+  org_id uuid NOT NULL,
+  trigram text COLLATE "C" NOT NULL,
+  search_text text COLLATE "C" NOT NULL,
+  id uuid NOT NULL,
+  PRIMARY KEY (org_id, trigram, search_text, id)
+);
+CALL enable_organization_security('client_trigrams');
+
+CREATE FUNCTION list_trigrams(search_text text) RETURNS SETOF text
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT DISTINCT substr(search_text, start, 3)
+  FROM generate_series(1, length(search_text) - 2) start
+  WHERE strpos(substr(search_text, start, 3), ' ') = 0
+$$;
+
+CREATE FUNCTION update_client_trigrams() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP <> 'INSERT' THEN
+    DELETE FROM client_trigrams
+    WHERE org_id = OLD.org_id AND trigram = ANY(ARRAY(SELECT * FROM list_trigrams(OLD.search_text)))
+      AND search_text = OLD.search_text AND id = OLD.id;
+  END IF;
+  IF TG_OP <> 'DELETE' THEN
+    INSERT INTO client_trigrams
+    SELECT NEW.org_id, trigram, NEW.search_text, NEW.id FROM list_trigrams(NEW.search_text) trigram;
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER trigrams
+AFTER INSERT OR UPDATE OF search_text OR DELETE ON clients
+FOR EACH ROW EXECUTE FUNCTION update_client_trigrams();
