@@ -1,3 +1,5 @@
+import noop from 'lodash/noop.js';
+import { createReadAuditor } from './features/audit/createReadAuditor.js';
 import { createTokenService } from './features/auth/tokenService.js';
 import { checkDataKey } from './features/dataKeys/checkDataKey.js';
 import { createCallerTransactions } from './http/callerTransactions.js';
@@ -26,6 +28,11 @@ function createTransactionContext(runtime, store) {
         payload: { ...data, orgId: store.orgId },
         delaySeconds,
       }),
+    /** Leaves a started `write` for the commit to await, which saves a round trip. */
+    awaitAtCommit(write) {
+      write.catch(noop);
+      transaction.finalWrites.push(write);
+    },
     /** Runs every feature's listener for `eventName` in this transaction. */
     async emitEvent(eventName, payload) {
       for (const feature of runtime.features) {
@@ -63,7 +70,9 @@ export async function assembleRuntime(parts, cipher) {
         return work(createTransactionContext(runtime, store));
       }),
   };
-  return Object.assign(runtime, createCallerTransactions(runtime.transact));
+  return Object.assign(runtime, createCallerTransactions(runtime.transact), {
+    auditRead: createReadAuditor(runtime.transact),
+  });
 }
 
 /** Refuses to start unless DATA_KEY is the key that the data is encrypted with. */

@@ -9,6 +9,7 @@ import { createRowComparator, matchesBranches } from './matching.js';
 /** The store's operations over rows in memory, with an undo log. */
 export class MemoryTransaction {
   commitCallbacks = [];
+  finalWrites = [];
   undoSteps = [];
 
   /** `partitions` maps a table and organization to a Map of rows by id. */

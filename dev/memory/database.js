@@ -10,6 +10,7 @@ export function createMemoryDatabase() {
     const transaction = new MemoryTransaction(partitions, orgId);
     try {
       const result = await work(transaction);
+      await Promise.all(transaction.finalWrites);
       transaction.commitCallbacks.forEach(callback => callback());
       return result;
     } catch (error) {

@@ -21,12 +21,13 @@ function createRequestContext(runtime, request, reply) {
   };
 }
 
+const isPlainRead = route => route.method === 'GET' && route.transaction;
+
 /** Returns a function that runs `work(context)` in a transaction as the caller. */
 function createActorTransactor(route, requestContext) {
   const { runtime, request } = requestContext;
   const claims = runtime.tokens.verifyBearer(request.headers.authorization);
-  const isPlainRead = route.method === 'GET' && route.transaction;
-  const transact = isPlainRead
+  const transact = isPlainRead(route)
     ? runtime.readAsCaller
     : runtime.transactAsCaller;
   return work =>
@@ -57,9 +58,10 @@ function getClientId(tableName, record) {
   return tableName === 'clients' ? record?.id : record?.clientId;
 }
 
-function auditRequest(route, context, result) {
+function buildAuditEntry(route, context, result) {
   const { recordId, clientId, ...details } = context.auditNotes;
-  return recordAudit(context, {
+  return {
+    staffId: context.actor.id,
     action: route.audit,
     recordId: recordId ?? result?.id ?? context.record?.id,
     clientId:
@@ -68,22 +70,44 @@ function auditRequest(route, context, result) {
       getClientId(route.table, result),
     fields: Object.keys(context.body ?? {}).filter(name => name !== 'base'),
     details,
-  });
+  };
 }
 
 async function finishRequest(route, context, result) {
-  await Promise.all([
-    route.audit && auditRequest(route, context, result),
-    saveReceipt(route, context, result?.id),
-  ]);
-  return route.present(context, result);
+  const responseBody = await route.present(context, result);
+  if (route.audit) {
+    const auditEntry = buildAuditEntry(route, context, result);
+    context.awaitAtCommit(recordAudit(context, auditEntry));
+  }
+  context.awaitAtCommit(saveReceipt(route, context, result?.id));
+  return responseBody;
+}
+
+async function runHandler(route, context) {
+  Object.assign(context, await loadInput(route, context));
+  return route.handler(context);
+}
+
+/** The audit entry is committed before the reply, with those of concurrent reads. */
+async function runRead(route, transact, { auditRead }) {
+  const { orgId, auditEntry, responseBody } = await transact(async context => {
+    const result = await runHandler(route, context);
+    return {
+      orgId: context.organization.id,
+      auditEntry: route.audit && buildAuditEntry(route, context, result),
+      responseBody: await route.present(context, result),
+    };
+  });
+  if (auditEntry) {
+    await auditRead(orgId, auditEntry);
+  }
+  return responseBody;
 }
 
 const runInTransaction = (route, transact) =>
-  transact(async context => {
-    Object.assign(context, await loadInput(route, context));
-    return finishRequest(route, context, await route.handler(context));
-  });
+  transact(async context =>
+    finishRequest(route, context, await runHandler(route, context)),
+  );
 
 async function runOutsideTransaction(route, transact, requestContext) {
   const { repeatedResult, ...caller } = await transact(async context => {
@@ -115,6 +139,9 @@ export async function handleRequest(runtime, route, request, reply) {
     return route.handler({ ...requestContext, ...input });
   }
   const transact = createActorTransactor(route, requestContext);
+  if (isPlainRead(route)) {
+    return runRead(route, transact, runtime);
+  }
   try {
     return await (route.transaction
       ? runInTransaction(route, transact)

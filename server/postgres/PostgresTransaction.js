@@ -41,60 +41,83 @@ function translateError(error, table) {
 }
 
 const compileOrganizationSetting = orgId =>
-  `SET LOCAL app.org_id = ${pg.escapeLiteral(orgId ?? '')}`;
+  `app.org_id = ${pg.escapeLiteral(orgId ?? '')}`;
+
+/** Sends the statements of the current tick in one system call. */
+function batchWrites(socket) {
+  if (!socket.writableCorked) {
+    socket.cork();
+    process.nextTick(() => socket.uncork());
+  }
+}
+
+/** The organization that each connection's row security is set to. */
+const orgIdsByClient = new WeakMap();
 
 /**
  * The store's operations on one pooled connection. The connection is pipelined:
  * statements run in order, but each is sent without waiting for the last.
+ *
+ * BEGIN is sent with the first write or lock. Under READ COMMITTED, the reads
+ * before it see the same rows as they would inside the transaction block.
  */
 export class PostgresTransaction {
   commitCallbacks = [];
+  /** Promises of the last writes. COMMIT is sent behind them, and waits for them. */
+  finalWrites = [];
   #client;
-  #hasWrites = false;
+  #hasBegun = false;
 
   constructor(client, orgId) {
     this.#client = client;
     this.orgId = orgId;
   }
 
-  /** Doesn't wait: if BEGIN fails, so does every statement after it. */
-  begin() {
-    this.#send(`BEGIN; ${compileOrganizationSetting(this.orgId)}`).catch(noop);
+  /** Comes first, so that no rollback undoes it. If it fails, discard the connection. */
+  async applyRowSecurity() {
+    const orgId = this.orgId ?? '';
+    if (orgIdsByClient.get(this.#client) !== orgId) {
+      orgIdsByClient.set(this.#client, orgId);
+      await this.#send(`SET ${compileOrganizationSetting(orgId)}`);
+    }
   }
 
-  /** Waits for the result only if there is something to lose. */
   async commit() {
-    const result = this.#send('COMMIT');
-    if (!this.#hasWrites) {
-      result.catch(noop);
-    } else if ((await result).command !== 'COMMIT') {
+    const [result] = await Promise.all([
+      this.#end('COMMIT'),
+      ...this.finalWrites,
+    ]);
+    if (result?.command === 'ROLLBACK') {
       throw new Error('A failed statement aborted the transaction');
     }
     this.commitCallbacks.forEach(callback => callback());
   }
 
-  /** Keeps a late statement from running outside the transaction. */
-  detach() {
-    this.#client = null;
+  async rollBack() {
+    await this.#end('ROLLBACK');
   }
 
   /** Runs SQL that isn't the store's, such as the job queue's. */
   executeSql(text, values) {
-    this.#hasWrites = true;
+    this.#begin();
     return this.#send({ text, values });
   }
 
   async enterOrganization(orgId) {
-    await this.#send(compileOrganizationSetting(orgId));
+    this.#begin();
+    await this.#send(`SET LOCAL ${compileOrganizationSetting(orgId)}`);
     this.orgId = orgId;
   }
 
   async acquireLock(key) {
     const text = 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))';
-    await this.#execute(null, { text, values: [key] });
+    await this.#write(null, { text, values: [key] });
   }
 
   async select(table, query) {
+    if (query.forUpdate) {
+      this.#begin();
+    }
     query.statement ??= buildSelect(table, query);
     return (await this.#execute(table, query.statement)).rows;
   }
@@ -119,8 +142,23 @@ export class PostgresTransaction {
     return (await this.#write(table, buildDelete(table, branches))).rowCount;
   }
 
+  /** Doesn't wait: if BEGIN fails, the connection stays read-only and refuses the write. */
+  #begin() {
+    if (!this.#hasBegun) {
+      this.#hasBegun = true;
+      this.#send('BEGIN READ WRITE').catch(noop);
+    }
+  }
+
+  /** Drops the connection, so that a late statement can't run in the next transaction. */
+  #end(command) {
+    const result = this.#hasBegun && this.#client ? this.#send(command) : null;
+    this.#client = null;
+    return result;
+  }
+
   #write(table, statement) {
-    this.#hasWrites = true;
+    this.#begin();
     return this.#execute(table, statement);
   }
 
@@ -130,6 +168,7 @@ export class PostgresTransaction {
 
   async #send(config, table) {
     try {
+      batchWrites(this.#client.connection.stream);
       return await this.#client.query(config);
     } catch (error) {
       throw translateError(error, table);

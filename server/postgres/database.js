@@ -1,4 +1,3 @@
-import { Socket } from 'node:net';
 import noop from 'lodash/noop.js';
 import pg from 'pg';
 import {
@@ -9,6 +8,9 @@ import {
 export const POOL_SIZE = 10;
 export const CONNECTION_SETTINGS =
   "SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO';";
+// `PostgresTransaction` relies on these, whatever the database's own defaults are.
+const TRANSACTION_DEFAULTS =
+  'SET SESSION CHARACTERISTICS AS TRANSACTION ISOLATION LEVEL READ COMMITTED, READ ONLY;';
 const CONNECTION_TIMEOUT_MS = 15000;
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
@@ -26,17 +28,6 @@ typeParsers.setTypeParser(TIMESTAMPTZ, toIsoInstant);
 typeParsers.setTypeParser(INT8, Number);
 typeParsers.setTypeParser(NUMERIC, Number);
 
-/** Sends all that is written in one turn of the event loop in one system call. */
-class CoalescingSocket extends Socket {
-  write(...args) {
-    if (this.writableLength === 0) {
-      this.cork();
-      setImmediate(() => this.uncork());
-    }
-    return super.write(...args);
-  }
-}
-
 function createPool(databaseUrl, role) {
   const setRole = role ? `SET ROLE ${pg.escapeIdentifier(role)}` : '';
   const pool = new pg.Pool({
@@ -46,8 +37,8 @@ function createPool(databaseUrl, role) {
     idleTimeoutMillis: 0,
     types: typeParsers,
     pipeline: true,
-    stream: () => new CoalescingSocket(),
-    onConnect: client => client.query(`${CONNECTION_SETTINGS} ${setRole}`),
+    onConnect: client =>
+      client.query(`${CONNECTION_SETTINGS} ${TRANSACTION_DEFAULTS} ${setRole}`),
   });
   // The pool drops a broken connection, and a query on one rejects. Without
   // listeners these events would end the process.
@@ -61,21 +52,21 @@ async function runTransaction(pool, orgId, work) {
     throw createUnavailableError(error);
   });
   const transaction = new PostgresTransaction(client, orgId);
-  let rollbackError;
+  const rowSecurity = transaction.applyRowSecurity();
   try {
-    transaction.begin();
-    const result = await work(transaction);
+    const [, result] = await Promise.all([rowSecurity, work(transaction)]);
     await transaction.commit();
+    client.release();
     return result;
   } catch (error) {
-    transaction.detach();
-    await client.query('ROLLBACK').catch(cause => {
-      rollbackError = cause;
-    });
+    const outcomes = await Promise.allSettled([
+      rowSecurity,
+      transaction.rollBack(),
+    ]);
+    const mayBeBroken =
+      error.status === 503 || outcomes.some(each => each.status === 'rejected');
+    client.release(mayBeBroken);
     throw error;
-  } finally {
-    transaction.detach();
-    client.release(rollbackError);
   }
 }
 

@@ -104,6 +104,18 @@ describeOnEachStore('access', server => {
     },
   );
 
+  test('concurrent reads each have an audit entry by the time they are answered', async () => {
+    const { admin, dsp, client } = agency;
+    const readers = [admin, dsp, dsp, admin, dsp, dsp, admin, dsp];
+    await Promise.all(
+      readers.map(reader => reader.ok.get(`/clients/${client.id}`)),
+    );
+    const { items } = await admin.ok.get('/audit', { action: 'client.open' });
+    expect(items.map(entry => entry.staffId).sort()).toEqual(
+      readers.map(reader => reader.id).sort(),
+    );
+  });
+
   test("opening a client's record is audited", async () => {
     const { admin, dsp, client } = agency;
     await dsp.ok.get(`/clients/${client.id}`);
