@@ -4,11 +4,7 @@ import { isOverlap } from '../shiftOverlap.js';
 
 /** Returns the ids of those ended `shifts` that overlap another of them. */
 export function findOverlappingIds(shifts) {
-  const sortedShifts = sortBy(shifts, 'effectiveStart').map(shift => ({
-    ...shift,
-    clockInAt: shift.effectiveStart,
-    clockOutAt: shift.effectiveEnd,
-  }));
+  const sortedShifts = sortBy(shifts, 'effectiveStart');
   const timelines = ['staffId', 'clientId'].flatMap(field =>
     Object.values(groupBy(sortedShifts, field)),
   );

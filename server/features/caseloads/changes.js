@@ -9,7 +9,7 @@ import {
 } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
 import { auditLinks, countLinkChanges, planLinks, saveLinks } from './links.js';
-import { createUnendedCaseloadFilter } from './queries.js';
+import { createUnendedCaseloadFilter, listClientIds } from './queries.js';
 
 async function checkAssignee({ store, actor }, staffId, field) {
   const member = await store.staff.get(staffId, { fields: ['role', 'active'] });
@@ -101,5 +101,14 @@ export async function transferCaseload(context) {
     ['endDate'],
   );
   await auditLinks(context, 'caseload.transfer', oldLinks);
-  return { moved: new Set(oldLinks.map(link => link.clientId)).size };
+  const clientIds = listClientIds(oldLinks);
+  const result = { moved: clientIds.length };
+  await context.emitEvent('caseload.transferred', {
+    fromStaffId,
+    toStaffId,
+    clientIds,
+    startDate,
+    result,
+  });
+  return result;
 }

@@ -7,6 +7,7 @@ const internalTables = [
   'aggregatorPeople',
   'linkTokens',
   'mails',
+  'pendingFiles',
   'receipts',
   'sessions',
   'transferBatches',

@@ -7,6 +7,7 @@ import { assessVisit } from '../../../../rules/billing/holds.js';
 import { findOverlappingIds } from '../../../../rules/billing/overlaps.js';
 import { addToTotals, createTotals } from '../../../../rules/billing/totals.js';
 import { listDates } from '../../../../rules/occurrences.js';
+import { overlapFields } from '../../../../rules/shiftOverlap.js';
 import { loadLedger } from '../loadLedger.js';
 import {
   createNearbyShiftFilter,
@@ -26,15 +27,7 @@ async function readOverlappingIds(context, selection) {
       status: 'flagged',
       effectiveEnd: { ne: null },
     },
-    fields: [
-      'staffId',
-      'clientId',
-      'groupId',
-      'assignmentId',
-      'logStatus',
-      'effectiveStart',
-      'effectiveEnd',
-    ],
+    fields: [...overlapFields, 'logStatus'],
   });
   return findOverlappingIds(
     flaggedShifts.filter(shift => !selection.isVoided(shift)),
