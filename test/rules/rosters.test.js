@@ -103,6 +103,27 @@ describe('a CSV roster', () => {
     ).toEqual(['2 dayFirstDate', '3 dayFirstDate']);
   });
 
+  test.each([
+    'JosŽ',
+    'PŽrez',
+    'Pe–a',
+    'L—pez',
+    'Hern‡ndez',
+    'JosÃ©',
+    'Jos\ufffd',
+  ])('names the garbled name %s as a problem', async name => {
+    expect(await readProblems(`Name\n${name}`)).toEqual(['2 garbledName']);
+  });
+
+  test.each(['Žana KOVAŽ', 'Ann Smith–Jones', 'Linh Nguyễn', 'Lebœuf', '王伟'])(
+    'accepts the name %s',
+    async displayName => {
+      expect(await readValues(`Name\n${displayName}`)).toEqual([
+        { displayName },
+      ]);
+    },
+  );
+
   test("a totals row doesn't become a client", async () => {
     expect(await readProblems('Name,City\nAna,Columbus\nTotal,1')).toEqual([
       '3 notAName',

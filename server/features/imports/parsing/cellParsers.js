@@ -17,6 +17,8 @@ import { CellError } from './CellError.js';
 const EXCEL_PRECISION_DIGITS = 15;
 // Some exports write every number with a decimal point.
 const ZERO_FRACTION = /^(\d+)\.0$/;
+// No name has one of these symbols, or a dash or a capital Ž or Ÿ inside a word.
+const GARBLED_NAME = /[†‡•‰‹›‚„ƒ˜©±\ufffd]|\p{L}[–—ŽŸ]\p{Ll}|\p{Ll}[ŽŸ]/u;
 
 export const toKeyword = text =>
   toSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
@@ -48,6 +50,9 @@ function parseWithSchema(schema, input, problemCode) {
 export function parseName(text) {
   if (!/\p{L}/u.test(text) || /^(grand |sub)?totals?\b/i.test(text)) {
     throw new CellError('notAName');
+  }
+  if (GARBLED_NAME.test(text)) {
+    throw new CellError('garbledName');
   }
   return text;
 }
