@@ -10,6 +10,7 @@ import {
   createDayRangeFilter,
   createRangeFilter,
 } from '../../store/filters.js';
+import { readBatches } from '../../store/readPages.js';
 
 const BATCH_SIZE = 2000;
 // Reaches group members and overlaps across midnight, and the shifts whose
@@ -31,7 +32,7 @@ const visitFields = [
 ];
 
 // A visit that didn't happen is corrected to zero minutes.
-const tookPlace = { or: [{ minutes: { gt: 0 } }, { effectiveEnd: null }] };
+const hasWorkedTime = { or: [{ minutes: { gt: 0 } }, { effectiveEnd: null }] };
 
 async function readShiftIds(repository, where) {
   const rows = await repository.findAll({ where, fields: ['shiftId'] });
@@ -78,29 +79,22 @@ const createDatesFilter = (context, { dates, to }) => ({
 });
 
 async function* readShiftBatches(context, selection, filter) {
-  const { dates, carriedVisits } = selection;
-  const readShifts = (where, after) =>
-    context.orgStore.shifts.findAll({
-      where: { ...tookPlace, ...filter, ...where },
-      fields: visitFields,
-      sort: 'effectiveStart',
-      limit: BATCH_SIZE,
-      after,
-    });
-  for (const visits of chunk(carriedVisits, BATCH_SIZE)) {
-    yield await readShifts({ id: { in: visits.map(visit => visit.id) } });
-  }
-  let after;
-  let hasMore = dates.length > 0;
-  while (hasMore) {
-    const shifts = await readShifts(
-      createDatesFilter(context, selection),
-      after,
+  const { shifts } = context.orgStore;
+  const buildQuery = where => ({
+    where: { ...hasWorkedTime, ...filter, ...where },
+    fields: visitFields,
+    sort: 'effectiveStart',
+  });
+  for (const visits of chunk(selection.carriedVisits, BATCH_SIZE)) {
+    yield await shifts.findAll(
+      buildQuery({ id: { in: visits.map(({ id }) => id) } }),
     );
-    yield shifts;
-    hasMore = shifts.length === BATCH_SIZE;
-    after = { id: shifts.at(-1)?.id, value: shifts.at(-1)?.effectiveStart };
   }
+  const datesQuery = buildQuery(createDatesFilter(context, selection));
+  yield* readBatches(
+    page => shifts.list({ ...datesQuery, ...page }),
+    BATCH_SIZE,
+  );
 }
 
 /**
@@ -115,7 +109,7 @@ export async function* readUnbilledVisits(context, selection, filter = {}) {
   const groupMembers = await shifts.aggregate({
     where: {
       ...createNearbyShiftFilter(context, selection),
-      ...tookPlace,
+      ...hasWorkedTime,
       groupId: { ne: null },
     },
     groupBy: ['groupId', 'clientId'],

@@ -1,6 +1,7 @@
 import { hasRunningWorkers } from '../../postgres/jobQueue.js';
 import { StartupError } from '../../settings.js';
 import { createCipher } from '../../store/cipher.js';
+import { readBatches } from '../../store/readPages.js';
 import { lockKeyIds } from './checkDataKey.js';
 
 const BATCH_SIZE = 200;
@@ -58,24 +59,18 @@ async function beginRotation({ store, runtime: { cipher } }) {
   ]);
 }
 
-async function reencryptBatch(repository, fields, cursor) {
-  const page = await repository.list({
-    fields,
-    sort: 'id',
-    cursor,
-    limit: BATCH_SIZE,
-  });
-  await repository.updateMany(page.items, fields);
-  return page.nextCursor;
-}
-
-async function reencryptTable(runtime, orgId, { name, encryptedFields }) {
-  let cursor;
-  do {
-    cursor = await runtime.transact(orgId, ({ store }) =>
-      reencryptBatch(store[name], encryptedFields, cursor),
-    );
-  } while (cursor);
+async function reencryptTable(
+  runtime,
+  orgId,
+  { name, encryptedFields: fields },
+) {
+  const transactOnTable = work =>
+    runtime.transact(orgId, ({ store }) => work(store[name]));
+  const listPage = page =>
+    transactOnTable(table => table.list({ ...page, fields, sort: 'id' }));
+  for await (const rows of readBatches(listPage, BATCH_SIZE)) {
+    await transactOnTable(table => table.updateMany(rows, fields));
+  }
 }
 
 /** Returns false, and leaves the file as it is, if neither key decrypts it. */
