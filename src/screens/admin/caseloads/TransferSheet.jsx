@@ -17,15 +17,20 @@ import LabelledField from '../components/LabelledField';
 
 const TransferSheet = ({ member, onClose }) => {
   const { t } = useTranslation();
-  const { notifySuccess } = useNotifier();
+  const { notifySuccess, notifyProblem } = useNotifier();
   const transferCaseload = useTransferCaseload();
   const form = useValidatedForm({
     schema: caseloadTransferSchema,
     defaultValues: { fromStaffId: member?.id, startDate: useToday() },
   });
   const transfer = form.createSubmitHandler(async values => {
-    const { moved } = await transferCaseload(values);
+    const { moved, uncoveredAssignmentCount } = await transferCaseload(values);
     notifySuccess(t('admin.caseloads.moved', { count: moved }));
+    if (uncoveredAssignmentCount > 0) {
+      notifyProblem(
+        t('admin.caseloads.uncovered', { count: uncoveredAssignmentCount }),
+      );
+    }
     onClose();
   });
 
