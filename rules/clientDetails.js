@@ -11,10 +11,10 @@ const requiredDetails = {
   legalName: client => Boolean(client.firstName && client.lastName),
   dob: client => Boolean(client.dob),
   medicaidId: client => Boolean(client.medicaidId),
-  address: ({ addresses: [firstAddress = {}] }) =>
-    isPostalAddress(firstAddress),
-  coordinates: client => client.addresses.some(hasCoordinates),
-  diagnosisCodes: client => areValidDiagnoses(client.diagnosisCodes),
+  address: ({ addresses = [] }) => isPostalAddress(addresses[0] ?? {}),
+  coordinates: ({ addresses = [] }) => addresses.some(hasCoordinates),
+  diagnosisCodes: ({ diagnosisCodes = [] }) =>
+    areValidDiagnoses(diagnosisCodes),
 };
 
 export const listMissingDetails = client =>

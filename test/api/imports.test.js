@@ -94,6 +94,15 @@ describeOnEachStore('saving an import', server => {
     },
   );
 
+  test('a row that completes a client takes them off the dashboard', async () => {
+    const countIncomplete = async () =>
+      (await admin.ok.get('/counters')).incompleteClients;
+    await admin.ok.patch(`/clients/${agency.client.id}`, { medicaidId: '' });
+    expect(await countIncomplete()).toBe(1);
+    await postRoster(admin, 'clients', 'Name,Medicaid ID', 'Ana Rivera,1234');
+    expect(await countIncomplete()).toBe(0);
+  });
+
   test('caseload columns name staff by address or by name', async () => {
     await postRoster(
       admin,
@@ -332,6 +341,13 @@ describe('planning an import', () => {
         Buffer.from('Name\r\n\x8aime O\x92N\xfa\xf1ez', 'latin1'),
       );
       expect(body.changes).toMatchObject([{ displayName: "Šime O'Núñez" }]);
+    });
+
+    test('in Mac Roman is a problem that names the fix', async () => {
+      const { body } = await preview(
+        Buffer.from('Name\rJos\x8e N\x9c\x96ez', 'latin1'),
+      );
+      expect(body.problems[0].message).toContain('CSV UTF-8');
     });
 
     test('that unpacks to far more than its size is refused', async () => {

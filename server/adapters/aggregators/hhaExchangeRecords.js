@@ -31,9 +31,7 @@ export function getClockEvents({ remoteState, clockIn, clockOut }) {
   if (clockIn.lat === null) {
     return {};
   }
-  return clockOut && clockOut.lat !== null
-    ? { clockIn, clockOut }
-    : { clockIn };
+  return clockOut.lat !== null ? { clockIn, clockOut } : { clockIn };
 }
 
 export const buildCaregiver = (account, staff) => ({

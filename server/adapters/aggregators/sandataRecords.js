@@ -54,7 +54,7 @@ export function getRemoteState(visit) {
   const { id, start, end, clockIn, clockOut, isVoid } = visit;
   const current = visit.remoteState ?? {
     visitId: toExternalId(32, id),
-    calls: [clockIn, clockOut ?? { at: end, lat: null, lng: null }],
+    calls: [clockIn, clockOut],
   };
   const [callIn, callOut] = current.calls;
   if (isVoid || (start < callOut.at && end > callIn.at)) {

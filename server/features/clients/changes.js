@@ -1,7 +1,7 @@
 import { isAdmin } from '../../../rules/accessChanges.js';
 import { ConflictError, FieldError } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
-import { getClientSearchText } from './queries.js';
+import { deriveClientFields } from './queries.js';
 
 function refuseFutureDate(field, date, today) {
   if (date && date > today) {
@@ -14,7 +14,7 @@ export async function createClient({ store, actor, body, today }) {
   refuseFutureDate('dob', body.dob, today);
   const client = await store.clients.insert({
     ...body,
-    searchText: getClientSearchText(body),
+    ...deriveClientFields(body),
   });
   if (!isAdmin(actor)) {
     await store.caseloads.insert({
@@ -29,8 +29,10 @@ export async function createClient({ store, actor, body, today }) {
 export function updateClient({ store, record, body, today }) {
   const changes = extractChanges(record, body);
   refuseFutureDate('dob', changes.dob, today);
-  const searchText = getClientSearchText({ ...record, ...changes });
-  return store.clients.update(record.id, { ...changes, searchText });
+  return store.clients.update(record.id, {
+    ...changes,
+    ...deriveClientFields({ ...record, ...changes }),
+  });
 }
 
 /** Caseloads stay as they are, so that the care team can finish its records. */

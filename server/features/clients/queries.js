@@ -1,6 +1,14 @@
+import { listMissingDetails } from '../../../rules/clientDetails.js';
+import { getPersonSearchText } from '../../../rules/names.js';
 import { createSearchFilter } from '../../store/filters.js';
 
-export { getPersonSearchText as getClientSearchText } from '../../../rules/names.js';
+export const getClientSearchText = getPersonSearchText;
+
+/** Returns the columns to write with any change to the fields of `client`. */
+export const deriveClientFields = client => ({
+  searchText: getPersonSearchText(client),
+  incomplete: listMissingDetails(client).length > 0,
+});
 
 /** Returns a filter on `clientId` for the clients whose name matches `query`. */
 export async function createClientNameFilter(store, query) {

@@ -2,10 +2,10 @@
 import pick from 'lodash/pick.js';
 import { listMissingDetails } from '../../../rules/clientDetails.js';
 import { createSearchFilter } from '../../store/filters.js';
-import { findAllInPages } from '../../store/readPages.js';
 import { createActiveCaseloadFilter } from '../caseloads/queries.js';
 
 const isCurrent = { dischargedOn: null };
+const isIncomplete = { ...isCurrent, incomplete: true };
 const listedFields = ['id', 'displayName', 'programCodes', 'dischargedOn'];
 const checkedFields = [
   'firstName',
@@ -36,21 +36,11 @@ async function findUnassignedClients(context) {
   return clients.filter(client => !assignedIds.has(client.id));
 }
 
-/** The checked fields are encrypted, so the database can't filter on them. */
-async function findIncompleteClients({ store }) {
-  const clients = await findAllInPages(store.clients, {
-    where: isCurrent,
-    fields: checkedFields,
-    sort: 'searchText',
-  });
-  return clients.filter(client => listMissingDetails(client).length > 0);
-}
-
 const toIdFilter = clients => ({ id: { in: clients.map(({ id }) => id) } });
 
 const viewFilters = {
   current: () => isCurrent,
-  incomplete: context => findIncompleteClients(context).then(toIdFilter),
+  incomplete: () => isIncomplete,
   unassigned: context => findUnassignedClients(context).then(toIdFilter),
   discharged: () => ({ dischargedOn: { ne: null } }),
 };
@@ -80,7 +70,7 @@ export async function listRoster(context) {
 export const rosterCounters = {
   incompleteClients: {
     permission: 'client-manage',
-    count: async context => (await findIncompleteClients(context)).length,
+    count: ({ store }) => store.clients.count(isIncomplete),
   },
   unassignedClients: {
     permission: 'client-manage',

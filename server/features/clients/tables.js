@@ -14,6 +14,8 @@ export const clientsTable = defineTable({
     firstName: optional('text', ''),
     lastName: optional('text', ''),
     searchText: hidden(required('text')),
+    /** Whether the record lacks something that EVV or billing needs. */
+    incomplete: hidden(optional('boolean', false)),
     sex: optional('text', 'unknown'),
     language: optional('text', 'en'),
     programCodes: optional('json', []),

@@ -123,7 +123,7 @@ export async function loadVisits(context, { account, accountKey }, logs) {
         lat: shift.clockInLat,
         lng: shift.clockInLng,
       },
-      clockOut: shift.clockOutAt && {
+      clockOut: {
         at: shift.clockOutAt,
         lat: shift.clockOutLat,
         lng: shift.clockOutLng,

@@ -2,7 +2,7 @@ import { listNameKeys } from '../../../rules/names.js';
 import { newClientSchema } from '../../../rules/schemas/clients.js';
 import { dateSchema } from '../../../rules/schemas/common.js';
 import { findAllInPages } from '../../store/readPages.js';
-import { getClientSearchText } from '../clients/queries.js';
+import { deriveClientFields } from '../clients/queries.js';
 import { ClientIndex } from './ClientIndex.js';
 import { Directory } from './Directory.js';
 import { mergeClient } from './mergeClient.js';
@@ -102,6 +102,7 @@ async function createPlanner({ store, translate }) {
 export const clientRoster = {
   kind: 'clients',
   auditActions: { create: 'client.create', update: 'client.update' },
-  toRow: client => ({ ...client, searchText: getClientSearchText(client) }),
+  toRow: client => ({ ...client, ...deriveClientFields(client) }),
+  derivedFields: ['searchText', 'incomplete'],
   createPlanner,
 };

@@ -7,7 +7,7 @@ import { saveLinks } from '../caseloads/links.js';
 const BATCH_SIZE = 250;
 
 export async function savePlan(context, rosterType, plan) {
-  const { kind, toRow, auditActions } = rosterType;
+  const { kind, toRow, derivedFields, auditActions } = rosterType;
   const repository = context.store[kind];
   const toRows = entries => entries.map(({ record }) => toRow(record));
   const rowCount = plan.creates.length + plan.updates.length;
@@ -41,7 +41,7 @@ export async function savePlan(context, rosterType, plan) {
   )) {
     await repository.updateMany(toRows(entries), [
       ...entries[0].changedFields,
-      'searchText',
+      ...derivedFields,
     ]);
     await finishBatch(auditActions.update, entries);
   }

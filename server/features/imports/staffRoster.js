@@ -80,6 +80,7 @@ export const staffRoster = {
   kind: 'staff',
   auditActions: { create: 'import.addStaff', update: 'staff.update' },
   toRow: toStaffRow,
+  derivedFields: ['searchText'],
   createPlanner,
   afterSave: inviteIfAsked,
 };
