@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
 import { useFieldDataQuery } from '../api/fieldDataApi';
 import { overlayRecords } from '../sync/overlayRecords';
@@ -15,9 +16,15 @@ function overlayFieldData(fieldData, outbox) {
     ),
     'at',
   );
+  const serviceLogs = overlay('serviceLog', fieldData.serviceLogs);
+  const deletedLogs = differenceBy(fieldData.serviceLogs, serviceLogs, 'id');
   const shifts = sortBy(overlay('shift', fieldData.shifts), 'clockInAt').map(
     shift => ({
       ...shift,
+      ...(deletedLogs.some(log => log.id === shift.logId) && {
+        logId: null,
+        logStatus: 'none',
+      }),
       activities: activities.filter(activity => activity.shiftId === shift.id),
     }),
   );
@@ -25,7 +32,7 @@ function overlayFieldData(fieldData, outbox) {
     ...fieldData,
     shifts,
     runningShifts: shifts.filter(shift => !shift.effectiveEnd),
-    serviceLogs: overlay('serviceLog', fieldData.serviceLogs),
+    serviceLogs,
   };
 }
 

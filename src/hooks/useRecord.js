@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { useRecordQuery } from '../api/recordsApi';
+import { useIsOnline } from './useIsOnline';
 import { useOutboxItems, useOverlaidRecords } from './useOutbox';
 
 /**
  * The query for one record of `recordType` (`{ name, path }`), with unsent
- * writes laid over it. `fallback` is a copy to show until the read arrives.
+ * writes laid over it. `fallback` is the field data's copy. It shows until the
+ * read arrives, and offline it wins over a saved read, which may be much older.
  */
 export function useRecord(
   { name, path },
@@ -17,7 +19,15 @@ export function useRecord(
     { path, id },
     { skip: !id || isUnsent, pollingInterval },
   );
-  const record = query.data ?? fallback;
+  const isOnline = useIsOnline();
+  const { data } = query;
+  const record = useMemo(
+    () =>
+      fallback && !(isOnline && data)
+        ? { ...data, deliveryMark: Infinity, ...fallback }
+        : data,
+    [data, fallback, isOnline],
+  );
   const records = useMemo(() => (record ? [record] : []), [record]);
   const isWithdrawn = [403, 404].includes(query.error?.status);
   const deliveryMark = record || isWithdrawn ? record?.deliveryMark : 0;

@@ -21,6 +21,15 @@ const MAX_RETRY_DELAY_MS = 60000;
 export const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
+/** A record that is already gone counts as deleted. */
+const sendRequest = (http, request) =>
+  http.request(request).catch(error => {
+    if (request.method === 'DELETE' && error.status === 404) {
+      return { data: {} };
+    }
+    throw error;
+  });
+
 const mergeIntoItem = (item, { data, preview }) => ({
   ...item,
   request: { ...item.request, data: { ...item.request.data, ...data } },
@@ -101,7 +110,7 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
     const isLate = !liveItemIds.has(batch[0].id);
     batch.forEach(item => liveItemIds.delete(item.id));
     try {
-      const { data } = await http.request(buildRequest(batch, { isLate }));
+      const { data } = await sendRequest(http, buildRequest(batch, { isLate }));
       await saveOutcome(() => queue.markDelivered(batch, data));
       if (batch[0].preview) {
         onDelivered();

@@ -5,7 +5,10 @@ import {
   findDependentEntries,
   listQueueEntries,
 } from '../../src/sync/queueEntries.js';
-import { buildUpdateWrite } from '../../src/sync/recordWrites.js';
+import {
+  buildDeleteWrite,
+  buildUpdateWrite,
+} from '../../src/sync/recordWrites.js';
 import { addClient, endCaseload } from '../support/agency.js';
 import {
   describeOnEachStore,
@@ -161,6 +164,14 @@ describe('the outbox', () => {
     await flushOutbox();
     const log = await app.agency.dsp.ok.get(`/service-logs/${visit.logId}`);
     expect(log.narrative).toBe(NARRATIVE);
+  });
+
+  test('counts the deletion of a record that is already gone as delivered', async () => {
+    const log = await createDraftLog(app.agency);
+    await app.agency.dsp.ok.delete(`/service-logs/${log.id}`);
+    await app.getOutbox().enqueue(buildDeleteWrite(logType, log));
+    await flushOutbox();
+    expect(app.getPendingItems()).toEqual([]);
   });
 
   test('ends a shift whose clock jumped back while online, flagged', async () => {

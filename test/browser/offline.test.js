@@ -2,6 +2,7 @@ import { addMinutes } from '../../rules/time.js';
 import { faults, startFaultyProxy } from '../support/faultyProxy.js';
 import {
   createDraftLog,
+  createSubmittedLog,
   getMinutesAgo,
   scheduleVisit,
 } from '../support/visits.js';
@@ -14,6 +15,7 @@ import {
   getText,
   getTitle,
   openClockIn,
+  openLink,
   signIn,
 } from './support/actions.js';
 import { test as base, expect, setDeviceLocation } from './support/fixtures.js';
@@ -30,10 +32,11 @@ const test = base.extend({
 const listItems = async (user, path) => (await user.ok.get(path)).items;
 
 async function prepareVisit(page, agency, distanceM) {
-  await scheduleVisit(agency);
+  const assignment = await scheduleVisit(agency);
   await setDeviceLocation(page, distanceM);
   await signIn(page, agency.dsp);
   await expect(getButton(page, 'Start shift')).toBeVisible();
+  return assignment;
 }
 
 async function openDraftLog(page, agency) {
@@ -78,6 +81,41 @@ test('behind a captive portal, the 500 m rule still asks for a reason', async ({
   await getButton(page, 'Clock in').click();
   await getText(page, '1 unsent').click();
   await expect(getText(page, "until you're back online")).toBeVisible();
+});
+
+test('a log that was returned since it was last read is listed and editable offline', async ({
+  page,
+  agency,
+}) => {
+  const log = await createSubmittedLog(agency);
+  await signIn(page, agency.dsp);
+  await page.goto(`/app/service-logs/${log.id}`);
+  await expect(getText(page, log.narrative)).toBeVisible();
+  await agency.manager.ok.post(`/service-logs/${log.id}/reject`, {
+    reason: 'Add the meal',
+  });
+  await page.goto('/app/');
+  await expect(getText(page, 'Add the meal')).toBeVisible();
+  await page.context().setOffline(true);
+  await openLink(page, 'Service Logs');
+  await expect(getTitle(page, 'Service Logs')).toBeVisible();
+  await getText(page, 'Add the meal').click();
+  await expect(getField(page, 'Narrative')).toHaveValue(log.narrative);
+});
+
+test('a refused clock-in is sent again from the active shift', async ({
+  page,
+  agency,
+}) => {
+  const assignment = await prepareVisit(page, agency, 50);
+  await openClockIn(page);
+  await agency.admin.ok.delete(`/assignments/${assignment.id}`);
+  await getButton(page, 'Clock in').click();
+  await getButton(page, 'Fix it').click();
+  await getButton(page, 'Send again').click();
+  await expect
+    .poll(() => listItems(agency.dsp, '/shifts'))
+    .toMatchObject([{ offline: true }]);
 });
 
 test('full storage gives an error and keeps the text on screen', async ({

@@ -114,17 +114,16 @@ test('the own week opens offline', async ({ page, agency }) => {
   await expect(getText(page, 'Ana Rivera').first()).toBeVisible();
 });
 
-test('a task that is completed offline is sent later', async ({
+test('a task that is created and completed offline is sent later', async ({
   page,
   agency,
 }) => {
   await signIn(page, agency.dsp);
   await getText(page, 'Add a task').click();
+  await page.context().setOffline(true);
   await getField(page, 'What needs doing?').fill('Buy gloves');
   await getButton(page, 'Save').click();
   const checkbox = page.getByRole('checkbox', { name: 'Done: Buy gloves' });
-  await expect(checkbox).toBeVisible();
-  await page.context().setOffline(true);
   await checkbox.click();
   await expect(getText(page, 'You have no open tasks')).toBeVisible();
   await page.context().setOffline(false);

@@ -60,7 +60,7 @@ async function readFieldData(context) {
   const to = addDays(today, OFFLINE_WINDOW_DAYS);
   const [cancelledOccurrences, occurrences] = partition(
     await readSchedule(context, { from, to }),
-    'cancelled',
+    each => each.cancelled && each.shifts.length === 0,
   );
   const shifts = await findRecentShifts(context, from);
   const clients = await findFaceSheets(context, [

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import Banner from '../common/Banner';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import { staffSource } from '../fields/pickerSources';
@@ -55,6 +56,9 @@ const RecordFilters = ({ filters, statuses, serviceDateLabel, children }) => {
           onChange={filters.setStatus}
         />
       </Row>
+      {filters.isDeviceOnly && (
+        <Banner icon="cloud-off-outline" message={t('queue.deviceOnly')} />
+      )}
       {children}
     </Stack>
   );

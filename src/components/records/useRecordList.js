@@ -1,28 +1,34 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useRecordPages } from '../../api/recordsApi';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOverlaidRecords } from '../../hooks/useOutbox';
 import { usePreference } from '../../hooks/usePreference';
 import { useProfile } from '../../hooks/useProfile';
 import { useSearchText } from '../../hooks/useSearchText';
+import { useDeviceRecords } from './useDeviceRecords';
 
 /**
  * A list of `recordType` with its filters. The sort and the staff filter are
  * remembered, and apply from the first request. The route may give a `status`.
  */
-export function useRecordList({ name, path }) {
+export function useRecordList(recordType) {
+  const { name, path } = recordType;
+  const isOnline = useIsOnline();
   const { user } = useProfile();
   const search = useSearchText();
   const [sort, setSort] = usePreference(`${name}.sort`, 'serviceDate');
   const [staff, setStaff] = usePreference(`${name}.staff`, null);
   const [status, setStatus] = useState(useRoute().params?.status ?? null);
-  const query = useRecordPages({
-    path,
+  const params = {
     sort,
     staffId: staff?.id,
     status: status ?? undefined,
     q: search.q,
-  });
+  };
+  const query = useRecordPages({ path, ...params });
+  const deviceItems = useDeviceRecords(recordType, params);
+  const isDeviceOnly = !isOnline && !query.data;
 
   const readItems = query.data?.items;
   const overlaidItems = useOverlaidRecords(
@@ -36,9 +42,18 @@ export function useRecordList({ name, path }) {
     : overlaidItems.filter(item => readItems?.some(({ id }) => id === item.id));
 
   return {
-    query,
-    items,
+    query: isDeviceOnly ? { ...query, data: { items: deviceItems } } : query,
+    items: isDeviceOnly ? deviceItems : items,
     isFiltered: Boolean(search.q || status || staff),
-    filters: { search, sort, setSort, staff, setStaff, status, setStatus },
+    filters: {
+      search,
+      sort,
+      setSort,
+      staff,
+      setStaff,
+      status,
+      setStatus,
+      isDeviceOnly,
+    },
   };
 }

@@ -1,5 +1,6 @@
 export const serviceLogType = {
   name: 'serviceLog',
   path: '/service-logs',
+  listName: 'serviceLogs',
   reviewPermission: 'record-review',
 };

@@ -39,6 +39,9 @@ export function getTypedValues({ items: [{ request, refusal }] }) {
 export const hasTypedText = entry =>
   Object.values(getTypedValues(entry)).some(Boolean);
 
-/** Returns the server's versions of the conflicting fields that aren't typed text. */
+/** Returns the server's versions of the conflicting fields, except text and ids. */
 export const getOtherConflicts = ({ items: [{ refusal }] }) =>
-  pickBy(refusal.current, (value, field) => !textFields.includes(field));
+  pickBy(
+    refusal.current,
+    (value, field) => !textFields.includes(field) && !field.endsWith('Id'),
+  );

@@ -1,4 +1,5 @@
 import { ANY_USER } from '../../../rules/permissions';
+import RefusalBanner from './components/RefusalBanner';
 import SyncStatusButton from './components/SyncStatusButton';
 import en from './locales/en.json';
 import es from './locales/es.json';
@@ -24,6 +25,7 @@ export default {
         permission: ANY_USER,
       },
     ],
+    'home.main': [{ order: 1, component: RefusalBanner }],
     'screen.status': [{ permission: ANY_USER, component: SyncStatusButton }],
   },
 };

@@ -11,9 +11,9 @@ const ActiveShiftScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const query = useFieldData();
 
-  const renderShift = ({ runningShifts, occurrences }) => {
-    const shift = runningShifts.find(({ id }) => id === route.params.id);
-    return shift ? (
+  const renderShift = ({ shifts, occurrences }) => {
+    const shift = shifts.find(({ id }) => id === route.params.id);
+    return shift && !shift.effectiveEnd ? (
       <ActiveShift
         shift={shift}
         occurrence={occurrences.find(each => isShiftOfOccurrence(shift, each))}
@@ -25,10 +25,17 @@ const ActiveShiftScreen = ({ navigation, route }) => {
           tone="good"
           title={t('shifts.hasEnded')}
         >
-          <Button
-            label={t('schedule.viewShift')}
-            onPress={() => navigation.replace('Shift', route.params)}
-          />
+          {shift ? (
+            <Button
+              label={t('schedule.viewShift')}
+              onPress={() => navigation.replace('Shift', route.params)}
+            />
+          ) : (
+            <Button
+              label={t('serviceLogs.emptyAction')}
+              onPress={() => navigation.popTo('Home')}
+            />
+          )}
         </EmptyState>
       </Screen>
     );

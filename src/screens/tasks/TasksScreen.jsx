@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { isOverdue } from '../../../rules/tasks';
-import { useTaskPages } from '../../api/tasksApi';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import Tabs from '../../components/common/Tabs';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNow } from '../../hooks/useNow';
-import { useOverlaidRecords } from '../../hooks/useOutbox';
 import { useProfile } from '../../hooks/useProfile';
 import TaskRow from './components/TaskRow';
-import { useOwnTasks } from './useOwnTasks';
+import { useTaskList } from './useTaskList';
 
 const createFilters = userId => ({
   mine: { status: 'open', assigneeId: userId },
@@ -21,30 +16,11 @@ const createFilters = userId => ({
   done: { status: 'done' },
 });
 
-/** Offline, "Mine" and any list that isn't saved come from the user's own tasks. */
-function useTaskList(filter, params) {
-  const isOnline = useIsOnline();
-  const now = useNow();
-  const query = useTaskPages(params);
-  const items = useOverlaidRecords(
-    'task',
-    query.data?.items,
-    query.data?.deliveryMark,
-  );
-  const ownQuery = useOwnTasks();
-  if (isOnline || (query.data && filter !== 'mine')) {
-    return { query, items };
-  }
-  const isMatch = task =>
-    params.overdue ? isOverdue(task, now) : task.status === params.status;
-  return { query: ownQuery, items: ownQuery.data?.items.filter(isMatch) };
-}
-
 const TasksScreen = ({ filter = 'mine' }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const filters = createFilters(useProfile().user.id);
-  const { query, items } = useTaskList(filter, filters[filter]);
+  const { query, items } = useTaskList(filters[filter]);
   const openEditor = () => navigation.navigate('TaskEditor');
 
   return (

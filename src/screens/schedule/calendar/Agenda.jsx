@@ -59,6 +59,7 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
 
   return (
     <FlatList
+      tabIndex={0}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={

@@ -52,6 +52,7 @@ const StaffBoard = ({
 
   return (
     <FlatList
+      tabIndex={0}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={header}

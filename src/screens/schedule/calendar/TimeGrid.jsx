@@ -96,6 +96,7 @@ const TimeGrid = ({
 
   return (
     <ScrollView
+      tabIndex={0}
       stickyHeaderIndices={[1]}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dateSchema } from '../../../../rules/schemas/common';
 import { addDays } from '../../../../rules/time';
 import Button from '../../../components/common/Button';
@@ -12,12 +12,16 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { inputTextStyle, palette, space } from '../../../styles/theme';
 
+const PICKER_MIN_WIDTH = 124;
+const PICKER_MAX_WIDTH = 200;
+
 /** A toolbar that picks a date, or moves it by `stepDays`. */
 const DateBar = ({ date, stepDays, action, onChange }) => {
   const { t } = useTranslation();
   const { DateTimeInput } = useDevice();
   const format = useFormatter();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   // A date that is still being typed stays here until it is a real one.
   const [typedDate, setTypedDate] = useState();
   const changeDate = value => {
@@ -29,13 +33,21 @@ const DateBar = ({ date, stepDays, action, onChange }) => {
   };
 
   return (
-    <Row gap="none" style={styles.bar}>
+    <Row gap="none" wraps style={styles.bar}>
       <IconButton
         icon="chevron-left"
         label={t('common.previous')}
         onPress={() => changeDate(addDays(date, -stepDays))}
       />
-      <View style={styles.picker}>
+      <View
+        style={[
+          styles.picker,
+          {
+            flexBasis: PICKER_MIN_WIDTH * fontScale,
+            maxWidth: PICKER_MAX_WIDTH * fontScale,
+          },
+        ]}
+      >
         <FieldBox>
           <DateTimeInput
             mode="date"
@@ -70,7 +82,7 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
   },
   action: { flexShrink: 1, marginLeft: 'auto', marginRight: space.sm },
-  picker: { flex: 1, maxWidth: 200 },
+  picker: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default DateBar;

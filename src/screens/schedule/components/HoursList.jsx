@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
+import Meter from '../../../components/common/Meter';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { palette, radii } from '../../../styles/theme';
+import { palette } from '../../../styles/theme';
 
 const FIRST_ENTRY_COUNT = 6;
 
@@ -33,16 +33,10 @@ const HoursList = ({ title, entries }) => {
               })}
             </AppText>
           </Row>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${Math.min(100, (100 * workedMinutes) / plannedMinutes)}%`,
-                },
-              ]}
-            />
-          </View>
+          <Meter
+            fraction={workedMinutes / Math.max(plannedMinutes, 1)}
+            color={palette.brand}
+          />
         </Stack>
       ))}
       {shownEntries.length < entries.length && (
@@ -55,10 +49,5 @@ const HoursList = ({ title, entries }) => {
     </Stack>
   );
 };
-
-const styles = StyleSheet.create({
-  track: { borderRadius: radii.pill, backgroundColor: palette.line },
-  bar: { height: 6, borderRadius: radii.pill, backgroundColor: palette.brand },
-});
 
 export default HoursList;

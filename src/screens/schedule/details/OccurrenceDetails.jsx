@@ -5,7 +5,6 @@ import {
   describeTimes,
   isWorkable,
   joinClientNames,
-  touchesRange,
 } from '../../../../rules/occurrences';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
@@ -116,9 +115,7 @@ const OccurrenceDetails = ({ occurrence, onClose }) => {
       {mayWork &&
         ownOccurrence &&
         isWorkable(ownOccurrence) &&
-        touchesRange(occurrence, today, today) && (
-          <ShiftButton occurrence={ownOccurrence} />
-        )}
+        occurrence.date <= today && <ShiftButton occurrence={ownOccurrence} />}
       {mayManage && <PlanActions occurrence={occurrence} onDone={onClose} />}
       {clientIds.length === 1 && (
         <Button

@@ -43,6 +43,7 @@ const OccurrenceSheet = ({ occurrence, onClose }) => {
         style={[styles.sheet, { marginHorizontal }]}
       >
         <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom }}
         >
           <OccurrenceDetails occurrence={occurrence} onClose={onClose} />

@@ -20,9 +20,9 @@ const PlanActions = ({ occurrence, onDone }) => {
   const saveAssignment = useSaveAssignment();
   const [openDialog, setOpenDialog] = useState(null);
   const identity = pick(occurrence, 'assignmentId', 'occurrenceStart');
-  const isWorked = occurrence.shifts.some(shift =>
-    isShiftOfOccurrence(shift, occurrence),
-  );
+  const isWorked =
+    Boolean(occurrence.staffTime) ||
+    occurrence.shifts.some(shift => isShiftOfOccurrence(shift, occurrence));
   const isChangeable = !isWorked && !occurrence.cancelled;
   const closeDialog = () => setOpenDialog(null);
 

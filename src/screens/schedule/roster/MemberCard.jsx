@@ -26,7 +26,7 @@ const stateAppearances = {
 };
 
 /** One client on a roster. `actions` come from `useRosterActions`. */
-const MemberCard = ({ member, actions }) => {
+const MemberCard = ({ member, isOver, actions }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormatter();
@@ -88,13 +88,14 @@ const MemberCard = ({ member, actions }) => {
               }
             />
           )}
-          {isClockedIn ? (
+          {isClockedIn && (
             <Button
               variant="secondary"
               label={t('shifts.clockOut')}
               onPress={() => actions.clockOutMembers([member])}
             />
-          ) : (
+          )}
+          {!isClockedIn && !isOver && (
             <Button
               variant={shift ? 'text' : 'secondary'}
               label={t(shift ? 'roster.clockInAgain' : 'shifts.clockIn')}

@@ -10,7 +10,9 @@ import Screen from '../../../components/common/Screen';
 import Stack from '../../../components/common/Stack';
 import { useFieldData } from '../../../hooks/useFieldData';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useNow';
 import { locateFix } from '../../../sync/shiftWrites';
+import RefusalBanner from '../../settings/components/RefusalBanner';
 import LocationCheck from '../../shifts/components/LocationCheck';
 import { useLocationFix } from '../../shifts/useLocationFix';
 import { toVisit } from '../../shifts/visitPlans';
@@ -27,6 +29,8 @@ const Roster = ({ occurrence }) => {
   const actions = useRosterActions(occurrence, fix);
   const members = listMembers(occurrence);
   const { present = [], clockedIn = [] } = groupBy(members, 'state');
+  const isOver = useToday() > occurrence.endDate;
+  const awaitsArrivals = !isOver && present.length > 0;
   const coworkerNames = occurrence.coworkers
     .map(each => each.staffName)
     .join(', ');
@@ -47,13 +51,13 @@ const Roster = ({ occurrence }) => {
     <ButtonRow>
       {clockedIn.length > 0 && (
         <Button
-          variant={present.length > 0 ? 'secondary' : 'primary'}
+          variant={awaitsArrivals ? 'secondary' : 'primary'}
           icon="stop"
           label={t('roster.clockOutAll')}
           onPress={() => actions.clockOutMembers(clockedIn)}
         />
       )}
-      {present.length > 0 && (
+      {awaitsArrivals && (
         <Button
           icon="play"
           label={t('roster.clockInPresent', { count: present.length })}
@@ -67,9 +71,12 @@ const Roster = ({ occurrence }) => {
     <Screen
       title={t('roster.title')}
       subtitle={describeTimes(format, occurrence)}
-      footer={present.length + clockedIn.length > 0 && footer}
+      footer={(awaitsArrivals || clockedIn.length > 0) && footer}
       onRefresh={refetch}
     >
+      <RefusalBanner
+        recordIds={[occurrence.id, ...occurrence.shifts.map(({ id }) => id)]}
+      />
       <Card title={occurrence.serviceName} icon="account-group-outline">
         <Stack gap="xs">
           <IconText
@@ -92,14 +99,13 @@ const Roster = ({ occurrence }) => {
       {showsStaffTime && (
         <StaffTimeCard occurrence={occurrence} actions={actions} />
       )}
-      {present.length > 0 && (
-        <LocationCheck fix={fix} nearest={farthest ?? null} />
-      )}
+      {awaitsArrivals && <LocationCheck fix={fix} nearest={farthest ?? null} />}
       <Stack gap="sm">
         {members.map(member => (
           <MemberCard
             key={member.client.id}
             member={member}
+            isOver={isOver}
             actions={actions}
           />
         ))}

@@ -54,7 +54,11 @@ export function useRosterActions(occurrence, fix) {
   function endStaffTime() {
     const clockInAt = occurrence.staffTime.effectiveStart;
     // The device's clock may have been set back since `clockInAt`.
-    return saveStaffTime({ clockInAt, clockOutAt: max([clockInAt, getNow()]) });
+    return saveStaffTime({
+      clockInAt,
+      clockOutAt: max([clockInAt, getNow()]),
+      clockOutFix: fix,
+    });
   }
 
   async function endShifts(members) {
@@ -80,7 +84,8 @@ export function useRosterActions(occurrence, fix) {
   return {
     saveStaffTime,
     endStaffTime,
-    startStaffTime: () => saveStaffTime({ clockInAt: getNow() }),
+    startStaffTime: () =>
+      saveStaffTime({ clockInAt: getNow(), clockInFix: fix }),
 
     markAbsent: ({ client }, isAbsent) =>
       outbox.enqueue(buildAbsenceWrite(occurrence, client, isAbsent)),

@@ -12,6 +12,7 @@ import RecordNotice from '../../../components/records/RecordNotice';
 import RemoveRecordButton from '../../../components/records/RemoveRecordButton';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinText } from '../../../utils/joinText';
+import RefusalBanner from '../../settings/components/RefusalBanner';
 import ActivityList from '../../shifts/components/ActivityList';
 import VisitFactsCard from '../../shifts/components/VisitFactsCard';
 import { serviceLogType } from '../serviceLogType';
@@ -36,6 +37,7 @@ const ServiceLogLayout = ({
       title={log.clientName}
       subtitle={joinText(t('serviceLogs.one'), format.toDate(log.serviceDate))}
     >
+      <RefusalBanner recordIds={[shift.id, log.id]} />
       <RecordNotice record={log} />
       {log.evvProblems?.length > 0 && <EvvProblemsBanner log={log} />}
       {hasUnconfirmedTimes(shift) && !log.voidedAt && (

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
-import { narrativeSchema } from '../../../../rules/schemas/common';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
@@ -18,10 +16,9 @@ import {
   getTypedValues,
   hasTypedText,
 } from '../describeEntry';
+import { getPickedValues, refusalFormSchema } from '../pickedFields';
 import DiscardWarning from './DiscardWarning';
 import RefusedFields from './RefusedFields';
-
-const schema = z.record(z.string(), narrativeSchema);
 
 /** It asks about discarding in place, since iOS can't show two sibling modals. */
 const RefusalSheet = ({ entry, entries, onClose }) => {
@@ -31,10 +28,10 @@ const RefusalSheet = ({ entry, entries, onClose }) => {
   const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useDraftForm({
     draftKey: `refusal:${entry.id}`,
-    schema,
-    defaultValues: getTypedValues(entry),
+    schema: refusalFormSchema,
+    defaultValues: { ...getPickedValues(entry), ...getTypedValues(entry) },
   });
-  const [{ refusal }] = entry.items;
+  const [{ label, refusal }] = entry.items;
   // One with text stays, and is refused in its turn, so that its author sees it.
   const dependentEntries = findDependentEntries(entries, entry).filter(
     dependentEntry => !hasTypedText(dependentEntry),
@@ -93,7 +90,11 @@ const RefusalSheet = ({ entry, entries, onClose }) => {
           <Banner
             tone="bad"
             title={describeError(refusal, t)}
-            message={t([`queue.advice.${refusal.code}`, 'queue.advice.other'])}
+            message={t([
+              `queue.advice.${refusal.code}`,
+              `queue.advice.${label.key}`,
+              'queue.advice.other',
+            ])}
           />
           <RefusedFields entry={entry} form={form} />
         </>

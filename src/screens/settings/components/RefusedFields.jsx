@@ -12,6 +12,7 @@ import Stack from '../../../components/common/Stack';
 import FormField from '../../../components/fields/FormField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getOtherConflicts, getTypedValues } from '../describeEntry';
+import { getPickedValues, pickedFields } from '../pickedFields';
 
 function describeValue(value, format) {
   if (typeof value === 'object') {
@@ -29,7 +30,7 @@ function describeValue(value, format) {
   return idSchema.safeParse(value).success ? '' : startCase(value);
 }
 
-/** The text of a refused entry, with the server's version after a conflict. */
+/** The fields of a refused entry, with the server's version after a conflict. */
 const RefusedFields = ({ entry, form }) => {
   const { t } = useTranslation();
   const format = useFormatter();
@@ -38,6 +39,15 @@ const RefusedFields = ({ entry, form }) => {
 
   return (
     <>
+      {Object.keys(getPickedValues(entry)).map(field => (
+        <FormField
+          key={field}
+          {...pickedFields[field].props}
+          form={form}
+          name={field}
+          label={t(`queue.fields.${field}`)}
+        />
+      ))}
       {Object.keys(getTypedValues(entry)).map(field => {
         const label = t(`queue.fields.${field}`);
         const isConflict = field in (refusal.current ?? {});

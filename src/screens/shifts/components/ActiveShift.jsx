@@ -12,6 +12,7 @@ import { useDevice } from '../../../device/useDevice';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { getNow } from '../../../hooks/useNow';
 import { useShiftLog } from '../../serviceLogs/useShiftLog';
+import RefusalBanner from '../../settings/components/RefusalBanner';
 import { useShiftActions } from '../useShiftActions';
 import ActivityList from './ActivityList';
 import ActivitySheet from './ActivitySheet';
@@ -60,6 +61,7 @@ const ActiveShift = ({ shift, occurrence }) => {
         <Button icon="stop" label={t('shifts.end')} onPress={confirmEnd} />
       }
     >
+      <RefusalBanner recordIds={[shift.id]} />
       <TimerCard shift={shift} />
       <ButtonRow>
         <Button

@@ -8,6 +8,7 @@ import Button from '../../../components/common/Button';
 import Screen from '../../../components/common/Screen';
 import FormField from '../../../components/fields/FormField';
 import { useFieldData } from '../../../hooks/useFieldData';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { locateFix } from '../../../sync/shiftWrites';
 import { useLocationFix } from '../useLocationFix';
@@ -21,10 +22,12 @@ const ClockInForm = ({ visit, occurrence }) => {
   const navigation = useNavigation();
   const { clockIn } = useShiftActions();
   const [isManual, setIsManual] = useState(false);
+  const isPastPlannedEnd = useNow() >= occurrence?.end;
+  const isFromEarlierDay = useToday() > occurrence?.endDate;
   const fix = useLocationFix();
   const nearest = locateFix(useFieldData().data, visit, fix);
   const hasGoodFix = fix !== null && isAccurateFix(fix);
-  const needsReason = hasGoodFix && isTooFar(nearest);
+  const needsReason = !isFromEarlierDay && hasGoodFix && isTooFar(nearest);
   const form = useValidatedForm({
     schema: needsReason ? reasonBodySchema : z.object({}),
   });
@@ -34,20 +37,33 @@ const ClockInForm = ({ visit, occurrence }) => {
     navigation.replace('ActiveShift', { id: shift.id });
   });
 
+  const manualButton = (
+    <Button
+      variant={isFromEarlierDay ? 'primary' : 'text'}
+      icon="pencil-outline"
+      label={t('manualVisit.title')}
+      onPress={() => setIsManual(true)}
+    />
+  );
+
   return (
     <Screen
       title={t('shifts.start')}
       footer={
-        <Button
-          icon="play"
-          label={t('shifts.clockIn')}
-          disabled={!hasGoodFix}
-          onPress={submit}
-        />
+        isFromEarlierDay ? (
+          manualButton
+        ) : (
+          <Button
+            icon="play"
+            label={t('shifts.clockIn')}
+            disabled={!hasGoodFix}
+            onPress={submit}
+          />
+        )
       }
     >
       <VisitHeaderCard visit={visit} occurrence={occurrence} />
-      <LocationCheck fix={fix} nearest={nearest} />
+      {!isFromEarlierDay && <LocationCheck fix={fix} nearest={nearest} />}
       {needsReason && (
         <FormField
           form={form}
@@ -56,16 +72,15 @@ const ClockInForm = ({ visit, occurrence }) => {
           rows={2}
         />
       )}
-      {!hasGoodFix && (
-        <Button
-          variant="text"
-          icon="pencil-outline"
-          label={t('manualVisit.title')}
-          onPress={() => setIsManual(true)}
-        />
-      )}
+      {!isFromEarlierDay &&
+        (!hasGoodFix || !occurrence || isPastPlannedEnd) &&
+        manualButton}
       {isManual && (
-        <ManualVisitSheet visit={visit} onClose={() => setIsManual(false)} />
+        <ManualVisitSheet
+          visit={visit}
+          plannedTimes={isPastPlannedEnd ? occurrence : null}
+          onClose={() => setIsManual(false)}
+        />
       )}
     </Screen>
   );

@@ -10,15 +10,18 @@ import { useStatedTimesForm } from '../useStatedTimesForm';
 import StatedTimeFields from './StatedTimeFields';
 
 /** Starts `visit` with no fix. With an end time, it records a finished visit. */
-const ManualVisitSheet = ({ visit, onClose }) => {
+const ManualVisitSheet = ({ visit, plannedTimes, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clockIn, clockOut } = useShiftActions();
   const findOrCreateLogId = useShiftLog();
   const form = useStatedTimesForm(
-    `manualVisit:${visit.clientId}`,
+    `manualVisit:${visit.clientId}:${visit.occurrenceStart ?? 'unscheduled'}`,
     {},
-    { clockInAt: getNow() },
+    {
+      clockInAt: plannedTimes?.start ?? getNow(),
+      clockOutAt: plannedTimes?.end ?? null,
+    },
   );
 
   const submit = form.createSubmitHandler(async values => {

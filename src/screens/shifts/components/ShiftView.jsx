@@ -8,6 +8,7 @@ import Screen from '../../../components/common/Screen';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useProfile } from '../../../hooks/useProfile';
 import { joinText } from '../../../utils/joinText';
+import RefusalBanner from '../../settings/components/RefusalBanner';
 import ActivityList from './ActivityList';
 import AdoptLocationBanner from './AdoptLocationBanner';
 import CancelVisitSheet from './CancelVisitSheet';
@@ -52,6 +53,7 @@ const ShiftView = ({ shift }) => {
       subtitle={joinText(t('shifts.visit'), format.toDate(shift.serviceDate))}
       footer={footer}
     >
+      <RefusalBanner recordIds={[shift.id]} />
       <VisitFactsCard shift={shift}>
         <ShiftPills shift={shift} />
       </VisitFactsCard>

@@ -15,10 +15,9 @@ const OpenTasksSection = () => {
   const navigation = useNavigation();
   const query = useOwnTasks();
 
-  const renderTasks = ({ items }) => {
-    const openTasks = items.filter(task => task.status === 'open');
-    return openTasks.length > 0 ? (
-      openTasks
+  const renderTasks = ({ openItems }) =>
+    openItems.length > 0 ? (
+      openItems
         .slice(0, SHOWN_TASK_COUNT)
         .map(task => <TaskRow key={task.id} task={task} />)
     ) : (
@@ -29,7 +28,6 @@ const OpenTasksSection = () => {
         onPress={() => navigation.navigate('TaskEditor')}
       />
     );
-  };
 
   return (
     <Section

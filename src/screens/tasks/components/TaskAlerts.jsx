@@ -6,7 +6,7 @@ import { useOwnTasks } from '../useOwnTasks';
 const TaskAlerts = () => {
   const { t } = useTranslation();
   const alerts = useOwnTasks()
-    .data?.items.filter(task => task.status === 'open' && task.dueAt)
+    .data?.openItems.filter(task => task.dueAt)
     .map(task => ({
       id: task.id,
       at: task.dueAt,

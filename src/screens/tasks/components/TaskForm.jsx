@@ -1,9 +1,9 @@
 import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
+import { v7 as createId } from 'uuid';
 import * as z from 'zod';
 import { newTaskSchema } from '../../../../rules/schemas/tasks';
 import { canDeleteTask } from '../../../../rules/tasks';
-import { useDeleteResource, useUpdateResource } from '../../../api/resourceApi';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -20,11 +20,17 @@ import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useNewRecord } from '../../../hooks/useNewRecord';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useProfile } from '../../../hooks/useProfile';
+import {
+  buildCreateWrite,
+  buildDeleteWrite,
+  buildUpdateWrite,
+} from '../../../sync/recordWrites';
 import { joinLines, joinText } from '../../../utils/joinText';
+import RefusalBanner from '../../settings/components/RefusalBanner';
+import { taskType } from '../taskType';
+import { useSendTaskWrite } from '../useSendTaskWrite';
 import DueField from './DueField';
 import TaskStatusCard from './TaskStatusCard';
 
@@ -44,6 +50,11 @@ const getDefaultValues = task => ({
     : null,
 });
 
+const getNames = ({ assigneeId: assignee, clientId: client }) => ({
+  assigneeName: assignee.displayName,
+  clientName: client?.displayName ?? null,
+});
+
 const describeTask = (
   format,
   { title, assigneeName, clientName, dueAt, note },
@@ -58,33 +69,46 @@ const describeTask = (
 const TaskForm = ({ task, onReload }) => {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const isOnline = useIsOnline();
   const { user } = useProfile();
-  const { notifySuccess } = useNotifier();
+  const { notifyQueued } = useNotifier();
   const askConfirmation = useConfirmation();
   const format = useFormatter();
   const saveEdit = useConflictPrompt(async () =>
     describeTask(format, (await onReload()).data),
   );
-  const { createRecord } = useNewRecord('/tasks');
-  const updateResource = useUpdateResource();
-  const deleteResource = useDeleteResource();
+  const sendTaskWrite = useSendTaskWrite();
   const { id, incidentId } = task;
-  const url = `/tasks/${id}`;
   const form = useDraftForm({
     draftKey: `task:${id ?? incidentId ?? 'new'}`,
     schema: formSchema,
     defaultValues: getDefaultValues(task),
   });
 
+  function createTask(values) {
+    const newTask = {
+      id: createId(),
+      status: 'open',
+      createdBy: user.id,
+      creatorName: user.displayName,
+      ...getNames(form.getValues()),
+    };
+    return sendTaskWrite(
+      buildCreateWrite(taskType, newTask, { ...values, incidentId }),
+    );
+  }
+
+  function updateTask({ base, ...changes }) {
+    return sendTaskWrite({
+      ...buildUpdateWrite(taskType, task, { changes, base }),
+      preview: { ...changes, ...getNames(form.getValues()) },
+    });
+  }
+
   const save = form.createSubmitHandler(async (values, { changes, base }) => {
     await (id
-      ? saveEdit(data => updateResource({ url, data }), {
-          changes,
-          base: toRequestValues(base),
-        })
-      : createRecord({ ...values, incidentId }));
-    notifySuccess(t('common.saved'));
+      ? saveEdit(updateTask, { changes, base: toRequestValues(base) })
+      : createTask(values));
+    notifyQueued(t('common.saved'));
     closeScreen();
   });
 
@@ -95,9 +119,9 @@ const TaskForm = ({ task, onReload }) => {
       confirmLabel: t('common.delete'),
       isDestructive: true,
       async onConfirm() {
-        await deleteResource(url);
+        await sendTaskWrite(buildDeleteWrite(taskType, task));
         form.discardDraft();
-        notifySuccess(t('tasks.deleted'));
+        notifyQueued(t('tasks.deleted'));
         closeScreen();
       },
     });
@@ -117,10 +141,8 @@ const TaskForm = ({ task, onReload }) => {
       }
       footer={<Button icon="check" label={t('common.save')} onPress={save} />}
     >
+      <RefusalBanner recordIds={[id]} />
       {Boolean(id) && <TaskStatusCard task={task} />}
-      {!isOnline && (
-        <Banner icon="cloud-off-outline" message={t('tasks.offlineHint')} />
-      )}
       {Boolean(incidentId) && <Banner message={t('tasks.followUpHint')} />}
       <Card>
         <FormField form={form} name="title" label={t('tasks.titleLabel')} />

@@ -11,10 +11,19 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { joinLines } from '../../../utils/joinText';
 import { entryIcons } from '../timesheetType';
 
-const DayCard = ({ date, entries, onEntryPress }) => {
+const DayCard = ({ date, entries, onEntryPress, onStaffTimePress }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormatter();
+
+  function getShiftPressHandler({ staffTime, clientId, shiftId }) {
+    if (staffTime) {
+      return () => onStaffTimePress(staffTime);
+    }
+    return clientId
+      ? () => navigation.navigate('Shift', { id: shiftId })
+      : undefined;
+  }
 
   const describeShift = entry => ({
     title:
@@ -28,9 +37,7 @@ const DayCard = ({ date, entries, onEntryPress }) => {
           duration: format.toDuration(entry.sharedMinutes),
         }),
     ),
-    onPress: entry.clientId
-      ? () => navigation.navigate('Shift', { id: entry.shiftId })
-      : undefined,
+    onPress: getShiftPressHandler(entry),
   });
 
   const describeManualEntry = entry => ({

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/common/EmptyState';
 import TotalCard from '../../../components/common/TotalCard';
@@ -10,11 +11,13 @@ import { TIMESHEET_ICON } from '../timesheetType';
 import AdjustmentsCard from './AdjustmentsCard';
 import DayCard from './DayCard';
 import HoursGrid from './HoursGrid';
+import StaffTimeReviewSheet from './StaffTimeReviewSheet';
 
 /** With `onEntryPress(id)`, manual entries can be opened. */
 const SheetContent = ({ sheet, onEntryPress }) => {
   const { t } = useTranslation();
   const format = useFormatter();
+  const [openStaffTime, setOpenStaffTime] = useState(null);
   const entriesByDate = groupBy(sheet.entries, 'date');
   const totalFields = [
     'regularMinutes',
@@ -51,9 +54,17 @@ const SheetContent = ({ sheet, onEntryPress }) => {
             date={date}
             entries={entriesByDate[date]}
             onEntryPress={onEntryPress}
+            onStaffTimePress={setOpenStaffTime}
           />
         ))}
       <HistoryCard record={sheet} />
+      {openStaffTime && (
+        <StaffTimeReviewSheet
+          timesheetId={sheet.id}
+          staffTime={openStaffTime}
+          onClose={() => setOpenStaffTime(null)}
+        />
+      )}
     </>
   );
 };

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isVisit } from '../../../../rules/occurrences';
 import {
   getOverrunAlertTime,
   getStartAlertTime,
@@ -33,16 +34,14 @@ const ShiftAlerts = () => {
     if (fieldData.runningShifts.some(isOfOccurrence)) {
       return [buildOverrunAlert(occurrence)];
     }
-    return occurrence.cancelled || fieldData.shifts.some(isOfOccurrence)
+    return fieldData.shifts.some(isOfOccurrence)
       ? []
       : [buildStartAlert(occurrence)];
   };
 
   useScheduledAlerts(
     'shifts',
-    fieldData?.occurrences
-      .filter(occurrence => occurrence.serviceCode)
-      .flatMap(buildAlerts),
+    fieldData?.occurrences.filter(isVisit).flatMap(buildAlerts),
   );
   return null;
 };
