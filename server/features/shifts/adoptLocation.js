@@ -7,6 +7,7 @@ import { addressSchema } from '../../../rules/schemas/address.js';
 import { createFlag, hasFlag, omitFlag } from '../../../rules/shiftFlags.js';
 import { hasAdoptableFix } from '../../../rules/shiftReview.js';
 import { ConflictError } from '../../http/errors.js';
+import { deriveClientFields } from '../clients/queries.js';
 import { requireReviewer } from './confirmation.js';
 import { updateShift } from './saveShift.js';
 
@@ -74,8 +75,10 @@ export async function adoptLocation(context) {
     lat: shift.clockInLat,
     lng: shift.clockInLng,
   };
+  const changes = { addresses: addresses.with(body.addressIndex, pinned) };
   await orgStore.clients.update(client.id, {
-    addresses: addresses.with(body.addressIndex, pinned),
+    ...changes,
+    ...deriveClientFields({ ...client, ...changes }),
   });
   await clearUnpinnedFlags(context, client.id, pinned);
   return orgStore.shifts.get(shift.id);
