@@ -44,6 +44,8 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
       navigationBarTranslucent
       animationType={ANIMATION_TYPE}
       supportedOrientations={['portrait', 'landscape']}
+      // A browser's modal drops `role` while another one covers it.
+      accessibilityRole="dialog"
       aria-label={isLocked ? t('lock.title') : title}
       onRequestClose={isLocked ? noop : onClose}
     >

@@ -57,8 +57,31 @@ const hasSpinnerInView = page =>
     );
   });
 
-const waitUntilLoaded = page =>
-  expect.poll(() => hasSpinnerInView(page), { intervals: [50] }).toBe(false);
+async function waitUntilSettled(page) {
+  await expect
+    .poll(() => hasSpinnerInView(page), { intervals: [50] })
+    .toBe(false);
+  // A sheet has too little contrast while it fades in.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(({ effect }) => effect.getTiming().iterations === Infinity),
+  );
+}
+
+/** axe reports such a scroller only if today's content overflows it. */
+const findUnfocusableScrollers = page =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('div:not([tabindex], [aria-hidden=true])')]
+      .filter(
+        element =>
+          element.checkVisibility() &&
+          /auto|scroll/.test(window.getComputedStyle(element).overflow) &&
+          !element.closest('[aria-hidden=true]') &&
+          !element.querySelector('[tabindex="0"], input, textarea'),
+      )
+      .map(element => `unfocusable scroller: ${element.innerText}`),
+  );
 
 const readVisibleText = page =>
   page.evaluate(() =>
@@ -74,7 +97,7 @@ export const installAxe = page => page.addInitScript(axe.source);
 
 /** Returns the violations, raw message keys and failures on screen. axe skips the selectors in `exclude`. */
 export async function findScreenProblems(page, exclude = []) {
-  await waitUntilLoaded(page);
+  await waitUntilSettled(page);
   const violations = await page.evaluate(
     async runArguments => (await window.axe.run(...runArguments)).violations,
     [{ exclude }, AXE_OPTIONS],
@@ -86,6 +109,7 @@ export async function findScreenProblems(page, exclude = []) {
       .map(
         ({ id, nodes: [node] }) => `${id}: ${node.failureSummary} ${node.html}`,
       ),
+    ...(await findUnfocusableScrollers(page)),
     ...(text.match(RAW_KEY_PATTERN) ?? []).filter(
       key => !FILE_NAME_PATTERN.test(key),
     ),

@@ -1,4 +1,4 @@
-// Each function returns the params of screens, by path, from the demo agency.
+// Each `build` function returns the params of screens, by path, from the demo agency.
 import { demoLogins } from '../../../dev/demo/logins.js';
 import { addDays } from '../../../rules/time.js';
 import {
@@ -101,4 +101,13 @@ export async function buildAdminExamples({ users: { admin }, clients, today }) {
     'payers/:id': payer,
     'service-terms/:id?': { payerId: payer.id },
   };
+}
+
+export async function createSpanishDraft({ users: { spanishDsp } }) {
+  const { id: clientId } = await findFirstId(spanishDsp, '/clients');
+  const { id } = await spanishDsp.ok.post('/case-notes', {
+    clientId,
+    body: 'Llamada con la familia.',
+  });
+  return { id };
 }
