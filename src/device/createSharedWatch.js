@@ -24,6 +24,10 @@ export function createSharedWatch(startWatch) {
   }
 
   function publishFix(fix) {
+    // A watch may still report while it stops.
+    if (subscribers.size === 0) {
+      return;
+    }
     latestFix = fix;
     resetStallTimer();
     subscribers.forEach(onFix => onFix(fix));

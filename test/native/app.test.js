@@ -166,6 +166,7 @@ describe('with background permission and a shift that began 6 minutes ago', () =
 
   test('pings resume after a restart', async () => {
     await screen.unmountAsync();
+    await waitFor(() => expect(phone.watchOptions).toBeNull());
     launchApp();
     await reportPosition();
     await waitForPingCount(shift, 1);
