@@ -9,6 +9,7 @@ import { createCaseloadFilter } from '../../store/scopes.js';
 
 export const clientsTable = defineTable({
   name: 'clients',
+  trigramTable: 'client_trigrams',
   columns: {
     displayName: required('text'),
     firstName: optional('text', ''),
