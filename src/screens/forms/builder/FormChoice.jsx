@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStaffValuesSchema } from '../../../../rules/schemas/forms';
-import { useFormQuery } from '../../../api/formsApi';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import FormField from '../../../components/fields/FormField';
+import RecordIdField from '../../../components/fields/RecordIdField';
 import { useFormatter } from '../../../hooks/useFormatter';
-import RecordIdPicker from '../components/RecordIdPicker';
 import { createFormSource } from '../pickerSources';
 
 const lacksRequiredValues = ({ fields, values }) =>
@@ -20,6 +19,7 @@ const FormChoice = ({ form, chosenForm }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormatter();
+  const source = createFormSource(format);
   const isIncomplete = useMemo(
     () => chosenForm && lacksRequiredValues(chosenForm),
     [chosenForm],
@@ -41,10 +41,10 @@ const FormChoice = ({ form, chosenForm }) => {
       <FormField
         form={form}
         name="formInstanceId"
-        as={RecordIdPicker}
+        as={RecordIdField}
         label={t('forms.one')}
-        source={createFormSource(format)}
-        useRecordQuery={useFormQuery}
+        source={source}
+        initialText={chosenForm && source.getLabel(chosenForm)}
         onPick={adoptForm}
       />
       {isIncomplete && (

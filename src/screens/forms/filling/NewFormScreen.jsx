@@ -7,10 +7,10 @@ import Button from '../../../components/common/Button';
 import Screen from '../../../components/common/Screen';
 import FormField from '../../../components/fields/FormField';
 import { clientSource } from '../../../components/fields/pickerSources';
+import RecordIdField from '../../../components/fields/RecordIdField';
 import { useClient } from '../../../hooks/useClient';
 import { useDraftId } from '../../../hooks/useDraftId';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import RecordIdPicker from '../components/RecordIdPicker';
 import { createTemplateSource } from '../pickerSources';
 import { formType } from '../recordTypes';
 
@@ -19,6 +19,11 @@ const NewFormScreen = ({ clientId, templateId }) => {
   const navigation = useNavigation();
   const createResource = useCreateResource();
   const getDraftId = useDraftId();
+  const { data: client } = useClient(clientId);
+  const { data: template } = useTemplateQuery(templateId, {
+    skip: !templateId,
+  });
+  const templateSource = createTemplateSource(i18n.language);
   const form = useValidatedForm({
     schema: newFormSchema,
     defaultValues: { clientId, templateId },
@@ -38,19 +43,19 @@ const NewFormScreen = ({ clientId, templateId }) => {
       <FormField
         form={form}
         name="templateId"
-        as={RecordIdPicker}
+        as={RecordIdField}
         label={t('templates.one')}
-        source={createTemplateSource(i18n.language)}
-        useRecordQuery={useTemplateQuery}
+        source={templateSource}
+        initialText={template && templateSource.getLabel(template)}
       />
       <FormField
         form={form}
         name="clientId"
-        as={RecordIdPicker}
+        as={RecordIdField}
         label={t('terms.labels.client')}
         hint={t('forms.prefillHint')}
         source={clientSource}
-        useRecordQuery={useClient}
+        initialText={client?.displayName}
       />
     </Screen>
   );
