@@ -1,4 +1,5 @@
 // A source is a document or a filled form: `{ id, type, title, date, isCurrent }`.
+// A form also has its `signatureStatus`.
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
@@ -19,9 +20,12 @@ const indexCache = new LRUCache({
   sizeCalculation: estimateIndexBytes,
 });
 
-/** A document's text changes only while it is read, and a form's never. */
-const getCacheKey = ({ id, textStatus, pendingPageCount }) =>
-  [id, textStatus, pendingPageCount].join();
+/**
+ * Callers choose ids, so one is unique only within its organization and table.
+ * A document's text changes only while it is read, and a form's never.
+ */
+const getCacheKey = (orgId, { type, id, textStatus, pendingPageCount }) =>
+  [orgId, type, id, textStatus, pendingPageCount].join();
 
 async function findDocumentSources({ store }, clientId) {
   const documents = await store.documents.findAll({
@@ -63,28 +67,36 @@ export async function findSources(context, clientId) {
   return orderBy(sources, 'date', 'desc');
 }
 
-/** Returns the pages of `sources`, as lists of `{ text }` by source id. */
-async function readPagesById(context, sources) {
+/** Returns the pages of `sources`, as lists of `{ text }` by type and then by id. */
+async function readSourcePages(context, sources) {
   const { orgStore } = context;
-  const sourceIds = { in: sources.map(source => source.id) };
+  const listIds = type =>
+    sources.filter(source => source.type === type).map(source => source.id);
   const documentPages = await orgStore.documentPages.findAll({
-    where: { documentId: sourceIds },
+    where: { documentId: { in: listIds('document') } },
     fields: ['documentId', 'text'],
     sort: 'page',
   });
   const forms = await orgStore.forms.findAll({
-    where: { id: sourceIds },
+    where: { id: { in: listIds('form') } },
     fields: formTextFields,
   });
   const formPages = forms.map(form => ({
-    documentId: form.id,
+    formId: form.id,
     text: `${form.name}\n${writeFormText(context, form)}`,
   }));
-  return groupBy([...documentPages, ...formPages], 'documentId');
+  return {
+    document: groupBy(documentPages, 'documentId'),
+    form: groupBy(formPages, 'formId'),
+  };
 }
 
 /** Yields `{ source, index }` for each of `sources`, holding a batch at a time. */
-export async function* readIndexes({ transact, signal }, sources) {
+export async function* readIndexes(
+  { transact, signal, organization },
+  sources,
+) {
+  const getKey = source => getCacheKey(organization.id, source);
   for (const batch of splitIntoBatches(
     sources,
     source => source.pages ?? 1,
@@ -92,18 +104,19 @@ export async function* readIndexes({ transact, signal }, sources) {
   )) {
     signal.throwIfAborted();
     const indexes = new Map(
-      batch.map(source => [source, indexCache.get(getCacheKey(source))]),
+      batch.map(source => [source, indexCache.get(getKey(source))]),
     );
     const uncached = batch.filter(source => !indexes.get(source));
-    const pagesById =
+    const pagesByType =
       uncached.length > 0
-        ? await transact(context => readPagesById(context, uncached))
+        ? await transact(context => readSourcePages(context, uncached))
         : {};
     for (const source of batch) {
       let index = indexes.get(source);
       if (!index) {
-        index = buildIndex((pagesById[source.id] ?? []).map(page => page.text));
-        indexCache.set(getCacheKey(source), index);
+        const pages = pagesByType[source.type][source.id] ?? [];
+        index = buildIndex(pages.map(page => page.text));
+        indexCache.set(getKey(source), index);
         await yieldToEventLoop();
       }
       yield { source, index };
