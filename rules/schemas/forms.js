@@ -204,4 +204,6 @@ export const formQuerySchema = pageQuerySchema.extend({
   templateId: idSchema.optional(),
   status: formStatusSchema.optional(),
   voided: z.stringbool().optional(),
+  /** Sent for signature, and pending, declined or voided. */
+  unsigned: z.stringbool().optional(),
 });

@@ -1,6 +1,12 @@
 import { addClient, createAgency } from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
-import { createForm, drawOnPad, outingTemplate } from '../support/forms.js';
+import {
+  createForm,
+  drawOnPad,
+  followMailedLink,
+  outingTemplate,
+  sendWorkflow,
+} from '../support/forms.js';
 import { readPdfText } from '../support/readPdf.js';
 
 const textField = { key: 'note', label: 'Note', type: 'text', required: false };
@@ -39,6 +45,15 @@ describeOnEachStore('forms', server => {
         ['Photo consent', 'en,es'],
         ['Release of information', 'en,es'],
       ]);
+    });
+
+    test("is listed in the order of its name in the reader's language", async () => {
+      const { items } = await dsp.ok.get(
+        '/form-templates',
+        { limit: 1 },
+        { 'accept-language': 'es' },
+      );
+      expect(items[0].translations.es.name).toBe('Admisión');
     });
 
     test('that is a starter has a text for every label', async () => {
@@ -266,6 +281,40 @@ describeOnEachStore('forms', server => {
       expect(
         await readPdfText(await manager.ok.get(`/forms/${id}/pdf`)),
       ).toMatch(/Voided.*Trip cancelled.*Destination Alum Creek/);
+    });
+  });
+
+  describe('the filter on unsigned forms', () => {
+    async function findMatchingFilters({ formInstanceId }) {
+      const matches = [];
+      for (const unsigned of [true, false]) {
+        const { items } = await dsp.ok.get('/forms', { unsigned });
+        if (items.some(form => form.id === formInstanceId)) {
+          matches.push({ unsigned });
+        }
+      }
+      return matches;
+    }
+
+    test('has a form that awaits a signature', async () => {
+      const workflow = await sendWorkflow(agency);
+      expect(await findMatchingFilters(workflow)).toEqual([{ unsigned: true }]);
+    });
+
+    test('has a form whose signing was voided', async () => {
+      const workflow = await sendWorkflow(agency);
+      await manager.ok.post(`/workflows/${workflow.id}/void`);
+      expect(await findMatchingFilters(workflow)).toEqual([{ unsigned: true }]);
+    });
+
+    test('lacks a form that was signed at the second attempt', async () => {
+      const { id, formInstanceId } = await sendWorkflow(agency);
+      await manager.ok.post(`/workflows/${id}/void`);
+      const workflow = await sendWorkflow(agency, { formInstanceId });
+      await (await followMailedLink(server, workflow.signers[0])).sign();
+      expect(await findMatchingFilters(workflow)).toEqual([
+        { unsigned: false },
+      ]);
     });
   });
 });

@@ -246,6 +246,18 @@ describeOnEachStore('signing', server => {
       ]);
     });
 
+    test('that is declined is mailed to the sender, with a link and no details', async () => {
+      const sendersAgency = await createAgency(server);
+      const { id, signers } = await sendWorkflow(sendersAgency);
+      await (await followMailedLink(server, signers[0])).decline('Too far.');
+      const { subject, text } = await takeMail(
+        server,
+        sendersAgency.manager.email,
+      );
+      expect(text).toContain(`/app/workflows/${id}`);
+      expect(subject + text).not.toMatch(/Rivera|Outing|Lake trip|Too far/);
+    });
+
     test('cannot be declined once it is given', async () => {
       const { link } = await askSigner();
       await link.sign();

@@ -4,6 +4,7 @@ import { addClient, createAgency } from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
 import {
   buildSigner,
+  createForm,
   createSignerClient,
   createWorkflow,
   followMailedLink,
@@ -297,6 +298,16 @@ describeOnEachStore('signature workflows', server => {
       const { body: renewal } = await runAction(consent, 'renew');
       await completeWorkflow((await runAction(renewal, 'send')).body);
       expect(await isListedAsExpiring(consent)).toBe(false);
+    });
+
+    test("keeps expiring if its renewal was changed to another client's form", async () => {
+      const consent = await completeConsent(10);
+      const { body: renewal } = await runAction(consent, 'renew');
+      const client = await addClient(agency.admin, [manager]);
+      const { id: formInstanceId } = await createForm({ ...agency, client });
+      await manager.ok.patch(`/workflows/${renewal.id}`, { formInstanceId });
+      await completeWorkflow((await runAction(renewal, 'send')).body);
+      expect(await isListedAsExpiring(consent)).toBe(true);
     });
   });
 

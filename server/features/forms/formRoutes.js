@@ -32,15 +32,17 @@ const listFields = [
 
 async function listForms({ store, query, translate, emitEvent }) {
   const { q, voided } = query;
+  const where = {
+    ...pick(query, 'clientId', 'templateId', 'status'),
+    ...(voided !== undefined && { voidedAt: voided ? { ne: null } : null }),
+    ...(q && {
+      or: [createSearchFilter(q), await createClientNameFilter(store, q)],
+    }),
+  };
+  await emitEvent('form.filtering', { query, where });
   const page = await store.forms.list({
     ...query,
-    where: {
-      ...pick(query, 'clientId', 'templateId', 'status'),
-      ...(voided !== undefined && { voidedAt: voided ? { ne: null } : null }),
-      ...(q && {
-        or: [createSearchFilter(q), await createClientNameFilter(store, q)],
-      }),
-    },
+    where,
     fields: [...listFields, 'translations'],
     direction: 'desc',
   });

@@ -36,6 +36,9 @@ export async function exportForm(context) {
   return createPdfResponse(context, {
     fileName: toSafeFileName(name, PDF_TYPE),
     title: name,
+    subtitle:
+      form.signatureStatus &&
+      translate(`formTerms.signatureStatuses.${form.signatureStatus}`),
     write(pdf) {
       pdf.addFacts([
         [translate('terms.labels.client'), form.clientName],

@@ -1,5 +1,5 @@
 // The wording is under `starterTemplates` in this feature's locales.
-import { toWordingRow } from './templates.js';
+import { toTemplateRow } from './templates.js';
 
 const paragraph = { type: 'paragraph' };
 const staffText = { type: 'text' };
@@ -109,7 +109,7 @@ function buildTemplate({ getTranslator }, templateKey) {
   const fieldKeys = Object.keys(fields);
   const english = readWording(getTranslator('en'), templateKey, fieldKeys);
   const spanish = readWording(getTranslator('es'), templateKey, fieldKeys);
-  return toWordingRow({
+  return toTemplateRow({
     name: english.name,
     language: 'en',
     fields: fieldKeys.map(key => ({

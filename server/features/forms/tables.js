@@ -34,7 +34,12 @@ const wordingColumns = {
 
 export const formTemplatesTable = defineTable({
   name: 'formTemplates',
-  columns: { ...wordingColumns, active: optional('boolean', true) },
+  columns: {
+    ...wordingColumns,
+    englishSortText: hidden(required('text')),
+    spanishSortText: hidden(required('text')),
+    active: optional('boolean', true),
+  },
   scope: getStaffWideScope,
 });
 

@@ -14,11 +14,11 @@ import {
 } from './templates.js';
 
 async function listTemplates(context) {
-  const { store, query } = context;
+  const { store, query, translate } = context;
   const page = await store.formTemplates.list({
     ...query,
     where: { ...pick(query, 'active'), ...createSearchFilter(query.q) },
-    sort: 'searchText',
+    sort: translate.lng === 'es' ? 'spanishSortText' : 'englishSortText',
   });
   return {
     ...page,

@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
-import { listWordingLanguages } from '../../../rules/forms.js';
+import { listWordingLanguages, localizeWording } from '../../../rules/forms.js';
 import { limits } from '../../../rules/limits.js';
 import { createCompleteTranslationSchema } from '../../../rules/schemas/forms.js';
 import { toSearchText } from '../../../rules/searchText.js';
@@ -13,7 +13,7 @@ import { parseInput } from '../../http/requestInput.js';
 import { mergeEntries } from './mergeEntries.js';
 
 // Keeps the index entry under PostgreSQL's limit of 2,704 bytes.
-const MAX_SEARCH_TEXT_LENGTH = 3 * limits.nameLength;
+const MAX_SORT_TEXT_LENGTH = 3 * limits.nameLength;
 
 const originalWordingFields = ['name', 'language', 'fields'];
 
@@ -30,7 +30,22 @@ export function toWordingRow(wording) {
   return {
     ...pick(wording, originalWordingFields),
     translations,
-    searchText: toSearchText(...names).slice(0, MAX_SEARCH_TEXT_LENGTH),
+    searchText: toSearchText(...names),
+  };
+}
+
+/** Adds to the wording columns the name to sort by in each interface language. */
+export function toTemplateRow(wording) {
+  const row = toWordingRow(wording);
+  const getSortText = language =>
+    toSearchText(localizeWording(row, language).name).slice(
+      0,
+      MAX_SORT_TEXT_LENGTH,
+    );
+  return {
+    ...row,
+    englishSortText: getSortText('en'),
+    spanishSortText: getSortText('es'),
   };
 }
 
@@ -46,7 +61,7 @@ export function createTemplate(context) {
   checkAcceptedTranslations(context, body.fields, body.translations);
   return store.formTemplates.insert({
     ...body,
-    ...toWordingRow({ language: organization.defaultLanguage, ...body }),
+    ...toTemplateRow({ language: organization.defaultLanguage, ...body }),
   });
 }
 
@@ -77,7 +92,7 @@ export function updateTemplate(context) {
   );
   return store.formTemplates.update(template.id, {
     ...changes,
-    ...toWordingRow({ ...edited, translations }),
+    ...toTemplateRow({ ...edited, translations }),
   });
 }
 

@@ -5,6 +5,7 @@ import {
   urgentSeverities,
 } from '../../../rules/incidents.js';
 import { createActiveCaseloadFilter } from '../caseloads/queries.js';
+import { composeStaffMail } from '../mail/composeStaffMail.js';
 import { queueMails } from '../mail/sendMail.js';
 import { findMembersWithPermission } from '../staff/members.js';
 import { incidentType } from './recordType.js';
@@ -55,21 +56,9 @@ export async function assignReviewers(context, incident) {
 }
 
 /** The mail says nothing of the client or of what happened. */
-export async function composeIncidentMail(context, { staffId, incidentId }) {
-  const { store, runtime, parts, organization } = context;
-  const member = await store.staff.get(staffId);
-  if (!member.active) {
-    return null;
-  }
-  const translate = runtime.getTranslator(member.language);
-  const values = {
-    name: member.displayName,
-    organization: organization.name,
-    url: `${parts.settings.publicUrl}/app/incidents/${incidentId}`,
-  };
-  return {
-    to: { name: member.displayName, address: member.email },
-    subject: translate('mail.urgentIncident.subject'),
-    text: translate('mail.urgentIncident.text', values),
-  };
-}
+export const composeIncidentMail = (context, { staffId, incidentId }) =>
+  composeStaffMail(context, {
+    staffId,
+    messageKey: 'mail.urgentIncident',
+    path: `incidents/${incidentId}`,
+  });

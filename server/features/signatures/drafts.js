@@ -50,12 +50,14 @@ export async function updateWorkflow(context) {
   const form =
     changes.formInstanceId &&
     (await lockSendableForm(context, changes.formInstanceId));
+  const isForOtherClient = form && form.clientId !== workflow.clientId;
   if (signers) {
     await replaceSigners(context, workflow.id, signers);
   }
   return store.workflows.update(workflow.id, {
     ...changes,
-    clientId: form?.clientId,
+    // One client's form can't renew another's consent.
+    ...(isForOtherClient && { clientId: form.clientId, renewsId: null }),
   });
 }
 

@@ -4,7 +4,10 @@ import { addFormSignatures } from './formSignatures.js';
 import { createStatusFilter } from './listWorkflows.js';
 import { mailTemplates } from './mail.js';
 import { requestRoutes } from './requestRoutes.js';
-import { addSignatureStatuses } from './signatureStatuses.js';
+import {
+  addSignatureStatuses,
+  addUnsignedFilter,
+} from './signatureStatuses.js';
 import { signingRoutes } from './signingRoutes.js';
 import { signersTable, workflowsTable } from './tables.js';
 import { voidFormWorkflows } from './voiding.js';
@@ -32,6 +35,7 @@ export default {
   mailTemplates,
   listeners: {
     'form.deleting': deleteFormWorkflows,
+    'form.filtering': addUnsignedFilter,
     'form.listing': addSignatureStatuses,
     'form.presenting': async (context, { form }) => {
       await addFormSignatures(context, { form });

@@ -1,6 +1,7 @@
 // A mail names the signer and the organization, never the client or the form.
 import escapeHtml from 'lodash/escape.js';
 import { isPendingSigner } from '../../../rules/workflows.js';
+import { composeStaffMail } from '../mail/composeStaffMail.js';
 import { queueMails } from '../mail/sendMail.js';
 import { createSignerToken, MAILED_LINK_DAYS } from './links.js';
 import { lockSigning } from './signers.js';
@@ -57,6 +58,12 @@ export const mailTemplates = {
   signatureRequest: createComposer('signatureRequest', 'link'),
   signatureReminder: createComposer('signatureReminder', 'link'),
   signedCopy: createComposer('signedCopy', 'copy'),
+  signatureDeclined: (context, { staffId, workflowId }) =>
+    composeStaffMail(context, {
+      staffId,
+      messageKey: 'senderMail.declined',
+      path: `workflows/${workflowId}`,
+    }),
 };
 
 /** Queues `template` for each of `signers` who has an address. */

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import { getSignatureStatus } from '../../../rules/workflows.js';
 
@@ -27,5 +28,31 @@ export async function addSignatureStatuses({ orgStore, today }, { forms }) {
       workflowsByFormId[form.id] ?? [],
       today,
     );
+  }
+}
+
+/** A form is unsigned while a workflow of it is open, or if all were voided. */
+async function findUnsignedFormIds({ orgStore }) {
+  async function findFormIds(where) {
+    const workflows = await orgStore.workflows.findAll({
+      where,
+      fields: ['formInstanceId'],
+    });
+    return workflows.map(workflow => workflow.formInstanceId);
+  }
+  const openIds = await findFormIds({ status: 'sent' });
+  const voidedIds = await findFormIds({ status: 'voided' });
+  const signedIds = await findFormIds({
+    status: 'completed',
+    formInstanceId: { in: voidedIds },
+  });
+  return [...openIds, ...difference(voidedIds, signedIds)];
+}
+
+/** Adds `query.unsigned` to the `where` of a list of forms. */
+export async function addUnsignedFilter(context, { query, where }) {
+  if (query.unsigned !== undefined) {
+    const formIds = await findUnsignedFormIds(context);
+    where.id = query.unsigned ? { in: formIds } : { notIn: formIds };
   }
 }

@@ -4,6 +4,7 @@ import { ConflictError, FieldError, NotFoundError } from '../../http/errors.js';
 import { parseInput } from '../../http/requestInput.js';
 import { saveWithFiles } from '../documents/files.js';
 import { normalizeSignature } from '../forms/signatureImage.js';
+import { queueMail } from '../mail/sendMail.js';
 import { completeWorkflow, downloadSignedPdf } from './completion.js';
 import { describeState } from './linkAccess.js';
 import { askSigners } from './sending.js';
@@ -139,6 +140,10 @@ export async function declineForm(context, { workflow, signer }) {
       ],
     });
     await auditWorkflow(context, workflow, 'signing.decline', signer);
+    await queueMail(context, 'signatureDeclined', {
+      staffId: workflow.authorId,
+      workflowId: workflow.id,
+    });
   }
   return describePage(context, signer, 'declined');
 }

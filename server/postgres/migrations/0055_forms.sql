@@ -4,13 +4,16 @@ CREATE TABLE form_templates (
   created_at timestamptz(3) NOT NULL,
   name text NOT NULL,
   search_text text COLLATE "C" NOT NULL,
+  english_sort_text text COLLATE "C" NOT NULL,
+  spanish_sort_text text COLLATE "C" NOT NULL,
   language text NOT NULL,
   active boolean NOT NULL,
   fields jsonb NOT NULL,
   translations jsonb NOT NULL,
   PRIMARY KEY (org_id, id)
 );
-CREATE INDEX ON form_templates (org_id, search_text, id);
+CREATE INDEX ON form_templates (org_id, english_sort_text, id);
+CREATE INDEX ON form_templates (org_id, spanish_sort_text, id);
 CALL enable_organization_security('form_templates');
 
 CREATE TABLE forms (

@@ -15,7 +15,7 @@ const FormPills = ({ form }) => {
   const { signatureStatus, voidedAt } = form;
   const statusPill = Boolean(signatureStatus) && !voidedAt && (
     <StatusPill
-      label={t(`forms.signatureStatuses.${signatureStatus}`)}
+      label={t(`formTerms.signatureStatuses.${signatureStatus}`)}
       {...appearances[signatureStatus]}
     />
   );
