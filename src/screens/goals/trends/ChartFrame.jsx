@@ -1,23 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/common/Button';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import ChartTable from './ChartTable';
 
-/** Shows `renderChart(width)`, or the same data as a table of `columns` and `rows`. */
-const ChartFrame = ({ name, caption, columns, rows, renderChart }) => {
+/**
+ * Shows `renderChart(width)` beside any `verticalAxis`, or the same data as a table
+ * of `columns` and `rows`.
+ */
+const ChartFrame = ({
+  name,
+  caption,
+  columns,
+  rows,
+  verticalAxis,
+  renderChart,
+}) => {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [showsTable, setShowsTable] = useState(false);
   const toggleLabel = t(showsTable ? 'trends.chart' : 'trends.table');
 
   return (
-    <Stack
-      gap="none"
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-    >
+    <Stack gap="none">
       <Row>
         <Stack fills>{caption}</Stack>
         <Button
@@ -32,11 +39,22 @@ const ChartFrame = ({ name, caption, columns, rows, renderChart }) => {
         <ChartTable name={name} columns={columns} rows={rows} />
       ) : (
         <View accessible role="img" aria-label={t('trends.chartOf', { name })}>
-          <View aria-hidden>{width > 0 && renderChart(width)}</View>
+          <Row aria-hidden gap="none" style={styles.chart}>
+            {verticalAxis}
+            <Stack
+              fills
+              gap="none"
+              onLayout={event => setWidth(event.nativeEvent.layout.width)}
+            >
+              {width > 0 && renderChart(width)}
+            </Stack>
+          </Row>
         </View>
       )}
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ chart: { alignItems: 'flex-start' } });
 
 export default ChartFrame;

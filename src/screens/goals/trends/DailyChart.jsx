@@ -10,12 +10,13 @@ import AppText from '../../../components/common/AppText';
 import Icon from '../../../components/common/Icon';
 import Row from '../../../components/common/Row';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { palette, textStyles, tones } from '../../../styles/theme';
+import { palette, tones } from '../../../styles/theme';
 import AxisLabels from './AxisLabels';
 import ChartFrame from './ChartFrame';
+import TickLabels from './TickLabels';
 
-const PLOT_HEIGHT = 132;
-const TICK_WIDTH = 52;
+// A tick's label fits in this height at 200% text size.
+const STEP_HEIGHT = 34;
 const EDGE_SPACING = 6;
 const MIN_DAYS_FOR_AVERAGE = 10;
 
@@ -49,28 +50,27 @@ const DailyChart = ({
   const consecutiveDays = days.filter(day => daysByDate[addDays(day.date, 1)]);
   const showsAverage = consecutiveDays.length >= MIN_DAYS_FOR_AVERAGE;
 
-  function renderChart(width) {
-    const plotWidth = width - TICK_WIDTH;
+  function renderChart(plotWidth) {
     const spacing =
       (plotWidth - 2 * EDGE_SPACING) / Math.max(dates.length - 1, 1);
     return (
       <>
-        <View style={styles.plot}>
+        <View style={[styles.plot, { height: ticks.length * STEP_HEIGHT }]}>
           <LineChart
             data={toPoints('value')}
             data2={showsAverage ? toPoints('movingAverage') : undefined}
             interpolateMissingValues={false}
             width={plotWidth - EDGE_SPACING}
-            height={PLOT_HEIGHT}
+            height={(ticks.length - 1) * STEP_HEIGHT}
             spacing={spacing}
             initialSpacing={EDGE_SPACING}
             endSpacing={EDGE_SPACING}
             disableScroll
             maxValue={ticks.at(-1).value - baseValue}
             noOfSections={ticks.length - 1}
-            yAxisLabelTexts={ticks.map(tick => tick.label)}
-            yAxisLabelWidth={TICK_WIDTH}
-            yAxisTextStyle={textStyles.small}
+            hideYAxisText
+            yAxisLabelWidth={0}
+            yAxisExtraHeight={STEP_HEIGHT / 2}
             yAxisThickness={0}
             xAxisColor={palette.line}
             rulesType="solid"
@@ -92,13 +92,13 @@ const DailyChart = ({
           />
         </View>
         <AxisLabels
-          labels={[
-            format.toMonthDay(period.from),
-            showsAverage ? t('trends.averageLine') : '',
-            format.toMonthDay(period.to),
-          ]}
-          style={styles.axis}
+          labels={[period.from, period.to].map(date => format.toMonthDay(date))}
         />
+        {showsAverage && (
+          <AppText variant="small" isCentered>
+            {t('trends.averageLine')}
+          </AppText>
+        )}
       </>
     );
   }
@@ -123,6 +123,7 @@ const DailyChart = ({
         format.toDate(day.date),
         describeValue(day.value),
       ])}
+      verticalAxis={<TickLabels ticks={ticks} stepHeight={STEP_HEIGHT} />}
       renderChart={renderChart}
     />
   );
@@ -130,8 +131,7 @@ const DailyChart = ({
 
 const styles = StyleSheet.create({
   // Crops the room that the chart keeps for a label under every point.
-  plot: { height: PLOT_HEIGHT + 22, overflow: 'hidden' },
-  axis: { marginLeft: TICK_WIDTH },
+  plot: { overflow: 'hidden' },
 });
 
 export default DailyChart;
