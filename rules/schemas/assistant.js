@@ -23,42 +23,45 @@ export const questionListQuerySchema = pageQuerySchema
   .omit({ q: true })
   .extend({ clientId: idSchema });
 
-const newRecordTypes = [...caseNoteTypes, 'incident'];
+const newRecordTypes = [...caseNoteTypes, 'incident', 'form'];
 
 export const promptFormSchema = z.object({
   prompt: promptTextSchema.default(''),
   language: languageSchema,
 });
 
-export const composeFormSchema = promptFormSchema.extend({
-  client: z.object({ id: idSchema }),
-  type: z.enum(newRecordTypes),
-  prompt: promptTextSchema.min(1),
-});
-
 const createPresenceCheck = (field, isNeeded) =>
   z.refine(request => !isNeeded(request) || Boolean(request[field]), {
     path: [field],
     message: 'validation.required',
+    // Also runs when another field is invalid, so that all errors show at once.
+    when: () => true,
   });
+
+export const composeFormSchema = promptFormSchema
+  .extend({
+    client: z.object({ id: idSchema }),
+    type: z.enum(newRecordTypes),
+    templateId: idSchema.nullish(),
+    prompt: promptTextSchema.min(1),
+  })
+  .check(createPresenceCheck('templateId', ({ type }) => type === 'form'));
 
 /**
  * `id` names the draft to update, or else the one to create. A service log must
- * exist, and needs no prompt, since its shift has the facts.
+ * exist, and needs no prompt, since its shift has the facts. With no `templateId`,
+ * a form's template is the one that the prompt names.
  */
 export const draftRequestSchema = promptFormSchema
   .extend({
     id: idSchema.optional(),
     clientId: idSchema,
-    templateId: idSchema.optional(),
-    type: z
-      .enum([...newRecordTypes, 'service_log', 'form'])
-      .default('case_note'),
+    templateId: idSchema.nullish(),
+    type: z.enum([...newRecordTypes, 'service_log']).default('case_note'),
   })
   .check(
     createPresenceCheck('prompt', ({ type }) => type !== 'service_log'),
     createPresenceCheck('id', ({ type }) => type === 'service_log'),
-    createPresenceCheck('templateId', ({ type, id }) => type === 'form' && !id),
   );
 
 export const generationQuerySchema = z.object({ recordId: idSchema });

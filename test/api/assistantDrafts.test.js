@@ -14,6 +14,17 @@ import { describeOnEachStore } from '../support/describeOnEachStore.js';
 import { createDraftLog } from '../support/visits.js';
 import { waitUntil } from '../support/waitUntil.js';
 
+const bareIncident = {
+  narrative: 'Ana slipped on the wet floor and fell.',
+  type: null,
+  severity: null,
+  date: null,
+  time: null,
+  location: '',
+  peopleInvolved: '',
+  followUp: '',
+};
+
 describeOnEachStore('the assistant', server => {
   const fixture = setUpAssistant(server);
   const { modelServer, connectModel, scriptModel, post, submitNote } = fixture;
@@ -147,6 +158,30 @@ describeOnEachStore('the assistant', server => {
       });
     });
 
+    test("generating an incident again keeps the fields that the prompt doesn't answer", async () => {
+      scriptModel(buildReply(bareIncident), buildReply(bareIncident));
+      const { id } = (await generate({ type: 'incident' })).body;
+      const enteredFields = {
+        severity: 'high',
+        occurredAt: '2026-07-01T19:00:00.000Z',
+        followUp: 'Called the nurse.',
+      };
+      await dsp.ok.patch(`/incidents/${id}`, enteredFields);
+      expect((await generate({ type: 'incident', id })).body).toMatchObject(
+        enteredFields,
+      );
+    });
+
+    test("an incident's invented time stays pointed out after a second prompt", async () => {
+      scriptModel(
+        buildReply({ ...bareIncident, date: '2026-07-01', time: '15:00' }),
+        buildReply(bareIncident),
+      );
+      const { id } = (await generate({ type: 'incident' })).body;
+      const { body } = await generate({ type: 'incident', id });
+      expect(body.unsupportedDetails).toEqual(['7/1/2026', '15:00']);
+    });
+
     test("a log's narrative is drafted from its shift's activities", async () => {
       const log = await createDraftLog({ ...agency, client });
       await dsp.ok.post(`/shifts/${log.shiftId}/activities`, {
@@ -237,112 +272,6 @@ describeOnEachStore('the assistant', server => {
       controller.abort();
       await expect(pendingReply).rejects.toMatchObject({ name: 'AbortError' });
       expect(await waitUntil(() => modelRequest.isClosed)).toBe(true);
-    });
-  });
-
-  describe('forms', () => {
-    let templateId;
-    beforeAll(async () => {
-      const template = await agency.admin.ok.post('/form-templates', {
-        name: 'Home safety check',
-        fields: [
-          { key: 'name', label: 'Name', type: 'text', prefill: 'displayName' },
-          { key: 'pets', label: 'Pets', type: 'text' },
-          { key: 'neighbor', label: 'Neighbor', type: 'text' },
-          {
-            key: 'agrees',
-            label: 'I agree',
-            type: 'checkbox',
-            filledBy: 'signer',
-          },
-        ],
-      });
-      templateId = template.id;
-    });
-
-    const completeForm = () =>
-      manager.ok.post('/forms', {
-        templateId,
-        clientId: client.id,
-        status: 'completed',
-        values: { pets: 'A parrot', neighbor: 'Sam' },
-      });
-
-    const fillForm = async values =>
-      (
-        await post(dsp, 'draft', {
-          type: 'form',
-          templateId,
-          prompt: 'has a parrot',
-          ...values,
-        })
-      ).body;
-
-    test('a question is answered from a completed form', async () => {
-      const { id } = await completeForm();
-      expect(
-        (await post(dsp, 'ask', { question: 'Any pets?' })).body.citations,
-      ).toMatchObject([
-        {
-          type: 'form',
-          documentId: id,
-          page: null,
-          quote: expect.stringContaining('Pets: A parrot'),
-        },
-      ]);
-    });
-
-    test("a voided form isn't searched", async () => {
-      const { id } = await completeForm();
-      await manager.ok.post(`/forms/${id}/void`, { reason: 'Wrong client' });
-      expect(
-        (await post(manager, 'ask', { question: 'Any pets?' })).body.kind,
-      ).toBe('not_found');
-    });
-
-    test('a summary cites a recent form', async () => {
-      await completeForm();
-      expect((await post(manager, 'summary')).body.summary).toMatch(
-        /Pets: A parrot.*\(Home safety check, /,
-      );
-    });
-
-    test('a prompt fills the fields that it answers', async () => {
-      scriptModel(buildReply({ pets: 'A parrot', neighbor: null }));
-      const form = await fillForm();
-      expect(form).toMatchObject({ status: 'draft', aiGenerated: true });
-      expect(form.values).toEqual({ name: 'Ana Rivera', pets: 'A parrot' });
-    });
-
-    test("the model can't tick a signer's box or change a prefilled field", async () => {
-      scriptModel(
-        buildReply({ pets: null, neighbor: null, agrees: true, name: 'Bo' }),
-      );
-      expect((await fillForm()).values).toEqual({ name: 'Ana Rivera' });
-    });
-
-    test('an invented answer stays pointed out after a second prompt', async () => {
-      scriptModel(
-        buildReply({ pets: null, neighbor: 'Sam' }),
-        buildReply({ pets: 'A parrot', neighbor: null }),
-      );
-      const { id } = await fillForm();
-      expect((await fillForm({ id })).unsupportedDetails).toEqual(['Sam']);
-    });
-
-    test("a template's wording is translated text by text", async () => {
-      const translations = ['Revisión de la casa', 'Mascotas'];
-      scriptModel(
-        buildReply({ translations: translations.slice(1) }),
-        buildReply({ translations }),
-      );
-      const texts = ['Home check', 'Pets'];
-      expect(
-        await agency.admin.ok.post('/ai/translate-wording', {
-          texts,
-          language: 'es',
-        }),
-      ).toMatchObject({ translations });
     });
   });
 });

@@ -63,6 +63,14 @@ describeOnEachStore('the assistant', server => {
       });
     });
 
+    test('a quote includes the sentence after the one that matches', async () => {
+      const passage = 'Ana sometimes has a seizure. Call 911 after 5 minutes.';
+      await addDocument({ manager, client }, await buildPdf([passage]));
+      expect((await ask('What do I do in a seizure?')).citations).toMatchObject(
+        [{ quote: passage }],
+      );
+    });
+
     test('an unrelated question is not found', async () => {
       await addPlan();
       expect(await ask('Which bus goes to the airport?')).toMatchObject({

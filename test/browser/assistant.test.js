@@ -70,6 +70,39 @@ test('an answer from an uploaded PDF cites page 2, and its chip opens that page'
   await expect(getText(page, 'Page 2 of 3')).toBeVisible();
 });
 
+test('closing a PDF while its first page loads throws nothing', async ({
+  page,
+  agency,
+}) => {
+  // Delays pdf.js's requests for pages until it tells its worker to terminate.
+  await page.addInitScript(() => {
+    const { prototype } = globalThis.Worker;
+    const { postMessage } = prototype;
+    globalThis.pageRequests = [];
+    prototype.postMessage = function (message, ...options) {
+      if (message.action === 'GetPage') {
+        globalThis.pageRequests.push(message);
+        return;
+      }
+      if (message.action === 'Terminate') {
+        globalThis.pageRequests.forEach(request =>
+          postMessage.call(this, request),
+        );
+      }
+      postMessage.call(this, message, ...options);
+    };
+  });
+  await addDocument(agency, planPdf);
+  await openClientTab(page, agency.dsp, 'Documents');
+  await page.getByRole('button', { name: /plan\.pdf/ }).click();
+  await expect
+    .poll(() => page.evaluate(() => globalThis.pageRequests.length))
+    .toBeGreaterThan(0);
+  await getButton(page, 'Back').click();
+  await expect.poll(() => page.workers()).toEqual([]);
+  expect(await page.pageErrors()).toEqual([]);
+});
+
 test('a manager voids a misfiled document', async ({ page, agency }) => {
   await addDocument(agency, planPdf);
   await openClientTab(page, agency.manager, 'Documents');
@@ -92,6 +125,18 @@ test('a note composed in Spanish is saved as a generated draft', async ({
   expect((await agency.dsp.ok.get('/case-notes')).items).toMatchObject([
     { status: 'draft', language: 'es', aiGenerated: true },
   ]);
+});
+
+test('a form is composed from a template and a prompt', async ({
+  page,
+  agency,
+}) => {
+  await startComposing(page, agency.dsp, 'likes cooking and music');
+  await page.getByRole('radio', { name: 'Form', exact: true }).click();
+  await pickOption(page, 'Template', 'Intake');
+  await getButton(page, 'Generate').click();
+  await expect(getField(page, 'Medicaid ID')).toHaveValue('100000000001');
+  await expect(getText(page, 'AI-assisted')).toBeVisible();
 });
 
 test('Cancel stops the model, and keeps the prompt', async ({

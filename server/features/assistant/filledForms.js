@@ -22,9 +22,12 @@ export function writeFormText(context, { language, fields, values }) {
     .join('\n');
 }
 
-/** Returns the completed forms that the caller may read, with `type`, `title` and `date`. */
+/**
+ * Returns the completed forms that the caller may read, with `type`, `title`,
+ * `date` and `signatureStatus`.
+ */
 export async function findCompletedForms(
-  { store, organization },
+  { store, organization, emitEvent },
   { where, fields, limit },
 ) {
   const forms = await store.forms.findAll({
@@ -34,6 +37,7 @@ export async function findCompletedForms(
     direction: 'desc',
     limit,
   });
+  await emitEvent('form.listing', { forms });
   return forms.map(form => ({
     ...form,
     type: 'form',

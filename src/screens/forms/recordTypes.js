@@ -6,6 +6,7 @@ export const templateType = {
 export const formType = {
   name: 'form',
   path: '/forms',
+  screens: { detail: 'Form', create: 'NewForm' },
   icon: 'file-document-edit-outline',
   reviewPermission: 'form-manage',
 };

@@ -27,6 +27,7 @@ const answerTask = {
   name: 'answer',
   instructions: `Answer the question in a few sentences, from the passages alone.
 Support each claim with a citation: a passage's documentId and page, and a sentence copied exactly from its text, in its own language.
+A form whose signatureStatus is other than signed gives no consent.
 If passages disagree, say so, with their dates. If they don't answer the question, give an empty answer and no citations.`,
   schema: z.object({
     citations: z.array(

@@ -19,6 +19,7 @@ function describeQuestion(
           'title',
           'date',
           'isCurrent',
+          'signatureStatus',
         ),
       }));
   const described = {

@@ -1,8 +1,11 @@
+import maxBy from 'lodash/maxBy.js';
 import pickBy from 'lodash/pickBy.js';
 import truncate from 'lodash/truncate.js';
 import * as z from 'zod';
 import { acceptsStaffValue } from '../../../../rules/forms.js';
 import { createStaffValuesSchema } from '../../../../rules/schemas/forms.js';
+import { toSearchText } from '../../../../rules/searchText.js';
+import { FieldError } from '../../../http/errors.js';
 import {
   formType,
   insertForm,
@@ -18,9 +21,35 @@ const MAX_LABEL_LENGTH = 400;
 // Shorter answers are names and numbers, which are in no language.
 const MIN_PROSE_LENGTH = 40;
 
+/** Of the templates whose name stands in `prompt`, the longest name wins. */
+async function findNamedTemplateId(store, prompt) {
+  const templates = await store.formTemplates.findAll({
+    where: { active: true },
+    fields: ['name', 'translations'],
+  });
+  const names = templates.flatMap(template =>
+    [template, ...Object.values(template.translations)].map(({ name }) => ({
+      templateId: template.id,
+      text: toSearchText(name),
+    })),
+  );
+  const promptText = toSearchText(prompt);
+  const match = maxBy(
+    names.filter(({ text }) => text && promptText.includes(text)),
+    'text.length',
+  );
+  if (!match) {
+    throw new FieldError('templateId', 'template_not_named');
+  }
+  return match.templateId;
+}
+
 /** What the client's record prefills, and any signature, isn't the model's to write. */
 async function loadInput({ store }, { request, client, draft }) {
-  const { templateId } = request;
+  const templateId =
+    draft?.templateId ??
+    request.templateId ??
+    (await findNamedTemplateId(store, request.prompt));
   const { fields } = draft ?? (await store.formTemplates.get(templateId));
   const prefilledValues = getPrefilledValues(fields, client);
   const isFillable = field =>
@@ -53,6 +82,13 @@ async function fillFields(runTask, fields, today) {
   return pickBy(reply);
 }
 
+const listAnswers = ({ today }, { fields, values }) =>
+  fields
+    .filter(({ key, type }) => values[key] && ['text', 'date'].includes(type))
+    .map(({ key, type }) =>
+      type === 'date' ? describeDateToCheck(values[key], today) : values[key],
+    );
+
 async function writeDraft(runTask, { templateId, fields, today }) {
   const pieces = fields.map(field => ({
     ...field,
@@ -62,11 +98,7 @@ async function writeDraft(runTask, { templateId, fields, today }) {
     fillFields(runTask, batch, today),
   );
   const values = Object.assign({}, ...batches);
-  const answers = fields
-    .filter(({ key, type }) => values[key] && type !== 'checkbox')
-    .map(({ key, type }) =>
-      type === 'date' ? describeDateToCheck(values[key], today) : values[key],
-    );
+  const answers = listAnswers({ today }, { fields, values });
   return { values: { templateId, values }, prose: '', answers };
 }
 
@@ -77,4 +109,5 @@ export const formComposer = {
   updateDraft: updateForm,
   loadInput,
   writeDraft,
+  listKeptValues: listAnswers,
 };

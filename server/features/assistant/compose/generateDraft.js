@@ -6,6 +6,7 @@
 //   for the model, and whatever else `writeDraft` needs.
 // - `writeDraft(runTask, input)`, which returns the record's `values`, and the
 //   `prose` and short `answers` in which to look for unsupported details.
+// - `listKeptValues(context, record)`, if fields that a prompt skips stay as they are.
 import { hasPermission } from '../../../../rules/permissions.js';
 import { ForbiddenError, NotFoundError } from '../../../http/errors.js';
 import { requireEditableDraft, updateDraft } from '../../review/transitions.js';
@@ -82,12 +83,14 @@ async function saveRecord(context, composer, request, values) {
       });
 }
 
-/** A form keeps the answers that a new prompt skips, so it keeps their warnings. */
-async function saveGeneration({ orgStore, actor }, record, request, details) {
+/** An earlier warning stays for as long as its detail stands in `keptText`. */
+async function saveGeneration(
+  { orgStore, actor },
+  request,
+  { recordId, details, keptText },
+) {
   const { clientId, prompt, language } = request;
-  const recordId = record.id;
   const previous = await orgStore.aiGenerations.find({ recordId });
-  const keptText = collectText(record.values);
   const keptDetails = (previous?.unsupportedDetails ?? []).filter(
     detail => keptText.includes(detail) && !prompt.includes(detail),
   );
@@ -129,12 +132,11 @@ export async function generateDraft(context) {
   context.annotateAudit({ clientId: client.id, type: request.type });
   return transact(async each => {
     const record = await saveRecord(each, composer, request, values);
-    const { unsupportedDetails } = await saveGeneration(
-      each,
-      record,
-      request,
+    const { unsupportedDetails } = await saveGeneration(each, request, {
+      recordId: record.id,
       details,
-    );
+      keptText: collectText(composer.listKeptValues?.(each, record)),
+    });
     return {
       ...(await composer.recordType.present(each, record)),
       unsupportedDetails,

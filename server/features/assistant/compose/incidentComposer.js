@@ -1,8 +1,9 @@
+import pickBy from 'lodash/pickBy.js';
 import * as z from 'zod';
 import { incidentTypes, severities } from '../../../../rules/incidents.js';
 import { dateSchema } from '../../../../rules/schemas/common.js';
 import { incidentDraftSchema } from '../../../../rules/schemas/incidents.js';
-import { toInstant } from '../../../../rules/time.js';
+import { toInstant, toLocalDate, toLocalTime } from '../../../../rules/time.js';
 import { insertIncident } from '../../incidents/incidents.js';
 import { incidentType } from '../../incidents/recordType.js';
 import { describeDateToCheck } from './describeDateToCheck.js';
@@ -28,7 +29,19 @@ const replySchema = z
 
 const getProse = ({ narrative, followUp }) => `${narrative}\n${followUp}`;
 
-async function writeDraft(runTask, { organization, today }) {
+function listAnswers({ organization: { timezone }, today }, incident) {
+  const { occurredAt, location, peopleInvolved } = incident;
+  const timeAnswers = occurredAt
+    ? [
+        describeDateToCheck(toLocalDate(occurredAt, timezone), today),
+        toLocalTime(occurredAt, timezone),
+      ]
+    : [];
+  return [...timeAnswers, location, peopleInvolved];
+}
+
+async function writeDraft(runTask, input) {
+  const { organization, today } = input;
   const { date, time, ...fields } = await runTask({
     name: 'incident',
     instructions: `Fill in an incident report from the staff member's prompt. The narrative tells what happened, in the past tense.
@@ -41,11 +54,11 @@ date is YYYY-MM-DD, and time is 24-hour HH:mm. Today is ${today}.`,
   const occurredAt = hasTime
     ? toInstant(date, time, organization.timezone)
     : null;
-  const timeAnswers = hasTime ? [describeDateToCheck(date, today), time] : [];
+  const incident = { ...fields, occurredAt };
   return {
-    values: { ...fields, occurredAt },
-    prose: getProse(fields),
-    answers: [...timeAnswers, fields.location, fields.peopleInvolved],
+    values: pickBy(incident),
+    prose: getProse(incident),
+    answers: listAnswers(input, incident),
   };
 }
 
@@ -53,4 +66,8 @@ export const incidentComposer = {
   recordType: incidentType,
   insertDraft: insertIncident,
   writeDraft,
+  listKeptValues: (context, incident) => [
+    incident.followUp,
+    ...listAnswers(context, incident),
+  ],
 };

@@ -33,11 +33,18 @@ function scoreReply(
   const evidence = passages.filter(({ text }) =>
     collapseWhitespace(text).includes(phrase),
   );
+  const answeringCitations = citations.filter(({ quote }) =>
+    collapseWhitespace(quote).includes(phrase),
+  );
   return [
     ['Right page first', hasExpectedPage(citations.slice(0, 1), expected)],
     [
       'Right page among three chips',
       hasExpectedPage(citations.slice(0, 3), expected),
+    ],
+    [
+      'Expected phrase in a quote',
+      hasExpectedPage(answeringCitations, expected),
     ],
     [
       "Right page among a model's passages",

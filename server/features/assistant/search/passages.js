@@ -15,14 +15,19 @@ const locateResult = ({ source, pageIndex }) => ({
   page: source.type === 'form' ? null : pageIndex + 1,
 });
 
-/** Reads on past a heading, a label or a question, whose facts come after it. */
+/**
+ * The matching sentences often only introduce the answer, so a quote takes the
+ * next one too. It also reads on past a heading, a label or a question.
+ */
 function quoteWindow({ page, window: { first, last } }) {
   const { text, starts, ends } = page;
+  const isStatement = index => /[.!。]/.test(text[ends[index] - 1]);
+  const fits = index => ends[index] - starts[first] <= MAX_QUOTE_LENGTH;
   let end = last;
-  while (
-    !/[.!。]/.test(text[ends[end] - 1]) &&
-    ends[end + 1] - starts[first] <= MAX_QUOTE_LENGTH
-  ) {
+  while (!isStatement(end) && fits(end + 1)) {
+    end += 1;
+  }
+  if (fits(end + 1) && isStatement(end + 1)) {
     end += 1;
   }
   return text.slice(starts[first], ends[end]).trim();
@@ -55,13 +60,14 @@ export function quoteClosestPassages(results) {
     : [];
 }
 
-/** Returns what a model reads: `{ documentId, page, text }`, with `date` and `pageText`. */
+/** Returns what a model reads, and beside it each passage's whole `pageText`. */
 export function selectModelPassages(results, question) {
   const maxBytes =
     (PROMPT_BUDGET_BYTES - Buffer.byteLength(question)) / results.length;
   return results.map(result => ({
     ...locateResult(result),
     date: result.source.date,
+    signatureStatus: result.source.signatureStatus,
     text: widenWindow(result, maxBytes),
     pageText: result.page.text,
   }));

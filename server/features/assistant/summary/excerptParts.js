@@ -10,11 +10,15 @@ import { collapseWhitespace } from '../quotes.js';
 const EXCERPT_BYTES = 240;
 const LOG_EXCERPTS_PER_PART = 3;
 
-export const citeRecord = ({ type, id, date, title }, quote) => ({
+export const citeRecord = (
+  { type, id, date, title, signatureStatus },
+  quote,
+) => ({
   type,
   recordId: id,
   date,
   title,
+  signatureStatus,
   quote,
 });
 

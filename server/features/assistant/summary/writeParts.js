@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import * as z from 'zod';
 import { findUnsupportedDetails } from '../details/findUnsupportedDetails.js';
@@ -57,12 +58,9 @@ async function writePart(records, { runTask, language, clientName }) {
     ...summaryTask,
     language,
     data: {
-      records: records.map(({ type, date, title, text }, index) => ({
+      records: records.map((record, index) => ({
         number: index + 1,
-        type,
-        date,
-        title,
-        text,
+        ...pick(record, 'type', 'date', 'title', 'signatureStatus', 'text'),
       })),
     },
   });

@@ -1,7 +1,8 @@
-function writeStatement({ translate, format }, { text, isExcerpt, citation }) {
-  const source =
-    citation.title ?? translate(`assistantTerms.sources.${citation.type}`);
-  return `• ${isExcerpt ? `“${text}”` : text} (${source}, ${format.toDate(citation.date)})`;
+import { describeSource } from '../../../../rules/citations.js';
+
+function writeStatement(locale, { text, isExcerpt, citation }) {
+  const source = describeSource(locale, citation).join(', ');
+  return `• ${isExcerpt ? `“${text}”` : text} (${source})`;
 }
 
 function writePart(

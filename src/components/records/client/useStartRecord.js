@@ -7,18 +7,18 @@ import { joinLines } from '../../../utils/joinText';
 const getStorageKey = recordType => `startingText:${recordType.name}`;
 
 /**
- * Returns `startRecord({ clientId?, text? })`, which opens the editor of a new
+ * Returns `startRecord({ text?, ...params })`, which opens the editor of a new
  * record. `text` travels through the device's encrypted storage, since route
  * params show in a browser's address.
  */
 export function useStartRecord(recordType) {
   const navigation = useNavigation();
   const { localValues } = useWorkspace();
-  return async function startRecord({ clientId, text }) {
+  return async function startRecord({ text, ...params }) {
     if (text) {
       await localValues.set(getStorageKey(recordType), text);
     }
-    navigation.navigate(recordType.screens.create, { clientId });
+    navigation.navigate(recordType.screens.create, params);
   };
 }
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { describeSource } from '../../../../rules/citations';
 import Row from '../../../components/common/Row';
 import Chip from '../../../components/fields/Chip';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { useLocale } from '../../../hooks/useLocale';
 import { joinText } from '../../../utils/joinText';
 import { useOpenSource } from './useCitedQuote';
 
@@ -14,10 +15,9 @@ const targetsByType = {
 };
 
 const CitationChip = ({ citation }) => {
-  const { type, documentId, recordId, title, page, date, quote, isCurrent } =
-    citation;
+  const { type, documentId, recordId, page, quote, isCurrent } = citation;
   const { t } = useTranslation();
-  const format = useFormatter();
+  const locale = useLocale();
   const openSource = useOpenSource();
   const { screen, icon } = targetsByType[type];
   const params = { id: documentId ?? recordId, ...(page && { page }) };
@@ -29,8 +29,7 @@ const CitationChip = ({ citation }) => {
         icon={icon}
         label={joinText(
           page && t('documents.page', { page }),
-          title ?? t(`assistantTerms.sources.${type}`),
-          format.toDate(date),
+          ...describeSource(locale, citation),
           isCurrent === false && t('assistant.outdated'),
         )}
         onPress={() => openSource(screen, params, quote)}

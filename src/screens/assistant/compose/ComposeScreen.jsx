@@ -13,6 +13,7 @@ import { useClient } from '../../../hooks/useClient';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useDraftId } from '../../../hooks/useDraftId';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import TemplateField from '../../forms/components/TemplateField';
 import AssistantAction from '../components/AssistantAction';
 import { useAssistantRequest, useLacksModel } from '../useAssistantRequest';
 import { getRecordType } from './getRecordType';
@@ -41,7 +42,8 @@ const ComposeScreen = ({ navigation, route }) => {
       language: i18n.language,
     },
   });
-  const recordType = getRecordType(form.watch('type'));
+  const type = form.watch('type');
+  const recordType = getRecordType(type);
   const startRecord = useStartRecord(recordType);
 
   const generateDraft = form.createSubmitHandler(
@@ -54,7 +56,7 @@ const ComposeScreen = ({ navigation, route }) => {
   );
   const continueInEditor = form.createSubmitHandler(
     async ({ client, prompt }) => {
-      await startRecord({ clientId: client.id, text: prompt });
+      await startRecord({ clientId: client.id, type, text: prompt });
       navigation.dispatch(removeRoute(route.key));
     },
   );
@@ -69,7 +71,7 @@ const ComposeScreen = ({ navigation, route }) => {
           onPress={generateDraft}
         />
       )}
-      {(lacksModel || !isOnline) && (
+      {(lacksModel || !isOnline) && type !== 'form' && (
         <Button
           label={t('assistant.compose.continue')}
           onPress={continueInEditor}
@@ -105,9 +107,13 @@ const ComposeScreen = ({ navigation, route }) => {
             label: t('caseNoteTypes.progress_summary'),
           },
           { value: 'incident', label: t('incidentTerms.title') },
+          ...(lacksModel ? [] : [{ value: 'form', label: t('forms.one') }]),
         ]}
       />
-      <PromptFields form={form} />
+      {type === 'form' && (
+        <FormField form={form} name="templateId" as={TemplateField} />
+      )}
+      <PromptFields form={form} type={type} />
     </Screen>
   );
 };

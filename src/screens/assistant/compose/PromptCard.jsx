@@ -8,14 +8,7 @@ import { useAssistantRequest } from '../useAssistantRequest';
 import PromptFields from './PromptFields';
 
 /** After `sendChanges` the editor has no unsaved text, so it shows the new draft. */
-const PromptCard = ({
-  type,
-  record,
-  defaultValues,
-  placeholder,
-  sendChanges,
-  onClose,
-}) => {
+const PromptCard = ({ type, record, defaultValues, sendChanges, onClose }) => {
   const { t } = useTranslation();
   const request = useAssistantRequest('/ai/draft');
   const form = useDraftForm({
@@ -47,7 +40,7 @@ const PromptCard = ({
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       }
     >
-      <PromptFields form={form} placeholder={placeholder} />
+      <PromptFields form={form} type={type} />
       <AssistantAction
         request={request}
         label={t('assistant.compose.generate')}

@@ -4,7 +4,7 @@ import SelectField from '../../../components/fields/SelectField';
 import PromptField from '../components/PromptField';
 import { languageOptions } from '../languageOptions';
 
-const PromptFields = ({ form, placeholder }) => {
+const PromptFields = ({ form, type }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -13,7 +13,10 @@ const PromptFields = ({ form, placeholder }) => {
         name="prompt"
         as={PromptField}
         label={t('assistant.compose.prompt')}
-        placeholder={placeholder ?? t('assistant.compose.placeholder')}
+        placeholder={t([
+          `assistant.compose.placeholders.${type}`,
+          'assistant.compose.placeholders.other',
+        ])}
         rows={5}
       />
       <FormField

@@ -27,7 +27,6 @@ const ServiceLogTool = ({ log, form }) => {
       <DraftTool
         type="service_log"
         record={log}
-        placeholder={t('assistant.compose.logPlaceholder')}
         getTypedText={() => form.getValues('narrative')}
         sendChanges={sendChanges}
       />

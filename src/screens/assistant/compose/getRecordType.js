@@ -1,5 +1,8 @@
 import { caseNoteType } from '../../caseNotes/caseNoteType';
+import { formType } from '../../forms/recordTypes';
 import { incidentType } from '../../incidents/incidentType';
 
+const otherRecordTypes = { incident: incidentType, form: formType };
+
 export const getRecordType = composeType =>
-  composeType === 'incident' ? incidentType : caseNoteType;
+  otherRecordTypes[composeType] ?? caseNoteType;

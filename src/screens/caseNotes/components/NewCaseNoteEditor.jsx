@@ -4,7 +4,7 @@ import { useToday } from '../../../hooks/useNow';
 import { caseNoteType } from '../caseNoteType';
 import CaseNoteFields from './CaseNoteFields';
 
-const NewCaseNoteEditor = ({ clientId, clientName }) => {
+const NewCaseNoteEditor = ({ clientId, clientName, type = 'case_note' }) => {
   const { language } = useTranslation().i18n;
   const serviceDate = useToday();
   return (
@@ -12,7 +12,7 @@ const NewCaseNoteEditor = ({ clientId, clientName }) => {
       recordType={caseNoteType}
       clientId={clientId}
       clientName={clientName}
-      emptyValues={{ type: 'case_note', serviceDate, language, body: '' }}
+      emptyValues={{ type, serviceDate, language, body: '' }}
       FieldsComponent={CaseNoteFields}
     />
   );

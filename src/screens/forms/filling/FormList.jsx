@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { fillPermissions } from '../../../../rules/forms';
 import { useFormPages } from '../../../api/formsApi';
+import Slot from '../../../components/common/Slot';
 import { usePermission } from '../../../hooks/useProfile';
 import { useSearchText } from '../../../hooks/useSearchText';
 import SearchableList from '../components/SearchableList';
@@ -12,7 +13,8 @@ import FormRow from './FormRow';
 
 const filtersByStatus = {
   draft: { status: 'draft' },
-  completed: { status: 'completed', voided: false },
+  unsigned: { unsigned: true, voided: false },
+  completed: { status: 'completed', unsigned: false, voided: false },
   voided: { voided: true },
 };
 
@@ -37,6 +39,7 @@ const FormList = ({ status, ...screenProps }) => {
       banner={<PendingRequests />}
     >
       <StatusFilter statuses={Object.keys(filtersByStatus)} status={status} />
+      {mayFill && <Slot name="record.composeTool" type="form" />}
     </SearchableList>
   );
 };

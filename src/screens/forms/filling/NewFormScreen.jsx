@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { newFormSchema } from '../../../../rules/schemas/forms';
-import { useTemplateQuery } from '../../../api/formsApi';
 import { useCreateResource } from '../../../api/resourceApi';
 import Button from '../../../components/common/Button';
 import Screen from '../../../components/common/Screen';
@@ -11,19 +10,15 @@ import RecordIdField from '../../../components/fields/RecordIdField';
 import { useClient } from '../../../hooks/useClient';
 import { useDraftId } from '../../../hooks/useDraftId';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { createTemplateSource } from '../pickerSources';
+import TemplateField from '../components/TemplateField';
 import { formType } from '../recordTypes';
 
 const NewFormScreen = ({ clientId, templateId }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const createResource = useCreateResource();
   const getDraftId = useDraftId();
   const { data: client } = useClient(clientId);
-  const { data: template } = useTemplateQuery(templateId, {
-    skip: !templateId,
-  });
-  const templateSource = createTemplateSource(i18n.language);
   const form = useValidatedForm({
     schema: newFormSchema,
     defaultValues: { clientId, templateId },
@@ -40,14 +35,7 @@ const NewFormScreen = ({ clientId, templateId }) => {
       title={t('forms.fill')}
       footer={<Button label={t('common.continue')} onPress={startForm} />}
     >
-      <FormField
-        form={form}
-        name="templateId"
-        as={RecordIdField}
-        label={t('templates.one')}
-        source={templateSource}
-        initialText={template && templateSource.getLabel(template)}
-      />
+      <FormField form={form} name="templateId" as={TemplateField} />
       <FormField
         form={form}
         name="clientId"
