@@ -1,14 +1,10 @@
 import noop from 'lodash/noop';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../../components/common/Button';
 import Gradient from '../../../components/common/Gradient';
+import KeyboardFrame from '../../../components/common/KeyboardFrame';
 import Stack from '../../../components/common/Stack';
 import { gradients, palette, radii, space } from '../../../styles/theme';
 import { handover } from './handover';
@@ -30,10 +26,7 @@ const HandoverModal = ({ onClose }) => {
       aria-label={page?.form?.title ?? t('workflows.signHere')}
       onRequestClose={noop}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.stage, { paddingTop: insets.top }]}
-      >
+      <KeyboardFrame style={[styles.stage, { paddingTop: insets.top }]}>
         <Gradient colors={gradients.stage} />
         <ScrollView
           key={page?.state}
@@ -53,7 +46,7 @@ const HandoverModal = ({ onClose }) => {
             />
           </Stack>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </Modal>
   );
 };
