@@ -1,8 +1,14 @@
 import * as z from 'zod';
-import { createPatchSchema, dateSchema, nameSchema } from './common.js';
+import {
+  createPatchSchema,
+  dateSchema,
+  idSchema,
+  nameSchema,
+} from './common.js';
 
 /** The text fields of an upload. `fileName` replaces the file part's own name. */
 export const uploadFieldsSchema = z.object({
+  id: idSchema.optional(),
   fileName: z.string().optional(),
   restricted: z.stringbool().default(false),
 });

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { StartupError } from '../settings.js';
+
+const TEMPORARY_SUFFIX = '.tmp';
 
 /** Stores bytes under `directory`. The server generates every `storagePath`. */
 export async function createDiskFiles(directory) {
@@ -17,7 +18,7 @@ export async function createDiskFiles(directory) {
     /** Writes atomically, so that a failure leaves no partial file. */
     async write(storagePath, bytes) {
       const file = resolvePath(storagePath);
-      const temporaryFile = `${file}.${randomUUID()}.tmp`;
+      const temporaryFile = file + TEMPORARY_SUFFIX;
       await fs.mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
       try {
         await fs.writeFile(temporaryFile, bytes, { mode: 0o600, flush: true });
@@ -31,10 +32,16 @@ export async function createDiskFiles(directory) {
       await fs.mkdir(resolvePath(orgId), { recursive: true, mode: 0o700 });
       const names = await fs.readdir(resolvePath(orgId));
       return names
-        .filter(name => !name.endsWith('.tmp'))
+        .filter(name => !name.endsWith(TEMPORARY_SUFFIX))
         .map(name => `${orgId}/${name}`);
     },
     read: storagePath => fs.readFile(resolvePath(storagePath)),
-    remove: storagePath => fs.rm(resolvePath(storagePath), { force: true }),
+
+    /** Also removes the partial file that a crash in `write` leaves. */
+    async remove(storagePath) {
+      const file = resolvePath(storagePath);
+      await fs.rm(file, { force: true });
+      await fs.rm(file + TEMPORARY_SUFFIX, { force: true });
+    },
   };
 }

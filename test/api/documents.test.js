@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import times from 'lodash/times.js';
-import sharp from 'sharp';
 import { limits } from '../../rules/limits.js';
+import { addMinutes } from '../../rules/time.js';
 import { addGeneratedDocument } from '../../server/features/documents/addDocument.js';
 import { createTaskRunner } from '../../server/features/documents/extraction/processPool.js';
 import { toSafeFileName } from '../../server/features/documents/fileTypes.js';
@@ -14,6 +15,7 @@ import {
   addDocument,
   buildPdf,
   buildUpload,
+  createBlankImage,
   createImagePage,
   drawScan,
   waitUntilRead,
@@ -32,9 +34,6 @@ const SPANISH_SCAN_LINES = [
 ];
 
 const planPdf = await buildPdf(['About Ana.', 'Ana takes lamotrigine.']);
-
-const createBlankImage = (width, height) =>
-  sharp({ create: { width, height, channels: 3, background: 'white' } });
 
 const postUpload = (user, client, ...upload) =>
   user.post(`/clients/${client.id}/documents`, buildUpload(...upload));
@@ -230,6 +229,35 @@ describeOnEachStore('documents', server => {
     });
     expect(files.contents.size).toBe(fileCount);
     expect(await listNames(manager)).toEqual([]);
+  });
+
+  test('the file of an interrupted upload is removed by an upload an hour later', async () => {
+    const { files, clock } = server.parts;
+    const { storagePath } = await addPlan();
+    let interruptedPath;
+    server.parts.files = {
+      ...files,
+      async write(...args) {
+        [interruptedPath] = args;
+        await files.write(...args);
+        throw new Error('Interrupted after the write');
+      },
+    };
+    clock.setTime(addMinutes(clock.now(), -61));
+    await postUpload(manager, client, planPdf);
+    clock.reset();
+    server.parts.files = files;
+    await addPlan();
+    expect(
+      [interruptedPath, storagePath].filter(path => files.contents.has(path)),
+    ).toEqual([storagePath]);
+  });
+
+  test('an upload that is repeated with its id is stored once', async () => {
+    const fields = { id: randomUUID() };
+    await addPlan('plan.pdf', fields);
+    await addPlan('plan.pdf', fields);
+    expect(await listNames(manager)).toEqual(['plan.pdf']);
   });
 
   test(

@@ -46,6 +46,9 @@ export function drawScan(lines) {
   return sharp(Buffer.from(svg)).flatten({ background: 'white' });
 }
 
+export const createBlankImage = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
+
 /** Returns a page for `buildPdf` that is all `image`. */
 export const createImagePage = image => pdf =>
   pdf.image(image, 0, 0, { width: pdf.page.width });

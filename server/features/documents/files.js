@@ -12,11 +12,22 @@ export const readAsPdf = (runtime, document) =>
  * Stores each present value of `contents`, and calls `save` with their paths
  * under the same keys. If a write or `save` fails, the files are removed.
  */
-export async function saveWithFiles(runtime, orgId, contents, save) {
+export async function saveWithFiles(
+  runtime,
+  orgId,
+  contents,
+  save,
+  fileIds = {},
+) {
   const paths = {};
   try {
     for (const [key, bytes] of Object.entries(pickBy(contents))) {
-      paths[key] = await writeEncryptedFile(runtime, orgId, bytes);
+      paths[key] = await writeEncryptedFile(
+        runtime,
+        orgId,
+        bytes,
+        fileIds[key],
+      );
     }
     return await save(paths);
   } catch (error) {

@@ -1,9 +1,13 @@
 import { extractTextJob, recognizePageJob } from './jobs.js';
 import { documentRoutes } from './routes.js';
-import { documentPagesTable, documentsTable } from './tables.js';
+import {
+  documentPagesTable,
+  documentsTable,
+  pendingFilesTable,
+} from './tables.js';
 
 export default {
-  tables: [documentsTable, documentPagesTable],
+  tables: [documentsTable, documentPagesTable, pendingFilesTable],
   routes: documentRoutes,
   jobs: [extractTextJob, recognizePageJob],
 };

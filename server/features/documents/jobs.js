@@ -2,7 +2,8 @@
 // a scan. OCR takes one page a job, so that documents take turns.
 import { readEncryptedFile } from '../../store/encryptedFiles.js';
 import { runExtractionTask } from './extraction/processPool.js';
-import { readAsPdf, saveWithFiles } from './files.js';
+import { readAsPdf } from './files.js';
+import { transactWithFiles } from './transactWithFiles.js';
 
 const EXTRACT_JOB_NAME = 'extract-document-text';
 const RECOGNIZE_JOB_NAME = 'recognize-document-page';
@@ -128,15 +129,14 @@ async function recognizeNextPage(job) {
     document.renditionPath && document.pendingPageCount === 1;
   const rendition =
     isLastImagePage && (await createUprightRendition(job, document, page));
-  await saveWithFiles(runtime, orgId, { renditionPath: rendition }, paths =>
-    transact(async context => {
-      const { id, ...changes } = page;
-      await context.store.documents.getForUpdate(document.id);
-      await context.store.documents.update(document.id, paths);
-      await context.store.documentPages.update(id, changes);
-      await updateProgress(context, document.id);
-    }),
-  );
+  const contents = { renditionPath: rendition };
+  await transactWithFiles(job, orgId, contents, async (context, paths) => {
+    const { id, ...changes } = page;
+    await context.store.documents.getForUpdate(document.id);
+    await context.store.documents.update(document.id, paths);
+    await context.store.documentPages.update(id, changes);
+    await updateProgress(context, document.id);
+  });
   if (rendition) {
     await runtime.parts.files.remove(document.renditionPath);
   }

@@ -70,3 +70,10 @@ export const documentPagesTable = defineTable({
   uniqueKeys: [{ name: 'document_pages_page', fields: ['documentId', 'page'] }],
   scope: getEmptyScope,
 });
+
+/** A row's `id` is that of a file which is being written, and isn't in a record yet. */
+export const pendingFilesTable = defineTable({
+  name: 'pendingFiles',
+  columns: {},
+  scope: getEmptyScope,
+});

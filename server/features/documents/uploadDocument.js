@@ -7,9 +7,9 @@ import { ConflictError, ForbiddenError, HttpError } from '../../http/errors.js';
 import { parseInput } from '../../http/requestInput.js';
 import { insertDocument } from './addDocument.js';
 import { runExtractionTask } from './extraction/processPool.js';
-import { saveWithFiles } from './files.js';
 import { isSupportedType, PDF_TYPE } from './fileTypes.js';
 import { readUpload } from './readUpload.js';
+import { transactWithFiles } from './transactWithFiles.js';
 
 const inspectionQueue = new PQueue({ concurrency: 2 });
 
@@ -75,8 +75,7 @@ async function inspectImage(bytes, mimeType) {
 }
 
 export async function uploadDocument(context) {
-  const { runtime, request, transact, translate, actor, organization } =
-    context;
+  const { request, transact, translate, actor, organization } = context;
   const clientId = context.record.id;
   await transact(each => requireUploadCapacity(each, clientId));
   const { bytes, fileName, fields } = await readUpload(request);
@@ -84,30 +83,37 @@ export async function uploadDocument(context) {
   if (options.restricted && !hasPermission(actor, 'document-manage')) {
     throw new ForbiddenError();
   }
+  const storedDocument =
+    options.id &&
+    (await transact(({ store }) =>
+      store.documents.find({ id: options.id, clientId }),
+    ));
+  if (storedDocument) {
+    return storedDocument;
+  }
   const mimeType = await detectMimeType(bytes);
   const { rendition, ...inspection } = await (mimeType === PDF_TYPE
     ? inspectPdf(bytes)
     : inspectImage(bytes, mimeType));
 
   const contents = { storagePath: bytes, renditionPath: rendition };
-  return saveWithFiles(runtime, organization.id, contents, paths =>
-    transact(async transactionContext => {
-      // The user may cancel after the last byte, while the file is inspected.
-      if (request.socket.destroyed) {
-        throw new HttpError(400, 'malformed_request');
-      }
-      await requireUploadCapacity(transactionContext, clientId);
-      return insertDocument(transactionContext, {
-        fileName,
-        ...options,
-        ...inspection,
-        ...paths,
-        clientId,
-        source: 'upload',
-        mimeType,
-        sizeBytes: bytes.length,
-        uploadedBy: actor.id,
-      });
-    }),
-  );
+  async function saveDocument(transactionContext, paths) {
+    // The user may cancel after the last byte, while the file is inspected.
+    if (request.socket.destroyed) {
+      throw new HttpError(400, 'malformed_request');
+    }
+    await requireUploadCapacity(transactionContext, clientId);
+    return insertDocument(transactionContext, {
+      fileName,
+      ...options,
+      ...inspection,
+      ...paths,
+      clientId,
+      source: 'upload',
+      mimeType,
+      sizeBytes: bytes.length,
+      uploadedBy: actor.id,
+    });
+  }
+  return transactWithFiles(context, organization.id, contents, saveDocument);
 }

@@ -45,3 +45,11 @@ CREATE TABLE document_pages (
   CONSTRAINT document_pages_page UNIQUE (org_id, document_id, page)
 );
 CALL enable_organization_security('document_pages');
+
+CREATE TABLE pending_files (
+  id uuid NOT NULL,
+  org_id uuid NOT NULL REFERENCES organizations,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (org_id, id)
+);
+CALL enable_organization_security('pending_files');
