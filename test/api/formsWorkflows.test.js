@@ -188,19 +188,29 @@ describeOnEachStore('signature workflows', server => {
       ]).toEqual([404, 200]);
     });
 
+    const inPersonValues = { signers: [{ name: 'Ana', inPerson: true }] };
+
+    async function startInPerson(workflow) {
+      const signerId = workflow.signers[0].id;
+      const { body } = await runAction(workflow, 'in-person', { signerId });
+      return createSignerClient(server, body.token);
+    }
+
     test('names the host of a signature made in person', async () => {
-      const workflow = await sendWorkflow(agency, {
-        signers: [{ name: 'Ana Rivera', inPerson: true }],
-      });
-      const { body } = await runAction(workflow, 'in-person', {
-        signerId: workflow.signers[0].id,
-      });
-      await createSignerClient(server, body.token).sign();
+      const workflow = await sendWorkflow(agency, inPersonValues);
+      await (await startInPerson(workflow)).sign();
       expect(
         await readPdfText(
           await manager.ok.get(`/workflows/${workflow.id}/pdf`),
         ),
       ).toContain('In person, on a device handed over by Daniel Okafor');
+    });
+
+    test('lets a signer with no address sign in person after declining', async () => {
+      const workflow = await sendWorkflow(agency, inPersonValues);
+      await (await startInPerson(workflow)).decline('Not today.');
+      await (await startInPerson(workflow)).sign();
+      expect((await reload(workflow)).status).toBe('completed');
     });
 
     test('lets nobody sign in person before their turn', async () => {

@@ -1,9 +1,5 @@
 import { sendableWorkflowSchema } from '../../../rules/schemas/workflows.js';
-import {
-  awaitsMailedSignature,
-  hasExpired,
-  isPendingSigner,
-} from '../../../rules/workflows.js';
+import { awaitsMailedSignature, hasExpired } from '../../../rules/workflows.js';
 import { ConflictError, FieldError, NotFoundError } from '../../http/errors.js';
 import { parseInput } from '../../http/requestInput.js';
 import { completeForm } from '../forms/forms.js';
@@ -14,6 +10,8 @@ import { createSignerToken, revokeSignerTokens } from './links.js';
 import { mailSigners } from './mail.js';
 import { findSigners, findSigningMembers } from './signers.js';
 import { workflowType } from './workflowType.js';
+
+const clearedAnswer = { openedAt: null, declinedAt: null, declineReason: null };
 
 /** Gives `signers` their turn. */
 export async function askSigners(context, signers) {
@@ -125,9 +123,7 @@ export async function resendToSigner(context) {
     email,
     userId: member?.id ?? null,
     inPerson: false,
-    openedAt: null,
-    declinedAt: null,
-    declineReason: null,
+    ...clearedAnswer,
   });
   await revokeSignerTokens(context, id);
   if (status !== 'waiting') {
@@ -139,16 +135,24 @@ export async function resendToSigner(context) {
   });
 }
 
-/** Returns the `token` with which the signer signs on the caller's device. */
+/**
+ * Returns the `token` with which the signer signs on the caller's device. One who
+ * declined is asked again.
+ */
 export async function startInPersonSigning(context) {
   const signer = await getChosenSigner(context);
-  if (!isPendingSigner(signer)) {
+  if (signer.status === 'waiting') {
     throw new ConflictError('not_signers_turn');
   }
   // One such token at a time, so that `hostId` is the holder of the live one.
   await revokeSignerTokens(context, signer.id, 'in_person');
   await context.orgStore.signers.update(signer.id, {
     hostId: context.actor.id,
+    ...(signer.status === 'declined' && {
+      ...clearedAnswer,
+      status: 'sent',
+      sentAt: context.now,
+    }),
   });
   return { token: await createSignerToken(context, signer.id, 'in_person') };
 }

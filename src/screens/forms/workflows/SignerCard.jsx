@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { languageNames } from '../../../../rules/languages';
-import { isPendingSigner } from '../../../../rules/workflows';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
@@ -23,7 +22,7 @@ const SignerCard = ({ workflow, signer }) => {
   const runAction = useWorkflowAction(workflow.id);
   const [isResending, setIsResending] = useState(false);
   const mayResend = workflow.status === 'sent' && signer.status !== 'signed';
-  const maySignHere = mayResend && isPendingSigner(signer);
+  const maySignHere = mayResend && signer.status !== 'waiting';
 
   async function handDeviceOver() {
     const { token } = await runAction('in-person', { signerId: signer.id });
