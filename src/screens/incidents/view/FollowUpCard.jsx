@@ -1,26 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../../../rules/limits';
-import { useTaskPages } from '../../../api/tasksApi';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import { useOverlaidRecords } from '../../../hooks/useOutbox';
 import TaskRow from '../../tasks/components/TaskRow';
-import { taskType } from '../../tasks/taskType';
+import { useTaskList } from '../../tasks/useTaskList';
 
 const FollowUpCard = ({ incident, canAddTask }) => {
   const { id: incidentId, clientId, clientName, followUp } = incident;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data } = useTaskPages(
+  const { items: tasks } = useTaskList(
     { incidentId, limit: limits.maxPageSize },
     { skip: Boolean(incident.syncState) },
-  );
-  const tasks = useOverlaidRecords(
-    taskType.name,
-    data?.items,
-    data?.deliveryMark,
   );
 
   if (!followUp && tasks.length === 0 && !canAddTask) {
