@@ -52,8 +52,13 @@ function createFormatter(language, timeZone) {
     toTime,
     /** Jan 8, 2027, 9:05 AM */
     toDateTime: createDateWriter({ ...day, year: 'numeric', ...time }),
-    toDateRange: (from, to) =>
-      `${from.slice(0, 4) === to.slice(0, 4) ? toMonthDay(from) : toDate(from)} – ${toDate(to)}`,
+    toDateRange(from, to) {
+      if (from === to) {
+        return toDate(to);
+      }
+      const isOneYear = from.slice(0, 4) === to.slice(0, 4);
+      return `${isOneYear ? toMonthDay(from) : toDate(from)} – ${toDate(to)}`;
+    },
     toTimeRange: (start, end) =>
       `${toTime(start)} – ${end ? toTime(end) : '…'}`,
     toNumber,

@@ -140,6 +140,13 @@ describeOnEachStore('the assistant', server => {
       expect(readTexts.join('')).toBe(sentences.join('').trim());
     });
 
+    test('a period of one day names that day once', async () => {
+      const period = { from: '2026-07-01', to: '2026-07-01' };
+      expect((await post(manager, 'summary', period)).body.summary).toContain(
+        'Period: Jul 1, 2026\n',
+      );
+    });
+
     test('a period that ends before it starts gets 400', async () => {
       const reply = await post(manager, 'summary', {
         from: '2026-02-01',

@@ -22,12 +22,11 @@ const pickedClientSchema = z.object({
 /**
  * Writes a record with `<FieldsComponent form clientId isNew />`.
  * `getPreview(values)` returns the fields that the server will add, which screens
- * need until then. `clientName` stands in until the client `clientId` has loaded.
+ * need until then.
  */
 const NewRecordEditor = ({
   recordType,
   clientId,
-  clientName,
   emptyValues,
   getPreview,
   FieldsComponent,
@@ -35,8 +34,7 @@ const NewRecordEditor = ({
   const { listName } = recordType;
   const { t } = useTranslation();
   const { createDraft } = useDraftActions(recordType);
-  const { data: givenClient } = useClient(clientId);
-  const displayName = givenClient?.displayName ?? clientName;
+  const displayName = useClient(clientId).data?.displayName;
   const form = useDraftForm({
     draftKey: [recordType.name, 'new', clientId].join(':'),
     schema: pickedClientSchema.and(recordType.draftSchema),

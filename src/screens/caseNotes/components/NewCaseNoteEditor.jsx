@@ -4,14 +4,13 @@ import { useToday } from '../../../hooks/useNow';
 import { caseNoteType } from '../caseNoteType';
 import CaseNoteFields from './CaseNoteFields';
 
-const NewCaseNoteEditor = ({ clientId, clientName, type = 'case_note' }) => {
+const NewCaseNoteEditor = ({ clientId, type = 'case_note' }) => {
   const { language } = useTranslation().i18n;
   const serviceDate = useToday();
   return (
     <NewRecordEditor
       recordType={caseNoteType}
       clientId={clientId}
-      clientName={clientName}
       emptyValues={{ type, serviceDate, language, body: '' }}
       FieldsComponent={CaseNoteFields}
     />

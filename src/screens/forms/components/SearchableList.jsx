@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
-import IconButton from '../../../components/common/IconButton';
 import PagedList from '../../../components/common/PagedList';
 import Screen from '../../../components/common/Screen';
 import SplitView from '../../../components/common/SplitView';
@@ -31,11 +30,13 @@ const SearchableList = ({
 }) => {
   const navigation = useNavigation();
   const selection = useSelection(detailScreen);
-  const creationProps = creation && {
-    icon: 'plus',
-    label: creation.label,
-    onPress: () => navigation.navigate(creation.screen),
-  };
+  const createButton = creation && (
+    <Button
+      icon="plus"
+      label={creation.label}
+      onPress={() => navigation.navigate(creation.screen)}
+    />
+  );
 
   return (
     <SplitView
@@ -46,7 +47,7 @@ const SearchableList = ({
       <Screen
         title={title}
         toolbar={toolbar}
-        actions={creation && <IconButton {...creationProps} />}
+        footer={createButton}
         scrolls={false}
       >
         <PagedList
@@ -65,11 +66,7 @@ const SearchableList = ({
               onPress: () => selection.select(item.id),
             })
           }
-          empty={
-            <EmptyState icon={icon} {...empty}>
-              {creation && <Button {...creationProps} />}
-            </EmptyState>
-          }
+          empty={<EmptyState icon={icon} {...empty} />}
         />
       </Screen>
     </SplitView>

@@ -19,7 +19,7 @@ const emptyValues = {
   notifications: [],
 };
 
-const NewIncidentEditor = ({ clientId, clientName }) => {
+const NewIncidentEditor = ({ clientId }) => {
   const { user, organization } = useProfile();
   const getPreview = ({ occurredAt }) => ({
     reporterId: user.id,
@@ -32,7 +32,6 @@ const NewIncidentEditor = ({ clientId, clientName }) => {
     <NewRecordEditor
       recordType={incidentType}
       clientId={clientId}
-      clientName={clientName}
       emptyValues={emptyValues}
       getPreview={getPreview}
       FieldsComponent={IncidentFields}
