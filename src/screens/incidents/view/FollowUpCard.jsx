@@ -8,7 +8,7 @@ import TaskRow from '../../tasks/components/TaskRow';
 import { useTaskList } from '../../tasks/useTaskList';
 
 const FollowUpCard = ({ incident, canAddTask }) => {
-  const { id: incidentId, clientId, clientName, followUp } = incident;
+  const { id: incidentId, clientId, followUp } = incident;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { items: tasks } = useTaskList(
@@ -35,11 +35,7 @@ const FollowUpCard = ({ incident, canAddTask }) => {
           icon="plus"
           label={t('incidents.addTask')}
           onPress={() =>
-            navigation.navigate('TaskEditor', {
-              incidentId,
-              clientId,
-              clientName,
-            })
+            navigation.navigate('TaskEditor', { incidentId, clientId })
           }
         />
       )}
