@@ -191,6 +191,32 @@ describeOnEachStore("the client's record", server => {
       expect((await readTrends(recentDays)).goals[0].days).toEqual([]);
     });
 
+    test("a cancelled visit's entries count toward nothing", async () => {
+      const { log } = await createLogWithEntry();
+      const path = `/shifts/${log.shiftId}`;
+      const { clockInAt } = await dsp.ok.get(path);
+      const correction = await dsp.ok.post(`${path}/corrections`, {
+        clockInAt,
+        clockOutAt: clockInAt,
+        reason: 'Wrong client',
+      });
+      await manager.ok.post(`${path}/corrections/${correction.id}/confirm`);
+      expect((await readTrends(recentDays)).goals[0].days).toEqual([]);
+    });
+
+    test("a voided log's entries count again once a new log is submitted", async () => {
+      const { log } = await createLogWithEntry();
+      await manager.ok.post(`/service-logs/${log.id}/void`, {
+        reason: 'Wrong text',
+      });
+      const { id } = await dsp.ok.post('/service-logs', {
+        shiftId: log.shiftId,
+        narrative: 'Made lunch.',
+      });
+      await dsp.ok.post(`/service-logs/${id}/submit`);
+      expect((await readTrends(recentDays)).goals[0].days).toHaveLength(1);
+    });
+
     test("draft and voided incidents aren't counted", async () => {
       await createSubmittedIncident(agency);
       await createDraftIncident(agency);

@@ -1,3 +1,4 @@
+import { isCancelled } from '../../../rules/shiftReview.js';
 import { findObservations } from './observations.js';
 import { writeObservations } from './pdf.js';
 
@@ -23,6 +24,20 @@ async function addPlansToFieldData(context, { fieldData }) {
   });
 }
 
+async function updateVoidedFlags({ orgStore }, shiftId) {
+  const hasLog = async where =>
+    (await orgStore.serviceLogs.count({ shiftId, ...where })) > 0;
+  const isLogWithdrawn =
+    (await hasLog({ voidedAt: { ne: null } })) &&
+    !(await hasLog({ voidedAt: null, submittedAt: { ne: null } }));
+  const voided =
+    isLogWithdrawn || isCancelled(await orgStore.shifts.get(shiftId));
+  await orgStore.observations.updateWhere(
+    { shiftId, voided: !voided },
+    { voided },
+  );
+}
+
 export const goalListeners = {
   'fieldData.reading': addPlansToFieldData,
   'serviceLog.presenting': async (context, { log }) => {
@@ -32,13 +47,14 @@ export const goalListeners = {
   },
   'serviceLog.exporting': (context, { log, pdf }) =>
     writeObservations(pdf, log.observations),
-  'serviceLog.transitioned': async ({ orgStore }, { record, action }) => {
+  'serviceLog.transitioned': async (context, { record, action }) => {
     if (['void', 'submit'].includes(action)) {
-      const voided = action === 'void';
-      await orgStore.observations.updateWhere(
-        { shiftId: record.shiftId, voided: !voided },
-        { voided },
-      );
+      await updateVoidedFlags(context, record.shiftId);
+    }
+  },
+  'shift.changed': async (context, { shift, previous }) => {
+    if (previous && isCancelled(shift) !== isCancelled(previous)) {
+      await updateVoidedFlags(context, shift.id);
     }
   },
 };

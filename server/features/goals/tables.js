@@ -48,7 +48,7 @@ const observationsTable = defineTable({
     durationMinutes: optional('integer'),
     antecedent: encrypted(optional('text')),
     intervention: encrypted(optional('text')),
-    /** True from when its shift's log is voided until another is submitted. */
+    /** True while its shift is cancelled, or its log is voided and no other is submitted. */
     voided: optional('boolean', false),
   },
   scope: actor => [
