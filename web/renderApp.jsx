@@ -5,6 +5,8 @@ import { pressOnSpace } from './pressOnSpace';
 import './app.css';
 
 export function renderApp(device) {
+  // Otherwise each font loads only after the first layout that needs it.
+  document.fonts.forEach(font => font.load().catch(console.error));
   document.addEventListener('keydown', pressOnSpace);
   createRoot(document.getElementById('root')).render(
     <App

@@ -1,7 +1,9 @@
 // `toRequest(argument)` returns an axios config. `options` are `isSaved`, to
-// keep a read for offline use, and `isPublic`, for a route that needs no token.
+// keep a read for offline use, `isPublic`, for a route that needs no token, and
+// `skipsHomeCache`, for a read that a start restores by other means.
 import { useCallback, useMemo } from 'react';
 import { api, SERVER_DATA } from './api.js';
+import { useHomeCacheEntry } from './homeCache.js';
 
 function injectEndpoint(name, define) {
   const endpoints = build => ({ [name]: define(build) });
@@ -34,11 +36,12 @@ export function createQueryHook(name, toRequest, options) {
       selectFromResult,
     });
     const isWithdrawn = [403, 404].includes(error?.status);
-    return {
-      data: isWithdrawn ? undefined : currentData,
-      error,
-      refetch,
-    };
+    const data = isWithdrawn ? undefined : currentData;
+    useHomeCacheEntry(
+      { endpointName: name, arg: argument },
+      options?.skipsHomeCache ? undefined : data,
+    );
+    return { data, error, refetch };
   };
 }
 
@@ -67,6 +70,7 @@ export function createPagedQueryHook(name, toRequest, options) {
         ...queryOptions,
         selectFromResult,
       });
+    useHomeCacheEntry({ endpointName: name, arg: argument }, currentData);
     const data = useMemo(
       () =>
         currentData && {

@@ -1,4 +1,3 @@
-import { api } from './api.js';
 import { createQueryHook } from './createHooks.js';
 
 const ENDPOINT_NAME = 'fieldData';
@@ -7,11 +6,11 @@ const SAVED_READ_KEY = '/field-data{}';
 export const useFieldDataQuery = createQueryHook(
   ENDPOINT_NAME,
   () => ({ url: '/field-data' }),
-  { isSaved: true },
+  { isSaved: true, skipsHomeCache: true },
 );
 
-export const readSavedFieldData = savedReads => savedReads.read(SAVED_READ_KEY);
-
-/** Returns the action that caches saved field data, so that Home needs no request. */
-export const cacheFieldData = value =>
-  api.util.upsertQueryEntries([{ endpointName: ENDPOINT_NAME, value }]);
+/** Returns the saved field data, of any age, for `upsertQueryEntries`. */
+export async function readFieldDataEntries(savedReads) {
+  const value = await savedReads.read(SAVED_READ_KEY);
+  return value ? [{ endpointName: ENDPOINT_NAME, value }] : [];
+}

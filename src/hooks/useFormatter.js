@@ -1,9 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { getFormatter } from '../../rules/formatter';
-import { useProfile } from './useProfile';
+import { createContext, useContext } from 'react';
+
+export const FormatterContext = createContext(null);
 
 /** Returns the formatter for the user's language and the organization's zone. */
-export function useFormatter() {
-  const { i18n } = useTranslation();
-  return getFormatter(i18n.language, useProfile().organization.timezone);
-}
+export const useFormatter = () => useContext(FormatterContext);

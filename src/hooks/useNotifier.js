@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { toastAdded } from '../store/toastSlice';
 import { describeError } from '../utils/describeError';
+import { useServices } from './useServices';
 
 /** Returns functions that show a toast. */
 export function useNotifier() {
-  const store = useStore();
-  const { t } = useTranslation();
+  const { store, i18n } = useServices();
   return useMemo(() => {
     const addToast = (tone, message) =>
       store.dispatch(toastAdded({ tone, message }));
@@ -19,16 +17,16 @@ export function useNotifier() {
       notifyQueued: message =>
         store.getState().connection.isOnline
           ? addToast('good', message)
-          : addToast('notice', t('records.savedOffline')),
+          : addToast('notice', i18n.t('records.savedOffline')),
 
       notifyError(error) {
         if (error.code !== 'cancelled') {
-          addToast('bad', describeError(error, t));
+          addToast('bad', describeError(error, i18n.t));
         }
         if (!error.code) {
           console.error(error);
         }
       },
     };
-  }, [store, t]);
+  }, [store, i18n]);
 }

@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import assignWith from 'lodash/assignWith';
 import merge from 'lodash/merge';
 import { interfaceLanguages } from '../../rules/languages';
 import enTerms from '../../rules/locales/en/terms.json';
@@ -18,19 +19,22 @@ function getDeviceLanguage() {
   return interfaceLanguages.includes(language) ? language : 'en';
 }
 
-export function createI18n(areas) {
-  const messages = merge(
-    {},
-    sharedMessages,
-    ...areas.map(area => area.messages),
+/** Copies only the top-level keys that several areas add to. */
+const mergeMessages = (areas, language) =>
+  assignWith(
+    { ...sharedMessages[language] },
+    ...areas.map(area => area.messages[language]),
+    (existing, added) => existing && merge({}, existing, added),
   );
+
+export function createI18n(areas) {
   const i18n = createInstance();
   i18n.init({
     lng: getDeviceLanguage(),
     fallbackLng: 'en',
     resources: {
-      en: { translation: messages.en },
-      es: { translation: messages.es },
+      en: { translation: mergeMessages(areas, 'en') },
+      es: { translation: mergeMessages(areas, 'es') },
     },
     initAsync: false,
     interpolation: { escapeValue: false },

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop.js';
 import PQueue from 'p-queue';
 import { api } from '../api/api.js';
-import { cacheFieldData, readSavedFieldData } from '../api/fieldDataApi.js';
+import { readFieldDataEntries } from '../api/fieldDataApi.js';
 import { ApiError } from '../api/httpClient.js';
 import {
   sessionClosed,
@@ -100,16 +100,17 @@ export function createSessionLifecycle(services, vault) {
     await services.workspace?.close();
     const http = createUserHttpClient(user);
     const workspace = await openWorkspace(services, { userId: user.id, http });
-    const fieldData = await readSavedFieldData(workspace.savedReads);
+    const savedEntries = await Promise.all([
+      readFieldDataEntries(workspace.savedReads),
+      workspace.homeCache.readEntries(),
+    ]);
     await i18n.changeLanguage(
       workspace.localValues.get('language') ?? user.language,
     );
     // No await may split these, or one user's screens would read another's data.
     services.workspace = workspace;
     store.dispatch(api.util.resetApiState());
-    if (fieldData) {
-      store.dispatch(cacheFieldData(fieldData));
-    }
+    store.dispatch(api.util.upsertQueryEntries(savedEntries.flat()));
     store.dispatch(
       sessionOpened({ profile, status, isLocked: shouldLock(workspace) }),
     );

@@ -18,6 +18,8 @@ export function createSessionManager(services) {
   const getActiveUser = () => store.getState().session.profile.user;
 
   async function restoreSession() {
+    // Another tab may have replaced the tokens while this one was halted.
+    vault.clearTokenCache();
     services.serverUrl ??= await readServerUrl(device);
     const profile = await vault.readProfile(await vault.readActiveUserId());
     if (!profile) {

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import without from 'lodash/without.js';
 import { StorageError } from '../sync/userStorage.js';
 
@@ -17,12 +18,24 @@ export function createSessionVault(secureStore) {
     });
   const readUserIds = async () => (await readJson(USER_IDS_KEY)) ?? [];
 
+  // Every request needs the tokens, and a keystore read is slow.
+  const readTokens = memoize(userId =>
+    readJson(`tokens.${userId}`).catch(error => {
+      readTokens.cache.delete(userId);
+      throw error;
+    }),
+  );
+
   const vault = {
     readActiveUserId: () => secureStore.getItem(ACTIVE_USER_KEY),
     writeActiveUserId: userId => secureStore.setItem(ACTIVE_USER_KEY, userId),
     clearActiveUserId: () => secureStore.removeItem(ACTIVE_USER_KEY),
-    readTokens: userId => readJson(`tokens.${userId}`),
-    writeTokens: (userId, tokens) => writeJson(`tokens.${userId}`, tokens),
+    readTokens,
+    async writeTokens(userId, tokens) {
+      await writeJson(`tokens.${userId}`, tokens);
+      vault.clearTokenCache();
+    },
+    clearTokenCache: () => readTokens.cache.clear(),
     readProfile: userId => readJson(`profile.${userId}`),
     writeProfile: profile => writeJson(`profile.${profile.user.id}`, profile),
     readVerifier: ({ accountId }) => readJson(`verifier.${accountId}`),
@@ -64,6 +77,7 @@ export function createSessionVault(secureStore) {
 
     async removeSession(user) {
       await secureStore.removeItem(`tokens.${user.id}`);
+      vault.clearTokenCache();
       await secureStore.removeItem(`profile.${user.id}`);
       await writeJson(USER_IDS_KEY, without(await readUserIds(), user.id));
       if ((await vault.listAccountUsers(user)).length === 0) {

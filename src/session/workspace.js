@@ -1,5 +1,6 @@
 import debounce from 'lodash/debounce.js';
 import { invalidateServerData } from '../api/api.js';
+import { createHomeCache } from '../api/homeCache.js';
 import { toastAdded } from '../store/toastSlice.js';
 import { openLocalValues } from '../sync/localValues.js';
 import { openOutbox } from '../sync/outbox.js';
@@ -14,7 +15,7 @@ const REFETCH_DELAY_MS = 150;
 export async function openWorkspace(services, { userId, http }) {
   const { device, store, sessions } = services;
   const storage = await openUserStorage(device, userId);
-  const outbox = await openOutbox({
+  const outboxOptions = {
     storage,
     http,
     onDelivered: debounce(
@@ -27,14 +28,19 @@ export async function openWorkspace(services, { userId, http }) {
         sessions.reloadProfile();
       }
     },
-  });
-  const savedReads = await openSavedReads(storage);
+  };
+  const [outbox, savedReads, localValues] = await Promise.all([
+    openOutbox(outboxOptions),
+    openSavedReads(storage),
+    openLocalValues(storage),
+  ]);
   return {
     userId,
     http,
     outbox,
     savedReads,
-    localValues: await openLocalValues(storage),
+    localValues,
+    homeCache: createHomeCache(savedReads),
     close() {
       savedReads.close();
       return outbox.stop();

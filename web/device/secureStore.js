@@ -6,7 +6,7 @@ const SEALING_KEY_NAME = 'sealing-key';
 const IV_BYTES = 12;
 const store = createStore('kithline-secure', 'values');
 
-const getSealingKey = once(async () => {
+async function createSealingKey() {
   const newKey = await crypto.subtle.generateKey(
     { name: 'AES-GCM', length: 256 },
     false,
@@ -14,7 +14,11 @@ const getSealingKey = once(async () => {
   );
   await update(SEALING_KEY_NAME, storedKey => storedKey ?? newKey, store);
   return get(SEALING_KEY_NAME, store);
-});
+}
+
+const getSealingKey = once(
+  async () => (await get(SEALING_KEY_NAME, store)) ?? createSealingKey(),
+);
 
 export const secureStore = {
   async getItem(key) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useListWindow } from '../../hooks/useListWindow';
 import { sizes, space } from '../../styles/theme';
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
@@ -21,9 +22,11 @@ const PagedList = ({
   empty,
   isFiltered,
   isWide,
+  rowHeight,
 }) => {
   const { t } = useTranslation();
   const [refresh, isRefreshing] = useAction(query.refetch);
+  const windowProps = useListWindow(rowHeight);
   const renderEmpty = () =>
     isFiltered ? (
       <EmptyState
@@ -37,6 +40,7 @@ const PagedList = ({
 
   return (
     <FlatList
+      {...windowProps}
       tabIndex={0}
       data={items}
       renderItem={({ item }) => (
@@ -51,7 +55,6 @@ const PagedList = ({
       onEndReached={query.loadMore}
       onRefresh={refresh}
       refreshing={isRefreshing}
-      windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isWide && styles.wideContent]}
     />

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { StyleSheet } from 'react-native';
 import { radii, space, tones } from '../../styles/theme';
 import AppText from './AppText';
@@ -10,7 +11,7 @@ const StatusPill = ({
   tone = 'neutral',
   maxFontSizeMultiplier,
 }) => (
-  <Row gap="xs" style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+  <Row gap="xs" style={[styles.pill, tintStyles[tone]]}>
     {icon && <Icon name={icon} size={14} color={tones[tone].color} />}
     <AppText
       variant="small"
@@ -22,6 +23,9 @@ const StatusPill = ({
   </Row>
 );
 
+const tintStyles = StyleSheet.create(
+  mapValues(tones, ({ tint }) => ({ backgroundColor: tint })),
+);
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { Translation } from 'react-i18next';
 import StatusPill from './StatusPill';
 
 const appearances = {
@@ -7,11 +7,16 @@ const appearances = {
 };
 
 /** Marks a record that has unsent writes. It draws nothing for others. */
-const SyncPill = ({ record: { syncState } }) => {
-  const { t } = useTranslation();
-  return syncState ? (
-    <StatusPill label={t(`sync.${syncState}`)} {...appearances[syncState]} />
+const SyncPill = ({ record: { syncState } }) =>
+  syncState ? (
+    <Translation>
+      {t => (
+        <StatusPill
+          label={t(`sync.${syncState}`)}
+          {...appearances[syncState]}
+        />
+      )}
+    </Translation>
   ) : null;
-};
 
 export default SyncPill;
