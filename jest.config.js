@@ -17,6 +17,16 @@ const packagesToTransform = [
   'uuid',
 ];
 
+// These need React Native's Babel preset or the worklets plugin. Sucrase compiles
+// the other libraries many times faster.
+const packagesForBabel = [
+  'react-native/',
+  '@react-native/',
+  '@gorhom',
+  'react-native-drawer-layout',
+  'react-native-get-random-values',
+];
+
 const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: 'react-native',
@@ -24,9 +34,17 @@ const createProject = (platform, testMatch) => ({
   roots: ['<rootDir>/test/native'],
   testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.(jsx|mjs)$': 'babel-jest' },
+  transform: {
+    [`node_modules/(?!${packagesForBabel.join('|')}).+\\.(m?js|tsx?)$`]: [
+      '@sucrase/jest-plugin',
+      { jsxRuntime: 'automatic' },
+    ],
+    '\\.jsx$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${packagesToTransform.join('|')})`,
+    // React's renderer is large, and is CommonJS already.
+    'react-native/Libraries/Renderer/implementations/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
@@ -35,6 +53,8 @@ const createProject = (platform, testMatch) => ({
 
 export default {
   testTimeout: 120000,
+  // With a cold cache, each further worker would compile the whole app again.
+  maxWorkers: 1,
   // RTK Query's cache timers outlive the last test by a minute.
   forceExit: true,
   projects: [
