@@ -8,6 +8,8 @@ export class StartupError extends Error {}
 /** Settings that no environment variable changes. Entry points may. */
 export const fixedSettings = {
   browserAppDirectory: fileURLToPath(new URL('../dist', import.meta.url)),
+  // Argon2id's parameters as OWASP recommends them. `memoryCost` is in KiB.
+  passwordHashCost: { memoryCost: 19456, timeCost: 2 },
   transferDelaysSeconds: [60, 300, 1800],
   transferPollSeconds: 300,
 };

@@ -13,6 +13,8 @@ export async function startTestServer({ store, databaseUrl, ...overrides }) {
   const standIns = await createStandInParts({
     databaseUrl: connectedUrl,
     settings: {
+      // Most tests create three accounts, and a real hash takes 25 ms.
+      passwordHashCost: { memoryCost: 8, timeCost: 1 },
       transferDelaysSeconds: [0, 0, 0],
       transferPollSeconds: 0,
       ...overrides.settings,

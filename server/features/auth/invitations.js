@@ -104,7 +104,9 @@ export async function acceptInvitation({ runtime, body: { token, password } }) {
   if (account) {
     await authenticateAccount(runtime, { email: member.email, password });
   }
-  const newPasswordHash = account ? null : await hashPassword(password);
+  const newPasswordHash = account
+    ? null
+    : await hashPassword(password, runtime.parts.settings);
   return runtime.transact(member.orgId, context =>
     joinOrganization(context, token, newPasswordHash),
   );

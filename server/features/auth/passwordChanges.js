@@ -56,7 +56,7 @@ export async function resetPassword({ runtime, body: { token, password } }) {
   const getStaffId = context => getLinkSubjectId(context, RESET_PURPOSE, token);
   // Hashing is slow, so it runs for a live link only, outside a transaction.
   await runtime.transact(orgId, getStaffId);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, runtime.parts.settings);
   await runtime.transact(orgId, async context => {
     const staffId = await getStaffId(context);
     const { accountId } = await context.store.staff.get(staffId);
@@ -85,7 +85,10 @@ export async function confirmPassword(request) {
 
 export async function changePassword(request) {
   await requireOwnPassword(request, 'currentPassword');
-  const passwordHash = await hashPassword(request.body.password);
+  const passwordHash = await hashPassword(
+    request.body.password,
+    request.runtime.parts.settings,
+  );
   await request.transact(context =>
     replacePassword(context, context.actor.accountId, passwordHash),
   );
