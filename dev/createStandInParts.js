@@ -19,7 +19,7 @@ const DEVELOPMENT_DATA_KEY = Buffer.alloc(32, 'kithline-development');
  */
 export async function createStandInParts({ databaseUrl, settings }) {
   const persistence = databaseUrl
-    ? await connectPostgres(databaseUrl, { pollingIntervalSeconds: 0.5 })
+    ? await connectPostgres(databaseUrl)
     : { database: createMemoryDatabase(), queue: createMemoryQueue() };
   return {
     ...persistence,

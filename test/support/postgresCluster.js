@@ -31,8 +31,10 @@ function getClusterOwner() {
   };
 }
 
+const TEST_SETTINGS = { fsync: 'off', autovacuum: 'off' };
+
 /** Starts a throwaway cluster on loopback. `settings` are server parameters. */
-export async function startPostgresCluster(settings = { fsync: 'off' }) {
+export async function startPostgresCluster(settings = TEST_SETTINGS) {
   const owner = getClusterOwner();
   const [initdb, pgCtl] = ['initdb', 'pg_ctl'].map(findPostgresProgram);
   const directory = fs.mkdtempSync(
