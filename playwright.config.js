@@ -4,7 +4,8 @@ import { getChromiumLaunchOptions } from './test/support/chromium.js';
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
-  workers: 2,
+  // Two workers leave two cores partly idle, as tests wait for animations.
+  workers: 3,
   // A test that passes only on its retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   timeout: 90000,

@@ -1,35 +1,53 @@
 // Runs the default suites, or one: `npm test -- <suite> [arguments]`.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text as readText } from 'node:stream/consumers';
 import { getChromiumLaunchOptions } from './support/chromium.js';
 import { startPostgresCluster } from './support/postgresCluster.js';
-
-const JEST = 'node_modules/jest/bin/jest.js';
-
-const JEST_FOR_SERVER = [JEST, '--config=jest.server.config.js'];
 
 // A Friday morning in the test agency's zone, hours away from a change of date.
 const DEFAULT_START_TIME = '2027-01-08T10:00-05:00';
 
-// `faults` takes minutes, since it waits for real restarts and retries.
-const defaultSuiteNames = ['server', 'native', 'browser'];
+const JEST = 'node_modules/jest/bin/jest.js';
+const SERVER_JEST = [JEST, '--config=jest.server.config.js'];
+const NATIVE_JEST = [JEST, '--config=jest.config.js'];
+const BUILD = ['node_modules/vite/bin/vite.js', 'build', '--logLevel=warn'];
+const PLAYWRIGHT = ['node_modules/@playwright/test/cli.js', 'test'];
 
-// The Node arguments of each suite's commands. The user's go to the last one.
+const hasPassed = async child => (await once(child, 'close'))[0] === 0;
+
+const runNode = args =>
+  hasPassed(spawn(process.execPath, args, { stdio: 'inherit' }));
+
+async function runNodeBuffered(args) {
+  const child = spawn(process.execPath, args);
+  const [isPassed, ...outputs] = await Promise.all([
+    hasPassed(child),
+    readText(child.stdout),
+    readText(child.stderr),
+  ]);
+  return { isPassed, output: outputs.join('') };
+}
+
+// Each takes the user's arguments, and resolves to whether it passed.
 const suites = {
-  server: [JEST_FOR_SERVER],
-  faults: [[...JEST_FOR_SERVER, '--roots=test/faults']],
-  native: [[JEST, '--config=jest.config.js']],
-  browser: [
-    ['node_modules/vite/bin/vite.js', 'build', '--logLevel=warn'],
-    ['node_modules/@playwright/test/cli.js', 'test'],
-  ],
+  server: args => runNode([...SERVER_JEST, ...args]),
+  native: args => runNode([...NATIVE_JEST, ...args]),
+  browser: async args =>
+    (await runNode(BUILD)) && runNode([...PLAYWRIGHT, ...args]),
+  // Not a default suite: it waits minutes for real restarts and retries.
+  faults: args => runNode([...SERVER_JEST, '--roots=test/faults', ...args]),
 };
 
-const runSuite = (commands, extraArguments) =>
-  commands.every(command => {
-    const args =
-      command === commands.at(-1) ? [...command, ...extraArguments] : command;
-    return spawnSync(process.execPath, args, { stdio: 'inherit' }).status === 0;
-  });
+/** The native suite uses one core, so it runs beside the others and prints last. */
+async function runDefaultSuites() {
+  const nativeRun = runNodeBuffered(NATIVE_JEST);
+  const server = await suites.server([]);
+  const browser = await suites.browser([]);
+  const { isPassed: native, output } = await nativeRun;
+  console.log(output);
+  return { server, native, browser };
+}
 
 function setClockOffset() {
   const startTime = process.env.TEST_START_TIME ?? DEFAULT_START_TIME;
@@ -40,27 +58,33 @@ function setClockOffset() {
   process.env.TEST_CLOCK_OFFSET_MS = offsetMs;
 }
 
-async function runSuites([suiteName, ...extraArguments]) {
+async function startClusterUntilExit() {
+  const cluster = await startPostgresCluster();
+  process.env.TEST_DATABASE_URL = cluster.url;
+  process.once('exit', cluster.stop);
+  process.once('SIGINT', () => process.exit(1));
+  process.once('SIGTERM', () => process.exit(1));
+}
+
+async function runSuites([suiteName, ...args]) {
   if (suiteName && !suites[suiteName]) {
     throw new Error(
       `The suite must be one of: ${Object.keys(suites).join(', ')}.`,
     );
   }
+  // Throws now, rather than minutes later, if Chromium is missing.
   getChromiumLaunchOptions();
   // The fault tests start the real entry point, which reads the system's clock.
   if (suiteName !== 'faults') {
     setClockOffset();
   }
   if (!process.env.TEST_DATABASE_URL) {
-    const cluster = await startPostgresCluster();
-    process.env.TEST_DATABASE_URL = cluster.url;
-    process.once('exit', cluster.stop);
-    process.once('SIGINT', () => process.exit(1));
-    process.once('SIGTERM', () => process.exit(1));
+    await startClusterUntilExit();
   }
-  const failedNames = (suiteName ? [suiteName] : defaultSuiteNames).filter(
-    name => !runSuite(suites[name], extraArguments),
-  );
+  const results = suiteName
+    ? { [suiteName]: await suites[suiteName](args) }
+    : await runDefaultSuites();
+  const failedNames = Object.keys(results).filter(name => !results[name]);
   if (failedNames.length > 0) {
     throw new Error(`Failed suites: ${failedNames.join(', ')}.`);
   }
@@ -68,5 +92,5 @@ async function runSuites([suiteName, ...extraArguments]) {
 
 await runSuites(process.argv.slice(2)).catch(error => {
   console.error(error.message);
-  process.exit(1);
+  process.exitCode = 1;
 });
