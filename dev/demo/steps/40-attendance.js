@@ -36,13 +36,16 @@ async function attendGroup({ users, sites, clock }, occurrence, client, delay) {
 }
 
 /** The second staff member clocks nobody in, and records their own time. */
-async function recordGroupAssistants({ users, today }) {
+async function recordGroupAssistants({ users, sites, today }) {
+  const fix = { ...sites.dayProgram.address, accuracyM: 10 };
   for (const group of await listPastGroups(users.spanishDsp, today)) {
     await users.spanishDsp.ok.post('/attendance/staff-times', {
       assignmentId: group.assignmentId,
       occurrenceStart: group.occurrenceStart,
       clockInAt: group.start,
       clockOutAt: addMinutes(group.end, 2),
+      clockInFix: fix,
+      clockOutFix: fix,
     });
   }
 }
