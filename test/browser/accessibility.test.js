@@ -148,12 +148,15 @@ test.describe('no serious violation, raw message key or error shows', () => {
     await submitCredentials(page, demoLogins.spanishDsp);
     await expect(getTitle(page, 'Inicio')).toBeVisible();
 
+    await getButton(page, 'Iniciar visita no programada').click();
+    await auditSheet(/^Cliente:/);
+    await getSheet(page).getByRole('radio').first().click();
+    await getButton(page, 'Cerrar').click();
+
     await navigateInApp(page, buildUrl('case-notes/new'));
     await getButton(page, 'Enviar a revisión').click();
     await expect(getText(page, 'Hay datos que corregir.')).toBeVisible();
     await auditScreen(page, 'field errors with their toast');
-    await auditSheet(/^Cliente:/);
-    await getSheet(page).getByRole('radio').first().click();
     await auditSheet(/^Escrita en:/);
     await getButton(page, 'Cerrar').click();
 

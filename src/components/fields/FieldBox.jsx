@@ -13,8 +13,8 @@ const FieldBox = ({ icon, hasError, children }) => {
       onBlur={() => setHasFocus(false)}
       style={[
         styles.box,
-        hasFocus && styles.focused,
         hasError && styles.invalid,
+        hasFocus && styles.focused,
       ]}
     >
       {icon && (
