@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { hasUnconfirmedTimes } from '../shiftReview.js';
 
@@ -11,6 +12,7 @@ export const releasableHoldCodes = [
   'missing_client_data',
   'overlap',
   'client_discharged',
+  'same_day_held',
 ];
 
 export const holdCodes = ['not_ended', ...releasableHoldCodes];
@@ -63,27 +65,66 @@ function findHoldCodes(visit, lines, coverages, ledger) {
   return holdCodes.filter(code => applies[code]);
 }
 
-/**
- * Prices `visit`, and records it in `ledger` unless it is held. `visit` is a shift
- * with `groupSize`, `needsEvv`, `evvStatus`, `overlaps`, `missingClientFields`,
- * `isAfterDischarge`, and its `releases` by hold code.
- */
-export function assessVisit(visit, ledger) {
+/** Lines with the same key share a service line of an 837P. */
+const getClaimLineKey = line =>
+  `${line.clientId} ${line.serviceDate} ${line.procedureCode} ${line.modifiers}`;
+
+function checkVisit(visit, ledger, heldLineKeys = new Set()) {
   const parts = ledger.priceVisit(visit);
   const lines = parts.map(part => part.line);
   const coverages = parts.map(part => part.coverage);
   const codes = findHoldCodes(visit, lines, coverages, ledger);
-  const holds = codes.map(code => ({
-    code,
-    release: visit.releases[code] ?? null,
-  }));
-  const isHeld = holds.some(hold => !hold.release);
+  const hasOpenHold = () => codes.some(code => !visit.releases[code]);
   const isComplete = !codes.some(code => unclaimableHoldCodes.includes(code));
   for (const { line, coverage } of parts) {
     line.claimable = isComplete && Boolean(coverage.payer?.electronicClaims);
   }
-  if (!isHeld) {
-    ledger.recordLines(lines);
+  const sharesHeldLine = lines.some(
+    line => line.claimable && heldLineKeys.has(getClaimLineKey(line)),
+  );
+  if (sharesHeldLine && !hasOpenHold()) {
+    codes.push('same_day_held');
   }
-  return { visit, lines, holds, isHeld };
+  const holds = codes.map(code => ({
+    code,
+    release: visit.releases[code] ?? null,
+  }));
+  return { visit, lines, holds, isHeld: hasOpenHold() };
+}
+
+/** A payer would deny a held line as a duplicate if its date were claimed first. */
+function findHeldLineKeys(visits, ledger) {
+  const visitsByDay = groupBy(
+    visits,
+    visit => `${visit.clientId} ${visit.serviceDate}`,
+  );
+  const heldLines = Object.values(visitsByDay)
+    .filter(dayVisits => dayVisits.length > 1)
+    .flat()
+    .map(visit => checkVisit(visit, ledger))
+    .filter(assessment => assessment.isHeld)
+    .flatMap(assessment => assessment.lines);
+  // A daily unit is claimed once, by whichever visit comes first.
+  return new Set(
+    heldLines
+      .filter(line => line.units > 0 && line.unit !== 'day')
+      .map(getClaimLineKey),
+  );
+}
+
+/**
+ * Prices `visits` in order, and records in `ledger` those that aren't held. Pass
+ * all of a date's visits together. A visit is a shift with `groupSize`, `needsEvv`,
+ * `evvStatus`, `overlaps`, `missingClientFields`, `isAfterDischarge`, and its
+ * `releases` by hold code. Returns `{ visit, lines, holds, isHeld }` for each.
+ */
+export function assessVisits(visits, ledger) {
+  const heldLineKeys = findHeldLineKeys(visits, ledger);
+  return visits.map(visit => {
+    const assessment = checkVisit(visit, ledger, heldLineKeys);
+    if (!assessment.isHeld) {
+      ledger.recordLines(assessment.lines);
+    }
+    return assessment;
+  });
 }

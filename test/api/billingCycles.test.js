@@ -143,6 +143,28 @@ describeOnEachStore('billing cycles', server => {
     expect(visit.missingClientFields).toEqual(['dob']);
   });
 
+  test("a visit waits for the day's held one, and they share a claim line", async () => {
+    await setUpPayer(agency);
+    await approveVisit(DATE, 60);
+    const log = await createSubmittedLog(agency, buildTimes(DATE, 30, '18:00'));
+    expect(await lockCycle()).toMatchObject({ visitCount: 0, heldCount: 2 });
+
+    await admin.ok.post(`/service-logs/${log.id}/approve`);
+    const cycle = await sendAction(await lockCycle(NOVEMBER), 'export');
+    const segments = await readX12Segments(await downloadFile(cycle, '837p'));
+    expect(segments.filter(({ name }) => name === 'SV1')).toMatchObject([
+      { 4: '6' },
+    ]);
+  });
+
+  test("a visit can be released from waiting for the day's held one", async () => {
+    await setUpPayer(agency);
+    const log = await approveVisit(DATE, 60);
+    await createSubmittedLog(agency, buildTimes(DATE, 30, '18:00'));
+    await releaseHold(log, 'same_day_held');
+    expect(await lockCycle()).toMatchObject({ totalUnits: 4, heldCount: 1 });
+  });
+
   test('a running shift is held', async () => {
     await startShift(agency, buildTimes(DATE));
     expect((await openCycle()).holdCounts.not_ended).toBe(1);

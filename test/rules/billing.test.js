@@ -6,7 +6,7 @@ import {
   createCoverageFinder,
   findRate,
 } from '../../rules/billing/coverage.js';
-import { assessVisit } from '../../rules/billing/holds.js';
+import { assessVisits } from '../../rules/billing/holds.js';
 import { createLedger } from '../../rules/billing/ledger.js';
 import { parseCents, toDollarText } from '../../rules/billing/money.js';
 import {
@@ -56,7 +56,7 @@ const buildLedger = ({ unit = 'quarter_hour', cents = 650, ...payer } = {}) =>
 
 function billVisits(visits, terms) {
   const ledger = buildLedger(terms);
-  return visits.flatMap(visit => assessVisit(visit, ledger).lines);
+  return assessVisits(visits, ledger).flatMap(({ lines }) => lines);
 }
 
 const anyVisit = fc
@@ -156,9 +156,8 @@ test.each([
   'with EVV required by the payer (%s) and the service (%s), a queued visit is held: %s',
   (requiresEvv, needsEvv, expected) => {
     const visit = { ...buildVisit(0, 60), needsEvv, evvStatus: 'queued' };
-    expect(assessVisit(visit, buildLedger({ requiresEvv })).isHeld).toBe(
-      expected,
-    );
+    const [{ isHeld }] = assessVisits([visit], buildLedger({ requiresEvv }));
+    expect(isHeld).toBe(expected);
   },
 );
 

@@ -62,4 +62,5 @@ export const holdFixes = {
   missing_client_data: { icon: 'account-alert-outline', getFix: editClient },
   overlap: { icon: 'vector-intersection', getFix: openShift },
   client_discharged: { icon: 'account-off-outline', getFix: editClient },
+  same_day_held: { icon: 'link-variant', getFix: openShift },
 };

@@ -3,7 +3,7 @@ import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
-import { assessVisit } from '../../../../rules/billing/holds.js';
+import { assessVisits } from '../../../../rules/billing/holds.js';
 import { findOverlappingIds } from '../../../../rules/billing/overlaps.js';
 import { addToTotals, createTotals } from '../../../../rules/billing/totals.js';
 import { listDates } from '../../../../rules/occurrences.js';
@@ -34,7 +34,7 @@ async function readOverlappingIds(context, selection) {
   );
 }
 
-/** Returns `addFacts(visits)`, which adds what `assessVisit` needs to each. */
+/** Returns `addFacts(visits)`, which adds what `assessVisits` needs to each. */
 async function createFactLoader(context, selection) {
   const { orgStore, organization } = context;
   const services = keyBy(await orgStore.services.findAll(), 'id');
@@ -73,7 +73,19 @@ async function createFactLoader(context, selection) {
   };
 }
 
-/** Yields batches of `assessVisit` results for an open cycle, carried visits first. */
+/** Moves each batch's last date to the next batch, which may have more of it. */
+async function* keepDatesTogether(batches) {
+  let lastDateVisits = [];
+  for await (const batch of batches) {
+    const visits = [...lastDateVisits, ...batch];
+    const lastDate = visits.at(-1)?.serviceDate;
+    lastDateVisits = visits.filter(visit => visit.serviceDate === lastDate);
+    yield visits.filter(visit => visit.serviceDate !== lastDate);
+  }
+  yield lastDateVisits;
+}
+
+/** Yields batches of `assessVisits` results for an open cycle, carried visits first. */
 export async function* assessCycle(context, { periodStart, periodEnd }) {
   const selection = await selectVisits(
     context,
@@ -82,8 +94,9 @@ export async function* assessCycle(context, { periodStart, periodEnd }) {
   );
   const { ledger } = await loadLedger(context, selection);
   const addFacts = await createFactLoader(context, selection);
-  for await (const visits of readUnbilledVisits(context, selection)) {
-    yield (await addFacts(visits)).map(visit => assessVisit(visit, ledger));
+  const batches = readUnbilledVisits(context, selection);
+  for await (const visits of keepDatesTogether(batches)) {
+    yield assessVisits(await addFacts(visits), ledger);
   }
 }
 
