@@ -204,6 +204,20 @@ describeOnEachStore('EVV transfer', server => {
     ]);
   });
 
+  test('"Bell, Marcus" is not taken for a legal name', async () => {
+    await setUpAggregator(agency.admin);
+    await agency.admin.ok.patch(`/clients/${agency.client.id}`, {
+      displayName: 'Bell, Marcus',
+      firstName: '',
+      lastName: '',
+    });
+    const { id } = await createSubmittedLog(agency);
+    expect((await manager.ok.get(`/service-logs/${id}`)).evvProblems).toEqual([
+      { field: 'client.firstName', code: 'missing' },
+      { field: 'client.lastName', code: 'missing' },
+    ]);
+  });
+
   describe('visit exceptions', () => {
     const startHoursAgo = hours => ({
       clockInAt: getMinutesAgo(agency, hours * 60),

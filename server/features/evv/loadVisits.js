@@ -24,8 +24,11 @@ const toAsciiName = name =>
     .replace(/[^A-Za-z .'-]/g, '')
     .trim();
 
+/** A display name stands in for a legal one, unless a comma makes its order unclear. */
 function describeName({ displayName, firstName, lastName }) {
-  const [firstWord, ...laterWords] = displayName.split(/\s+/);
+  const [firstWord = '', ...laterWords] = displayName.includes(',')
+    ? []
+    : displayName.split(/\s+/);
   return {
     firstName: toAsciiName(firstName || firstWord),
     lastName: toAsciiName(lastName || laterWords.join(' ')),
