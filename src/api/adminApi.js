@@ -58,10 +58,6 @@ export const useTransferCaseload = createPostHook(
   'transferCaseload',
   '/caseloads/transfer',
 );
-export const useUpdateCaseload = createPatchHook(
-  'updateCaseload',
-  '/caseloads',
-);
 
 export const useOrganizationQuery = createQueryHook(
   'organizationSettings',

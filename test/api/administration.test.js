@@ -232,6 +232,12 @@ describeOnEachStore('administration', server => {
       );
     });
 
+    test('deleting a link ends access at once', async () => {
+      const { items } = await admin.ok.get('/caseloads', { staffId: dsp.id });
+      await admin.ok.delete(`/caseloads/${items[0].id}`);
+      expect((await dsp.get(`/clients/${agency.client.id}`)).status).toBe(404);
+    });
+
     test('a move hands every client over at once', async () => {
       await addClient(admin, [dsp]);
       await transferToManager(admin);

@@ -1,4 +1,5 @@
 import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import { canExtendCaseload } from '../../../rules/accessChanges.js';
 import { coversPeriod, isCaseloadCancelled } from '../../../rules/caseloads.js';
 import { addDays } from '../../../rules/time.js';
@@ -67,6 +68,15 @@ export function updateCaseload({ store, actor, record, body, annotateAudit }) {
   }
   annotateAudit({ staffId: link.staffId });
   return store.caseloads.update(record.id, changes);
+}
+
+/** The link is kept, since it authorizes the work that was done under it. */
+export function endCaseload({ store, record: link, today, annotateAudit }) {
+  const lastDate = addDays(max([today, link.startDate]), -1);
+  annotateAudit({ staffId: link.staffId });
+  return store.caseloads.update(link.id, {
+    endDate: min([link.endDate, lastDate]),
+  });
 }
 
 /** Each link ends on the day before the colleague's link starts. */

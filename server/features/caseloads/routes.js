@@ -11,6 +11,7 @@ import { createClientNameFilter } from '../clients/queries.js';
 import {
   assignClients,
   createCaseload,
+  endCaseload,
   transferCaseload,
   updateCaseload,
 } from './changes.js';
@@ -92,5 +93,14 @@ export const caseloadRoutes = [
     body: caseloadPatchSchema,
     audit: 'caseload.update',
     handler: updateCaseload,
+  },
+  {
+    method: 'DELETE',
+    url: '/caseloads/:id',
+    summary: 'End a caseload link now, keeping its past dates',
+    permission: 'caseload-manage',
+    table: 'caseloads',
+    audit: 'caseload.end',
+    handler: endCaseload,
   },
 ];

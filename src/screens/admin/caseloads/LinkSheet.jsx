@@ -1,8 +1,7 @@
-import max from 'lodash/max';
 import { useTranslation } from 'react-i18next';
+import { isCaseloadCancelled } from '../../../../rules/caseloads';
 import { caseloadPatchSchema } from '../../../../rules/schemas/caseloads';
-import { addDays } from '../../../../rules/time';
-import { useUpdateCaseload } from '../../../api/adminApi';
+import { useDeleteResource } from '../../../api/resourceApi';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
@@ -18,7 +17,7 @@ const LinkSheet = ({ link, onClose }) => {
   const { t } = useTranslation();
   const today = useToday();
   const { notifySuccess } = useNotifier();
-  const updateCaseload = useUpdateCaseload();
+  const deleteResource = useDeleteResource();
   const { form, save } = useRecordForm({
     path: '/caseloads',
     schema: caseloadPatchSchema,
@@ -26,13 +25,12 @@ const LinkSheet = ({ link, onClose }) => {
     record: link,
     onSaved: () => onClose(),
   });
-  const hasEnded = link.endDate !== null && link.endDate < today;
+  const hasEnded =
+    isCaseloadCancelled(link) ||
+    (link.endDate !== null && link.endDate < today);
 
   const endNow = async () => {
-    await updateCaseload({
-      id: link.id,
-      endDate: addDays(max([today, link.startDate]), -1),
-    });
+    await deleteResource(`/caseloads/${link.id}`);
     form.discardDraft();
     notifySuccess(t('common.saved'));
     onClose();
