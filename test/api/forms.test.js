@@ -282,6 +282,13 @@ describeOnEachStore('forms', server => {
         await readPdfText(await manager.ok.get(`/forms/${id}/pdf`)),
       ).toMatch(/Voided.*Trip cancelled.*Destination Alum Creek/);
     });
+
+    test('says in its PDF that its signer declined', async () => {
+      const { signers, formInstanceId } = await sendWorkflow(agency);
+      await (await followMailedLink(server, signers[0])).decline('Not yet.');
+      const pdf = await dsp.ok.get(`/forms/${formInstanceId}/pdf`);
+      expect(await readPdfText(pdf)).toContain('Declined to sign');
+    });
   });
 
   describe('the filter on unsigned forms', () => {

@@ -127,7 +127,10 @@ describe('the identifier mask', () => {
       displayName,
       firstName: '',
       lastName: '',
-      addresses: [],
+      dob: '1994-04-12',
+      addresses: [
+        { line1: '22 Oak Avenue', city: 'Columbus', state: 'OH', zip: '43215' },
+      ],
     });
 
   test.each([
@@ -141,6 +144,15 @@ describe('the identifier mask', () => {
     ['Linh Do', 'what to do for Linh Do', 'what to do for Linh [LAST_NAME_1]'],
   ])('for %s turns "%s" into "%s"', (displayName, text, expected) => {
     expect(createMask(displayName).mask(text)).toBe(expected);
+  });
+
+  test.each([
+    ['Apr 12, 1994', '[BIRTH_DATE_1]'],
+    ['12 abr 1994', '[BIRTH_DATE_1]'],
+    ['1994年4月12日', '[BIRTH_DATE_1]'],
+    ['22 Oak Avenue, Columbus, OH 43215', '[ADDRESS_1]'],
+  ])('masks a form\'s prefilled "%s"', (text, expected) => {
+    expect(createMask('Ana Rivera').mask(text)).toBe(expected);
   });
 
   test('is undone exactly', () => {

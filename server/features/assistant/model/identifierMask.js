@@ -3,6 +3,9 @@
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
 import escapeRegExp from 'lodash/escapeRegExp.js';
 import moment from 'moment';
+import { describeAddress } from '../../../../rules/describeAddress.js';
+import { getFormatter } from '../../../../rules/formatter.js';
+import { contentLanguages } from '../../../../rules/languages.js';
 import { toSearchText } from '../../../../rules/searchText.js';
 
 export const PLACEHOLDER = /\[[A-Z_]+_\d+]/g;
@@ -16,7 +19,6 @@ const DATE_FORMATS = [
   'M/D/YY',
   'MM-DD-YYYY',
   'MMMM D, YYYY',
-  'MMM D, YYYY',
   'D MMMM YYYY',
 ];
 
@@ -42,12 +44,21 @@ function listLastNames(client) {
 const isOrdinaryWord = text =>
   text.length <= MAX_PARTICLE_LENGTH && /^\p{Ll}+$/u.test(text);
 
+/** Forms and signed PDFs write a date in their own language. */
+const listDateSpellings = date => [
+  ...DATE_FORMATS.map(format => moment.utc(date).format(format)),
+  ...contentLanguages.map(language =>
+    getFormatter(language, 'UTC').toDate(date),
+  ),
+];
+
 const listIdentifiers = client => ({
-  ADDRESS: client.addresses.map(address => address.line1),
+  ADDRESS: client.addresses.flatMap(address => [
+    describeAddress(address),
+    address.line1,
+  ]),
   MEDICAID_ID: [client.medicaidId],
-  BIRTH_DATE: client.dob
-    ? DATE_FORMATS.map(format => moment.utc(client.dob).format(format))
-    : [],
+  BIRTH_DATE: client.dob ? listDateSpellings(client.dob) : [],
   LAST_NAME: listLastNames(client),
 });
 
