@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 const comparisonOperators = { eq: '=', gt: '>', gte: '>=', lt: '<', lte: '<=' };
 
 const sqlTypes = {
@@ -7,12 +9,16 @@ const sqlTypes = {
   json: 'jsonb',
 };
 
+// One status can match nearly every row and another none, so each needs its own
+// plan. A prepared statement shares one plan among the values of a parameter.
+const STATUS_FIELD_PATTERN = /status$/i;
+
 // Field lists come from the code, never from a request, so they are few.
 const projections = new Map();
 
 /**
  * Collects the parameters of one statement on `table`, whose alias is `t`.
- * Identifiers come only from table definitions, and every value is bound.
+ * Identifiers come only from table definitions, and every value but a status is bound.
  */
 export class Statement {
   values = [];
@@ -88,6 +94,10 @@ export class Statement {
     const column = `t.${this.quoteColumn(field)}`;
     if (value === null) {
       return `${column} IS ${operator === 'ne' ? 'NOT NULL' : 'NULL'}`;
+    }
+    if (['eq', 'in'].includes(operator) && STATUS_FIELD_PATTERN.test(field)) {
+      const literals = [value].flat().map(pg.escapeLiteral);
+      return `${column} IN (${literals.join(', ') || 'NULL'})`;
     }
     switch (operator) {
       case 'ne':

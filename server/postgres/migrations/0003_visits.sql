@@ -82,6 +82,8 @@ CREATE INDEX ON shifts (org_id, client_id, effective_start, id);
 CREATE INDEX ON shifts (org_id, staff_id, effective_end);
 CREATE INDEX ON shifts (org_id, client_id, effective_end);
 CREATE INDEX ON shifts (org_id, log_status, effective_start, id);
+-- A client implies their organization. Unless told so, the planner expects too few rows.
+CREATE STATISTICS shifts_owners (dependencies) ON org_id, client_id, staff_id FROM shifts;
 CALL enable_organization_security('shifts');
 
 CREATE TABLE location_pings (
@@ -172,5 +174,6 @@ CREATE INDEX ON service_logs (org_id, client_id, staff_id, service_date, id)
 CREATE INDEX ON service_logs (org_id, status, service_date, id);
 CREATE INDEX ON service_logs (org_id, status, client_id);
 CREATE INDEX ON service_logs (org_id, author_id, status);
-CREATE INDEX ON service_logs (org_id, evv_status);
+CREATE INDEX ON service_logs (org_id, evv_status, client_id);
+CREATE STATISTICS service_logs_owners (dependencies) ON org_id, client_id, staff_id FROM service_logs;
 CALL enable_organization_security('service_logs');
