@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
-import { defineConfig } from 'vite';
+import { defineConfig, normalizePath } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
@@ -50,12 +50,23 @@ const startupChunks = Object.entries({
   signing: /web[\\/]sign[\\/][A-Z]\w+\.jsx$/,
   moment: /node_modules[\\/]moment/,
   'react-native-web': /node_modules[\\/]react-native-web[\\/]/,
-  icons: /node_modules[\\/]@react-native-vector-icons/,
+  icons: /node_modules[\\/](@react-native-vector-icons|react-native-paper)/,
   redux: /node_modules[\\/]@reduxjs/,
   navigation: /node_modules[\\/]@react-navigation/,
   libraries: /node_modules/,
   app: /[\\/]App\.jsx$/,
 }).map(([name, test]) => ({ name, test, tags: ['$initial'] }));
+
+// The app preloads this after its first screen. Office screens, and the parts that
+// bring a large library, stay in chunks of their own until they are opened.
+const onDemandPattern =
+  /screens[\\/](admin|billing|dataExport|evv|imports|goals[\\/]trends)[\\/]|OccurrenceSheet\.jsx$/;
+const sourceDirectory = normalizePath(resolvePath('src/'));
+const screensChunk = {
+  name: 'screens',
+  test: id =>
+    normalizePath(id).startsWith(sourceDirectory) && !onDemandPattern.test(id),
+};
 
 // Chromium keeps no compiled code for modules that a service worker serves. With this
 // hint, V8 compiles a chunk's functions off the main thread, not at their first call.
@@ -89,7 +100,7 @@ export default defineConfig(({ mode }) => ({
       input: pagePaths,
       checks: { moduleLevelDirective: false },
       output: {
-        codeSplitting: { groups: startupChunks },
+        codeSplitting: { groups: [...startupChunks, screensChunk] },
         postBanner: getCompileHint,
       },
     },

@@ -6,6 +6,7 @@ import { useServices } from '../hooks/useServices';
 import HaltedScreen from '../screens/auth/HaltedScreen';
 import { createLinking } from './createLinking';
 import { navigationRef } from './navigationRef';
+import { preloadComponents } from './preloadedComponents';
 import { renderScreenLayout } from './renderScreenLayout';
 import WorkspaceNavigator from './WorkspaceNavigator';
 
@@ -33,6 +34,7 @@ const RootNavigation = () => {
       ref={navigationRef}
       linking={linking}
       documentTitle={documentTitle}
+      onReady={() => setTimeout(preloadComponents)}
     >
       <Stack.Navigator
         screenLayout={renderScreenLayout}

@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import differenceBy from 'lodash/differenceBy';
 import partition from 'lodash/partition';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCountersQuery } from '../api/directoryApi';
@@ -47,13 +48,16 @@ const Sidebar = ({ state, navigation }) => {
     ...useLinkCounts(adminLinks, isVisible && isInAdminPanel),
   };
 
-  const openScreen = name => {
-    navigationRef.dispatch(StackActions.popTo('Home'));
-    if (name !== 'Home') {
-      navigationRef.dispatch(StackActions.push(name));
-    }
-    navigation.closeDrawer();
-  };
+  const openScreen = useCallback(
+    name => {
+      navigationRef.dispatch(StackActions.popTo('Home'));
+      if (name !== 'Home') {
+        navigationRef.dispatch(StackActions.push(name));
+      }
+      navigation.closeDrawer();
+    },
+    [navigation],
+  );
   const renderLink = link => (
     <SidebarLink
       key={link.screen}
@@ -62,7 +66,8 @@ const Sidebar = ({ state, navigation }) => {
       count={counts[link.counter]}
       isActive={isActive(link)}
       isFocusable={isVisible}
-      onPress={() => openScreen(link.screen)}
+      screen={link.screen}
+      onPress={openScreen}
     />
   );
   const renderHeading = labelKey => (

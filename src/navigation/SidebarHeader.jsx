@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../components/common/AppText';
 import Logo from '../components/common/Logo';
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
   quietText: { color: palette.onNavy },
 });
 
-export default SidebarHeader;
+export default memo(SidebarHeader);

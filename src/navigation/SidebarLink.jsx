@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
@@ -16,6 +16,7 @@ const SidebarLink = ({
   isActive,
   isExpanded,
   isFocusable,
+  screen,
   onPress,
 }) => {
   const color = isActive ? palette.surface : palette.onNavy;
@@ -35,7 +36,7 @@ const SidebarLink = ({
       aria-current={isActive ? 'page' : undefined}
       aria-expanded={isExpanded}
       tabIndex={isFocusable ? 0 : -1}
-      onPress={onPress}
+      onPress={() => onPress(screen)}
       style={[styles.link, isActive && styles.activeLink]}
     >
       <Icon name={icon} size={22} color={color} />
@@ -77,4 +78,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default SidebarLink;
+export default memo(SidebarLink);

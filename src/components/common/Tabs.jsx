@@ -12,11 +12,13 @@ const LEADING_SPACE = 120;
 const Tabs = ({ options, value, onChange }) => {
   const scrollerRef = useRef(null);
   const [offsetsByValue, setOffsetsByValue] = useState({});
-  const selectedOffset = offsetsByValue[value] ?? 0;
+  const selectedOffset = offsetsByValue[value];
   useEffect(() => {
-    scrollerRef.current.scrollTo({
-      x: Math.max(selectedOffset - LEADING_SPACE, 0),
-    });
+    if (selectedOffset !== undefined) {
+      scrollerRef.current.scrollTo({
+        x: Math.max(selectedOffset - LEADING_SPACE, 0),
+      });
+    }
   }, [selectedOffset]);
 
   return (

@@ -1,8 +1,14 @@
+import { lazyWithPreload } from '../../../navigation/preloadedComponents';
 import { withRouteParams } from '../../../navigation/withRouteParams';
-import ClientRecordDetail from './ClientRecordDetail';
-import ClientRecordListScreen from './ClientRecordListScreen';
 import OwnDraftRows from './OwnDraftRows';
 import SubmittedRows from './SubmittedRows';
+
+const ClientRecordDetail = lazyWithPreload(
+  () => import('./ClientRecordDetail'),
+);
+const ClientRecordListScreen = lazyWithPreload(
+  () => import('./ClientRecordListScreen'),
+);
 
 /**
  * Returns the slot entries of `recordType`: its three screens, sidebar link,
