@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import QueryScreen from '../../components/common/QueryScreen';
+import { useClient } from '../../hooks/useClient';
 import { useProfile } from '../../hooks/useProfile';
 import { useRecord } from '../../hooks/useRecord';
 import TaskForm from './components/TaskForm';
@@ -7,9 +8,10 @@ import { taskType } from './taskType';
 import { useOwnTasks } from './useOwnTasks';
 
 /** Edits the task `id`, or creates one, which may follow up an incident. */
-const TaskEditorScreen = ({ id, incidentId, clientId, clientName }) => {
+const TaskEditorScreen = ({ id, incidentId, clientId }) => {
   const { t } = useTranslation();
   const { user } = useProfile();
+  const clientName = useClient(clientId).data?.displayName;
   const fallback = useOwnTasks().data?.items.find(task => task.id === id);
   const query = useRecord(taskType, id, { fallback });
 
