@@ -9,5 +9,5 @@ export const deriveLogFields = shift => ({
   serviceId: shift.serviceId,
   serviceDate: shift.serviceDate,
   units: countUnits(shift.minutes),
-  flagged: hasUnconfirmedFlags(shift),
+  flagged: hasUnconfirmedFlags(shift) || Boolean(shift.hasPendingCorrection),
 });

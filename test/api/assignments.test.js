@@ -298,6 +298,15 @@ describeOnEachStore('assignments', server => {
     });
   });
 
+  test("a cancelled visit that was started offline stays in its worker's field data", async () => {
+    const { id: assignmentId } = await scheduleOn(agency, WED);
+    await manager.ok.delete(`/assignments/${assignmentId}`);
+    await startShift(agency, { assignmentId, offline: true });
+    expect((await dsp.ok.get('/field-data')).occurrences).toMatchObject([
+      { assignmentId, status: 'running' },
+    ]);
+  });
+
   describe('a caseload that moves to a colleague', () => {
     let colleague;
 

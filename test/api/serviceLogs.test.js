@@ -166,6 +166,18 @@ describeOnEachStore('service logs', server => {
     });
   });
 
+  test('approving many skips a log whose times await a correction', async () => {
+    const { id, shiftId } = await createSubmittedLog(agency);
+    await agency.dsp.ok.post(`/shifts/${shiftId}/corrections`, {
+      clockOutAt: getMinutesAgo(agency, 20),
+      reason: 'I left earlier.',
+    });
+    const { skipped } = await manager.ok.post('/service-logs/approve-many', {
+      ids: [id],
+    });
+    expect(skipped).toMatchObject([{ id, code: 'flagged_log' }]);
+  });
+
   test('the PDF prints Vietnamese, Cyrillic and Chinese text', async () => {
     const log = await createSubmittedLog(agency, {
       narrative: 'Nguyễn, Иванов, 王秀英.',

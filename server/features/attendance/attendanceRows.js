@@ -103,7 +103,7 @@ const toUnscheduledRows = (shifts, idField) =>
 
 /** Returns the rows `by` client or staff for `visits`, and for `shifts` beyond them. */
 export function buildAttendanceRows(by, visits, shifts) {
-  // Of a group's several occurrences, a client's row follows the longest that stands.
+  // Of a group's several occurrences, a client's row follows the longest uncancelled one.
   const orderedVisits = sortBy(visits, [
     'cancelled',
     visit => -getPlannedMinutes(visit),

@@ -40,7 +40,7 @@ async function requireUnworked(context, { assignmentId, occurrenceStart }) {
   }
 }
 
-/** "All" starts after what is history: the worked occurrences and the missed ones. */
+/** "All" starts after the worked and the missed occurrences. */
 export async function findFirstOpenDate(context, calendar, series) {
   const { today, now } = context;
   const lastWorkedDate = await findLastWorkedDate(context, calendar, series.id);

@@ -18,7 +18,7 @@ export const getYearFrom = from => ({
   to: addDays(from, limits.scheduleRangeDays - 1),
 });
 
-const isStanding = occurrence => !occurrence.cancelled;
+const isNotCancelled = occurrence => !occurrence.cancelled;
 
 /** The year from the first change that is still to come, or else from the first one. */
 function getCheckedRange({ today }, { series, fromDate, onlyRuleDate }) {
@@ -48,7 +48,8 @@ async function loadNeighbors(context, occurrences) {
     },
   );
   return neighbors.filter(
-    neighbor => isStanding(neighbor) && neighbor.assignmentId !== assignmentId,
+    neighbor =>
+      isNotCancelled(neighbor) && neighbor.assignmentId !== assignmentId,
   );
 }
 
@@ -96,12 +97,12 @@ export async function checkProposal(context, proposal) {
   const range = getCheckedRange(context, proposal);
   const changed = calendar
     .listOccurrences(series, range)
-    .filter(isStanding)
+    .filter(isNotCancelled)
     .filter(({ ruleDate }) =>
       onlyRuleDate ? ruleDate === onlyRuleDate : ruleDate >= fromDate,
     );
   const comingYear = calendar.listOccurrences(series, getYearFrom(today));
-  const proposed = unionBy(comingYear.filter(isStanding), changed, 'id');
+  const proposed = unionBy(comingYear.filter(isNotCancelled), changed, 'id');
   const neighbors = await loadNeighbors(context, changed);
   const groups = buildGroups([...proposed, ...neighbors]);
   const occurrences = attachGroups(proposed, groups);

@@ -44,7 +44,7 @@ export function buildGroups(occurrences) {
   return groupsByOccurrenceId;
 }
 
-/** Sets `groupId`, and `coworkers`: the group's other occurrences that still stand. */
+/** Sets `groupId`, and `coworkers`: the group's other occurrences that aren't cancelled. */
 export const attachGroups = (occurrences, groupsByOccurrenceId) =>
   occurrences.map(occurrence => {
     const group = groupsByOccurrenceId.get(occurrence.id);

@@ -85,7 +85,7 @@ async function isAfterDischarge({ orgStore }, clientId, date) {
   return (await orgStore.clients.count(where)) > 0;
 }
 
-/** Refuses what the worker can still put right. Offline work is flagged instead. */
+/** Refuses what the worker can still correct. Offline work is flagged instead. */
 function checkLiveClockIn({ fix, nearest, reason, hasConflict, isDischarged }) {
   if (isDischarged) {
     throw new ConflictError('client_discharged');

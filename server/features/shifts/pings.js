@@ -21,5 +21,7 @@ export async function addPings(context) {
   if (newPings.some(ping => ping.mocked)) {
     await flagShift(context, shift.id, 'mocked_location');
   }
-  return { storedCount: newPings.length };
+  return body.pings
+    ? { storedCount: newPings.length }
+    : { ...body, shiftId: shift.id };
 }

@@ -12,7 +12,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { inputTextStyle, palette, space } from '../../../styles/theme';
 
-const PICKER_MIN_WIDTH = 124;
+const PICKER_MIN_WIDTH = 144;
 const PICKER_MAX_WIDTH = 200;
 
 /** A toolbar that picks a date, or moves it by `stepDays`. */

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
+import { useToday } from '../../../hooks/useNow';
 import { useProfile } from '../../../hooks/useProfile';
 
-function chooseAction({ id: occurrenceId, groupId, shifts }) {
+function chooseAction({ id: occurrenceId, groupId, shifts, endDate }, today) {
   const shift = shifts.at(-1);
   if (groupId) {
     return {
@@ -14,8 +15,8 @@ function chooseAction({ id: occurrenceId, groupId, shifts }) {
   }
   if (!shift) {
     return {
-      labelKey: 'shifts.start',
-      icon: 'play',
+      labelKey: endDate < today ? 'manualVisit.title' : 'shifts.start',
+      icon: endDate < today ? 'pencil-outline' : 'play',
       route: ['StartShift', { occurrenceId }],
     };
   }
@@ -40,8 +41,12 @@ const ShiftButton = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useProfile();
+  const today = useToday();
   const shifts = occurrence.shifts.filter(shift => shift.staffId === user.id);
-  const { labelKey, icon, route } = chooseAction({ ...occurrence, shifts });
+  const { labelKey, icon, route } = chooseAction(
+    { ...occurrence, shifts },
+    today,
+  );
   return (
     <Button
       variant={isPrimary ? 'primary' : 'secondary'}

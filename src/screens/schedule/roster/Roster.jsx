@@ -97,7 +97,11 @@ const Roster = ({ occurrence }) => {
         </Stack>
       </Card>
       {showsStaffTime && (
-        <StaffTimeCard occurrence={occurrence} actions={actions} />
+        <StaffTimeCard
+          occurrence={occurrence}
+          isOver={isOver}
+          actions={actions}
+        />
       )}
       {awaitsArrivals && <LocationCheck fix={fix} nearest={farthest ?? null} />}
       <Stack gap="sm">

@@ -11,7 +11,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import StaffTimeSheet from './StaffTimeSheet';
 
 /** The worker's own paid time in a shared group. `actions` come from `useRosterActions`. */
-const StaffTimeCard = ({ occurrence, actions }) => {
+const StaffTimeCard = ({ occurrence, isOver, actions }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const [isEditing, setIsEditing] = useState(false);
@@ -42,7 +42,7 @@ const StaffTimeCard = ({ occurrence, actions }) => {
         <AppText variant="caption">{t('staffTime.hint')}</AppText>
       )}
       <ButtonRow>
-        {!staffTime && status !== 'done' && (
+        {!staffTime && !isOver && status !== 'done' && (
           <Button
             variant={isMissing ? 'primary' : 'secondary'}
             label={t('staffTime.start')}

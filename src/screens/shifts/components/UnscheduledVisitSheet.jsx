@@ -23,12 +23,13 @@ const faceSheetSource = {
   },
 };
 
-/** Returns the service that the user last gave `client`, or is next to give. */
+/** Returns the service that the user last gave `client` alone, or is next to give. */
 function findUsualService({ shifts, occurrences, services }, client) {
   const visit =
-    shifts.findLast(shift => shift.clientId === client?.id) ??
+    shifts.findLast(shift => !shift.groupId && shift.clientId === client?.id) ??
     occurrences.find(
-      each => isVisit(each) && each.clientIds.includes(client?.id),
+      each =>
+        isVisit(each) && !each.groupId && each.clientIds.includes(client?.id),
     );
   return services.find(({ code }) => code === visit?.serviceCode);
 }

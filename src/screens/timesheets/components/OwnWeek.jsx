@@ -21,7 +21,7 @@ const OwnWeek = ({ toolbar, date, onDateChange }) => {
   const today = useToday();
   const { organization } = useProfile();
   const mayCreateEntries = usePermission('timesheet-create');
-  const query = useOwnWeekQuery(date ?? today);
+  const query = useOwnWeekQuery(date);
   const sheet = query.data;
 
   const weekStart = getWeekStart(date ?? today, organization.weekStartDay);
