@@ -1,17 +1,25 @@
 import { lazy } from 'react';
 import enTerms from '../../../rules/locales/en/assistantTerms.json';
 import esTerms from '../../../rules/locales/es/assistantTerms.json';
-import AskTab from './ask/AskTab';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import CitedQuoteBanner from './citations/CitedQuoteBanner';
-import ComposeButton from './compose/ComposeButton';
-import ComposeScreen from './compose/ComposeScreen';
-import FormTool from './compose/FormTool';
-import RegenerateTool from './compose/RegenerateTool';
-import ServiceLogTool from './compose/ServiceLogTool';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import SummaryTab from './summary/SummaryTab';
-import TranslateTool from './translation/TranslateTool';
+
+const AskTab = lazyWithPreload(() => import('./ask/AskTab'));
+const ComposeButton = lazyWithPreload(() => import('./compose/ComposeButton'));
+const ComposeScreen = lazyWithPreload(() => import('./compose/ComposeScreen'));
+const FormTool = lazyWithPreload(() => import('./compose/FormTool'));
+const RegenerateTool = lazyWithPreload(
+  () => import('./compose/RegenerateTool'),
+);
+const ServiceLogTool = lazyWithPreload(
+  () => import('./compose/ServiceLogTool'),
+);
+const SummaryTab = lazyWithPreload(() => import('./summary/SummaryTab'));
+const TranslateTool = lazyWithPreload(
+  () => import('./translation/TranslateTool'),
+);
 
 const permission = 'assistant-use';
 

@@ -1,13 +1,19 @@
 import enTerms from '../../../rules/locales/en/caseNoteTypes.json';
 import esTerms from '../../../rules/locales/es/caseNoteTypes.json';
 import { createRecordSlots } from '../../components/records/client/createRecordSlots';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { caseNoteType } from './caseNoteType';
-import CaseNoteEditor from './components/CaseNoteEditor';
 import CaseNoteRow from './components/CaseNoteRow';
-import CaseNoteView from './components/CaseNoteView';
-import NewCaseNoteEditor from './components/NewCaseNoteEditor';
 import en from './locales/en.json';
 import es from './locales/es.json';
+
+const CaseNoteEditor = lazyWithPreload(
+  () => import('./components/CaseNoteEditor'),
+);
+const CaseNoteView = lazyWithPreload(() => import('./components/CaseNoteView'));
+const NewCaseNoteEditor = lazyWithPreload(
+  () => import('./components/NewCaseNoteEditor'),
+);
 
 export default {
   messages: {

@@ -17,6 +17,7 @@ import ClientProfile from './ClientProfile';
 import ClientRow from './components/ClientRow';
 
 const ICON = 'account-heart-outline';
+const ROW_HEIGHT = 76;
 
 const ClientsScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -90,6 +91,7 @@ const ClientsScreen = ({ navigation }) => {
             />
           }
           renderItem={renderRow}
+          rowHeight={ROW_HEIGHT}
         />
       </Screen>
     </SplitView>

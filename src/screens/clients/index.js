@@ -1,9 +1,11 @@
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { withRouteParams } from '../../navigation/withRouteParams';
-import ClientProfile from './ClientProfile';
-import ClientsScreen from './ClientsScreen';
-import OverviewTab from './components/OverviewTab';
 import en from './locales/en.json';
 import es from './locales/es.json';
+
+const ClientProfile = lazyWithPreload(() => import('./ClientProfile'));
+const ClientsScreen = lazyWithPreload(() => import('./ClientsScreen'));
+const OverviewTab = lazyWithPreload(() => import('./components/OverviewTab'));
 
 export default {
   messages: { en, es },

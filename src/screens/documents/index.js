@@ -1,7 +1,9 @@
 import { lazy } from 'react';
-import DocumentsTab from './DocumentsTab';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import en from './locales/en.json';
 import es from './locales/es.json';
+
+const DocumentsTab = lazyWithPreload(() => import('./DocumentsTab'));
 
 export default {
   messages: { en, es },

@@ -1,14 +1,22 @@
 import { lazy } from 'react';
 import enTerms from '../../../rules/locales/en/goalTerms.json';
 import esTerms from '../../../rules/locales/es/goalTerms.json';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { withRouteParams } from '../../navigation/withRouteParams';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import ObservationsScreen from './ObservationsScreen';
-import GoalProgressCard from './plan/GoalProgressCard';
-import GoalsTab from './plan/GoalsTab';
-import LogObservations from './recording/LogObservations';
-import Recorder from './recording/Recorder';
+
+const ObservationsScreen = lazyWithPreload(
+  () => import('./ObservationsScreen'),
+);
+const GoalProgressCard = lazyWithPreload(
+  () => import('./plan/GoalProgressCard'),
+);
+const GoalsTab = lazyWithPreload(() => import('./plan/GoalsTab'));
+const LogObservations = lazyWithPreload(
+  () => import('./recording/LogObservations'),
+);
+const Recorder = lazyWithPreload(() => import('./recording/Recorder'));
 
 export default {
   messages: {

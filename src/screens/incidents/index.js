@@ -2,16 +2,24 @@ import { lazy } from 'react';
 import enTerms from '../../../rules/locales/en/incidentTerms.json';
 import esTerms from '../../../rules/locales/es/incidentTerms.json';
 import { createRecordSlots } from '../../components/records/client/createRecordSlots';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import DeadlinesSection from './components/DeadlinesSection';
 import IncidentRow from './components/IncidentRow';
-import ReportIncidentButton from './components/ReportIncidentButton';
-import IncidentEditor from './editor/IncidentEditor';
-import NewIncidentEditor from './editor/NewIncidentEditor';
 import { incidentType } from './incidentType';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import UnreportedIncidentsScreen from './UnreportedIncidentsScreen';
-import IncidentView from './view/IncidentView';
+
+const ReportIncidentButton = lazyWithPreload(
+  () => import('./components/ReportIncidentButton'),
+);
+const IncidentEditor = lazyWithPreload(() => import('./editor/IncidentEditor'));
+const NewIncidentEditor = lazyWithPreload(
+  () => import('./editor/NewIncidentEditor'),
+);
+const UnreportedIncidentsScreen = lazyWithPreload(
+  () => import('./UnreportedIncidentsScreen'),
+);
+const IncidentView = lazyWithPreload(() => import('./view/IncidentView'));
 
 const recordSlots = createRecordSlots(incidentType, {
   order: 60,

@@ -1,7 +1,9 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { LockExemptionContext } from '../../../hooks/useIsLocked';
+import { lazyWithPreload } from '../../../navigation/preloadedComponents';
 import { handover } from './handover';
-import HandoverModal from './HandoverModal';
+
+const HandoverModal = lazyWithPreload(() => import('./HandoverModal'));
 
 const endHandover = () => handover.setToken(null);
 
