@@ -38,7 +38,9 @@ test("a signer in person draws on the device's pad", async () => {
   );
   await launchAndSignIn({ serverUrl, dsp: manager });
   fireEvent.press(
-    screen.getByText('Forms and Signatures', { includeHiddenElements: true }),
+    await screen.findByText('Forms and Signatures', {
+      includeHiddenElements: true,
+    }),
   );
   fireEvent.press(await screen.findByText('Lake trip'));
   await pressButton('Sign here now');
