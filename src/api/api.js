@@ -6,6 +6,9 @@ import { describeError } from '../utils/describeError.js';
 // Every read has this one tag, so any write refreshes what is on screen.
 export const SERVER_DATA = 'ServerData';
 
+/** Tells whether `error` says that a record is gone or not permitted. */
+export const isWithdrawn = error => [403, 404].includes(error?.status);
+
 /** Later pages and searches aren't saved for offline use. */
 function getSavedReadKey({ url, params = {} }, { isSaved }) {
   const isSavable = isSaved && !params.cursor && !params.q;
@@ -27,7 +30,7 @@ async function readWithFallback(services, config, savedReadKey) {
       const message = describeError(error, services.i18n.t);
       services.store.dispatch(toastAdded({ tone: 'bad', message }));
     }
-    if ([403, 404].includes(error.status)) {
+    if (isWithdrawn(error)) {
       await saveReply(null);
     }
     const savedResult = savedReadKey && (await savedReads.read(savedReadKey));

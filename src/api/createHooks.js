@@ -1,8 +1,7 @@
 // `toRequest(argument)` returns an axios config. `options` are `isSaved`, to
-// keep a read for offline use, `isPublic`, for a route that needs no token, and
-// `skipsHomeCache`, for a read that a start restores by other means.
+// keep a read for offline use, and `isPublic`, for a route that needs no token.
 import { useCallback, useMemo } from 'react';
-import { api, SERVER_DATA } from './api.js';
+import { api, isWithdrawn, SERVER_DATA } from './api.js';
 import { useHomeCacheEntry } from './homeCache.js';
 
 function injectEndpoint(name, define) {
@@ -35,12 +34,8 @@ export function createQueryHook(name, toRequest, options) {
       ...queryOptions,
       selectFromResult,
     });
-    const isWithdrawn = [403, 404].includes(error?.status);
-    const data = isWithdrawn ? undefined : currentData;
-    useHomeCacheEntry(
-      { endpointName: name, arg: argument },
-      options?.skipsHomeCache ? undefined : data,
-    );
+    const data = isWithdrawn(error) ? undefined : currentData;
+    useHomeCacheEntry({ endpointName: name, arg: argument }, data);
     return { data, error, refetch };
   };
 }

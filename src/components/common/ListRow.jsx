@@ -22,32 +22,39 @@ const ListRow = ({
   children,
 }) => {
   const Container = onPress ? Touchable : View;
-  return (
-    <Row
-      gap="none"
-      style={[!isPlain && styles.card, isSelected && styles.selected]}
+  const frameStyle = [!isPlain && styles.card, isSelected && styles.selected];
+  const content = (
+    <Container
+      onPress={onPress}
+      style={[
+        styles.content,
+        !isPlain && styles.padded,
+        action ? styles.filling : frameStyle,
+      ]}
     >
-      <Container
-        onPress={onPress}
-        style={[styles.content, !isPlain && styles.padded]}
-      >
-        {leading}
-        <Stack gap="none" fills>
-          <AppText variant="strong">{title}</AppText>
-          {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
-          {children && (
-            <Row gap="xs" wraps style={styles.pills}>
-              {children}
-            </Row>
-          )}
-        </Stack>
-        {trailing ??
-          (onPress && !action && (
-            <Icon name="chevron-right" color={palette.faint} />
-          ))}
-      </Container>
-      {action && <View style={!isPlain && styles.action}>{action}</View>}
+      {leading}
+      <Stack gap="none" fills>
+        <AppText variant="strong">{title}</AppText>
+        {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
+        {children && (
+          <Row gap="xs" wraps style={styles.pills}>
+            {children}
+          </Row>
+        )}
+      </Stack>
+      {trailing ??
+        (onPress && !action && (
+          <Icon name="chevron-right" color={palette.faint} />
+        ))}
+    </Container>
+  );
+  return action ? (
+    <Row gap="none" style={frameStyle}>
+      {content}
+      <View style={!isPlain && styles.action}>{action}</View>
     </Row>
+  ) : (
+    content
   );
 };
 
@@ -59,8 +66,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   selected: { borderColor: palette.brand, backgroundColor: palette.brandTint },
+  filling: { flex: 1 },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

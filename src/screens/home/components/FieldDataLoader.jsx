@@ -1,8 +1,8 @@
-import { useFieldDataQuery } from '../../../api/fieldDataApi';
+import { useFieldDataSubscription } from '../../../api/fieldDataApi';
 
 /** Renews the saved field data at start, and keeps it subscribed on every screen. */
 const FieldDataLoader = () => {
-  useFieldDataQuery();
+  useFieldDataSubscription();
   return null;
 };
 
