@@ -5,6 +5,7 @@ const packagesToTransform = [
   '@react-native',
   '@react-navigation',
   '@dr.pogodin',
+  '@exodus/bytes',
   '@gorhom',
   '@noble',
   '@reduxjs',
