@@ -15,6 +15,8 @@ import { useServices } from '../hooks/useServices';
  * @property {Alerts} alerts
  * @property {(onLost: Function) => void} [claimStorage] Browser only. Takes the
  *   storage from other tabs, and calls `onLost` when one takes it back.
+ * @property {Function} [asyncGcm] Browser only. The `gcm` of `@noble/ciphers` on
+ *   WebCrypto, which decrypts saved data off the main thread.
  * @property {() => void} [reloadAfterChunkError] Browser only. Reloads the page
  *   if a part of the app has failed to download.
  * @property {(language: string) => void} [setPageLanguage] Browser only. Selects

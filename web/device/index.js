@@ -1,3 +1,4 @@
+import { gcm } from '@noble/ciphers/webcrypto.js';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import DateTimeInput from './DateTimeInput';
 import { loadLazily } from './loadLazily';
@@ -11,6 +12,7 @@ import { share } from './share';
 export const browserDevice = {
   storage: createAsyncStorage('kithline'),
   secureStore,
+  asyncGcm: gcm,
   network,
   location,
   pickers,
