@@ -1,6 +1,10 @@
+import { act, renderHook } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 import { location } from '../../../native/location';
+import { MINUTE_MS } from '../../../rules/time';
 import { readCurrentFix } from '../../../src/device/readCurrentFix';
+import { ServicesContext } from '../../../src/hooks/useServices';
+import { useLocationFix } from '../../../src/screens/shifts/useLocationFix';
 import { changeAppState, emitPosition, phone } from '../standIns/phone';
 import { describeOnPlatform } from '../support/describeOnPlatform';
 
@@ -56,6 +60,20 @@ describe('location', () => {
       mocked: true,
       at: new Date().toISOString(),
     });
+  });
+
+  test("a screen's fix expires when the device stops reporting one", async () => {
+    const services = { device: { location } };
+    const { result, unmount } = await renderHook(useLocationFix, {
+      wrapper: ({ children }) => (
+        <ServicesContext value={services}>{children}</ServicesContext>
+      ),
+    });
+    await act(() => emitPosition(POINT));
+    expect(result.current).toMatchObject(POINT);
+    await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+    expect(result.current).toBeNull();
+    await unmount();
   });
 
   test('a second subscriber gets the current fix without a new position', async () => {
