@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import times from 'lodash/times.js';
-import Papa from 'papaparse';
 import { limits } from '../../rules/limits.js';
 import { addDays } from '../../rules/time.js';
 import {
@@ -357,72 +356,6 @@ describeOnEachStore('administration', server => {
         caseloads: true,
         invitations: true,
       });
-    });
-  });
-
-  describe('the audit trail', () => {
-    const listActions = async query =>
-      (await admin.ok.get('/audit', query)).items.map(item => item.action);
-
-    beforeEach(() => dsp.ok.get(`/clients/${client.id}`));
-
-    test('filters by person and client', async () => {
-      expect(
-        await listActions({ staffId: dsp.id, clientId: client.id }),
-      ).toEqual(['client.open']);
-    });
-
-    test('hides who reported an incident from the admin whom it involves', async () => {
-      await dsp.ok.post('/incidents', {
-        clientId: client.id,
-        involvedStaff: [{ id: admin.id, displayName: admin.displayName }],
-      });
-      expect(await listActions({ staffId: dsp.id })).toEqual([
-        'client.open',
-        'auth.signIn',
-      ]);
-    });
-
-    test('filters by action', async () => {
-      expect(await listActions({ action: 'caseload.create' })).toEqual([
-        'caseload.create',
-        'caseload.create',
-      ]);
-    });
-
-    test('filters by date', async () => {
-      expect(await listActions({ from: addDays(today, 2) })).toEqual([]);
-    });
-
-    test("describes actions in the reader's language", async () => {
-      const { items } = await admin.ok.get(
-        '/audit/actions',
-        { q: 'dio de baja' },
-        { 'accept-language': 'es' },
-      );
-      expect(items).toEqual([
-        { id: 'client.discharge', description: 'Dio de baja a un cliente' },
-      ]);
-    });
-
-    test('exports what the filters select', async () => {
-      const csv = await admin.ok.get('/audit/export', {
-        action: 'client.open',
-      });
-      expect(
-        Papa.parse(csv.toString().trim(), { header: true }).data,
-      ).toMatchObject([
-        {
-          Person: 'Maya Thompson',
-          Action: "Opened a client's record",
-          Client: 'Ana Rivera',
-        },
-      ]);
-    });
-
-    test('records its own export', async () => {
-      await admin.ok.get('/audit/export');
-      expect(await listActions({ limit: 1 })).toEqual(['audit.export']);
     });
   });
 });

@@ -2,8 +2,6 @@ import { listMissingDetails } from '../../../rules/clientDetails.js';
 import { getPersonSearchText } from '../../../rules/names.js';
 import { createSearchFilter } from '../../store/filters.js';
 
-export const getClientSearchText = getPersonSearchText;
-
 /** Returns the columns to write with any change to the fields of `client`. */
 export const deriveClientFields = client => ({
   searchText: getPersonSearchText(client),
