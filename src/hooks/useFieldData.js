@@ -45,9 +45,7 @@ const getOverlaidFieldData = weakMapMemoize(overlayFieldData);
  * `serviceLogs` with unsent writes laid over them.
  */
 export function useFieldData() {
-  const query = useFieldDataQuery(undefined, {
-    refetchOnMountOrArgChange: false,
-  });
+  const query = useFieldDataQuery();
   const outbox = useOutboxItems();
   const data = query.data && getOverlaidFieldData(query.data, outbox);
   return { ...query, data };

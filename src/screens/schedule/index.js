@@ -1,14 +1,20 @@
 import { lazy } from 'react';
 import enTerms from '../../../rules/locales/en/scheduleTerms.json';
 import esTerms from '../../../rules/locales/es/scheduleTerms.json';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { withRouteParams } from '../../navigation/withRouteParams';
 import LateVisitsSection from './attendance/LateVisitsSection';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import PictureScheduleLink from './pictures/PictureScheduleLink';
-import PictureScheduleScreen from './pictures/PictureScheduleScreen';
-import RosterScreen from './roster/RosterScreen';
-import ScheduleScreen from './ScheduleScreen';
+
+const PictureScheduleLink = lazyWithPreload(
+  () => import('./pictures/PictureScheduleLink'),
+);
+const PictureScheduleScreen = lazyWithPreload(
+  () => import('./pictures/PictureScheduleScreen'),
+);
+const RosterScreen = lazyWithPreload(() => import('./roster/RosterScreen'));
+const ScheduleScreen = lazyWithPreload(() => import('./ScheduleScreen'));
 
 const permission = 'schedule-manage';
 

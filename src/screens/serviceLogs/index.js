@@ -1,10 +1,12 @@
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { withRouteParams } from '../../navigation/withRouteParams';
 import PendingLogsSection from './components/PendingLogsSection';
 import UnfinishedLogsSection from './components/UnfinishedLogsSection';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import ServiceLogDetail from './ServiceLogDetail';
-import ServiceLogsScreen from './ServiceLogsScreen';
+
+const ServiceLogDetail = lazyWithPreload(() => import('./ServiceLogDetail'));
+const ServiceLogsScreen = lazyWithPreload(() => import('./ServiceLogsScreen'));
 
 export default {
   messages: { en, es },

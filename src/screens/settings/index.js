@@ -1,9 +1,11 @@
 import { ANY_USER } from '../../../rules/permissions';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import RefusalBanner from './components/RefusalBanner';
 import SyncStatusButton from './components/SyncStatusButton';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import SettingsScreen from './SettingsScreen';
+
+const SettingsScreen = lazyWithPreload(() => import('./SettingsScreen'));
 
 export default {
   messages: { en, es },

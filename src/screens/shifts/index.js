@@ -1,12 +1,14 @@
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { withRouteParams } from '../../navigation/withRouteParams';
-import ActiveShiftScreen from './ActiveShiftScreen';
 import RunningShiftBar from './components/RunningShiftBar';
 import TodaySection from './components/TodaySection';
 import UnscheduledVisitButton from './components/UnscheduledVisitButton';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import ShiftDetail from './ShiftDetail';
-import StartShiftScreen from './StartShiftScreen';
+
+const ActiveShiftScreen = lazyWithPreload(() => import('./ActiveShiftScreen'));
+const ShiftDetail = lazyWithPreload(() => import('./ShiftDetail'));
+const StartShiftScreen = lazyWithPreload(() => import('./StartShiftScreen'));
 
 export default {
   messages: { en, es },

@@ -1,10 +1,12 @@
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { withRouteParams } from '../../navigation/withRouteParams';
 import OpenTasksSection from './components/OpenTasksSection';
 import TaskAlerts from './components/TaskAlerts';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import TaskEditorScreen from './TaskEditorScreen';
-import TasksScreen from './TasksScreen';
+
+const TaskEditorScreen = lazyWithPreload(() => import('./TaskEditorScreen'));
+const TasksScreen = lazyWithPreload(() => import('./TasksScreen'));
 
 export default {
   messages: { en, es },

@@ -7,6 +7,7 @@ import Button from '../../../components/common/Button';
 import Row from '../../../components/common/Row';
 import StatusPill from '../../../components/common/StatusPill';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useListWindow } from '../../../hooks/useListWindow';
 import { useToday } from '../../../hooks/useNow';
 import { space } from '../../../styles/theme';
 import OccurrenceRow from '../components/OccurrenceRow';
@@ -27,6 +28,7 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const today = useToday();
+  const windowProps = useListWindow();
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
   const hiddenDayCount = showsEarlierDays
     ? 0
@@ -59,6 +61,7 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
 
   return (
     <FlatList
+      {...windowProps}
       tabIndex={0}
       data={rows}
       renderItem={renderRow}
@@ -77,7 +80,6 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
       }
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      windowSize={7}
       contentContainerStyle={styles.content}
     />
   );

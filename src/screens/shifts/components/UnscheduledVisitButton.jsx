@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import { useFieldData } from '../../../hooks/useFieldData';
-import UnscheduledVisitSheet from './UnscheduledVisitSheet';
+import { lazyWithPreload } from '../../../navigation/preloadedComponents';
+
+const UnscheduledVisitSheet = lazyWithPreload(
+  () => import('./UnscheduledVisitSheet'),
+);
 
 const UnscheduledVisitButton = () => {
   const { t } = useTranslation();

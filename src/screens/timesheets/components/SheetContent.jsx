@@ -1,12 +1,14 @@
 import groupBy from 'lodash/groupBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Deferred from '../../../components/common/Deferred';
 import EmptyState from '../../../components/common/EmptyState';
 import TotalCard from '../../../components/common/TotalCard';
 import HistoryCard from '../../../components/records/HistoryCard';
 import RecordNotice from '../../../components/records/RecordNotice';
 import RecordStatusPill from '../../../components/records/RecordStatusPill';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useLayout } from '../../../hooks/useLayout';
 import { TIMESHEET_ICON } from '../timesheetType';
 import AdjustmentsCard from './AdjustmentsCard';
 import DayCard from './DayCard';
@@ -24,6 +26,18 @@ const SheetContent = ({ sheet, onEntryPress }) => {
     'overtimeMinutes',
     ...(sheet.leaveMinutes > 0 ? ['leaveMinutes'] : []),
   ];
+  const dayCards = Object.keys(entriesByDate)
+    .sort()
+    .map(date => (
+      <DayCard
+        key={date}
+        date={date}
+        entries={entriesByDate[date]}
+        onEntryPress={onEntryPress}
+        onStaffTimePress={setOpenStaffTime}
+      />
+    ));
+  const visibleDayCount = useLayout().hasSidebar ? 3 : 1;
 
   return (
     <>
@@ -46,17 +60,10 @@ const SheetContent = ({ sheet, onEntryPress }) => {
           message={t('timesheets.emptyMessage')}
         />
       )}
-      {Object.keys(entriesByDate)
-        .sort()
-        .map(date => (
-          <DayCard
-            key={date}
-            date={date}
-            entries={entriesByDate[date]}
-            onEntryPress={onEntryPress}
-            onStaffTimePress={setOpenStaffTime}
-          />
-        ))}
+      {dayCards.slice(0, visibleDayCount)}
+      {dayCards.length > visibleDayCount && (
+        <Deferred>{dayCards.slice(visibleDayCount)}</Deferred>
+      )}
       <HistoryCard record={sheet} />
       {openStaffTime && (
         <StaffTimeReviewSheet
