@@ -1,6 +1,7 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { gcm } from '@noble/ciphers/aes.js';
 import { managedNonce, randomBytes } from '@noble/ciphers/utils.js';
-import { Buffer } from 'buffer';
 
 const KEY_BYTES = 32;
 
@@ -10,29 +11,29 @@ export class StorageError extends Error {
 
 async function loadEncryptionKey(secureStore, userId) {
   const name = `storage-key.${userId}`;
-  if (!(await secureStore.getItem(name))) {
-    await secureStore.setItem(
-      name,
-      Buffer.from(randomBytes(KEY_BYTES)).toString('base64'),
-    );
+  const storedKey = await secureStore.getItem(name);
+  if (storedKey) {
+    return fromBase64(storedKey);
   }
-  return Buffer.from(await secureStore.getItem(name), 'base64');
+  await secureStore.setItem(name, toBase64(randomBytes(KEY_BYTES)));
+  return fromBase64(await secureStore.getItem(name));
 }
 
 /**
  * Opens one user's part of the device's storage. Values are JSON, encrypted
  * with that user's key from the secure store. A user id is per organization.
  */
-export async function openUserStorage({ storage, secureStore }, userId) {
+export async function openUserStorage(device, userId) {
+  const { storage, secureStore, asyncGcm = gcm } = device;
   const encryptionKey = await loadEncryptionKey(secureStore, userId);
-  const createCipher = () => managedNonce(gcm)(encryptionKey);
+  const createCipher = algorithm => managedNonce(algorithm)(encryptionKey);
   const userPrefix = `user:${userId}:`;
 
   /** Returns null for a damaged value, so that it can't block all the others. */
-  function decodeValue(text) {
+  async function decodeValue(text) {
     try {
-      const bytes = createCipher().decrypt(Buffer.from(text, 'base64'));
-      return JSON.parse(Buffer.from(bytes).toString());
+      const bytes = await createCipher(asyncGcm).decrypt(fromBase64(text));
+      return JSON.parse(utf8toString(bytes));
     } catch {
       return null;
     }
@@ -53,21 +54,23 @@ export async function openUserStorage({ storage, secureStore }, userId) {
     async readAll(prefix) {
       const fullPrefix = userPrefix + prefix;
       const keys = await listKeys(fullPrefix);
-      return Object.entries(await storage.getMany(keys))
-        .filter(([, text]) => text !== null)
-        .map(([key, text]) => [
-          key.slice(fullPrefix.length),
-          decodeValue(text),
-        ]);
+      return Promise.all(
+        Object.entries(await storage.getMany(keys))
+          .filter(([, text]) => text !== null)
+          .map(async ([key, text]) => [
+            key.slice(fullPrefix.length),
+            await decodeValue(text),
+          ]),
+      );
     },
 
     async write(key, value) {
-      const bytes = createCipher().encrypt(Buffer.from(JSON.stringify(value)));
+      // Synchronous, so that writes and removals reach storage in their order.
+      const bytes = createCipher(gcm).encrypt(
+        utf8fromStringLoose(JSON.stringify(value)),
+      );
       try {
-        await storage.setItem(
-          userPrefix + key,
-          Buffer.from(bytes).toString('base64'),
-        );
+        await storage.setItem(userPrefix + key, toBase64(bytes));
       } catch (cause) {
         throw new StorageError('Writing to device storage failed', { cause });
       }
