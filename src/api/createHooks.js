@@ -65,7 +65,10 @@ export function createPagedQueryHook(name, toRequest, options) {
         ...queryOptions,
         selectFromResult,
       });
-    useHomeCacheEntry({ endpointName: name, arg: argument }, currentData);
+    useHomeCacheEntry(
+      { endpointName: name, arg: argument },
+      isWithdrawn(error) ? undefined : currentData,
+    );
     const data = useMemo(
       () =>
         currentData && {

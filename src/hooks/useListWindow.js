@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-// The screen's header, and a list's own header or toolbar.
-const HEADERS_HEIGHT = 120;
+// The screen's header, with a list's filters or with its tabs and footer.
+const CONTROLS_HEIGHT = 220;
 // A `ListRow` with a subtitle and pills, and the gap below it.
 const DEFAULT_ROW_HEIGHT = 104;
 
@@ -12,7 +12,10 @@ const DEFAULT_ROW_HEIGHT = 104;
 export function useListWindow(rowHeight = DEFAULT_ROW_HEIGHT) {
   const { height } = useWindowDimensions();
   return {
-    initialNumToRender: Math.ceil((height - HEADERS_HEIGHT) / rowHeight),
+    initialNumToRender: Math.max(
+      Math.ceil((height - CONTROLS_HEIGHT) / rowHeight),
+      1,
+    ),
     maxToRenderPerBatch: 1,
     updateCellsBatchingPeriod: 16,
     scrollEventThrottle: 16,

@@ -32,7 +32,8 @@ function useLinkCounts(links, isShown) {
 const Sidebar = ({ state, navigation }) => {
   const { t } = useTranslation();
   const { hasSidebar } = useLayout();
-  const isVisible = useDrawerStatus() === 'open' || hasSidebar;
+  const isDrawerOpen = useDrawerStatus() === 'open' && !hasSidebar;
+  const isVisible = isDrawerOpen || hasSidebar;
   const links = useSlotEntries('links');
   const adminLinks = useSlotEntries('admin.links');
   const [setupLinks, moduleLinks] = partition(adminLinks, 'isSetup');
@@ -65,7 +66,7 @@ const Sidebar = ({ state, navigation }) => {
       label={t(link.labelKey)}
       count={counts[link.counter]}
       isActive={isActive(link)}
-      isFocusable={isVisible}
+      takesFocus={isDrawerOpen && isActive(link)}
       screen={link.screen}
       onPress={openScreen}
     />
@@ -77,7 +78,7 @@ const Sidebar = ({ state, navigation }) => {
   );
 
   return (
-    <DrawerContentScrollView aria-hidden={!isVisible}>
+    <DrawerContentScrollView aria-hidden={!isVisible} inert={!isVisible}>
       <SidebarHeader />
       <Stack role="navigation" aria-label={t('navigation.menu')} gap="none">
         {isInAdminPanel ? (
@@ -89,7 +90,6 @@ const Sidebar = ({ state, navigation }) => {
                 icon="tune-variant"
                 label={t('navigation.setup')}
                 hasActiveLink={setupLinks.some(isActive)}
-                isFocusable={isVisible}
               >
                 {setupLinks.map(renderLink)}
               </SidebarGroup>

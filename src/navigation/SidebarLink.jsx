@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
-import { useLayout } from '../hooks/useLayout';
 import { palette, radii, sizes, space } from '../styles/theme';
 
 const MAX_SHOWN_COUNT = 99;
@@ -15,15 +14,13 @@ const SidebarLink = ({
   count,
   isActive,
   isExpanded,
-  isFocusable,
+  takesFocus,
   screen,
   onPress,
 }) => {
   const color = isActive ? palette.surface : palette.onNavy;
-  const { hasSidebar } = useLayout();
   const linkRef = useRef(null);
   // An opening drawer takes the keyboard's focus from the screen that it covers.
-  const takesFocus = Boolean(isActive && isFocusable && !hasSidebar);
   useEffect(() => {
     if (takesFocus) {
       linkRef.current.focus();
@@ -35,7 +32,6 @@ const SidebarLink = ({
       ref={linkRef}
       aria-current={isActive ? 'page' : undefined}
       aria-expanded={isExpanded}
-      tabIndex={isFocusable ? 0 : -1}
       onPress={() => onPress(screen)}
       style={[styles.link, isActive && styles.activeLink]}
     >

@@ -13,6 +13,7 @@ import QueryState from './QueryState';
  * `empty` shows if there is nothing at all, and a hint if `isFiltered`. `items`
  * replaces the query's own, to overlay unsent writes. A row renders again when
  * its item or `renderItem` changes, so a long list memoizes `renderItem`.
+ * `rowHeight` is the estimate that `useListWindow` takes.
  */
 const PagedList = ({
   query,
