@@ -12,7 +12,7 @@ export const optional = (type, defaultValue = null) => ({
   defaultValue,
 });
 
-/** Stored as `bytea` under AES-256-GCM. It can't be filtered, sorted or joined. */
+/** Stored as `bytea` under AES-256-GCM. It can't be sorted, joined, or filtered except by null. */
 export const encrypted = column => ({ ...column, encrypted: true });
 
 /** Returned only if a query names it in `fields`. */

@@ -26,7 +26,8 @@ export const createDayRangeFilter = (field, { from, to }, timeZone) => ({
 });
 
 function toComparison(table, field, operator, value) {
-  if (!table.columns[field] || table.columns[field].encrypted) {
+  const column = table.columns[field];
+  if (!column || (column.encrypted && value !== null)) {
     throw new Error(`${table.name}.${field} is not a filterable column`);
   }
   if (value === undefined) {

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { createAgency } from '../support/agency.js';
 import { runSql } from '../support/databases.js';
 import { setUpServer } from '../support/describeOnEachStore.js';
-import { createDraftLog } from '../support/visits.js';
+import { createDraftLog, workShift } from '../support/visits.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpServer({ store: 'postgres' });
@@ -111,6 +111,16 @@ test('a narrative is stored encrypted, under a key id', async () => {
   );
   expect(narrative.includes('seizure')).toBe(false);
   expect(narrative.toString('hex', 0, 4)).toBe(server.runtime.cipher.keyId);
+});
+
+test("a visit's coordinates are stored encrypted", async () => {
+  const shift = await workShift(otherAgency);
+  const [row] = await queryAsServer(
+    otherAgency.admin.orgId,
+    'SELECT clock_in_lat FROM shifts',
+  );
+  expect(row.clock_in_lat.includes(String(shift.clockInLat))).toBe(false);
+  expect(server.runtime.cipher.hasKeyFor(row.clock_in_lat)).toBe(true);
 });
 
 test('a Medicaid id is stored encrypted', async () => {

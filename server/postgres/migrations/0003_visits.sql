@@ -29,9 +29,6 @@ CREATE INDEX ON assignments (org_id, last_date) WHERE recurrence IS NOT NULL;
 CREATE INDEX ON assignments (org_id, staff_id, last_date) WHERE recurrence IS NOT NULL;
 CALL enable_organization_security('assignments');
 
-CREATE DOMAIN latitude AS float8 CHECK (VALUE BETWEEN -90 AND 90);
-CREATE DOMAIN longitude AS float8 CHECK (VALUE BETWEEN -180 AND 180);
-
 CREATE TABLE shifts (
   id uuid NOT NULL,
   org_id uuid NOT NULL,
@@ -44,13 +41,13 @@ CREATE TABLE shifts (
   group_id uuid,
   site_id uuid,
   clock_in_at timestamptz(3) NOT NULL,
-  clock_in_lat latitude,
-  clock_in_lng longitude,
+  clock_in_lat bytea,
+  clock_in_lng bytea,
   clock_in_accuracy_m float8,
   clock_in_distance_m integer,
   clock_out_at timestamptz(3),
-  clock_out_lat latitude,
-  clock_out_lng longitude,
+  clock_out_lat bytea,
+  clock_out_lng bytea,
   clock_out_accuracy_m float8,
   clock_out_distance_m integer,
   adjusted_clock_in_at timestamptz(3),
@@ -92,8 +89,8 @@ CREATE TABLE location_pings (
   created_at timestamptz(3) NOT NULL,
   shift_id uuid NOT NULL,
   at timestamptz(3) NOT NULL,
-  lat latitude NOT NULL,
-  lng longitude NOT NULL,
+  lat bytea NOT NULL,
+  lng bytea NOT NULL,
   accuracy_m float8 NOT NULL,
   mocked boolean NOT NULL,
   PRIMARY KEY (org_id, id),
