@@ -210,6 +210,13 @@ test('any amount survives being shown in dollars and typed again', () => {
   );
 });
 
+test.each([
+  ['$1,207.15', 120715],
+  ['7,15', NaN],
+])('the typed rate %s is %s cents', (text, expected) => {
+  expect(parseCents(text)).toBe(expected);
+});
+
 test('a fraction of a cent is not rounded into a rate', () => {
   expect(parseCents('6.505')).toBeNaN();
 });
