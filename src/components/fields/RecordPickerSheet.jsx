@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../hooks/useSearchText';
 import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
 import Monogram from '../common/Monogram';
 import PagedList from '../common/PagedList';
 import Sheet from '../common/Sheet';
@@ -61,7 +62,8 @@ const RecordPickerSheet = ({
         query={query}
         header={header}
         renderItem={renderOption}
-        isFiltered
+        isFiltered={Boolean(search.q)}
+        empty={<EmptyState icon="tray" title={t('common.noOptions')} />}
       />
     </Sheet>
   );
