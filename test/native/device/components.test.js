@@ -25,6 +25,7 @@ import ConfirmationHost from '../../../src/components/common/ConfirmationHost';
 import KeyboardFrame from '../../../src/components/common/KeyboardFrame';
 import Sheet from '../../../src/components/common/Sheet';
 import CheckboxField from '../../../src/components/fields/CheckboxField';
+import NumberField from '../../../src/components/fields/NumberField';
 import TextField from '../../../src/components/fields/TextField';
 import { useConfirmation } from '../../../src/hooks/useConfirmation';
 import { createI18n } from '../../../src/i18n';
@@ -188,6 +189,15 @@ describe('a confirmation', () => {
     expect(within(modals[0]).getByText('Rule')).toBeOnTheScreen();
     expect(within(modals[0]).getByText('Remove the rule?')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['1,200', 1200],
+  ['0,125', NaN],
+])('a number field reads "%s" as %d', (text, expected) => {
+  render(<NumberField label="Units" onChange={onChange} />);
+  fireEvent.changeText(screen.getByLabelText('Units'), text);
+  expect(onChange).toHaveBeenCalledWith(expected);
 });
 
 test.each([TextField, CheckboxField])(
