@@ -28,6 +28,7 @@ import CheckboxField from '../../../src/components/fields/CheckboxField';
 import NumberField from '../../../src/components/fields/NumberField';
 import TextField from '../../../src/components/fields/TextField';
 import { useConfirmation } from '../../../src/hooks/useConfirmation';
+import { ServicesContext } from '../../../src/hooks/useServices';
 import { createI18n } from '../../../src/i18n';
 import { createStore } from '../../../src/store';
 import { phone } from '../standIns/phone';
@@ -38,12 +39,16 @@ configure({ asyncUtilTimeout: 20000 });
 
 const onChange = jest.fn();
 
-const renderWithProviders = element =>
-  render(
-    <StoreProvider store={createStore({})}>
-      <I18nextProvider i18n={createI18n([])}>{element}</I18nextProvider>
-    </StoreProvider>,
+function renderWithProviders(element) {
+  const services = { store: createStore({}), i18n: createI18n([]) };
+  return render(
+    <ServicesContext.Provider value={services}>
+      <StoreProvider store={services.store}>
+        <I18nextProvider i18n={services.i18n}>{element}</I18nextProvider>
+      </StoreProvider>
+    </ServicesContext.Provider>,
   );
+}
 
 describe('PdfView', () => {
   const onError = jest.fn();
