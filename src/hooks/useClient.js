@@ -1,3 +1,4 @@
+import { isWithdrawn } from '../api/api';
 import { useClientQuery } from '../api/directoryApi';
 import { useFieldData } from './useFieldData';
 
@@ -5,6 +6,7 @@ import { useFieldData } from './useFieldData';
 export function useClient(id) {
   const query = useClientQuery(id, { skip: !id });
   const faceSheet = useFieldData().data?.clients.find(each => each.id === id);
-  const isWithdrawn = [403, 404].includes(query.error?.status);
-  return isWithdrawn ? query : { ...query, data: query.data ?? faceSheet };
+  return isWithdrawn(query.error)
+    ? query
+    : { ...query, data: query.data ?? faceSheet };
 }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { isWithdrawn } from '../api/api';
 import { useRecordQuery } from '../api/recordsApi';
 import { useIsOnline } from './useIsOnline';
 import { useOutboxItems, useOverlaidRecords } from './useOutbox';
@@ -29,8 +30,8 @@ export function useRecord(
     [data, fallback, isOnline],
   );
   const records = useMemo(() => (record ? [record] : []), [record]);
-  const isWithdrawn = [403, 404].includes(query.error?.status);
-  const deliveryMark = record || isWithdrawn ? record?.deliveryMark : 0;
+  const deliveryMark =
+    record || isWithdrawn(query.error) ? record?.deliveryMark : 0;
   const overlaid = useOverlaidRecords(name, records, deliveryMark);
   return { ...query, data: overlaid.find(each => each.id === id) };
 }

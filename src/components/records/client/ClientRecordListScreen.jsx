@@ -5,18 +5,11 @@
 // - `icon`, `statuses`, and the assistant's `composeType`.
 // - `textField`, `draftSchema` and `submissionSchema`.
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../hooks/useProfile';
-import { useSelection } from '../../../hooks/useSelection';
 import Button from '../../common/Button';
-import EmptyState from '../../common/EmptyState';
-import PagedList from '../../common/PagedList';
-import Screen from '../../common/Screen';
 import Slot from '../../common/Slot';
-import SplitView from '../../common/SplitView';
-import ApproveManyButton from '../ApproveManyButton';
-import RecordFilters from '../RecordFilters';
+import RecordListScreen from '../RecordListScreen';
 import { useRecordList } from '../useRecordList';
 
 const ClientRecordListScreen = ({
@@ -24,75 +17,30 @@ const ClientRecordListScreen = ({
   RowComponent,
   DetailComponent,
 }) => {
-  const { listName, screens, icon, statuses } = recordType;
+  const { listName, screens, composeType } = recordType;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canWrite = usePermission(['work-record', recordType.reviewPermission]);
-  const selection = useSelection(screens.detail);
-  const { query, items, filters, isFiltered } = useRecordList(recordType);
-
-  const header = (
-    <RecordFilters
-      filters={filters}
-      statuses={statuses}
-      serviceDateLabel={t(`${listName}.dateLabel`)}
-    >
-      {canWrite && (
-        <Slot name="record.composeTool" type={recordType.composeType} />
-      )}
-      {statuses.includes('approved') && (
-        <ApproveManyButton recordType={recordType} records={items} />
-      )}
-    </RecordFilters>
-  );
-  const createButton = (
-    <Button
-      icon="plus"
-      label={t(`${listName}.create`)}
-      onPress={() => navigation.navigate(screens.create)}
-    />
-  );
-
-  const { selectedId, select } = selection;
-  const renderRow = useCallback(
-    record => (
-      <RowComponent
-        record={record}
-        dateField={filters.sort}
-        isSelected={record.id === selectedId}
-        onPress={() => select(record.id)}
-      />
-    ),
-    [filters.sort, selectedId, select],
-  );
+  const list = useRecordList(recordType);
 
   return (
-    <SplitView
-      selection={selection}
+    <RecordListScreen
+      recordType={recordType}
+      list={list}
+      RowComponent={RowComponent}
       DetailComponent={DetailComponent}
-      icon={icon}
-    >
-      <Screen
-        title={t(`${listName}.title`)}
-        scrolls={false}
-        footer={canWrite && createButton}
-      >
-        <PagedList
-          query={query}
-          items={items}
-          isFiltered={isFiltered}
-          header={header}
-          empty={
-            <EmptyState
-              icon={icon}
-              title={t(`${listName}.emptyTitle`)}
-              message={t(`${listName}.emptyMessage`)}
-            />
-          }
-          renderItem={renderRow}
-        />
-      </Screen>
-    </SplitView>
+      serviceDateLabel={t(`${listName}.dateLabel`)}
+      tools={canWrite && <Slot name="record.composeTool" type={composeType} />}
+      footer={
+        canWrite && (
+          <Button
+            icon="plus"
+            label={t(`${listName}.create`)}
+            onPress={() => navigation.navigate(screens.create)}
+          />
+        )
+      }
+    />
   );
 };
 

@@ -28,7 +28,7 @@ const PendingLogsSection = () => {
         {items.map(log => (
           <ServiceLogRow
             key={log.id}
-            log={log}
+            record={log}
             onPress={() => navigation.navigate('ServiceLog', { id: log.id })}
           />
         ))}

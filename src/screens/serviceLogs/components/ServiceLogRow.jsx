@@ -6,7 +6,7 @@ import { useSortedDate } from '../../../components/records/useSortedDate';
 import { joinLines, joinText } from '../../../utils/joinText';
 import ServiceLogPills from './ServiceLogPills';
 
-const ServiceLogRow = ({ log, dateField, ...rowProps }) => {
+const ServiceLogRow = ({ record: log, dateField, ...rowProps }) => {
   const { t } = useTranslation();
   const date = useSortedDate(log, dateField);
   const staffName = useColleagueName(log.staffId, log.staffName);

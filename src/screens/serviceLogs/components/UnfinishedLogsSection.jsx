@@ -36,7 +36,11 @@ const UnfinishedLogsSection = () => {
   return (
     <Section title={t('serviceLogs.drafts')}>
       {drafts.map(log => (
-        <ServiceLogRow key={log.id} log={log} onPress={() => openLog(log.id)} />
+        <ServiceLogRow
+          key={log.id}
+          record={log}
+          onPress={() => openLog(log.id)}
+        />
       ))}
       {unloggedShifts.map(shift => (
         <ListRow
