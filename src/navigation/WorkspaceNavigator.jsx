@@ -17,6 +17,7 @@ import Sidebar from './Sidebar';
 
 const Drawer = createDrawerNavigator();
 const renderSidebar = props => <Sidebar {...props} />;
+// A drawer starts closed, so the first screen needn't wait for its links.
 const renderDrawer = props => (
   <Deferred fallback={null}>{renderSidebar(props)}</Deferred>
 );

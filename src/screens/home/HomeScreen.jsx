@@ -22,6 +22,7 @@ const HomeScreen = () => {
   const today = useToday();
   const [name] = useProfile().user.displayName.split(' ');
   const { homeCache } = useWorkspace();
+  // On a narrow screen the side column is below the main one.
   const SideColumn = useLayout().isWide ? Fragment : Deferred;
 
   return (
