@@ -1,19 +1,22 @@
+// It uses `node:http`, since `fetch` costs a third of a test request's CPU time.
+import http from 'node:http';
 import mapValues from 'lodash/mapValues.js';
 
-function encodeBody(body) {
-  if (body === undefined || body instanceof FormData) {
-    return { body };
+async function encodeBody(payload) {
+  if (payload instanceof FormData) {
+    const encoded = new Response(payload);
+    const bytes = Buffer.from(await encoded.arrayBuffer());
+    return { bytes, contentType: encoded.headers.get('content-type') };
   }
-  return {
-    body: JSON.stringify(body),
-    headers: { 'content-type': 'application/json' },
-  };
+  const bytes = Buffer.from(JSON.stringify(payload));
+  return { bytes, contentType: 'application/json' };
 }
 
 async function decodeBody(response) {
-  return response.headers.get('content-type')?.startsWith('application/json')
-    ? JSON.parse(await response.text())
-    : Buffer.from(await response.arrayBuffer());
+  const bytes = Buffer.concat(await response.toArray());
+  return response.headers['content-type']?.startsWith('application/json')
+    ? JSON.parse(bytes)
+    : bytes;
 }
 
 /**
@@ -24,22 +27,26 @@ async function decodeBody(response) {
  */
 export function createApiClient(serverUrl, session = {}) {
   async function sendRequest(method, path, payload, extraHeaders) {
-    const { body, headers } = encodeBody(payload);
-    const response = await fetch(serverUrl + path, {
-      method,
-      body,
-      headers: {
-        ...(session.accessToken && {
-          authorization: `Bearer ${session.accessToken}`,
-        }),
-        ...headers,
-        ...extraHeaders,
-      },
-    });
-    const { status } = response;
+    const body = payload === undefined ? null : await encodeBody(payload);
+    const headers = {
+      ...(session.accessToken && {
+        authorization: `Bearer ${session.accessToken}`,
+      }),
+      ...(body && {
+        'content-type': body.contentType,
+        'content-length': body.bytes.length,
+      }),
+      ...extraHeaders,
+    };
+    const response = await new Promise((resolve, reject) =>
+      http
+        .request(serverUrl + path, { method, headers }, resolve)
+        .on('error', reject)
+        .end(body?.bytes),
+    );
     return {
-      status,
-      headers: response.headers,
+      status: response.statusCode,
+      headers: new Headers(response.headers),
       body: await decodeBody(response),
     };
   }
@@ -79,3 +86,5 @@ export function createApiClient(serverUrl, session = {}) {
     },
   };
 }
+
+export const listItems = async (user, path) => (await user.ok.get(path)).items;
