@@ -3,6 +3,8 @@ import { getChromiumLaunchOptions } from './test/support/chromium.js';
 
 export default defineConfig({
   testDir: 'test/browser',
+  // Node runs these modules as they are, so Babel would only slow each worker's start.
+  build: { external: ['**/*.js'] },
   fullyParallel: true,
   // Two workers leave two cores partly idle, as tests wait for animations.
   workers: 3,
