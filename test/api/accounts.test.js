@@ -1,5 +1,7 @@
 import times from 'lodash/times.js';
 import { addMinutes } from '../../rules/time.js';
+import { hashPassword } from '../../server/features/auth/passwords.js';
+import { fixedSettings } from '../../server/settings.js';
 import {
   createEmail,
   setUpOrganization,
@@ -209,4 +211,10 @@ describeOnEachStore('accounts', server => {
       expect(reply.user.orgId).toBe(orgId);
     });
   });
+});
+
+test("the server's own settings hash with Argon2id at OWASP's cost", async () => {
+  expect(await hashPassword(NEW_PASSWORD, fixedSettings)).toContain(
+    '$argon2id$v=19$m=19456,t=2,p=1$',
+  );
 });
