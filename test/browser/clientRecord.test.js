@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { addClient } from '../support/agency.js';
+import { listItems } from '../support/apiClient.js';
 import {
   createBehavior,
   createDraftNote,
@@ -11,6 +11,7 @@ import { scheduleVisit } from '../support/visits.js';
 import {
   clockIn,
   clockOut,
+  downloadFile,
   getButton,
   getField,
   getSheet,
@@ -32,35 +33,20 @@ async function openClient(page) {
   await openRow(page, 'Ana Rivera');
 }
 
-/** Signs `user` in on a second device. */
-async function signInOnTablet(browser, baseURL, user) {
-  const page = await browser.newPage({ baseURL, viewport: TABLET });
-  await signIn(page, user);
-  return page;
-}
-
 async function goOffline(page) {
   await expect(getText(page, 'No shifts today')).toBeVisible();
   await page.context().setOffline(true);
 }
 
-async function exportPdfText(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export PDF').click(),
-  ]);
-  return readPdfText(await readFile(await download.path()));
-}
-
-const listItems = async (user, path) => (await user.ok.get(path)).items;
+const exportPdfText = async page =>
+  readPdfText(await downloadFile(getButton(page, 'Export PDF')));
 
 test("a goal goes from its creation, through a DSP's offline taps, to the chart", async ({
   page,
-  browser,
-  baseURL,
+  signInOnOtherDevice,
   agency,
 }) => {
-  const tablet = await signInOnTablet(browser, baseURL, agency.manager);
+  const tablet = await signInOnOtherDevice(agency.manager, TABLET);
   await openClient(tablet);
   await openTab(tablet, 'Goals');
   await getButton(tablet, 'Add goal').click();
@@ -90,13 +76,11 @@ test("a goal goes from its creation, through a DSP's offline taps, to the chart"
   await expect(chart.locator('circle')).toHaveCount(1);
   await getButton(tablet, 'Table: Make lunch').click();
   await expect(tablet.getByRole('cell', { name: '67%' })).toBeVisible();
-  await tablet.close();
 });
 
 test('an incident goes from an offline phone to closed', async ({
   page,
-  browser,
-  baseURL,
+  signInOnOtherDevice,
   agency,
 }) => {
   await signIn(page, agency.dsp);
@@ -120,7 +104,7 @@ test('an incident goes from an offline phone to closed', async ({
     .poll(() => listItems(agency.manager, '/incidents'))
     .toMatchObject([{ status: 'submitted' }]);
 
-  const tablet = await signInOnTablet(browser, baseURL, agency.manager);
+  const tablet = await signInOnOtherDevice(agency.manager, TABLET);
   await openRow(tablet, 'left to report');
   await expect(getText(tablet, 'Right knee, front')).toBeVisible();
   await getButton(tablet, 'Record as reported').click();
@@ -131,7 +115,6 @@ test('an incident goes from an offline phone to closed', async ({
   await getField(tablet, 'Outcome').fill('A mat is in place.');
   await getButton(getSheet(tablet), 'Close incident').click();
   await expect(getText(tablet, 'Closed by Daniel Okafor')).toBeVisible();
-  await tablet.close();
 });
 
 test('the list, the face sheet and the goals open with no connection', async ({

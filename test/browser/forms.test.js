@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import axe from 'axe-core';
 import sum from 'lodash/sum.js';
@@ -8,6 +7,7 @@ import { buildSigner, sendWorkflow } from '../support/forms.js';
 import { readPdfText } from '../support/readPdf.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import {
+  downloadFile,
   getButton,
   getField,
   getSheet,
@@ -96,9 +96,9 @@ test('a guardian signs in Spanish from a mail, and downloads the PDF', async ({
   await expect(getTitle(page, 'Gracias, ya firmó')).toBeVisible();
 
   await page.goto(readLink(await takeSmtpMail(signer.email)));
-  const download = page.waitForEvent('download');
-  await page.getByRole('link', { name: 'Descargar el PDF' }).click();
-  const bytes = await readFile(await (await download).path());
+  const bytes = await downloadFile(
+    page.getByRole('link', { name: 'Descargar el PDF' }),
+  );
   expect(await readPdfText(bytes)).toMatch(
     /Permiso de salida.*Puede nadar Sí.*Carmen Rivera.*Signature certificate/,
   );

@@ -1,4 +1,5 @@
 import { addMinutes } from '../../rules/time.js';
+import { listItems } from '../support/apiClient.js';
 import { faults, startFaultyProxy } from '../support/faultyProxy.js';
 import {
   createDraftLog,
@@ -28,8 +29,6 @@ const test = base.extend({
   },
   baseURL: ({ network }, provide) => provide(network.url),
 });
-
-const listItems = async (user, path) => (await user.ok.get(path)).items;
 
 async function prepareVisit(page, agency, distanceM) {
   const assignment = await scheduleVisit(agency);

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { addDays } from '../../rules/time.js';
 import {
   buildTimes,
@@ -8,6 +7,7 @@ import {
 } from '../support/billing.js';
 import { createApprovedLog } from '../support/visits.js';
 import {
+  downloadFile,
   getButton,
   getField,
   getSheet,
@@ -15,18 +15,12 @@ import {
   openLink,
   signIn,
 } from './support/actions.js';
-import { expect, TABLET, test } from './support/fixtures.js';
+import { expect, PHONE, TABLET, test } from './support/fixtures.js';
 
 async function confirmAction(page, label, confirmLabel = label) {
   await getButton(page, label).click();
   await getButton(getSheet(page), confirmLabel).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function downloadFile(page, buttonLabel) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonLabel).click();
-  return readFile(await (await download).path());
 }
 
 async function openCycle(page, date) {
@@ -77,35 +71,32 @@ test.describe('in the office', () => {
 
   test('one shift reaches the payroll file and the claim', async ({
     page,
-    browser,
-    server,
+    signInOnOtherDevice,
     agency,
   }) => {
     const date = addDays(agency.today, -7);
     await setUpPayer(agency);
     await createApprovedLog(agency, buildTimes(date, 135));
 
-    const dspPage = await browser.newPage({ baseURL: server.url });
-    await signIn(dspPage, agency.dsp);
+    const dspPage = await signInOnOtherDevice(agency.dsp, PHONE);
     await openLink(dspPage, 'Timesheets');
     await getText(dspPage, "A week isn't submitted yet").click();
     await expect(getText(dspPage, 'Ana Rivera')).toBeVisible();
     await confirmAction(dspPage, 'Submit', 'Submit for approval');
-    await dspPage.close();
 
     await signIn(page, agency.admin);
     await getText(page, '1 timesheet to approve').click();
     await confirmAction(page, 'Approve 1', 'Approve');
     await getButton(page, 'Payroll file').click();
-    expect(readCsvRows(await downloadFile(page, 'Export CSV'))).toMatchObject([
-      { last_name: 'Thompson', regular_hours: '2.25' },
-    ]);
+    expect(
+      readCsvRows(await downloadFile(getButton(page, 'Export CSV'))),
+    ).toMatchObject([{ last_name: 'Thompson', regular_hours: '2.25' }]);
 
     await openCycle(page, date);
     await confirmAction(page, 'Lock cycle');
     await confirmAction(page, 'Export');
     const segments = await readX12Segments(
-      await downloadFile(page, 'Download 837P for Medicaid'),
+      await downloadFile(getButton(page, 'Download 837P for Medicaid')),
     );
     expect(segments.filter(({ name }) => name === 'SV1')).toMatchObject([
       { 2: '58.5', 4: '9' },

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { addDays, getWeekStart } from '../../rules/time.js';
 import { addClient } from '../support/agency.js';
+import { listItems } from '../support/apiClient.js';
 import { readPdfText } from '../support/readPdf.js';
 import {
   addColleague,
@@ -10,6 +10,7 @@ import {
 } from '../support/schedule.js';
 import { scheduleVisit, startShift } from '../support/visits.js';
 import {
+  downloadFile,
   getButton,
   getField,
   getSheet,
@@ -20,8 +21,6 @@ import {
   signIn,
 } from './support/actions.js';
 import { expect, setDeviceLocation, TABLET, test } from './support/fixtures.js';
-
-const listItems = async (user, path) => (await user.ok.get(path)).items;
 
 async function openSchedule(page, user) {
   await signIn(page, user);
@@ -37,10 +36,8 @@ test("Download PDF gives the week's three assignments", async ({
     await scheduleOn(agency, addDays(monday, offset), { serviceCode });
   }
   await openSchedule(page, agency.dsp);
-  const downloadStarted = page.waitForEvent('download');
-  await getButton(page, 'Download PDF').click();
   const text = await readPdfText(
-    await readFile(await (await downloadStarted).path()),
+    await downloadFile(getButton(page, 'Download PDF')),
   );
   expect(text.match(/9:00 AM.*?Maya Thompson/g)).toEqual([
     '9:00 AM – 11:00 AM Ana Rivera Personal care Maya Thompson',

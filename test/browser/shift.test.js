@@ -1,5 +1,6 @@
 import { addMinutes } from '../../rules/time.js';
 import { getPointFromHome } from '../support/agency.js';
+import { listItems } from '../support/apiClient.js';
 import { getMinutesAgo, scheduleVisit, startShift } from '../support/visits.js';
 import {
   clockIn,
@@ -12,8 +13,6 @@ import {
   signIn,
 } from './support/actions.js';
 import { expect, setDeviceLocation, test } from './support/fixtures.js';
-
-const listItems = async (user, path) => (await user.ok.get(path)).items;
 
 test.beforeEach(({ agency }) => scheduleVisit(agency));
 

@@ -31,7 +31,7 @@ async function fillDateTime(page, label, instant) {
 
 test('a forgotten clock-out goes through correction and approval to accepted', async ({
   page,
-  browser,
+  signInOnOtherDevice,
   agency,
   server,
 }) => {
@@ -55,11 +55,7 @@ test('a forgotten clock-out goes through correction and approval to accepted', a
     .poll(() => listShifts(agency))
     .toMatchObject([{ status: 'active' }, { logStatus: 'submitted' }]);
 
-  const office = await browser.newPage({
-    baseURL: server.url,
-    viewport: TABLET,
-  });
-  await signIn(office, agency.manager);
+  const office = await signInOnOtherDevice(agency.manager, TABLET);
   await getText(office, '1 visit needs attention').click();
   await getButton(office, 'Review and confirm').click();
   await pickOption(office, 'State reason code', 'Staff forgot to clock out');
@@ -69,7 +65,6 @@ test('a forgotten clock-out goes through correction and approval to accepted', a
   await office.getByRole('button', { name: /8 units/ }).click();
   await getButton(office, 'Approve').click();
   await expect(getText(office, 'Attempt 1: accepted')).toBeVisible();
-  await office.close();
   expect(server.parts.aggregator.receivedVisits.at(-1)).toMatchObject({
     clockOut: { lat: null },
     change: { reasonCode: FORGOT_CODE },

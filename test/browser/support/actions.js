@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 // Screens lower in the stack stay in the page, hidden. These skip them.
@@ -47,6 +48,15 @@ export async function pickOption(page, label, option) {
     .last()
     .click();
   await getSheet(page).getByText(option, { exact: true }).click();
+}
+
+/** Clicks `control`, and returns the bytes of the file that it downloads. */
+export async function downloadFile(control) {
+  const [download] = await Promise.all([
+    control.page().waitForEvent('download'),
+    control.click(),
+  ]);
+  return readFile(await download.path());
 }
 
 /** From Home, goes through the first-time explainer to the clock-in screen. */

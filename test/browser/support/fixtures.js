@@ -6,9 +6,11 @@ import {
   shiftDate,
 } from '../../support/clock.js';
 import { startTestServer } from '../../support/startTestServer.js';
+import { signIn } from './actions.js';
 
 installTestClock();
 
+export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
 export const test = base.extend({
@@ -46,12 +48,27 @@ export const test = base.extend({
     server.parts.clock.reset();
   },
 
-  /** Fails the test if the app throws an uncaught error. */
-  page: async ({ page }, provide) => {
+  /** Uncaught errors of the app, any of which fails the test. */
+  pageErrors: async ({}, provide) => {
     const errors = [];
-    page.on('pageerror', error => errors.push(error.stack));
-    await provide(page);
+    await provide(errors);
     expect(errors).toEqual([]);
+  },
+
+  page: ({ page, pageErrors }, provide) =>
+    provide(page.on('pageerror', error => pageErrors.push(error.stack))),
+
+  /** `(user, viewport)` resolves to the page of a second device, signed in. */
+  signInOnOtherDevice: async ({ browser, baseURL, pageErrors }, provide) => {
+    const context = await browser.newContext({ baseURL });
+    await provide(async (user, viewport) => {
+      const page = await context.newPage();
+      page.on('pageerror', error => pageErrors.push(error.stack));
+      await page.setViewportSize(viewport);
+      await signIn(page, user);
+      return page;
+    });
+    await context.close();
   },
 });
 
