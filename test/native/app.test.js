@@ -1,4 +1,4 @@
-import { act, configure, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { addMinutes } from '../../rules/time';
 import { changeAppState, emitPosition, phone } from './standIns/phone';
@@ -12,9 +12,7 @@ import {
 } from './support/app';
 import { forkServer } from './support/forkServer';
 
-configure({ asyncUtilTimeout: 20000 });
-
-const { runCommand, stop: stopServer } = forkServer();
+const { runCommand } = forkServer();
 let agency;
 
 const getTimeInMinutes = minutes =>
@@ -52,13 +50,7 @@ async function clockOut() {
 }
 
 beforeEach(async () => {
-  // Real responses update the app at any time, not only inside `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   agency = await runCommand('createAgency');
-});
-
-afterAll(() => {
-  stopServer();
 });
 
 test('the release entry point refuses a plain HTTP address', async () => {

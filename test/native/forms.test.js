@@ -1,10 +1,4 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import LockGate from '../../src/components/common/LockGate';
@@ -15,20 +9,12 @@ import { injectJavaScript } from './standIns/webView';
 import { launchAndSignIn, pressButton } from './support/app';
 import { forkServer } from './support/forkServer';
 
-configure({ asyncUtilTimeout: 20000 });
-
-const { runCommand, stop: stopServer } = forkServer();
+const { runCommand } = forkServer();
 
 const postPadMessage = data =>
   screen.getByTestId('web-view').props.onMessage({ nativeEvent: { data } });
 
-afterAll(() => {
-  stopServer();
-});
-
 test("a signer in person draws on the device's pad", async () => {
-  // Real responses update the app at any time, not only inside `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const { serverUrl } = await runCommand('createAgency');
   const { manager, image } = await runCommand('sendForm', [
     { key: 'returnsOn', label: 'Returns on', type: 'date', filledBy: 'signer' },

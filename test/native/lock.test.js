@@ -1,25 +1,13 @@
-import {
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { launchAndSignIn, launchApp, pressButton } from './support/app';
 import { forkServer } from './support/forkServer';
 
-configure({ asyncUtilTimeout: 20000 });
-
 const sensor = NativeModules.ReactNativeBiometrics;
-const { runCommand, stop: stopServer } = forkServer();
-
-afterAll(() => {
-  stopServer();
-});
+const { runCommand } = forkServer();
 
 describe('after a restart with the biometric lock on', () => {
   beforeEach(async () => {
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     sensor.isSensorAvailable.mockResolvedValue({ available: true });
     sensor.simplePrompt.mockResolvedValue({ success: true });
     await launchAndSignIn(await runCommand('createAgency'));

@@ -1,11 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import {
-  act,
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { format } from 'node:util';
 import { createRegistry } from '../../src/navigation/createRegistry';
@@ -21,11 +15,9 @@ import {
 } from './support/app';
 import { forkServer } from './support/forkServer';
 
-configure({ asyncUtilTimeout: 20000 });
-
 const IDLE_FRAME_COUNT = 3;
 
-const { runCommand, stop: stopServer } = forkServer();
+const { runCommand } = forkServer();
 const { getEntries } = createRegistry(areas);
 const screens = [...getEntries('screens'), ...getEntries('entryScreens')];
 const consoleError = jest.spyOn(console, 'error').mockImplementation();
@@ -119,13 +111,7 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
-  // Real responses update the app at any time, not only inside `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.locationPermission = 'background';
-});
-
-afterAll(() => {
-  stopServer();
 });
 
 test('the screens before sign-in render without an error', async () => {

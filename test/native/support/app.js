@@ -1,4 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import axios from 'axios';
 import { AppRegistry } from 'react-native';
 
@@ -11,6 +16,13 @@ axios.interceptors.request.use(config => ({
   ...config,
   baseURL: config.baseURL.replace('https:', 'http:'),
 }));
+
+configure({ asyncUtilTimeout: 20000 });
+
+beforeEach(() => {
+  // Real responses update the app at any time, not only inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 /** Renders the component that `index.js` registers, as a launch does. */
 export const launchApp = () => render(<Root />);

@@ -1,6 +1,9 @@
 import { fork } from 'node:child_process';
 
-/** `runCommand` resolves to the result of a command of `serverProcess.js`. */
+/**
+ * Starts the server for this test file. `runCommand` resolves to the result of a
+ * command of `serverProcess.js`.
+ */
 export function forkServer() {
   const child = fork(require.resolve('./serverProcess'));
   const calls = [];
@@ -9,6 +12,9 @@ export function forkServer() {
       ? calls[id].reject(new Error(errorMessage))
       : calls[id].resolve(result),
   );
+  afterAll(() => {
+    child.kill();
+  });
 
   return {
     runCommand: (name, argument) =>
@@ -16,6 +22,5 @@ export function forkServer() {
         child.send({ id: calls.length, name, argument });
         calls.push({ resolve, reject });
       }),
-    stop: () => child.kill(),
   };
 }
