@@ -51,6 +51,7 @@ test('a shift worked with the network cut syncs with its original times', async 
   context,
   agency,
 }) => {
+  await page.clock.install();
   await prepareVisit(page, agency, 50);
   await context.setOffline(true);
   const clockInAt = getMinutesAgo(agency, 4);
@@ -184,6 +185,7 @@ test.describe('with the service worker', () => {
     network,
     agency,
   }) => {
+    await page.clock.install();
     await prepareVisit(page, agency, 50);
     await waitForServiceWorker(page);
     network.setFault(faults.dropRequest);

@@ -118,6 +118,7 @@ test('ending a 38-minute shift opens a log with 3 units and its activities', asy
   page,
   agency,
 }) => {
+  await page.clock.install();
   await setDeviceLocation(page, 50);
   await signIn(page, agency.dsp);
   const shift = await startShift(agency, {
