@@ -40,3 +40,13 @@ export const caseNoteQuerySchema = createRecordQuerySchema(
 export const caseNoteSubmissionSchema = caseNoteDraftSchema.extend({
   body: narrativeSchema.regex(/\S/, 'validation.required'),
 });
+
+/** Adds to `schema` that `serviceDate` isn't after `latestDate`. */
+export const refuseFutureDate = (schema, latestDate) =>
+  schema.refine(
+    ({ serviceDate }) => !serviceDate || serviceDate <= latestDate,
+    {
+      path: ['serviceDate'],
+      message: 'terms.timeProblems.date_in_future',
+    },
+  );

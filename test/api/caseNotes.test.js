@@ -1,4 +1,4 @@
-import { addDays } from '../../rules/time.js';
+import { addDays, MINUTES_PER_DAY } from '../../rules/time.js';
 import { addMember } from '../support/accounts.js';
 import { addClient, createAgency, endCaseload } from '../support/agency.js';
 import {
@@ -45,6 +45,35 @@ describeOnEachStore('case notes', server => {
       language: 'en',
       aiGenerated: false,
     });
+  });
+
+  test('a future service date is refused', async () => {
+    const { status, body } = await dsp.post('/case-notes', {
+      clientId: agency.client.id,
+      serviceDate: addDays(agency.today, 2),
+    });
+    expect([status, Object.keys(body.fields)]).toEqual([400, ['serviceDate']]);
+  });
+
+  test('a note from a device whose clock was ahead is dated today', async () => {
+    const note = await createSubmittedNote(agency, {
+      serviceDate: addDays(agency.today, 2),
+      createdAt: getMinutesAgo(agency, -3 * MINUTES_PER_DAY),
+    });
+    expect(note).toMatchObject({
+      status: 'submitted',
+      serviceDate: agency.today,
+    });
+  });
+
+  test('an edit with a future date keeps its text, and is dated today', async () => {
+    const { id } = await createDraftNote(agency);
+    expect(
+      await dsp.ok.patch(`/case-notes/${id}`, {
+        body: 'Rewritten',
+        serviceDate: addDays(agency.today, 2),
+      }),
+    ).toMatchObject({ body: 'Rewritten', serviceDate: agency.today });
   });
 
   test("a draft is its author's alone", async () => {

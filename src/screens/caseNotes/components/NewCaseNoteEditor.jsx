@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import NewRecordEditor from '../../../components/records/client/NewRecordEditor';
 import { useToday } from '../../../hooks/useNow';
-import { caseNoteType } from '../caseNoteType';
+import { useCaseNoteType } from '../useCaseNoteType';
 import CaseNoteFields from './CaseNoteFields';
 
 const NewCaseNoteEditor = ({ clientId, type = 'case_note' }) => {
   const { language } = useTranslation().i18n;
   const serviceDate = useToday();
+  const caseNoteType = useCaseNoteType();
   return (
     <NewRecordEditor
       recordType={caseNoteType}
