@@ -331,6 +331,21 @@ describeOnEachStore('assignments', server => {
       ]);
     });
 
+    test('moves each series from its own first open date', async () => {
+      const started = await scheduleDaily(buildTimes(MON, '11:00', '13:00'));
+      await scheduleDaily({
+        ...buildTimes(MON, '15:00', '16:00'),
+        note: 'Use the side door.',
+      });
+      await startShift(agency, { assignmentId: started.id });
+      await transferCaseload(WED);
+      expect(await listOccurrences(colleague, WED, THU)).toMatchObject([
+        { date: WED, note: 'Use the side door.' },
+        { date: THU, assignmentId: started.id },
+        { date: THU, note: 'Use the side door.' },
+      ]);
+    });
+
     test('leaves a visit that has been started', async () => {
       const assignment = await scheduleDaily(buildTimes(MON, '11:00', '15:00'));
       await startShift(agency, { assignmentId: assignment.id });

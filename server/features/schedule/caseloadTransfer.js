@@ -2,12 +2,12 @@ import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import { recordAudits } from '../audit/recordAudit.js';
 import { Calendar } from './Calendar.js';
-import { findFirstOpenDate } from './changeTarget.js';
+import { findFirstOpenDates } from './changeTarget.js';
 import { getYearFrom } from './checkProposal.js';
 import { loadCoverage } from './coverage.js';
 import { findConcurrentIds } from './doubleBookings.js';
 import { loadOccurrences } from './loadOccurrences.js';
-import { loadSeries, updateSeries } from './series.js';
+import { loadManySeries, updateManySeries } from './series.js';
 import { reassignFrom } from './seriesChanges.js';
 
 async function loadComingOccurrences(context, from, where) {
@@ -41,30 +41,37 @@ export async function transferAssignments(context, transfer) {
     !conflictingIds.has(occurrence.id) &&
     occurrence.clientIds.every(id => isCovered(toStaffId, id, occurrence.date));
 
-  const movedIds = [];
+  const plannedById = groupBy(planned, 'assignmentId');
+  const assignments = await orgStore.assignments.findAll({
+    where: { id: { in: Object.keys(plannedById) } },
+    sort: 'id',
+    forUpdate: true,
+  });
+  const seriesList = await loadManySeries(context, assignments);
+  const openDates = await findFirstOpenDates(context, calendar, seriesList);
+
+  const changes = [];
   let uncoveredCount = 0;
-  for (const [id, occurrences] of Object.entries(
-    groupBy(planned, 'assignmentId'),
-  )) {
-    const assignment = await orgStore.assignments.getForUpdate(id);
-    const series = await loadSeries(context, assignment);
-    const fromDate = max([
-      from,
-      await findFirstOpenDate(context, calendar, series),
-    ]);
-    const unworked = occurrences.filter(each => each.ruleDate >= fromDate);
+  for (const stored of seriesList) {
+    const fromDate = max([from, openDates.get(stored.id)]);
+    const unworked = plannedById[stored.id].filter(
+      each => each.ruleDate >= fromDate,
+    );
     if (!unworked.every(isReassignable)) {
       uncoveredCount += 1;
     } else if (unworked.length > 0) {
-      const reassigned = reassignFrom(series, fromDate, transfer);
-      await updateSeries(context, series, reassigned);
-      movedIds.push(id);
+      const series = reassignFrom(stored, fromDate, transfer);
+      changes.push({ stored, series });
     }
   }
+  await updateManySeries(context, changes);
   await recordAudits(
     context,
-    movedIds.map(recordId => ({ action: 'assignment.update', recordId })),
+    changes.map(({ series }) => ({
+      action: 'assignment.update',
+      recordId: series.id,
+    })),
   );
-  result.movedAssignmentCount = movedIds.length;
+  result.movedAssignmentCount = changes.length;
   result.uncoveredAssignmentCount = uncoveredCount;
 }

@@ -1,7 +1,8 @@
 // Which occurrences a change or a cancellation applies to. Worked ones never change.
+import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
-import { addDays } from '../../../rules/time.js';
+import { addDays, getStartOfDay } from '../../../rules/time.js';
 import {
   ConflictError,
   FieldError,
@@ -40,20 +41,36 @@ async function requireUnworked(context, { assignmentId, occurrenceStart }) {
   }
 }
 
-/** "All" starts after the worked and the missed occurrences. */
-export async function findFirstOpenDate(context, calendar, series) {
-  const { today, now } = context;
-  const lastWorkedDate = await findLastWorkedDate(context, calendar, series.id);
-  const hasEndedToday = calendar.findOccurrence(series, today)?.end <= now;
-  return max([
-    addDays(today, hasEndedToday ? 1 : 0),
-    lastWorkedDate && addDays(lastWorkedDate, 1),
-  ]);
+/** Returns a Map from each series' id to its first date after the worked and missed ones. */
+export async function findFirstOpenDates(context, calendar, seriesList) {
+  const { orgStore, today, now } = context;
+  const where = {
+    assignmentId: { in: seriesList.map(({ id }) => id) },
+    occurrenceStart: { gte: getStartOfDay(today, calendar.timeZone) },
+  };
+  const fields = ['assignmentId', 'occurrenceStart'];
+  const shifts = await orgStore.shifts.findAll({
+    where: { ...where, ...notCancelledFilter },
+    fields,
+  });
+  const staffTimes = await orgStore.staffTimes.findAll({ where, fields });
+  const workById = groupBy([...shifts, ...staffTimes], 'assignmentId');
+  return new Map(
+    seriesList.map(series => {
+      const hasEndedToday = calendar.findOccurrence(series, today)?.end <= now;
+      const datesAfterWork = (workById[series.id] ?? []).map(work =>
+        addDays(calendar.getDate(work.occurrenceStart), 1),
+      );
+      const firstUnendedDate = addDays(today, hasEndedToday ? 1 : 0);
+      return [series.id, max([firstUnendedDate, ...datesAfterWork])];
+    }),
+  );
 }
 
 async function findFromDate(context, { calendar, series, scope, occurrence }) {
   if (scope === 'all') {
-    return findFirstOpenDate(context, calendar, series);
+    const openDates = await findFirstOpenDates(context, calendar, [series]);
+    return openDates.get(series.id);
   }
   await requireUnworked(context, occurrence);
   if (

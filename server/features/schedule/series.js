@@ -1,25 +1,37 @@
 // A series is one assignment whole: `{ id, createdAt, periods, exceptions }`. Its
 // periods are in date order and never overlap, so a date names one occurrence.
 import difference from 'lodash/difference.js';
+import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import { createRangeFilter } from '../../store/filters.js';
 import { exceptionColumns, periodColumns } from './tables.js';
 
 /** With `from`, it leaves out what applies only to earlier dates. */
-export async function loadSeries({ orgStore }, assignment, from) {
-  const assignmentId = assignment.id;
+export async function loadManySeries({ orgStore }, assignments, from) {
+  const assignmentId = { in: assignments.map(({ id }) => id) };
   const earlierPeriods = await orgStore.assignmentPeriods.findAll({
     where: { assignmentId, ...createRangeFilter('lastDate', { from }) },
     sort: 'lastDate',
   });
-  return {
-    id: assignmentId,
+  const exceptions = await orgStore.assignmentExceptions.findAll({
+    where: { assignmentId, ...createRangeFilter('ruleDate', { from }) },
+  });
+  const periodsById = groupBy(earlierPeriods, 'assignmentId');
+  const exceptionsById = groupBy(exceptions, 'assignmentId');
+  return assignments.map(assignment => ({
+    id: assignment.id,
     createdAt: assignment.createdAt,
-    periods: [...earlierPeriods, { ...assignment, assignmentId }],
-    exceptions: await orgStore.assignmentExceptions.findAll({
-      where: { assignmentId, ...createRangeFilter('ruleDate', { from }) },
-    }),
-  };
+    periods: [
+      ...(periodsById[assignment.id] ?? []),
+      { ...assignment, assignmentId: assignment.id },
+    ],
+    exceptions: exceptionsById[assignment.id] ?? [],
+  }));
+}
+
+export async function loadSeries(context, assignment, from) {
+  const [series] = await loadManySeries(context, [assignment], from);
+  return series;
 }
 
 const toRow = (plan, columns) => ({
@@ -27,35 +39,50 @@ const toRow = (plan, columns) => ({
   clientCount: plan.clientIds.length,
 });
 
-export const insertSeries = ({ orgStore }, { id, periods: [period] }) =>
-  orgStore.assignments.insert({ id, ...toRow(period, periodColumns) });
+const toLatestRow = series => toRow(series.periods.at(-1), periodColumns);
 
-/** Writes what differs between `stored` and `series`, and returns the assignment. */
-export async function updateSeries({ orgStore }, stored, series) {
-  async function replaceRows(repository, columns, storedPlans, plans) {
-    const removedIds = difference(storedPlans, plans).map(plan => plan.id);
+export const insertSeries = ({ orgStore }, series) =>
+  orgStore.assignments.insert({ id: series.id, ...toLatestRow(series) });
+
+/** Writes the earlier periods and the exceptions that `changes` add or remove. */
+async function replaceChildRows({ orgStore }, changes) {
+  async function replaceRows(repository, columns, getPlans) {
+    const removedIds = changes.flatMap(({ stored, series }) =>
+      difference(getPlans(stored), getPlans(series)).map(plan => plan.id),
+    );
     await repository.removeWhere({ id: { in: removedIds } });
     await repository.insertMany(
-      difference(plans, storedPlans).map(plan => ({
-        ...toRow(plan, columns),
-        assignmentId: series.id,
-        createdAt: series.createdAt,
-      })),
+      changes.flatMap(({ stored, series }) =>
+        difference(getPlans(series), getPlans(stored)).map(plan => ({
+          ...toRow(plan, columns),
+          assignmentId: series.id,
+          createdAt: series.createdAt,
+        })),
+      ),
     );
   }
 
-  await replaceRows(
-    orgStore.assignmentPeriods,
-    periodColumns,
-    stored.periods.slice(0, -1),
+  await replaceRows(orgStore.assignmentPeriods, periodColumns, series =>
     series.periods.slice(0, -1),
   );
   await replaceRows(
     orgStore.assignmentExceptions,
     exceptionColumns,
-    stored.exceptions,
-    series.exceptions,
+    series => series.exceptions,
   );
-  const latestRow = toRow(series.periods.at(-1), periodColumns);
-  return orgStore.assignments.update(series.id, latestRow);
+}
+
+/** Writes what differs between `stored` and `series`, and returns the assignment. */
+export async function updateSeries(context, stored, series) {
+  await replaceChildRows(context, [{ stored, series }]);
+  return context.orgStore.assignments.update(series.id, toLatestRow(series));
+}
+
+/** Writes each `{ stored, series }` of `changes`, in a fixed number of statements. */
+export async function updateManySeries(context, changes) {
+  await replaceChildRows(context, changes);
+  await context.orgStore.assignments.updateMany(
+    changes.map(({ series }) => ({ id: series.id, ...toLatestRow(series) })),
+    Object.keys(periodColumns),
+  );
 }
