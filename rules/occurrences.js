@@ -5,6 +5,8 @@ import sortBy from 'lodash/sortBy.js';
 import { addDays, addMinutes, countDays, countMinutes } from './time.js';
 
 export const MAX_OCCURRENCE_DAYS = 7;
+/** How far ahead the dashboard counts the occurrences that need cover. */
+export const COVER_NOTICE_DAYS = 14;
 const LATE_AFTER_MINUTES = 10;
 
 export const isVisit = occurrence => Boolean(occurrence.serviceId);
@@ -62,6 +64,17 @@ export function getOccurrenceStatus(occurrence, now) {
   }
   return now >= start ? 'running' : 'upcoming';
 }
+
+/** Tells whether a visit is over, and one of its clients has no shift and no absence. */
+export const hasUnrecordedClient = (occurrence, now) =>
+  isVisit(occurrence) &&
+  !occurrence.cancelled &&
+  now >= occurrence.end &&
+  occurrence.clientIds.some(
+    id =>
+      !occurrence.absentClientIds.includes(id) &&
+      !occurrence.shifts.some(shift => shift.clientId === id),
+  );
 
 /** Sums the ended `shifts`. Time that several of them share counts once. */
 export function countWorkedMinutes(shifts) {

@@ -9,6 +9,11 @@ export const useLateVisitsQuery = createQueryHook('lateVisits', () => ({
   url: '/schedule/late',
 }));
 
+export const useUncoveredVisitsQuery = createQueryHook(
+  'uncoveredVisits',
+  () => ({ url: '/schedule/uncovered' }),
+);
+
 export const useOccurrenceQuery = createQueryHook(
   'occurrence',
   ({ assignmentId, occurrenceStart }) => ({

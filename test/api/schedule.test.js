@@ -1,6 +1,6 @@
 import { addDays } from '../../rules/time.js';
 import { findOccurrences } from '../../server/features/schedule/occurrences.js';
-import { addClient, TIME_ZONE } from '../support/agency.js';
+import { addClient, endCaseload, TIME_ZONE } from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
 import { readPdfText } from '../support/readPdf.js';
 import {
@@ -56,6 +56,27 @@ describeOnEachStore('the schedule', server => {
       expect(items.filter(item => item.staffId === dsp.id)).toMatchObject([
         { status: 'missed' },
         { status: 'late' },
+      ]);
+    });
+
+    test('the dashboard counts the visits that need cover', async () => {
+      const countUncovered = async () =>
+        (await manager.ok.get('/counters', { names: 'uncoveredVisits' }))
+          .uncoveredVisits;
+      await scheduleDaily();
+      const previousCount = await countUncovered();
+      await admin.ok.patch(`/staff/${dsp.id}`, { active: false });
+      // Today's occurrence is over, which leaves 13 of the 14 days.
+      expect((await countUncovered()) - previousCount).toBe(13);
+    });
+
+    test('the visits after the end of a caseload are listed as uncovered', async () => {
+      await scheduleDaily({ recurrence: 'FREQ=DAILY;COUNT=6' });
+      await endCaseload(agency, dsp, THU);
+      const { items } = await manager.ok.get('/schedule/uncovered');
+      expect(items.filter(item => item.staffId === dsp.id)).toMatchObject([
+        { date: FRI },
+        { date: SAT },
       ]);
     });
 

@@ -1,6 +1,6 @@
 import { assignmentRoutes } from './assignmentRoutes.js';
 import { transferAssignments } from './caseloadTransfer.js';
-import { findLateVisits } from './occurrences.js';
+import { findLateVisits, findUncoveredVisits } from './occurrences.js';
 import { scheduleRoutes } from './routes.js';
 import { scheduleTables } from './tables.js';
 
@@ -12,6 +12,10 @@ export default {
     lateVisits: {
       permission: 'schedule-manage',
       count: async context => (await findLateVisits(context)).length,
+    },
+    uncoveredVisits: {
+      permission: 'schedule-manage',
+      count: async context => (await findUncoveredVisits(context)).length,
     },
   },
 };

@@ -16,7 +16,8 @@ export const createPersonFilter = ({ staffId, clientId }) => ({
   ...(clientId && { clientIds: { includesAny: [clientId] } }),
 });
 
-async function expandPlans({ orgStore, organization }, range, where) {
+/** Returns the plans in `range` that match `where`, as `Calendar.listOccurrences` takes them. */
+export async function loadPlans({ orgStore, organization }, range, where) {
   const { from, to } = range;
   const { timezone } = organization;
   const earliestDate = addDays(from, -MAX_OCCURRENCE_DAYS);
@@ -51,8 +52,13 @@ async function expandPlans({ orgStore, organization }, range, where) {
     },
     fields: ['assignmentId', 'ruleDate'],
   });
-  return new Calendar(timezone).listOccurrences(
-    { periods, exceptions, replaced },
+  return { periods, exceptions, replaced };
+}
+
+async function expandPlans(context, range, where) {
+  const calendar = new Calendar(context.organization.timezone);
+  return calendar.listOccurrences(
+    await loadPlans(context, range, where),
     range,
   );
 }

@@ -1,7 +1,15 @@
 // How routes and other features read the schedule.
+import uniq from 'lodash/uniq.js';
+import { COVER_NOTICE_DAYS, listDates } from '../../../rules/occurrences.js';
 import { hasPermission } from '../../../rules/permissions.js';
+import { addDays } from '../../../rules/time.js';
 import { ForbiddenError } from '../../http/errors.js';
-import { createPersonFilter, loadOccurrences } from './loadOccurrences.js';
+import { loadCoverage } from './coverage.js';
+import {
+  createPersonFilter,
+  loadOccurrences,
+  loadPlans,
+} from './loadOccurrences.js';
 import { presentOccurrences } from './presentOccurrences.js';
 
 const MAX_LISTED_OCCURRENCES = 20000;
@@ -53,4 +61,28 @@ export async function findLateVisits(context) {
   return occurrences.filter(({ status }) =>
     ['late', 'missed'].includes(status),
   );
+}
+
+/** Returns the staff who have a plan in `range`, and lack its client on any date of `range`. */
+async function findStaffIdsWithGaps(context, range) {
+  const { periods, exceptions } = await loadPlans(context, range, {
+    staffId: { ne: null },
+  });
+  const plans = [...periods, ...exceptions];
+  const isCovered = await loadCoverage(context, plans);
+  const dates = listDates(range.from, range.to);
+  const hasGap = ({ staffId, clientIds }) =>
+    clientIds.some(id => dates.some(date => !isCovered(staffId, id, date)));
+  return uniq(plans.filter(hasGap).map(plan => plan.staffId));
+}
+
+/** Returns the coming occurrences that need cover, without expanding everyone's plans. */
+export async function findUncoveredVisits(context) {
+  const { today } = context;
+  const range = { from: today, to: addDays(today, COVER_NOTICE_DAYS - 1) };
+  const candidates = await loadOccurrences(context, range, {
+    staffId: { in: await findStaffIdsWithGaps(context, range) },
+  });
+  const occurrences = await presentOccurrences(context, candidates);
+  return occurrences.filter(occurrence => occurrence.needsCover);
 }

@@ -4,7 +4,11 @@ import {
   scheduleQuerySchema,
   weekQuerySchema,
 } from '../../../rules/schemas/schedule.js';
-import { findLateVisits, readSchedule } from './occurrences.js';
+import {
+  findLateVisits,
+  findUncoveredVisits,
+  readSchedule,
+} from './occurrences.js';
 import {
   exportPictureSchedule,
   readPictureSchedule,
@@ -32,6 +36,14 @@ export const scheduleRoutes = [
     summary: "List today's late and missed visits",
     permission: 'schedule-manage',
     handler: findLateVisits,
+    present: presentWholeList,
+  },
+  {
+    method: 'GET',
+    url: '/schedule/uncovered',
+    summary: 'List the coming occurrences that need cover',
+    permission: 'schedule-manage',
+    handler: findUncoveredVisits,
     present: presentWholeList,
   },
   {

@@ -8,7 +8,7 @@ import { getOccurrenceDetail, getOccurrenceTitle } from '../describeOccurrence';
 import OccurrenceAvatar from './OccurrenceAvatar';
 import OccurrencePills from './OccurrencePills';
 
-const OccurrenceRow = ({ occurrence, onSelect }) => {
+const OccurrenceRow = ({ occurrence, showsDate, onSelect }) => {
   const format = useFormatter();
   const { user } = useProfile();
   return (
@@ -16,6 +16,7 @@ const OccurrenceRow = ({ occurrence, onSelect }) => {
       leading={<OccurrenceAvatar occurrence={occurrence} />}
       title={getOccurrenceTitle(occurrence)}
       subtitle={joinLines(
+        showsDate && format.toDay(occurrence.date),
         describeTimes(format, occurrence),
         getOccurrenceDetail(occurrence, user.id),
       )}
