@@ -14,6 +14,12 @@ export const MAX_CORRECTIONS = 50;
 export const findPendingCorrection = shift =>
   shift.corrections.find(({ status }) => status === 'pending');
 
+/** Returns the corrections of `shift`, with the pending one marked `replaced`. */
+export const replacePendingCorrection = shift =>
+  shift.corrections.map(each =>
+    each.status === 'pending' ? { ...each, status: 'replaced' } : each,
+  );
+
 /** Returns the adjusted times that `shift` has once `correction` is confirmed. */
 export const getAdjustedTimes = (shift, correction) => ({
   adjustedClockInAt: correction.clockInAt ?? shift.adjustedClockInAt,
@@ -55,9 +61,7 @@ export function findTimeProblem(shift, correction, latestAt) {
  * It is an adjusted time, which `clockOutAt` mirrors until one is captured.
  */
 export function getCorrectionRequestChanges(shift, request) {
-  const earlierCorrections = shift.corrections.map(each =>
-    each.status === 'pending' ? { ...each, status: 'replaced' } : each,
-  );
+  const earlierCorrections = replacePendingCorrection(shift);
   const endsShift = Boolean(request.clockOutAt) && !shift.effectiveEnd;
   return {
     corrections: [...earlierCorrections, { ...request, status: 'pending' }],

@@ -19,6 +19,9 @@ const getWorkedPeriod = shift => ({
   end: shift.effectiveEnd,
 });
 
+export const countSharedWorkedMinutes = (first, second) =>
+  countSharedMinutes(getWorkedPeriod(first), getWorkedPeriod(second));
+
 const getPlannedPeriod = shift => ({
   start: shift.plannedStart,
   end: shift.plannedEnd,
@@ -39,10 +42,7 @@ const isPlannedTwoToOne = (first, second) =>
  * handover and planned two-to-one support don't.
  */
 export function isOverlap(first, second) {
-  const sharedMinutes = countSharedMinutes(
-    getWorkedPeriod(first),
-    getWorkedPeriod(second),
-  );
+  const sharedMinutes = countSharedWorkedMinutes(first, second);
   const isSameClient = first.clientId === second.clientId;
   if (first.staffId === second.staffId) {
     return sharedMinutes > 0 && (isSameClient || !isSameGroup(first, second));

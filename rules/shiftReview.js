@@ -17,10 +17,11 @@ export const isConfirmable = shift =>
 export const hasUnconfirmedTimes = shift =>
   shift.hasPendingCorrection || (shift.manual && !shift.confirmedAt);
 
-/** A manager cancels a visit that didn't happen by ending it at its start. */
+/** A visit that didn't happen, or a duplicate, is cancelled by ending it at its start. */
 export const isCancelled = shift =>
   shift.effectiveStart === shift.effectiveEnd &&
-  shift.corrections.some(({ status }) => status === 'confirmed');
+  (hasFlag(shift, 'duplicate') ||
+    shift.corrections.some(({ status }) => status === 'confirmed'));
 
 export const needsLog = shift =>
   Boolean(shift.effectiveEnd) &&

@@ -31,9 +31,14 @@ export const recurrenceSchema = z
   )
   .refine(isSupportedRule, 'scheduleTerms.validation.unsupportedRule');
 
+export const clientIdsSchema = z
+  .array(idSchema)
+  .max(MAX_GROUP_SIZE)
+  .overwrite(uniq);
+
 const planShape = {
   staffId: idSchema.nullish(),
-  clientIds: z.array(idSchema).max(MAX_GROUP_SIZE).overwrite(uniq),
+  clientIds: clientIdsSchema,
   serviceCode: serviceCodeSchema.nullish(),
   siteId: idSchema.nullish(),
   title: nameSchema.nullish(),

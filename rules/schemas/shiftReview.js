@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { findTimeProblem, hasUnconfirmedEnd } from '../shiftCorrections.js';
 import { exceptionKinds } from '../shiftReview.js';
+import { countMinutes } from '../time.js';
 import {
   idSchema,
   instantSchema,
   pageQuerySchema,
   reasonSchema,
 } from './common.js';
+import { serviceCodeSchema } from './organization.js';
+import { clientIdsSchema } from './schedule.js';
 
 export const confirmationSchema = z.object({
   reasonCode: z.string().trim().min(1).max(20).nullish(),
@@ -52,6 +55,29 @@ export const createStatedTimesSchema = (shift, getNow) =>
           : clockOutAt,
     }))
     .superRefine(createTimeCheck(shift, getNow));
+
+/** A finished visit that the office enters. `assignmentId` overrides `serviceCode`. */
+export const visitEntrySchema = z
+  .object({
+    staffId: idSchema,
+    clientIds: clientIdsSchema.min(1, 'validation.required'),
+    assignmentId: idSchema.nullish(),
+    occurrenceStart: instantSchema.nullish(),
+    serviceCode: serviceCodeSchema.nullish(),
+    clockInAt: instantSchema,
+    clockOutAt: instantSchema,
+    reason: reasonSchema,
+  })
+  .refine(entry => entry?.assignmentId || entry?.serviceCode, {
+    path: ['serviceCode'],
+    message: 'validation.required',
+    // Reported together with the other missing fields.
+    when: () => true,
+  })
+  .refine(entry => countMinutes(entry.clockInAt, entry.clockOutAt) > 0, {
+    path: ['clockOutAt'],
+    message: 'scheduleTerms.validation.endAfterStart',
+  });
 
 export const locationAdoptionSchema = z.object({
   addressIndex: z.number().int().min(0).max(100).default(0),

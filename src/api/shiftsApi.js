@@ -13,3 +13,9 @@ export const useShiftReview = createMutationHook(
     data,
   }),
 );
+
+export const useEnterVisit = createMutationHook('enterVisit', data => ({
+  method: 'POST',
+  url: '/shifts/entries',
+  data,
+}));

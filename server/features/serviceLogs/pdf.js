@@ -47,6 +47,9 @@ function listVisitFacts(pdf, log) {
     corrections: corrections.join('\n'),
     units: `${log.units} (${format.toDuration(shift.minutes)})`,
     flags: flags.join('\n'),
+    enteredBy:
+      shift.enteredBy &&
+      `${shift.enteredByName} · ${format.toDateTime(shift.createdAt)}`,
     confirmedBy:
       shift.confirmedAt &&
       `${shift.confirmerName} · ${format.toDateTime(shift.confirmedAt)}`,

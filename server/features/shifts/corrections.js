@@ -106,9 +106,10 @@ export async function requestCorrection(context) {
     shift,
     getCorrectionRequestChanges(shift, request),
   );
-  return body.confirm
+  // A stated end that reveals a duplicate leaves nothing to confirm.
+  return body.confirm && saved.hasPendingCorrection
     ? applyPendingCorrection(context, saved)
-    : findPendingCorrection(saved);
+    : findCorrection(saved, request.id);
 }
 
 async function authorizeDecision(context) {

@@ -4,6 +4,7 @@ import {
   confirmationSchema,
   locationAdoptionSchema,
   newCorrectionSchema,
+  visitEntrySchema,
 } from '../../../rules/schemas/shiftReview.js';
 import { adoptLocation } from './adoptLocation.js';
 import { confirmShift } from './confirmation.js';
@@ -12,8 +13,20 @@ import {
   declineCorrection,
   requestCorrection,
 } from './corrections.js';
+import { enterVisit } from './enterVisit.js';
 
 export const shiftReviewRoutes = [
+  {
+    method: 'POST',
+    url: '/shifts/entries',
+    summary: 'Enter a finished visit for a worker, as a shift for each client',
+    permission: 'record-review',
+    status: 201,
+    body: visitEntrySchema,
+    // The handler audits each shift.
+    audit: false,
+    handler: enterVisit,
+  },
   {
     method: 'GET',
     url: '/shifts/:id/corrections',

@@ -1,10 +1,18 @@
 // Every write of a shift's times or flags goes through this module, which keeps
-// the derived columns and overlap flags right and emits `shift.changed` with
-// `{ shift, previous }`. `previous` is null for a new shift.
+// the derived columns, duplicates and overlap flags right and emits `shift.changed`
+// with `{ shift, previous }`. `previous` is null for a new shift.
+import {
+  getDuplicateChanges,
+  selectDuplicates,
+} from '../../../rules/shiftDuplicates.js';
 import { deriveShiftFields } from '../../../rules/shiftFields.js';
 import { createFlag, hasFlag, omitFlag } from '../../../rules/shiftFlags.js';
 import { isOverlap } from '../../../rules/shiftOverlap.js';
-import { haveTimesChanged } from '../../../rules/shiftTimes.js';
+import {
+  haveTimesChanged,
+  MAX_SHIFT_MINUTES,
+} from '../../../rules/shiftTimes.js';
+import { addMinutes } from '../../../rules/time.js';
 
 export async function insertShift(context, values) {
   const { orgStore, organization } = context;
@@ -80,9 +88,37 @@ async function updateOverlapFlags(context, previous, shift) {
   }
 }
 
+/**
+ * Compares `shift`, which has just ended, with what the office entered between its
+ * clock-in and its arrival. Returns it as it stands afterwards.
+ */
+async function cancelDuplicates(context, shift) {
+  const entries = await context.orgStore.shifts.findAll({
+    where: {
+      staffId: shift.staffId,
+      clientId: shift.clientId,
+      enteredBy: { ne: null },
+      createdAt: { gt: shift.clockInAt, lte: shift.createdAt },
+      effectiveEnd: { gt: addMinutes(shift.clockInAt, -MAX_SHIFT_MINUTES) },
+      minutes: { gt: 0 },
+    },
+    forUpdate: true,
+  });
+  const cancelledShifts = [];
+  for (const duplicate of selectDuplicates(shift, entries)) {
+    const changes = getDuplicateChanges(duplicate);
+    cancelledShifts.push(await updateShift(context, duplicate, changes));
+  }
+  return cancelledShifts.find(({ id }) => id === shift.id) ?? shift;
+}
+
 /** Applies `changes`, and returns the shift as all listeners have left it. */
 export async function updateShift(context, previous, changes) {
-  const shift = await writeShift(context, previous, changes);
+  const written = await writeShift(context, previous, changes);
+  const mayBeCopy =
+    !previous.effectiveEnd && written.minutes > 0 && !written.enteredBy;
+  // Before the overlap flags, which would withdraw an entry's confirmation.
+  const shift = mayBeCopy ? await cancelDuplicates(context, written) : written;
   if (haveTimesChanged(previous, shift)) {
     await updateOverlapFlags(context, previous, shift);
   }

@@ -60,6 +60,8 @@ export const shiftsTable = defineTable({
     flags: encrypted(optional('json', [])),
     offline: optional('boolean', false),
     manual: optional('boolean', false),
+    /** Who entered the shift in the office, in place of its worker. */
+    enteredBy: optional('uuid'),
     confirmedAt: optional('timestamp'),
     confirmedBy: optional('uuid'),
     /** The state's code for why the times were last stated or changed. */
@@ -81,6 +83,7 @@ export const shiftsTable = defineTable({
     ...joinedServiceFields,
     clientName: joinedClientName,
     staffName: joinStaffName('staffId'),
+    enteredByName: joinStaffName('enteredBy'),
     confirmerName: joinStaffName('confirmedBy'),
     staffActive: joined('staffId', 'staff', 'active'),
   },

@@ -60,6 +60,7 @@ CREATE TABLE shifts (
   flags bytea NOT NULL,
   offline boolean NOT NULL,
   manual boolean NOT NULL,
+  entered_by uuid,
   confirmed_at timestamptz(3),
   confirmed_by uuid,
   log_id uuid,
@@ -70,6 +71,7 @@ CREATE TABLE shifts (
   FOREIGN KEY (org_id, service_id) REFERENCES services,
   FOREIGN KEY (org_id, assignment_id) REFERENCES assignments,
   FOREIGN KEY (org_id, site_id) REFERENCES sites,
+  FOREIGN KEY (org_id, entered_by) REFERENCES staff,
   FOREIGN KEY (org_id, confirmed_by) REFERENCES staff,
   CHECK (effective_end >= effective_start)
 );

@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import { withRouteParams } from '../../navigation/withRouteParams';
 import RunningShiftBar from './components/RunningShiftBar';
@@ -20,6 +21,13 @@ export default {
         parent: 'Home',
         permission: 'work-record',
         component: StartShiftScreen,
+      },
+      {
+        name: 'EnterVisit',
+        path: 'shifts/enter',
+        parent: 'VisitExceptions',
+        permission: 'record-review',
+        component: withRouteParams(lazy(() => import('./EnterVisitScreen'))),
       },
       {
         name: 'ActiveShift',

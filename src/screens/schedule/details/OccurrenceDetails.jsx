@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   describeTimes,
+  hasUnrecordedClient,
   isWorkable,
   joinClientNames,
 } from '../../../../rules/occurrences';
@@ -14,7 +15,7 @@ import IconButton from '../../../components/common/IconButton';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useToday } from '../../../hooks/useNow';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { usePermission } from '../../../hooks/useProfile';
 import { space } from '../../../styles/theme';
 import { joinLines, joinText } from '../../../utils/joinText';
@@ -50,6 +51,8 @@ const OccurrenceDetails = ({ occurrence, onClose }) => {
   const format = useFormatter();
   const mayManage = usePermission('schedule-manage');
   const mayWork = usePermission('work-record');
+  const mayReview = usePermission('record-review');
+  const now = useNow();
   const today = useToday();
   const ownOccurrence = useOwnOccurrences().data?.occurrences.find(
     ({ id }) => id === occurrence.id,
@@ -116,6 +119,19 @@ const OccurrenceDetails = ({ occurrence, onClose }) => {
         ownOccurrence &&
         isWorkable(ownOccurrence) &&
         occurrence.date <= today && <ShiftButton occurrence={ownOccurrence} />}
+      {mayReview && hasUnrecordedClient(occurrence, now) && (
+        <Button
+          variant="secondary"
+          icon="clock-plus-outline"
+          label={t('visitEntry.enterThis')}
+          onPress={() =>
+            navigation.navigate('EnterVisit', {
+              assignmentId: occurrence.assignmentId,
+              occurrenceStart: occurrence.occurrenceStart,
+            })
+          }
+        />
+      )}
       {mayManage && <PlanActions occurrence={occurrence} onDone={onClose} />}
       {clientIds.length === 1 && (
         <Button

@@ -1,7 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeTimes } from '../../../../rules/occurrences';
+import {
+  describeTimes,
+  hasUnrecordedClient,
+} from '../../../../rules/occurrences';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import Card from '../../../components/common/Card';
@@ -10,10 +14,11 @@ import Screen from '../../../components/common/Screen';
 import Stack from '../../../components/common/Stack';
 import { useFieldData } from '../../../hooks/useFieldData';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useToday } from '../../../hooks/useNow';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { locateFix } from '../../../sync/shiftWrites';
 import RefusalBanner from '../../settings/components/RefusalBanner';
 import LocationCheck from '../../shifts/components/LocationCheck';
+import ManualVisitSheet from '../../shifts/components/ManualVisitSheet';
 import { useLocationFix } from '../../shifts/useLocationFix';
 import { toVisit } from '../../shifts/visitPlans';
 import { listMembers } from './listMembers';
@@ -31,6 +36,8 @@ const Roster = ({ occurrence }) => {
   const { present = [], clockedIn = [] } = groupBy(members, 'state');
   const isOver = useToday() > occurrence.endDate;
   const awaitsArrivals = !isOver && present.length > 0;
+  const isRecordable = hasUnrecordedClient(occurrence, useNow());
+  const [manualVisits, setManualVisits] = useState(null);
   const coworkerNames = occurrence.coworkers
     .map(each => each.staffName)
     .join(', ');
@@ -40,10 +47,11 @@ const Roster = ({ occurrence }) => {
   const showsStaffTime =
     Boolean(occurrence.staffTime) ||
     (occurrence.coworkers.length > 0 && !isPaidByShift);
+  const presentVisits = present.map(({ client }) =>
+    toVisit(occurrence, client),
+  );
   const farthest = maxBy(
-    present.map(({ client }) =>
-      locateFix(fieldData, toVisit(occurrence, client), fix),
-    ),
+    presentVisits.map(visit => locateFix(fieldData, visit, fix)),
     'distanceM',
   );
 
@@ -64,6 +72,14 @@ const Roster = ({ occurrence }) => {
           onPress={() => actions.clockInMembers(present)}
         />
       )}
+      {isRecordable && (
+        <Button
+          variant={isOver && clockedIn.length === 0 ? 'primary' : 'secondary'}
+          icon="pencil-outline"
+          label={t('manualVisit.title')}
+          onPress={() => setManualVisits(presentVisits)}
+        />
+      )}
     </ButtonRow>
   );
 
@@ -71,7 +87,9 @@ const Roster = ({ occurrence }) => {
     <Screen
       title={t('roster.title')}
       subtitle={describeTimes(format, occurrence)}
-      footer={(awaitsArrivals || clockedIn.length > 0) && footer}
+      footer={
+        (awaitsArrivals || isRecordable || clockedIn.length > 0) && footer
+      }
       onRefresh={refetch}
     >
       <RefusalBanner
@@ -114,6 +132,13 @@ const Roster = ({ occurrence }) => {
           />
         ))}
       </Stack>
+      {manualVisits && (
+        <ManualVisitSheet
+          visits={manualVisits}
+          plannedTimes={occurrence}
+          onClose={() => setManualVisits(null)}
+        />
+      )}
     </Screen>
   );
 };

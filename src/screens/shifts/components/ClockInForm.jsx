@@ -77,7 +77,7 @@ const ClockInForm = ({ visit, occurrence }) => {
         manualButton}
       {isManual && (
         <ManualVisitSheet
-          visit={visit}
+          visits={[visit]}
           plannedTimes={isPastPlannedEnd ? occurrence : null}
           onClose={() => setIsManual(false)}
         />

@@ -9,7 +9,11 @@ const FlagBanners = ({ shift }) => {
       tone={shift.confirmedAt ? 'neutral' : 'caution'}
       icon="flag-outline"
       title={t(`terms.flags.${code}`)}
-      message={reason}
+      message={
+        code === 'duplicate' && shift.minutes === 0
+          ? t('visitEntry.duplicateHint')
+          : reason
+      }
     />
   ));
 };

@@ -33,6 +33,7 @@ const ReviewFacts = ({ shift, correction }) => {
   const facts = [
     { label: t('terms.labels.client'), value: shift.clientName },
     { label: t('terms.labels.staff'), value: shift.staffName },
+    { label: t('terms.labels.enteredBy'), value: shift.enteredByName },
     !hasUnconfirmedEnd(shift) &&
       toFact('visitReview.recorded', getEffectiveTimes(shift)),
     ...(correction

@@ -54,6 +54,11 @@ const VisitFactsCard = ({ shift, action, children }) => {
       detail: shift.staffName,
     },
     {
+      label: t('terms.labels.enteredBy'),
+      value: shift.enteredByName,
+      detail: shift.enteredBy && format.toDateTime(shift.createdAt),
+    },
+    {
       label: t('terms.labels.confirmedBy'),
       value: shift.confirmerName,
       detail: shift.confirmedAt && format.toDateTime(shift.confirmedAt),
