@@ -36,7 +36,7 @@ const suites = {
   browser: async args =>
     (await runNode(BUILD)) && runNode([...PLAYWRIGHT, ...args]),
   // Not a default suite: it waits minutes for real restarts and retries.
-  faults: args => runNode([...SERVER_JEST, '--roots=test/faults', ...args]),
+  faults: args => runNode([...SERVER_JEST, ...args, '--roots=test/faults']),
 };
 
 /** The native suite uses one core, so it runs beside the others and prints last. */

@@ -16,6 +16,9 @@ export async function runSql(databaseUrl, text, values) {
 export async function createDatabase(
   clusterUrl = process.env.TEST_DATABASE_URL,
 ) {
+  if (!clusterUrl) {
+    throw new Error('TEST_DATABASE_URL is not set: run `npm test`, or set it.');
+  }
   const name = `kithline_test_${randomBytes(6).toString('hex')}`;
   await runSql(
     clusterUrl,
