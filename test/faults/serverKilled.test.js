@@ -43,7 +43,7 @@ describe('SIGKILL during writes', () => {
     const signer = await followMailedLink(deployment, signers[0]);
     const lock = await lockTable(deployment, 'documents');
     await Promise.all([
-      expect(signer.sign()).rejects.toThrow('fetch failed'),
+      expect(signer.sign()).rejects.toMatchObject({ code: 'ECONNRESET' }),
       lock.waitForWriters(1).then(killAndRestart),
     ]);
     await lock.release();
