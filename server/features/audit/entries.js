@@ -30,14 +30,40 @@ async function findDetailNames(store, entries) {
   return new Map(members.map(member => [member.id, member.displayName]));
 }
 
-/** An incident's entries name its reporter, so those whom it involves see none. */
-export async function createAuditExclusionFilter({ orgStore, actor }) {
-  const incidents = await orgStore.incidents.findAll({
+/** Callers choose ids, so only an entry's action tells the table of its `recordId`. */
+async function createTableExclusionFilter(
+  { runtime, orgStore, actor },
+  table,
+  extraActions = [],
+) {
+  const records = await orgStore[table].findAll({
     where: { excludedStaffIds: { includesAny: [actor.id] } },
     fields: [],
   });
-  return { and: incidents.map(({ id }) => ({ recordId: { ne: id } })) };
+  const routeActions = runtime.routes
+    .filter(route => route.table === table && route.audit)
+    .map(route => route.audit);
+  return {
+    or: [
+      { recordId: { notIn: records.map(({ id }) => id) } },
+      { action: { notIn: [...routeActions, ...extraActions] } },
+    ],
+  };
 }
+
+/**
+ * The entries of an incident and of its follow-up tasks name its reporter, so
+ * those whom it involves see none.
+ */
+export const createAuditExclusionFilter = async context => ({
+  and: [
+    await createTableExclusionFilter(context, 'incidents', [
+      'assistant.draft',
+      'assistant.translate',
+    ]),
+    await createTableExclusionFilter(context, 'tasks'),
+  ],
+});
 
 export async function listEntries(context, query) {
   const { store, organization, translate } = context;
