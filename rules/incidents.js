@@ -89,7 +89,8 @@ export const listExcludedStaffIds = (
 /**
  * Chooses who reviews an incident: the client's case `managers`, unless there
  * is none or one is involved; then the `admins` who aren't involved. Only an
- * organization with nobody else sends it to its reporter or an involved admin.
+ * organization with nobody else sends it to its reporter, or last of all to an
+ * involved admin.
  */
 export function chooseReviewers(incident, { managers, admins }) {
   const isInvolved = member =>
@@ -100,6 +101,7 @@ export function chooseReviewers(incident, { managers, admins }) {
     managers.some(isInvolved) ? [] : managers.filter(isIndependent),
     admins.filter(isIndependent),
     managers.filter(isIndependent),
+    admins.filter(admin => !isInvolved(admin)),
   ];
   return groupsByPreference.find(group => group.length > 0) ?? admins;
 }

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import { addMinutes } from '../../rules/time.js';
-import { addMember, takeMail } from '../support/accounts.js';
+import { addMember, setUpOrganization, takeMail } from '../support/accounts.js';
 import { addClient, createAgency } from '../support/agency.js';
 import {
   createDraftIncident,
@@ -35,6 +35,38 @@ describeOnEachStore('incidents', server => {
     const { body } = await dsp.post(toPath(incident, 'submit'));
     return Object.keys(body.fields);
   };
+
+  describe('the audit trail of an involved admin', () => {
+    const listReporterActions = async () => {
+      const query = { staffId: dsp.id, clientId: agency.client.id };
+      const { items } = await admin.ok.get('/audit', query);
+      return items.map(entry => entry.action);
+    };
+
+    test("leaves out the reporter's follow-up task", async () => {
+      const { id: incidentId, clientId } = await createSubmittedIncident(
+        agency,
+        {
+          involvedStaff: [toReference(admin)],
+        },
+      );
+      await dsp.ok.post('/tasks', {
+        incidentId,
+        clientId,
+        title: 'Call the county',
+      });
+      expect(await listReporterActions()).toEqual([]);
+    });
+
+    test("keeps the entries of another record with the incident's id", async () => {
+      const { id } = await dsp.ok.get(`/clients/${agency.client.id}`);
+      await createDraftIncident(agency, {
+        id,
+        involvedStaff: [toReference(admin)],
+      });
+      expect(await listReporterActions()).toEqual(['client.open']);
+    });
+  });
 
   describe('writing', () => {
     test('submitting names each missing field', async () => {
@@ -142,6 +174,36 @@ describeOnEachStore('incidents', server => {
       const involvedStaff = [manager, admin].map(toReference);
       const incident = await createSubmittedIncident(agency, { involvedStaff });
       expect((await admin.post(toPath(incident, 'review'))).status).toBe(200);
+    });
+
+    describe('from an admin about the only other reviewer', () => {
+      let reporter, involvedAdmin, incident;
+
+      beforeAll(async () => {
+        reporter = await setUpOrganization(server, {
+          name: 'Casa Peña',
+          timezone: 'UTC',
+          admin: { displayName: 'Ruth' },
+        });
+        involvedAdmin = await addMember(server, reporter, {
+          displayName: 'Noor',
+          role: 'admin',
+        });
+        incident = await createSubmittedIncident(
+          { server, dsp: reporter, client: await addClient(reporter, []) },
+          { involvedStaff: [toReference(involvedAdmin)] },
+        );
+      });
+
+      test('it is hidden from that reviewer', async () => {
+        expect((await involvedAdmin.get(toPath(incident))).status).toBe(404);
+      });
+
+      test('its reporter can review it', async () => {
+        expect((await reporter.post(toPath(incident, 'review'))).status).toBe(
+          200,
+        );
+      });
     });
 
     test("another DSP on the care team can't read it", async () => {

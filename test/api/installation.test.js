@@ -5,6 +5,8 @@ import {
   setUpOrganization,
   takeMail,
 } from '../support/accounts.js';
+import { addClient } from '../support/agency.js';
+import { createSubmittedIncident } from '../support/clientRecords.js';
 import { createInstallation } from '../support/installation.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -172,5 +174,23 @@ describe('mail over SMTP', () => {
     await admin.ok.post('/auth/forgot-password', { email: admin.email });
     await waitUntil(async () => (await admin.ok.get('/mails/failed')).items[0]);
     expect((await clerk.ok.get('/mails/failed')).items).toEqual([]);
+  });
+
+  test("an admin doesn't see the failed alert of an incident that involves them", async () => {
+    const involved = await addMember(server, admin, {
+      displayName: 'Noor',
+      role: 'admin',
+    });
+    const client = await addClient(admin, []);
+    smtp.isRefusing = true;
+    await createSubmittedIncident(
+      { server, dsp: admin, client },
+      {
+        severity: 'high',
+        involvedStaff: [{ id: involved.id, displayName: 'Noor' }],
+      },
+    );
+    await waitUntil(async () => (await admin.ok.get('/mails/failed')).items[0]);
+    expect((await involved.ok.get('/mails/failed')).items).toEqual([]);
   });
 });

@@ -51,6 +51,7 @@ export async function assignReviewers(context, incident) {
       context,
       'urgentIncident',
       reviewers.map(({ id }) => ({ staffId: id, incidentId: incident.id })),
+      { excludedStaffIds },
     );
   }
 }

@@ -22,6 +22,8 @@ export const incidentType = {
     // Reviewers can read a returned draft, so naming one takes effect at once.
     excludedStaffIds: listExcludedStaffIds(incident, [actor]),
   }),
+  listExcludedIds: incident =>
+    listExcludedStaffIds(incident, incident.reviewers),
   async present(context, record) {
     const [incident] = await attachDeadlines(context, [record]);
     return incident;

@@ -6,9 +6,14 @@
 const JOB_NAME = 'send-mail';
 
 /** Returns the mails' ids. Each of `dataList` goes to the template, and holds only ids. */
-export async function queueMails(context, template, dataList) {
+export async function queueMails(
+  context,
+  template,
+  dataList,
+  { excludedStaffIds } = {},
+) {
   const mailIds = await context.orgStore.mails.insertMany(
-    dataList.map(data => ({ template, data })),
+    dataList.map(data => ({ template, data, excludedStaffIds })),
   );
   await Promise.all(
     mailIds.map(mailId => context.enqueueJob(JOB_NAME, { mailId })),

@@ -1,6 +1,7 @@
 // A `recordType` is `{ name, table, transitions, reviewPermission }`, with
 // a `submissionSchema` that a record must match in order to be submitted, and
-// optionally `deriveFields(context, record)` for columns that follow from others.
+// optionally `deriveFields(context, record)` for columns that follow from others,
+// and `listExcludedIds(record)` for the staff from whom it is hidden.
 //
 // Each action emits `<name>.transitioning` with `{ record, action }` before the
 // change, where a listener may refuse it, and `<name>.transitioned` after it.
@@ -108,7 +109,10 @@ export async function checkSelfApproval(context, recordType, record) {
     context,
     recordType.reviewPermission,
   );
-  if (approvers.some(approver => !isOwnRecord(approver, record))) {
+  const excludedIds = recordType.listExcludedIds?.(record) ?? [];
+  const canApprove = member =>
+    !isOwnRecord(member, record) && !excludedIds.includes(member.id);
+  if (approvers.some(canApprove)) {
     throw new ForbiddenError('self_approval');
   }
   return true;
