@@ -23,5 +23,9 @@ export const canGrantPermission = (user, permission) =>
 export const canChangeEmail = (user, member) =>
   isAdmin(user) && !member.hasJoined;
 
+/** An approver reads all of that member's timesheets, and signs off their pay. */
+export const canNameApprover = (user, member, approverId) =>
+  isAdmin(user) || ![member.id, approverId].includes(user.id);
+
 export const canExtendCaseload = (user, staffId) =>
   isAdmin(user) || staffId !== user.id;

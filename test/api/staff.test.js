@@ -217,6 +217,10 @@ describeOnEachStore('staff and roles', server => {
           }),
         'give a role a permission that they lack': () =>
           manager.patch('/roles/dsp', { permissions: ['billing-manage'] }),
+        'make themselves the approver of a colleague': () =>
+          manager.patch(`/staff/${dsp.id}`, { approverId: manager.id }),
+        'choose their own approver': () =>
+          manager.patch(`/staff/${manager.id}`, { approverId: dsp.id }),
         'invite an admin': () =>
           manager.post('/staff', buildMember({ role: 'admin' })),
         'deactivate an admin': () =>

@@ -4,6 +4,7 @@ import {
   canChangeAccess,
   canChangeEmail,
   canManageMember,
+  canNameApprover,
   isAdmin,
 } from '../../../rules/accessChanges.js';
 import {
@@ -99,6 +100,12 @@ export async function updateMember(context) {
   const updated = toStaffRow({ ...previous, ...changes });
   if (isAdmin(previous) && !(isAdmin(updated) && updated.active)) {
     await requireAnotherAdmin(store, record.id);
+  }
+  if (
+    updated.approverId !== previous.approverId &&
+    !canNameApprover(actor, previous, updated.approverId)
+  ) {
+    throw new ForbiddenError('admin_only');
   }
   if (updated.email !== previous.email) {
     await redirectInvitation(context, previous);
