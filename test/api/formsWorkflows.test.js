@@ -11,6 +11,7 @@ import {
   sendWorkflow,
 } from '../support/forms.js';
 import { readPdfText } from '../support/readPdf.js';
+import { addColleague } from '../support/schedule.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 describeOnEachStore('signature workflows', server => {
@@ -260,6 +261,16 @@ describeOnEachStore('signature workflows', server => {
       expect(
         (await agency.dsp.ok.get(`/forms/${formInstanceId}`)).signatures,
       ).toEqual([]);
+    });
+
+    test("doesn't export a PDF that the caller may not read", async () => {
+      const signed = await completeWorkflow(await sendWorkflow(agency));
+      const documentPath = `/documents/${signed.documentId}`;
+      await manager.ok.patch(documentPath, { restricted: true });
+      const clerk = await addColleague(agency, [agency.client]);
+      const permissions = ['form-manage'];
+      await agency.admin.ok.patch(`/staff/${clerk.id}`, { permissions });
+      expect((await clerk.get(`/workflows/${signed.id}/pdf`)).status).toBe(404);
     });
 
     test('can be renamed', async () => {

@@ -21,6 +21,15 @@ import {
 import { voidWorkflow } from './voiding.js';
 import { workflowType } from './workflowType.js';
 
+/** The PDF is one of the client's documents, which may have been restricted. */
+async function exportSignedPdf(context) {
+  const { store, record: workflow } = context;
+  if (workflow.documentId) {
+    await store.documents.get(workflow.documentId, { fields: [] });
+  }
+  return downloadSignedPdf(context, workflow, workflow.name);
+}
+
 const routes = [
   {
     method: 'GET',
@@ -66,8 +75,7 @@ const routes = [
     url: '/workflows/:id/pdf',
     summary: 'Download the signed PDF',
     audit: 'workflow.export',
-    handler: context =>
-      downloadSignedPdf(context, context.record, context.record.name),
+    handler: exportSignedPdf,
   },
   createActionRoute(workflowType, 'send', {
     summary: 'Complete and freeze the form, and ask its signers',
