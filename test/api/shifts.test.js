@@ -134,6 +134,14 @@ describeOnEachStore('shifts', server => {
     expect(getFlagCodes(shift)).toEqual(['left_caseload']);
   });
 
+  test("a former worker's distant clock-in is flagged, not refused with the distance", async () => {
+    const lastDate = addDays(agency.today, -30);
+    await endCaseload(agency, agency.dsp, lastDate);
+    const clockInAt = toInstant(lastDate, '10:00', TIME_ZONE);
+    const shift = await startShift(agency, { clockInAt, distanceM: 2000 });
+    expect(getFlagCodes(shift)).toEqual(['far_from_address', 'left_caseload']);
+  });
+
   test('a late shift that overlaps another flags both', async () => {
     await workShift(agency);
     await workShift(agency, { offline: true });

@@ -126,7 +126,15 @@ export async function clockIn(context) {
   const nearest = await locateShiftFix(context, visit, fix);
   const hasConflict = await hasConflictingShift(context, visit);
   if (!offline) {
-    checkLiveClockIn({ fix, nearest, reason, hasConflict, isDischarged });
+    checkLiveClockIn({
+      fix,
+      // A refusal leaves no record, so its distance would let a former worker
+      // locate the client's current home unnoticed.
+      nearest: isOffCaseload ? null : nearest,
+      reason,
+      hasConflict,
+      isDischarged,
+    });
   }
   const shift = await insertShift(context, {
     ...visit,
