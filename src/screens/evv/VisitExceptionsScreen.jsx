@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVisitExceptionPages } from '../../api/evvApi';
+import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
@@ -48,7 +49,18 @@ const VisitExceptionsScreen = ({ navigation }) => {
       DetailComponent={ShiftDetail}
       icon="flag-outline"
     >
-      <Screen title={t('visitExceptions.title')} scrolls={false}>
+      <Screen
+        title={t('visitExceptions.title')}
+        scrolls={false}
+        footer={
+          <Button
+            variant="secondary"
+            icon="clock-plus-outline"
+            label={t('visitEntry.title')}
+            onPress={() => navigation.navigate('EnterVisit')}
+          />
+        }
+      >
         <PagedList
           query={query}
           isFiltered={Boolean(kind || search.q)}
