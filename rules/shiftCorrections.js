@@ -1,7 +1,7 @@
 // A correction is `{ id, clockInAt, clockOutAt, reason, status, ... }`, where a
 // null time is left as it is. Its status is `pending`, `confirmed`, `declined`,
 // or `replaced` by a later request.
-import { createFlag, hasStatedEnd, mergeFlags } from './shiftFlags.js';
+import { createFlag, hasFlag, hasStatedEnd, mergeFlags } from './shiftFlags.js';
 import {
   getEffectiveTimes,
   isPossibleLength,
@@ -81,6 +81,7 @@ export function getCorrectionRequestChanges(shift, request) {
 export const hasUnconfirmedEnd = shift =>
   Boolean(shift.effectiveEnd) &&
   hasStatedEnd(shift) &&
+  !hasFlag(shift, 'duplicate') &&
   !shift.corrections.some(
     ({ status, clockOutAt }) => status === 'confirmed' && clockOutAt,
   );

@@ -266,6 +266,15 @@ describeOnEachStore('a visit that the office enters', server => {
       });
     });
 
+    test('a duplicate stays at zero when a clock-out follows its stated end', async () => {
+      await approveEntry();
+      const { id } = await startShift(agency, lateCopy);
+      const end = { clockOutAt: toVisitInstant('11:00'), reason: REASON };
+      await dsp.ok.post(`/shifts/${id}/corrections`, end);
+      const shift = await dsp.ok.post(`/shifts/${id}/clock-out`, end);
+      expect(shift.minutes).toBe(0);
+    });
+
     test('a correction makes a duplicate count again', async () => {
       await approveEntry();
       const { id } = await workShift(agency, lateCopy);

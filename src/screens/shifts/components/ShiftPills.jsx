@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasFlag } from '../../../../rules/shiftFlags';
 import {
   hasUnconfirmedFlags,
   isCancelled,
@@ -26,7 +27,8 @@ const ShiftPills = ({ shift }) => {
       'account-check-outline',
       'good',
     ],
-    isCancelled(shift) && [t('shifts.cancelled'), 'cancel', 'bad'],
+    isCancelled(shift) &&
+      !hasFlag(shift, 'duplicate') && [t('shifts.cancelled'), 'cancel', 'bad'],
     shift.offline && [
       t('shifts.recordedOffline'),
       'cloud-off-outline',
