@@ -123,11 +123,6 @@ export default {
         permission: 'client-manage',
         component: lazy(() => import('./clients/ProfileDetailsNotice')),
       },
-      {
-        order: 90,
-        permission: adminPanelPermissions,
-        component: lazy(() => import('./caseloads/CaseloadCard')),
-      },
     ],
   },
 };
