@@ -343,12 +343,16 @@ describe('planning an import', () => {
       expect(body.changes).toMatchObject([{ displayName: "Šime O'Núñez" }]);
     });
 
-    test('in Mac Roman is a problem that names the fix', async () => {
-      const { body } = await preview(
-        Buffer.from('Name\rJos\x8e N\x9c\x96ez', 'latin1'),
-      );
-      expect(body.problems[0].message).toContain('CSV UTF-8');
-    });
+    test.each([
+      ['José Núñez', 'Jos\x8e N\x9c\x96ez'],
+      ['María', 'Mar\x92a'],
+    ])(
+      'with %s in Mac Roman is a problem that names the fix',
+      async (name, bytes) => {
+        const { body } = await preview(Buffer.from(`Name\r${bytes}`, 'latin1'));
+        expect(body.problems[0].message).toContain('CSV UTF-8');
+      },
+    );
 
     test('that unpacks to far more than its size is refused', async () => {
       const { status, body } = await preview(

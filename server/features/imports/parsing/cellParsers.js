@@ -19,6 +19,8 @@ const EXCEL_PRECISION_DIGITS = 15;
 const ZERO_FRACTION = /^(\d+)\.0$/;
 // No name has one of these symbols, or a dash or a capital Ž or Ÿ inside a word.
 const GARBLED_NAME = /[†‡•‰‹›‚„ƒ˜©±\ufffd]|\p{L}[–—ŽŸ]\p{Ll}|\p{Ll}[ŽŸ]/u;
+// Mac Roman's í and ú are the bytes of Windows-1252's ’ and œ.
+const AMBIGUOUS_NAME = /’\p{Ll}|\p{Ll}’(?!\p{L})|œ/u;
 
 export const toKeyword = text =>
   toSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
@@ -47,11 +49,12 @@ function parseWithSchema(schema, input, problemCode) {
   return data;
 }
 
-export function parseName(text) {
+export function parseName(text, { cell, hasLegacyEncoding }) {
   if (!/\p{L}/u.test(text) || /^(grand |sub)?totals?\b/i.test(text)) {
     throw new CellError('notAName');
   }
-  if (GARBLED_NAME.test(text)) {
+  const isAmbiguous = hasLegacyEncoding && AMBIGUOUS_NAME.test(cell);
+  if (isAmbiguous || GARBLED_NAME.test(text)) {
     throw new CellError('garbledName');
   }
   return text;

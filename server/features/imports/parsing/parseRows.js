@@ -24,7 +24,7 @@ function parseCell(cell, { name, parse, separator }, facts) {
     : PLACEHOLDER.test(text);
   return isEmpty
     ? undefined
-    : parse(text, { ...facts, isNumber: typeof cell === 'number' });
+    : parse(text, { ...facts, cell, isNumber: typeof cell === 'number' });
 }
 
 function parseRow({ number, cells }, columns, facts) {
@@ -72,6 +72,7 @@ export function parseRows(table, { fields, requiredFields }, today) {
     today,
     columnCount: headers.length,
     zeroPaddedWidth: sheet.zeroPaddedWidth,
+    hasLegacyEncoding: sheet.hasLegacyEncoding,
     hasDayFirstDates: rows.some(({ cells }) =>
       columns.some(({ index }) => isDayFirstDate(toCellText(cells[index]))),
     ),

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import { HttpError } from '../../../http/errors.js';
@@ -18,5 +19,12 @@ export function readDelimitedText(bytes) {
       params: { row: errors[0].row + 1 },
     });
   }
-  return [{ name: '', rows: data, zeroPaddedWidth: 0 }];
+  return [
+    {
+      name: '',
+      rows: data,
+      zeroPaddedWidth: 0,
+      hasLegacyEncoding: !isUtf8(bytes),
+    },
+  ];
 }
