@@ -4,7 +4,11 @@ import { hasPermission, PUBLIC } from '../../rules/permissions.js';
 import { recordAudit } from '../features/audit/recordAudit.js';
 import { ForbiddenError, HttpError } from './errors.js';
 import { findRepeatedResult, saveReceipt } from './receipts.js';
-import { parseRouteInput, readClockSkewMs } from './requestInput.js';
+import {
+  parseRouteInput,
+  readClockSkewMs,
+  readIdempotencyKey,
+} from './requestInput.js';
 
 function createRequestContext(runtime, request, reply) {
   const auditNotes = {};
@@ -14,6 +18,7 @@ function createRequestContext(runtime, request, reply) {
     request,
     reply,
     params: request.params,
+    idempotencyKey: readIdempotencyKey(request),
     translate: runtime.getTranslator(request.headers['accept-language']),
     auditNotes,
     /** Sets `recordId`, `clientId` or details on the request's audit entry. */

@@ -4,7 +4,6 @@
 import { idSchema } from '../../rules/schemas/common.js';
 import { defineTable, optional, required } from '../store/defineTable.js';
 import { getEmptyScope } from '../store/scopes.js';
-import { readIdempotencyKey } from './requestInput.js';
 
 export const receiptsTable = defineTable({
   name: 'receipts',
@@ -17,12 +16,11 @@ export const receiptsTable = defineTable({
   scope: getEmptyScope,
 });
 
-function identifyReceipt(route, { request, actor, params }) {
-  const key = readIdempotencyKey(request);
+function identifyReceipt(route, { idempotencyKey, actor, params }) {
   return (
-    key && {
+    idempotencyKey && {
       staffId: actor.id,
-      key: [route.method, route.url, params.id, key].join(' '),
+      key: [route.method, route.url, params.id, idempotencyKey].join(' '),
     }
   );
 }

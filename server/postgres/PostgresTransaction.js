@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import noop from 'lodash/noop.js';
 import pg from 'pg';
 import { HttpError } from '../http/errors.js';
@@ -83,6 +84,10 @@ export class PostgresTransaction {
   }
 
   async commit() {
+    // A write that fails before it is sent rejects within this turn of the event loop.
+    if (this.finalWrites.length > 0) {
+      await Promise.race([Promise.all(this.finalWrites), yieldToEventLoop()]);
+    }
     const [result] = await Promise.all([
       this.#end('COMMIT'),
       ...this.finalWrites,

@@ -55,6 +55,18 @@ describeOnEachStore('API conventions', server => {
     expect(repeated.narrative).toBe('Second');
   });
 
+  test('a write that is refused for its Idempotency-Key changes nothing', async () => {
+    const { dsp } = agency;
+    const log = await createDraftLog(agency, { narrative: 'First' });
+    const path = `/service-logs/${log.id}`;
+    const headers = { 'idempotency-key': 'k'.repeat(201) };
+    const { status } = await dsp.patch(path, { narrative: 'Second' }, headers);
+    expect([status, (await dsp.ok.get(path)).narrative]).toEqual([
+      400,
+      'First',
+    ]);
+  });
+
   test('the second edit of one field gets a 409 with the stored value', async () => {
     const path = `/clients/${agency.client.id}`;
     const base = { displayName: 'Ana Rivera' };

@@ -85,6 +85,16 @@ test.each([
   await expect(queryAsServer(orgId, text)).rejects.toThrow('append-only');
 });
 
+test('a final write that fails before it is sent stops the commit', async () => {
+  const commit = server.runtime.transact(orgId, async context => {
+    await context.store.clients.update(agency.client.id, { alerts: [] });
+    context.awaitAtCommit(context.store.auditEntries.insertMany([{}]));
+  });
+  await expect(commit).rejects.toThrow('action is required');
+  const client = await agency.admin.ok.get(`/clients/${agency.client.id}`);
+  expect(client.alerts).toEqual(agency.client.alerts);
+});
+
 test('both sides of a deadlock commit', async () => {
   const heldKeys = new Set();
   const lockInOrder = (firstKey, secondKey) =>
