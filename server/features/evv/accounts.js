@@ -1,11 +1,18 @@
 import { createHash } from 'node:crypto';
 
 /** Identifies where visits are sent. New codes or credentials don't change it. */
-const getAccountKey = settings =>
-  createHash('sha256')
-    .update([settings?.kind, settings?.baseUrl, settings?.providerId].join())
-    .digest('base64url')
-    .slice(0, 12);
+function getAccountKey(settings) {
+  const { kind, baseUrl, providerId = '' } = settings ?? {};
+  // A provider id can be a tax id.
+  const digest = createHash('sha256').update(providerId).digest('base64url');
+  return [kind, baseUrl, digest.slice(0, 12)].join(' ');
+}
+
+/** Tells whether `accountKey` names the aggregator of `settings`, at another address. */
+export function isFormerAddress(accountKey, settings) {
+  const [kind, baseUrl] = accountKey.split(' ');
+  return kind === settings.kind && baseUrl !== settings.baseUrl;
+}
 
 /** Returns the organization's settings with their `credentials`, or null. */
 export async function findAccount({ orgStore }) {

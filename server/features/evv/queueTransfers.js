@@ -6,7 +6,7 @@ import {
 } from '../../../rules/shiftReview.js';
 import { addMinutes } from '../../../rules/time.js';
 import { findByIds } from '../../store/findByIds.js';
-import { openConnection } from './accounts.js';
+import { isFormerAddress, openConnection } from './accounts.js';
 
 export const TRANSFER_JOB_NAME = 'transfer-visits';
 
@@ -158,4 +158,26 @@ export async function queueMatchingLogs(context, where) {
   });
   await scheduleAttempt(context, logs, 0);
   return logs.length;
+}
+
+/** Queues the visits that another address of the aggregator in `settings` accepted. */
+export async function queueForNewAddress(context, settings) {
+  const { serviceLogs } = context.orgStore;
+  // A call that is running may still end in the former address's acceptance.
+  await serviceLogs.updateWhere(
+    { evvBatchId: { ne: null } },
+    { evvStale: true },
+  );
+  const isAccepted = { evvStatus: 'accepted', voidedAt: null };
+  const accounts = await serviceLogs.aggregate({
+    where: { ...isAccepted, evvAccountKey: { ne: null } },
+    groupBy: ['evvAccountKey'],
+  });
+  const formerKeys = accounts
+    .map(account => account.evvAccountKey)
+    .filter(accountKey => isFormerAddress(accountKey, settings));
+  await queueMatchingLogs(context, {
+    ...isAccepted,
+    evvAccountKey: { in: formerKeys },
+  });
 }

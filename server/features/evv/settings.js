@@ -10,7 +10,7 @@ import { FieldError } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
 import { parseInput } from '../../http/requestInput.js';
 import { findAccount } from './accounts.js';
-import { queueMatchingLogs } from './queueTransfers.js';
+import { queueForNewAddress, queueMatchingLogs } from './queueTransfers.js';
 
 const waitsForAggregator = { evvStatus: 'queued', evvNotice: 'no_aggregator' };
 
@@ -112,10 +112,14 @@ export async function saveSettings(context) {
   await orgStore.acquireLock('aggregator-settings');
   const values = await mergeEdit(context);
   const { credentials, ...settings } = await resolveAccount(context, values);
-  if ((await accounts.count({ id })) > 0) {
+  const stored = await findAccount(context);
+  if (stored) {
     await accounts.update(id, { settings, credentials });
   } else {
     await accounts.insert({ id, settings, credentials });
+  }
+  if (stored?.baseUrl !== settings.baseUrl) {
+    await queueForNewAddress(context, settings);
   }
   await queueMatchingLogs(context, waitsForAggregator);
   return readSettings(context);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/common/Banner';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
 import ChoiceField from '../../../components/fields/ChoiceField';
@@ -36,8 +37,9 @@ const ConnectionCard = ({
 }) => {
   const { t } = useTranslation();
   const { settings, allowedHosts } = setup;
+  const isSameAggregator = settings?.kind === kind;
   const hasStoredCredentials =
-    settings?.kind === kind && settings.baseUrl === form.watch('baseUrl');
+    isSameAggregator && settings.baseUrl === form.watch('baseUrl');
 
   return (
     <Card title={t('aggregator.connection')} icon="connection">
@@ -64,6 +66,9 @@ const ConnectionCard = ({
         disabled={allowedHosts.length === 0}
         options={allowedHosts.map(toAddressOption)}
       />
+      {isSameAggregator && !hasStoredCredentials && (
+        <Banner tone="caution" message={t('aggregator.newAddress')} />
+      )}
       <Columns minWidth={260}>
         {Object.entries(credentialFields).map(([name, Field]) => (
           <Field
