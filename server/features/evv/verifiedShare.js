@@ -3,13 +3,14 @@ import rangeRight from 'lodash/rangeRight.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import moment from 'moment-timezone';
-import { createDayRangeFilter } from '../../store/filters.js';
+import { createRangeFilter } from '../../store/filters.js';
 import { findByIds } from '../../store/findByIds.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
 
 const MONTH_COUNT = 6;
 
 // A visit is verified if the device captured both ends and nobody changed them.
+// The index `shifts_edited` has the same condition.
 const hasManualEdit = {
   or: [
     { manual: true },
@@ -40,7 +41,7 @@ async function countVisits({ orgStore }, where, groupField) {
 
 /** Counts the recent `months`, and each staff member's visits in `query.month`. */
 export async function readVerifiedShare(context) {
-  const { orgStore, actor, organization, today, query } = context;
+  const { orgStore, actor, today, query } = context;
   const months = rangeRight(MONTH_COUNT).map(offset =>
     moment.utc(today).subtract(offset, 'months').format('YYYY-MM'),
   );
@@ -50,11 +51,10 @@ export async function readVerifiedShare(context) {
   });
   const createFilter = (firstMonth, lastMonth) => ({
     ...createCaseloadFilter(actor),
-    ...createDayRangeFilter(
-      'effectiveStart',
-      { from: `${firstMonth}-01`, to: getLastDate(lastMonth) },
-      organization.timezone,
-    ),
+    ...createRangeFilter('serviceDate', {
+      from: `${firstMonth}-01`,
+      to: getLastDate(lastMonth),
+    }),
     serviceId: { in: services.map(service => service.id) },
     minutes: { gt: 0 },
   });

@@ -42,3 +42,9 @@ ALTER TABLE service_logs
   ADD FOREIGN KEY (org_id, evv_batch_id) REFERENCES transfer_batches;
 CREATE INDEX ON service_logs (org_id, evv_batch_id)
   WHERE evv_batch_id IS NOT NULL;
+
+-- The verified share counts visits in these two, without reading the rows.
+CREATE INDEX ON shifts (org_id, service_date, service_id) WHERE minutes > 0;
+CREATE INDEX shifts_edited ON shifts (org_id, service_date, service_id)
+  WHERE minutes > 0 AND (manual OR clock_out_lat IS NULL
+    OR adjusted_clock_in_at IS NOT NULL OR adjusted_clock_out_at IS NOT NULL);
