@@ -4,6 +4,10 @@ import sumBy from 'lodash/sumBy.js';
 
 const MAX_SERVICE_LINES = 50;
 
+/** Lines with the same key share a service line of an 837P. */
+export const getClaimLineKey = line =>
+  `${line.payerId} ${line.clientId} ${line.serviceDate} ${line.procedureCode} ${line.modifiers}`;
+
 const listGroups = (lines, fields) =>
   Object.values(
     groupBy(lines, line => fields.map(field => line[field]).join()),
@@ -27,7 +31,9 @@ const mergeServiceLines = lines =>
  * and place of service, with at most 50 service lines.
  */
 export function buildClaims(lines) {
-  const claimLines = lines.filter(line => line.claimable && line.units > 0);
+  const claimLines = lines.filter(
+    line => line.claimable && !line.claimCycleId && line.units > 0,
+  );
   const fields = ['payerId', 'authorizationId', 'placeOfService'];
   return listGroups(claimLines, fields).flatMap(group =>
     chunk(mergeServiceLines(group), MAX_SERVICE_LINES).map(serviceLines => ({

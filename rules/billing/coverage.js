@@ -14,6 +14,9 @@ export function findRate(rates, date, groupSize) {
   return orderBy(candidates, ['groupSize', 'startDate']).at(-1) ?? null;
 }
 
+export const joinModifiers = (terms, rate) =>
+  [...(terms?.modifiers ?? []), rate?.modifier].filter(Boolean).join(' ');
+
 /**
  * Returns `findCoverage({ clientId, serviceId }, date)`, which gives that day's
  * `{ authorization, payer, terms }`, any of them undefined. The payer is that of

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { hasUnconfirmedTimes } from '../shiftReview.js';
+import { getClaimLineKey } from './claims.js';
 
 export const releasableHoldCodes = [
   'unconfirmed_times',
@@ -21,7 +22,7 @@ export const holdCodes = ['not_ended', ...releasableHoldCodes];
 export const unclaimableHoldCodes = ['no_rate', 'missing_client_data'];
 
 /** With no payer to ask for acceptance, only an outright rejection holds. */
-const lacksEvv = (visit, payer) =>
+export const lacksEvv = (visit, payer) =>
   visit.needsEvv &&
   (payer
     ? payer.requiresEvv && visit.evvStatus !== 'accepted'
@@ -64,10 +65,6 @@ function findHoldCodes(visit, lines, coverages, ledger) {
   };
   return holdCodes.filter(code => applies[code]);
 }
-
-/** Lines with the same key share a service line of an 837P. */
-const getClaimLineKey = line =>
-  `${line.clientId} ${line.serviceDate} ${line.procedureCode} ${line.modifiers}`;
 
 function checkVisit(visit, ledger, heldLineKeys = new Set()) {
   const parts = ledger.priceVisit(visit);

@@ -1,7 +1,7 @@
 // A `visit` is `{ id, clientId, serviceId, effectiveStart, effectiveEnd,
 // groupSize }`. A `line` is the part of a visit on one date of service.
 import { createDaySplitter, toSpan } from '../daySpans.js';
-import { createCoverageFinder, findRate } from './coverage.js';
+import { createCoverageFinder, findRate, joinModifiers } from './coverage.js';
 import { countBillingUnits, DEFAULT_UNIT, isCountedByDate } from './units.js';
 
 const EMPTY_TALLY = { minutes: 0, units: 0 };
@@ -35,10 +35,9 @@ function describeLine(visit, day, { authorization, payer, terms }) {
     unit: terms?.unit ?? DEFAULT_UNIT,
     rounding: payer?.rounding ?? 'per_visit',
     procedureCode: terms?.procedureCode ?? null,
-    modifiers: [...(terms?.modifiers ?? []), rate?.modifier]
-      .filter(Boolean)
-      .join(' '),
+    modifiers: joinModifiers(terms, rate),
     placeOfService: terms?.placeOfService ?? null,
+    groupSize: visit.groupSize,
     rateCents: rate?.cents ?? null,
   };
 }

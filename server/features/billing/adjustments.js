@@ -10,6 +10,17 @@ import { reasonBodySchema } from '../../../rules/schemas/common.js';
 import { ConflictError } from '../../http/errors.js';
 import { createClientNameFilter } from '../clients/queries.js';
 
+/** Returns the fields by which an adjustment refers to `line`. */
+export const pickLineKeys = line =>
+  pick(line, [
+    'cycleId',
+    'shiftId',
+    'clientId',
+    'payerId',
+    'authorizationId',
+    'serviceDate',
+  ]);
+
 /** Returns the units of `days`, or null if they add up with other billed visits. */
 async function recountUnits({ orgStore }, lines, days) {
   const [line] = lines;
@@ -28,7 +39,7 @@ async function recountUnits({ orgStore }, lines, days) {
   return sharesDate ? null : countVisitUnits(days, line);
 }
 
-/** Replaces the open adjustment of `shift`, which was billed as `lines`. */
+/** Replaces the open adjustment to the units of `shift`, which was billed as `lines`. */
 export async function recordAdjustment(context, shift, lines, cause) {
   const { orgStore, organization } = context;
   const { billingAdjustments } = orgStore;
@@ -47,21 +58,18 @@ export async function recordAdjustment(context, shift, lines, cause) {
     },
   );
 
-  await billingAdjustments.removeWhere({ shiftId: shift.id, resolvedAt: null });
+  await billingAdjustments.removeWhere({
+    shiftId: shift.id,
+    cause: { in: ['corrected', 'voided'] },
+    resolvedAt: null,
+  });
   const resolvedAdjustments = await billingAdjustments.findAll({
     where: { shiftId: shift.id },
     fields: ['unitChange'],
   });
   const countedUnits = billedUnits + sumBy(resolvedAdjustments, 'unitChange');
   await billingAdjustments.insert({
-    ...pick(lines[0], [
-      'cycleId',
-      'shiftId',
-      'clientId',
-      'payerId',
-      'authorizationId',
-      'serviceDate',
-    ]),
+    ...pickLineKeys(lines[0]),
     cause,
     billedMinutes: sumBy(lines, 'minutes'),
     billedUnits,
@@ -97,7 +105,7 @@ export const adjustmentRoutes = [
   {
     method: 'GET',
     url: '/billing-adjustments',
-    summary: 'List the billed visits that were later corrected or voided',
+    summary: 'List the changes to make to claims that were already billed',
     permission: 'billing-manage',
     query: billingAdjustmentQuerySchema,
     handler: listAdjustments,

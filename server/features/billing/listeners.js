@@ -2,6 +2,7 @@ import { haveTimesChanged } from '../../../rules/shiftTimes.js';
 import { flagShift } from '../shifts/saveShift.js';
 import { recordAdjustment } from './adjustments.js';
 import { addAuthorizationWarnings } from './authorizations/scheduleWarnings.js';
+import { recordGroupAdjustments } from './groupAdjustments.js';
 import { acquireBillingLock, isDateLocked } from './lockedPeriods.js';
 
 /**
@@ -26,6 +27,15 @@ async function adjustOrCarry(context, shift, cause) {
   return isCarried;
 }
 
+/** Like `adjustOrCarry`, and then adjusts the rates of the shift's group. */
+async function updateBilling(context, shift, cause) {
+  const isCarried = await adjustOrCarry(context, shift, cause);
+  if (shift.groupId) {
+    await recordGroupAdjustments(context, shift.groupId);
+  }
+  return isCarried;
+}
+
 const hasVoidedLog = async ({ orgStore }, shift) =>
   (await orgStore.serviceLogs.count({
     clientId: shift.clientId,
@@ -46,7 +56,7 @@ async function handleNewTimes(context, { shift, previous }) {
   const isVoided =
     wasEnded && !shift.logId && (await hasVoidedLog(context, shift));
   const cause = isVoided ? 'voided' : 'corrected';
-  const isCarried = await adjustOrCarry(context, shift, cause);
+  const isCarried = await updateBilling(context, shift, cause);
   if (isCarried && !previous) {
     await flagShift(context, shift.id, 'cycle_locked');
   }
@@ -60,7 +70,7 @@ async function handleLogAction(context, { record: log, action }) {
   if (action === 'void' || isReplacement) {
     const shift = await context.orgStore.shifts.getForUpdate(log.shiftId);
     await acquireBillingLock(context);
-    await adjustOrCarry(context, shift, isReplacement ? 'corrected' : 'voided');
+    await updateBilling(context, shift, isReplacement ? 'corrected' : 'voided');
   }
 }
 

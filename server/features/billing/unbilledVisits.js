@@ -32,7 +32,9 @@ const visitFields = [
 ];
 
 // A visit that didn't happen is corrected to zero minutes.
-const hasWorkedTime = { or: [{ minutes: { gt: 0 } }, { effectiveEnd: null }] };
+export const hasWorkedTime = {
+  or: [{ minutes: { gt: 0 } }, { effectiveEnd: null }],
+};
 
 async function readShiftIds(repository, where) {
   const rows = await repository.findAll({ where, fields: ['shiftId'] });

@@ -110,15 +110,18 @@ CREATE TABLE billing_lines (
   unit text NOT NULL,
   rounding text NOT NULL,
   units integer NOT NULL CHECK (units >= 0),
+  group_size integer NOT NULL,
   rate_cents integer CHECK (rate_cents > 0),
   amount_cents integer NOT NULL CHECK (amount_cents = units * coalesce(rate_cents, 0)),
   procedure_code text,
   modifiers text NOT NULL,
   place_of_service text,
   claimable boolean NOT NULL,
+  claim_cycle_id uuid,
   reversed boolean NOT NULL,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, cycle_id) REFERENCES billing_cycles,
+  FOREIGN KEY (org_id, claim_cycle_id) REFERENCES billing_cycles,
   FOREIGN KEY (org_id, shift_id) REFERENCES shifts,
   FOREIGN KEY (org_id, client_id) REFERENCES clients,
   FOREIGN KEY (org_id, service_id) REFERENCES services,
@@ -168,13 +171,15 @@ CREATE TABLE billing_adjustments (
   payer_id uuid,
   authorization_id uuid,
   service_date date NOT NULL,
-  cause text NOT NULL CHECK (cause IN ('corrected', 'voided')),
+  cause text NOT NULL CHECK (cause IN ('corrected', 'voided', 'group_changed', 'date_claimed')),
   billed_minutes integer NOT NULL,
   billed_units integer NOT NULL,
   billed_cents integer NOT NULL,
   current_minutes integer NOT NULL,
   current_units integer,
   unit_change integer NOT NULL,
+  billed_rate jsonb,
+  current_rate jsonb,
   resolved_at timestamptz(3),
   resolved_by uuid,
   resolution bytea,
@@ -210,3 +215,5 @@ CREATE TABLE billing_files (
 );
 CREATE INDEX ON billing_files (org_id, cycle_id);
 CALL enable_organization_security('billing_files');
+
+CREATE INDEX ON shifts (org_id, group_id) WHERE group_id IS NOT NULL;

@@ -4,15 +4,17 @@ import keyBy from 'lodash/keyBy.js';
 import { toTestCopy } from '../../../../rules/billing/claimFile.js';
 import { toDollarText } from '../../../../rules/billing/money.js';
 import { createCsvStreamResponse } from '../../../http/csv.js';
-import { ConflictError } from '../../../http/errors.js';
 import { FileResponse } from '../../../http/FileResponse.js';
 import {
   readEncryptedFile,
   writeEncryptedFile,
 } from '../../../store/encryptedFiles.js';
+import { acquireBillingLock } from '../lockedPeriods.js';
 import { createClaimExport } from './claimExport.js';
 import { readClientLines } from './clientLines.js';
+import { adjustDuplicateLines } from './duplicateLines.js';
 import { requireCycleStatus, updateCycle } from './lockCycle.js';
+import { requireUnchanged } from './requireUnchanged.js';
 import { readClaimClients } from './subscribers.js';
 
 const contentTypes = {
@@ -96,14 +98,14 @@ export async function saveFile({ store, runtime }, cycle, { bytes, ...file }) {
 }
 
 export async function exportCycle(context) {
-  const { store, record: cycle } = context;
+  const { record: cycle } = context;
   if (cycle.status === 'exported') {
     return cycle;
   }
   requireCycleStatus(cycle, 'locked');
-  if ((await store.billingAdjustments.count({ cycleId: cycle.id })) > 0) {
-    throw new ConflictError('cycle_changed');
-  }
+  await acquireBillingLock(context);
+  await requireUnchanged(context, cycle);
+  await adjustDuplicateLines(context, cycle);
   for (const file of await buildFiles(context, cycle)) {
     await saveFile(context, cycle, file);
   }

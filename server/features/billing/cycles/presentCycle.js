@@ -2,14 +2,18 @@ import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import { addToTotals, createTotals } from '../../../../rules/billing/totals.js';
 import { summarizeOpenCycle } from './assessCycle.js';
+import { countDuplicateLines } from './duplicateLines.js';
 
-async function summarizeLockedCycle({ orgStore }, cycle) {
-  const rows = await orgStore.billingLines.aggregate({
+async function summarizeLockedCycle(context, cycle) {
+  const rows = await context.orgStore.billingLines.aggregate({
     where: { cycleId: cycle.id },
     groupBy: ['payerId', 'clientId', 'serviceId'],
     sum: ['units', 'amountCents'],
   });
-  return addToTotals(createTotals(), rows);
+  return {
+    ...addToTotals(createTotals(), rows),
+    duplicateLineCount: await countDuplicateLines(context, cycle),
+  };
 }
 
 /** The row of the lines that have no payer has a null `id` and `name`. */

@@ -44,6 +44,7 @@ const billingLinesTable = defineTable({
     unit: required('text'),
     rounding: required('text'),
     units: required('integer'),
+    groupSize: required('integer'),
     rateCents: optional('integer'),
     amountCents: required('integer'),
     procedureCode: optional('text'),
@@ -51,6 +52,8 @@ const billingLinesTable = defineTable({
     placeOfService: optional('text'),
     /** Whether the line goes into an 837P as well as the CSV. */
     claimable: required('boolean'),
+    /** Set at export if another cycle claimed the date. The line is added to that claim. */
+    claimCycleId: optional('uuid'),
     /** Set if an adjustment takes back the whole visit, which frees its date. */
     reversed: optional('boolean', false),
   },
@@ -100,7 +103,10 @@ const billingAdjustmentsTable = defineTable({
     /** Null if the visit's minutes were added up with other visits'. */
     currentUnits: optional('integer'),
     /** Units gained since billing, less those of the visit's resolved adjustments. */
-    unitChange: required('integer'),
+    unitChange: optional('integer', 0),
+    // See `rules/billing/lineRates.js`. A correction or a void has neither.
+    billedRate: optional('json'),
+    currentRate: optional('json'),
     resolvedAt: optional('timestamp'),
     resolvedBy: optional('uuid'),
     resolution: encrypted(optional('text')),

@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecordAction } from '../../../api/recordsApi';
+import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import Card from '../../../components/common/Card';
-import FactList from '../../../components/common/FactList';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
 import StatusPill from '../../../components/common/StatusPill';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinText } from '../../../utils/joinText';
+import AdjustmentFacts from './AdjustmentFacts';
 
 const causeAppearances = {
   corrected: { icon: 'clock-edit-outline', tone: 'caution' },
   voided: { icon: 'cancel', tone: 'bad' },
+  group_changed: { icon: 'account-group-outline', tone: 'caution' },
+  date_claimed: { icon: 'calendar-plus', tone: 'caution' },
 };
 
 const AdjustmentCard = ({ adjustment }) => {
@@ -24,7 +27,7 @@ const AdjustmentCard = ({ adjustment }) => {
   const format = useFormatter();
   const askConfirmation = useConfirmation();
   const sendAction = useRecordAction();
-  const { id, cause, billedCents, currentUnits } = adjustment;
+  const { id, cause } = adjustment;
 
   const confirmResolve = () =>
     askConfirmation({
@@ -40,25 +43,6 @@ const AdjustmentCard = ({ adjustment }) => {
           reason,
         }),
     });
-
-  const facts = [
-    {
-      label: t('billing.adjustments.billed'),
-      value: t('terms.units', { count: adjustment.billedUnits }),
-      detail: joinText(
-        format.toDuration(adjustment.billedMinutes),
-        billedCents > 0 && format.toMoney(billedCents),
-      ),
-    },
-    {
-      label: t('billing.adjustments.current'),
-      value:
-        currentUnits === null
-          ? t('billing.adjustments.recountDay')
-          : t('terms.units', { count: currentUnits }),
-      detail: format.toDuration(adjustment.currentMinutes),
-    },
-  ];
 
   return (
     <Card>
@@ -77,7 +61,10 @@ const AdjustmentCard = ({ adjustment }) => {
           {...causeAppearances[cause]}
         />
       </ListRow>
-      <FactList facts={facts} />
+      <AdjustmentFacts adjustment={adjustment} />
+      {cause === 'date_claimed' && !adjustment.resolvedAt && (
+        <AppText variant="caption">{t('billing.adjustments.addHint')}</AppText>
+      )}
       {adjustment.resolvedAt ? (
         <Banner
           tone="good"

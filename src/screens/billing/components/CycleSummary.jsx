@@ -11,6 +11,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { billingIcons } from '../icons';
 import CycleFilesCard from './CycleFilesCard';
 import CycleStatusPill from './CycleStatusPill';
+import DuplicateLinesNotice from './DuplicateLinesNotice';
 import HoldCountsCard from './HoldCountsCard';
 import SubtotalsCard from './SubtotalsCard';
 
@@ -58,6 +59,7 @@ const CycleSummary = ({ cycle, onShowHolds }) => {
             })}
           />
         )}
+        {cycle.duplicateLineCount > 0 && <DuplicateLinesNotice cycle={cycle} />}
         {cycle.files.length > 0 && <CycleFilesCard cycle={cycle} />}
         {isOpen && <HoldCountsCard cycle={cycle} onSelect={onShowHolds} />}
         {!isOpen && cycle.heldCount > 0 && (
