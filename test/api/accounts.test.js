@@ -127,6 +127,13 @@ describeOnEachStore('accounts', server => {
       expect((await user.get('/me')).status).toBe(200);
     });
 
+    test("doesn't lift the throttle", async () => {
+      await Promise.all(times(9, () => signIn('wrong')));
+      await changePassword(user.password);
+      await signIn('wrong');
+      expect((await signIn(NEW_PASSWORD)).status).toBe(429);
+    });
+
     test('counts wrong passwords toward the throttle', async () => {
       await Promise.all(times(10, () => changePassword('wrong')));
       expect((await signIn()).status).toBe(429);

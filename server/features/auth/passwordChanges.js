@@ -17,9 +17,9 @@ const MAX_RESET_MAILS_PER_WINDOW = 5;
 
 async function replacePassword(context, accountId, passwordHash) {
   const { accounts } = context.orgStore;
-  const { email } = await accounts.update(accountId, { passwordHash });
+  const account = await accounts.update(accountId, { passwordHash });
   await revokeAccountAccess(context, accountId);
-  await clearAttempts(context, email);
+  return account;
 }
 
 /** The reply is the same whether or not `email` has an account. */
@@ -60,7 +60,8 @@ export async function resetPassword({ runtime, body: { token, password } }) {
   await runtime.transact(orgId, async context => {
     const staffId = await getStaffId(context);
     const { accountId } = await context.store.staff.get(staffId);
-    await replacePassword(context, accountId, passwordHash);
+    const { email } = await replacePassword(context, accountId, passwordHash);
+    await clearAttempts(context, email);
     await recordAudit(context, { action: 'auth.resetPassword', staffId });
   });
   return {};
