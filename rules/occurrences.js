@@ -7,6 +7,7 @@ import { addDays, addMinutes, countDays, countMinutes } from './time.js';
 export const MAX_OCCURRENCE_DAYS = 7;
 /** How far ahead the dashboard counts the occurrences that need cover. */
 export const COVER_NOTICE_DAYS = 14;
+export const EARLY_CLOCK_IN_MINUTES = 120;
 const LATE_AFTER_MINUTES = 10;
 
 export const isVisit = occurrence => Boolean(occurrence.serviceId);
@@ -26,6 +27,10 @@ export const getPlannedMinutes = ({ start, end }) => countMinutes(start, end);
 
 export const isLateAt = (occurrence, instant) =>
   instant > addMinutes(occurrence.start, LATE_AFTER_MINUTES);
+
+/** A visit soon after midnight opens the evening before, for a worker who is early. */
+export const hasClockInOpened = ({ date, start }, { today, now }) =>
+  date <= today || start <= addMinutes(now, EARLY_CLOCK_IN_MINUTES);
 
 export const listDates = (from, to) =>
   range(countDays(from, to) + 1).map(offset => addDays(from, offset));

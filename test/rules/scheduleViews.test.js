@@ -1,4 +1,4 @@
-import { findCurrentVisit } from '../../rules/occurrences.js';
+import { findCurrentVisit, hasClockInOpened } from '../../rules/occurrences.js';
 import { summarizeSchedule } from '../../rules/scheduleSummary.js';
 import { layoutDay } from '../../src/screens/schedule/calendar/layoutDay.js';
 import { TIME_ZONE } from '../support/agency.js';
@@ -85,3 +85,15 @@ test.each([
   const visits = statuses.map(status => ({ status }));
   expect(findCurrentVisit(visits)?.status).toBe(expected);
 });
+
+test.each([
+  ['21:59', false],
+  ['22:00', true],
+])(
+  'at %s, clock-in for a visit at midnight has opened: %s',
+  (time, expected) => {
+    const visit = { date: NEXT_DATE, ...buildTimes(NEXT_DATE, '00:00') };
+    const now = toAgencyInstant(DATE, time);
+    expect(hasClockInOpened(visit, { today: DATE, now })).toBe(expected);
+  },
+);

@@ -1,12 +1,13 @@
 import minBy from 'lodash/minBy.js';
-import { MAX_OCCURRENCE_DAYS } from '../../../rules/occurrences.js';
+import {
+  EARLY_CLOCK_IN_MINUTES,
+  MAX_OCCURRENCE_DAYS,
+} from '../../../rules/occurrences.js';
 import { addDays, addMinutes, countMinutes } from '../../../rules/time.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { Calendar } from './Calendar.js';
 import { loadGroups } from './loadOccurrences.js';
 import { loadSeries } from './series.js';
-
-const EARLY_CLOCK_IN_MINUTES = 120;
 
 /** Finds an occurrence by the date of `occurrenceStart`, which survives a change of time. */
 export async function findNamedOccurrence(

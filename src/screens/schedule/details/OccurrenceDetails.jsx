@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   describeTimes,
+  hasClockInOpened,
   hasUnrecordedClient,
   isWorkable,
   joinClientNames,
@@ -118,7 +119,9 @@ const OccurrenceDetails = ({ occurrence, onClose }) => {
       {mayWork &&
         ownOccurrence &&
         isWorkable(ownOccurrence) &&
-        occurrence.date <= today && <ShiftButton occurrence={ownOccurrence} />}
+        hasClockInOpened(occurrence, { today, now }) && (
+          <ShiftButton occurrence={ownOccurrence} />
+        )}
       {mayReview && hasUnrecordedClient(occurrence, now) && (
         <Button
           variant="secondary"

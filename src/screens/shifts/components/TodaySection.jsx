@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import {
   findCurrentVisit,
+  hasClockInOpened,
   isVisit,
-  touchesRange,
 } from '../../../../rules/occurrences';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
 import QueryState from '../../../components/common/QueryState';
 import Section from '../../../components/common/Section';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useToday } from '../../../hooks/useNow';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { useOwnOccurrences } from '../../schedule/useOwnOccurrences';
 import ShiftCard from './ShiftCard';
 
@@ -18,11 +18,13 @@ const TodaySection = () => {
   const format = useFormatter();
   const query = useOwnOccurrences();
   const today = useToday();
+  const now = useNow();
 
   const renderShifts = ({ occurrences }) => {
     const visits = occurrences.filter(isVisit);
-    const todaysVisits = visits.filter(visit =>
-      touchesRange(visit, today, today),
+    const todaysVisits = visits.filter(
+      visit =>
+        visit.endDate >= today && hasClockInOpened(visit, { today, now }),
     );
     if (todaysVisits.length > 0) {
       const currentVisit = findCurrentVisit(todaysVisits);
