@@ -279,6 +279,18 @@ describeOnEachStore('assignments', server => {
       ]);
     });
 
+    test('nobody extends their own caseload by scheduling themselves', async () => {
+      const planner = await addColleague(agency, [client]);
+      await admin.ok.patch(`/staff/${planner.id}`, {
+        permissions: ['schedule-manage', 'caseload-manage'],
+      });
+      await endCaseload(agency, planner, WED);
+      const plan = buildPlan({ staffId: planner.id, addSupportCaseload: true });
+      expect((await planner.post('/assignments', plan)).body.code).toBe(
+        'off_caseload',
+      );
+    });
+
     test('an endless series gets no support caseload', async () => {
       const { id: staffId } = await addColleague(agency, []);
       const plan = buildPlan({

@@ -130,6 +130,21 @@ describeOnEachStore('case notes', server => {
     expect(body.code).toBe('self_approval');
   });
 
+  test("a manager can't approve their own note once a reviewer has corrected it", async () => {
+    await addMember(server, admin, {
+      displayName: 'Noor',
+      role: 'case_manager',
+    });
+    const note = await createSubmittedNote({ ...agency, dsp: manager });
+    const path = `/case-notes/${note.id}`;
+    await admin.ok.post(`${path}/reject`, { reason: 'When?' });
+    await admin.ok.patch(path, { language: 'es' });
+    await manager.ok.post(`${path}/submit`);
+    expect((await manager.post(`${path}/approve`)).body.code).toBe(
+      'self_approval',
+    );
+  });
+
   test('a note for a client off the caseload is a 404', async () => {
     const unassignedClient = await addClient(admin, []);
     const reply = await dsp.post('/case-notes', {

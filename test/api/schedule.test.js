@@ -210,6 +210,28 @@ describeOnEachStore('the schedule', server => {
     });
   });
 
+  test("a conflict doesn't quote an earlier occurrence for another client", async () => {
+    const otherClient = await addClient(admin, [dsp]);
+    const { id, start } = await scheduleOn(agency, MON, {
+      clientIds: [otherClient.id],
+      recurrence: 'FREQ=DAILY',
+      note: 'Door code 4417',
+    });
+    await admin.ok.patch(`/assignments/${id}`, {
+      scope: 'following',
+      occurrenceStart: buildTimes(TUE).start,
+      clientIds: [client.id],
+      note: '',
+    });
+    const { body } = await manager.patch(`/assignments/${id}`, {
+      scope: 'all',
+      occurrenceStart: start,
+      note: 'Bring lunch',
+      base: { note: '' },
+    });
+    expect(body.code).toBe('group_outside_caseload');
+  });
+
   test('a live clock-in on a cancelled visit is refused', async () => {
     const { id } = await scheduleOn(agency, WED);
     await manager.ok.delete(`/assignments/${id}`);

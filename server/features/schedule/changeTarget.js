@@ -119,6 +119,10 @@ export async function loadChangeTarget(context, request) {
   }
   const target = { calendar, series, scope, occurrence };
   const fromDate = await findFromDate(context, target);
-  requireWholeGroup(context, series, min([fromDate, context.today]));
+  requireWholeGroup(
+    context,
+    series,
+    min([fromDate, occurrence?.ruleDate, context.today]),
+  );
   return { ...target, fromDate };
 }

@@ -1,10 +1,10 @@
 import keyBy from 'lodash/keyBy.js';
 import max from 'lodash/max.js';
 import unionBy from 'lodash/unionBy.js';
+import { canExtendCaseload } from '../../../rules/accessChanges.js';
 import { getFormatter } from '../../../rules/formatter.js';
 import { limits } from '../../../rules/limits.js';
 import { describeTimes } from '../../../rules/occurrences.js';
-import { hasPermission } from '../../../rules/permissions.js';
 import { addDays } from '../../../rules/time.js';
 import { FieldError } from '../../http/errors.js';
 import { findCaseloadGaps } from './coverage.js';
@@ -74,7 +74,7 @@ function describeGap({ translate, format, clientsById, actor }, gap) {
   if (isLongTerm) {
     throw new FieldError('staffId', 'long_term_off_caseload', names);
   }
-  if (staffId === actor.id && !hasPermission(actor, 'caseload-manage')) {
+  if (!canExtendCaseload(actor, staffId)) {
     throw new FieldError('staffId', 'off_caseload', names);
   }
   const dates = runs.map(({ startDate, endDate }) =>
