@@ -123,7 +123,9 @@ export async function* readUnbilledVisits(context, selection, filter = {}) {
   for await (const batch of readShiftBatches(context, selection, filter)) {
     yield batch
       .filter(isUnbilled)
-      .map(shift => ({ ...shift, groupSize: groupSizes[shift.groupId] ?? 1 }));
+      .map(shift =>
+        Object.assign(shift, { groupSize: groupSizes[shift.groupId] ?? 1 }),
+      );
   }
 }
 

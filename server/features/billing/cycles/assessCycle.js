@@ -34,7 +34,7 @@ async function readOverlappingIds(context, selection) {
   );
 }
 
-/** Returns `addFacts(visits)`, which adds what `assessVisits` needs to each. */
+/** Returns `addFacts(visits)`, which adds what `assessVisits` needs to each, in place. */
 async function createFactLoader(context, selection) {
   const { orgStore, organization } = context;
   const services = keyBy(await orgStore.services.findAll(), 'id');
@@ -57,19 +57,20 @@ async function createFactLoader(context, selection) {
       where: { shiftId: { in: visits.map(visit => visit.id) } },
     });
     const releasesByShift = groupBy(releases, 'shiftId');
-    return visits.map(visit => ({
-      ...visit,
-      needsEvv:
-        organization.evvEnabled && services[visit.serviceId].evvRequired,
-      evvStatus: evvStatuses.get(visit.logId) ?? 'not_sent',
-      overlaps: overlappingIds.has(visit.id),
-      missingClientFields: clientsById.get(visit.clientId).missingFields,
-      isAfterDischarge: isDischargedBefore(
-        clientsById.get(visit.clientId),
-        visit.serviceDate,
-      ),
-      releases: keyBy(releasesByShift[visit.id], 'code'),
-    }));
+    return visits.map(visit =>
+      Object.assign(visit, {
+        needsEvv:
+          organization.evvEnabled && services[visit.serviceId].evvRequired,
+        evvStatus: evvStatuses.get(visit.logId) ?? 'not_sent',
+        overlaps: overlappingIds.has(visit.id),
+        missingClientFields: clientsById.get(visit.clientId).missingFields,
+        isAfterDischarge: isDischargedBefore(
+          clientsById.get(visit.clientId),
+          visit.serviceDate,
+        ),
+        releases: keyBy(releasesByShift[visit.id], 'code'),
+      }),
+    );
   };
 }
 

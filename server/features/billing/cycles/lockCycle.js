@@ -26,10 +26,10 @@ export const updateCycle = (context, changes, entry) =>
 
 const toLineRows = (cycle, { visit, lines }) =>
   lines.map((line, dayIndex) => ({
-    ...line,
     cycleId: cycle.id,
     dayIndex,
     visitDate: visit.serviceDate,
+    ...line,
   }));
 
 /** Bills the ready visits, and carries the held ones. */
