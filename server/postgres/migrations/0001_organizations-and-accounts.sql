@@ -126,6 +126,7 @@ CREATE TABLE mails (
   last_attempt_at timestamptz(3),
   recipient bytea,
   last_error bytea,
+  excluded_staff_ids jsonb NOT NULL,
   PRIMARY KEY (org_id, id)
 );
 CREATE INDEX ON mails (org_id, status, created_at DESC, id DESC);

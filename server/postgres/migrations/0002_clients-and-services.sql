@@ -44,6 +44,8 @@ CREATE TABLE clients (
   allergies bytea NOT NULL,
   alerts bytea NOT NULL,
   communication bytea NOT NULL,
+  -- Derived from encrypted columns, which the database can't filter on.
+  incomplete boolean NOT NULL,
   PRIMARY KEY (org_id, id)
 );
 -- Holds every column that a short search reads, so the scan skips the wide rows.

@@ -65,6 +65,11 @@ CREATE TABLE shifts (
   confirmed_by uuid,
   log_id uuid,
   log_status text NOT NULL CHECK (log_status IN ('none', 'draft', 'submitted', 'approved')),
+  planned_start timestamptz(3),
+  planned_end timestamptz(3),
+  corrections bytea NOT NULL,
+  has_pending_correction boolean NOT NULL,
+  reason_code text,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, staff_id) REFERENCES staff,
   FOREIGN KEY (org_id, client_id) REFERENCES clients,
@@ -81,6 +86,9 @@ CREATE INDEX ON shifts (org_id, client_id, effective_start, id);
 CREATE INDEX ON shifts (org_id, staff_id, effective_end);
 CREATE INDEX ON shifts (org_id, client_id, effective_end);
 CREATE INDEX ON shifts (org_id, log_status, effective_start, id);
+-- Each of these two serves one alternative of the visit exceptions query.
+CREATE INDEX ON shifts (org_id, status, confirmed_at);
+CREATE INDEX ON shifts (org_id, has_pending_correction);
 -- A client implies their organization. Unless told so, the planner expects too few rows.
 CREATE STATISTICS shifts_owners (dependencies) ON org_id, client_id, staff_id FROM shifts;
 CALL enable_organization_security('shifts');
@@ -130,7 +138,10 @@ CREATE TABLE service_logs (
   evv_status text NOT NULL
     CHECK (evv_status IN ('not_sent', 'queued', 'sent', 'accepted', 'rejected')),
   evv_notice text,
-  evv_transfer_id uuid,
+  evv_batch_id uuid,
+  evv_stale boolean NOT NULL,
+  evv_account_key text,
+  evv_remote_state bytea,
   author_id uuid NOT NULL,
   status text NOT NULL CHECK (status IN ('draft', 'submitted', 'approved')),
   submitted_at timestamptz(3),

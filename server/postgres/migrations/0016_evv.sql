@@ -34,11 +34,7 @@ CREATE TABLE transfer_batches (
 );
 CALL enable_organization_security('transfer_batches');
 
-ALTER TABLE service_logs RENAME COLUMN evv_transfer_id TO evv_batch_id;
 ALTER TABLE service_logs
-  ADD COLUMN evv_stale boolean NOT NULL,
-  ADD COLUMN evv_account_key text,
-  ADD COLUMN evv_remote_state bytea,
   ADD FOREIGN KEY (org_id, evv_batch_id) REFERENCES transfer_batches;
 CREATE INDEX ON service_logs (org_id, evv_batch_id)
   WHERE evv_batch_id IS NOT NULL;

@@ -217,3 +217,7 @@ CREATE INDEX ON billing_files (org_id, cycle_id);
 CALL enable_organization_security('billing_files');
 
 CREATE INDEX ON shifts (org_id, group_id) WHERE group_id IS NOT NULL;
+
+-- Billing looks for voided logs on every approval and every read of a cycle.
+CREATE INDEX ON service_logs (org_id, shift_id) WHERE voided_at IS NOT NULL;
+CREATE INDEX ON service_logs (org_id, service_date) WHERE voided_at IS NOT NULL;

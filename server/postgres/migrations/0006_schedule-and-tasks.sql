@@ -39,9 +39,6 @@ CREATE INDEX ON assignment_exceptions (org_id, start);
 CREATE INDEX ON assignment_exceptions (org_id, rule_date);
 CALL enable_organization_security('assignment_exceptions');
 
-ALTER TABLE shifts
-  ADD COLUMN planned_start timestamptz(3),
-  ADD COLUMN planned_end timestamptz(3);
 CREATE INDEX ON shifts (org_id, assignment_id, occurrence_start)
   WHERE assignment_id IS NOT NULL;
 
@@ -72,6 +69,7 @@ CREATE TABLE tasks (
   completed_at timestamptz(3),
   title bytea NOT NULL,
   note bytea NOT NULL,
+  excluded_staff_ids jsonb NOT NULL,
   PRIMARY KEY (org_id, id),
   FOREIGN KEY (org_id, created_by) REFERENCES staff,
   FOREIGN KEY (org_id, assignee_id) REFERENCES staff,

@@ -1,2 +1,0 @@
--- Derived from encrypted columns, which the database can't filter on.
-ALTER TABLE clients ADD COLUMN incomplete boolean NOT NULL;
