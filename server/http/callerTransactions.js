@@ -7,7 +7,7 @@ class StaleAccessError extends Error {}
 
 /**
  * Returns functions that run `work(context, caller)` in a transaction for the
- * session in `claims`. Both read the caller's access afresh every time.
+ * session in `claims`. Both check the caller's access afresh every time.
  */
 export function createCallerTransactions(transact) {
   const lastAccessBySession = new LRUCache({ max: MAX_REMEMBERED_SESSIONS });
@@ -37,7 +37,7 @@ export function createCallerTransactions(transact) {
    */
   async function readAsCaller(claims, work) {
     const lastAccess = lastAccessBySession.get(claims.sessionId);
-    if (!lastAccess) {
+    if (!lastAccess?.version) {
       return transactAsCaller(claims, work);
     }
     try {

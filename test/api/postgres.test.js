@@ -95,6 +95,30 @@ test('a final write that fails before it is sent stops the commit', async () => 
   expect(client.alerts).toEqual(agency.client.alerts);
 });
 
+test.each([
+  ['UPDATE staff SET active = false', 401],
+  ['DELETE FROM sessions', 401],
+  ['DELETE FROM caseloads', 404],
+])('%s in SQL applies to the next read', async (statement, status) => {
+  const { dsp, client } = await createAgency(server);
+  const path = `/clients/${client.id}`;
+  await dsp.ok.get(path);
+  await runSql(server.databaseUrl, `${statement} WHERE org_id = $1`, [
+    dsp.orgId,
+  ]);
+  expect((await dsp.get(path)).status).toBe(status);
+});
+
+test('a change applies to the next read though its transaction left the organization', async () => {
+  const { dsp } = await createAgency(server);
+  await dsp.ok.get('/me');
+  await server.runtime.transact(dsp.orgId, async ({ store }) => {
+    await store.staff.update(dsp.id, { active: false });
+    await store.enterOrganization(orgId);
+  });
+  expect((await dsp.get('/clients')).status).toBe(401);
+});
+
 test('both sides of a deadlock commit', async () => {
   const heldKeys = new Set();
   const lockInOrder = (firstKey, secondKey) =>

@@ -1,19 +1,19 @@
-import { isDeepStrictEqual } from 'node:util';
 import { getMemberPermissions } from '../../../rules/permissions.js';
 import { toLocalDate } from '../../../rules/time.js';
 import { UnauthorizedError } from '../../http/errors.js';
-import { listClientIds, prepareCaseloadQuery } from '../caseloads/queries.js';
+import { findCaseloadClientIds } from '../caseloads/queries.js';
 import { sessionMemberFields, sessionOrganizationFields } from './tables.js';
 
 const fields = [
   'staffId',
+  'accessVersion',
   ...sessionMemberFields,
   ...sessionOrganizationFields,
 ];
 const caseloadRoles = ['dsp', 'case_manager'];
 
 /** Returns the `{ actor, organization, today }` of a request's context. */
-function describeCaller(orgId, { session, today, caseloads }) {
+function describeCaller(orgId, { session, today, clientIds }) {
   const actor = {
     id: session.staffId,
     sessionId: session.id,
@@ -22,7 +22,7 @@ function describeCaller(orgId, { session, today, caseloads }) {
     role: session.role,
     language: session.language,
     permissions: getMemberPermissions(session, session.rolePermissions),
-    clientIds: listClientIds(caseloads),
+    clientIds,
   };
   const organization = { id: orgId };
   for (const field of sessionOrganizationFields) {
@@ -31,44 +31,34 @@ function describeCaller(orgId, { session, today, caseloads }) {
   return { actor, organization, today };
 }
 
-const findCaseloads = (store, query) =>
-  query ? store.caseloads.runQuery(query) : [];
-
 /** Reads all that decides what the session `sessionId` may do at this moment. */
 export async function readAccess({ store, now }, sessionId) {
-  const sessionQuery = store.sessions.prepareQuery({
-    where: { id: sessionId },
-    fields,
-  });
-  const [session] = await store.sessions.runQuery(sessionQuery);
+  const session = await store.sessions.find({ id: sessionId }, { fields });
   if (!session?.active) {
     throw new UnauthorizedError();
   }
   const today = toLocalDate(now, session.timezone);
-  const caseloadQuery = caseloadRoles.includes(session.role)
-    ? prepareCaseloadQuery(store, session.staffId, today)
-    : null;
-  const facts = {
-    session,
-    today,
-    caseloads: await findCaseloads(store, caseloadQuery),
-  };
+  const clientIds = caseloadRoles.includes(session.role)
+    ? await findCaseloadClientIds(store, session.staffId, today)
+    : [];
   return {
-    sessionQuery,
-    caseloadQuery,
-    facts,
-    caller: describeCaller(store.orgId, facts),
+    caller: describeCaller(store.orgId, { session, today, clientIds }),
+    version: session.accessVersion,
+    versionQuery: store.sessions.prepareQuery({
+      where: { id: sessionId },
+      fields: ['accessVersion'],
+    }),
   };
 }
 
-/** Tells, in one round trip, whether `readAccess` would still return `access`. */
+/** Tells whether `readAccess` would still return the same access. */
 export async function isAccessCurrent({ store, now }, access) {
-  const today = toLocalDate(now, access.facts.session.timezone);
-  const [[session], caseloads] = await Promise.all([
-    store.sessions.runQuery(access.sessionQuery),
-    findCaseloads(store, access.caseloadQuery),
-  ]);
-  return isDeepStrictEqual({ session, today, caseloads }, access.facts);
+  const { caller, version, versionQuery } = access;
+  const [session] = await store.sessions.runQuery(versionQuery);
+  return (
+    session?.accessVersion === version &&
+    toLocalDate(now, caller.organization.timezone) === caller.today
+  );
 }
 
 /** Reads the caller's current role, permissions, organization and caseload. */

@@ -61,6 +61,7 @@ const sessionsTable = defineTable({
   joins: {
     ...joinFields('staffId', 'staff', sessionMemberFields),
     ...joinFields('orgId', 'organizations', sessionOrganizationFields),
+    accessVersion: joined('orgId', 'organizations', 'accessVersion'),
   },
   scope: getEmptyScope,
 });

@@ -9,17 +9,14 @@ export const createActiveCaseloadFilter = date => ({
   ...createUnendedCaseloadFilter(date),
 });
 
-export const prepareCaseloadQuery = (store, staffId, date) =>
-  store.caseloads.prepareQuery({
-    where: { staffId, ...createActiveCaseloadFilter(date) },
-    fields: ['clientId'],
-  });
-
 export const listClientIds = caseloads => [
   ...new Set(caseloads.map(caseload => caseload.clientId)),
 ];
 
 export const findCaseloadClientIds = async (store, staffId, date) =>
   listClientIds(
-    await store.caseloads.runQuery(prepareCaseloadQuery(store, staffId, date)),
+    await store.caseloads.findAll({
+      where: { staffId, ...createActiveCaseloadFilter(date) },
+      fields: ['clientId'],
+    }),
   );

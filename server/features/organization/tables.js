@@ -18,6 +18,8 @@ const organizationsTable = defineTable({
     idleLockMinutes: optional('integer', 15),
     signInCodeRequired: optional('boolean', false),
     rolePermissions: optional('json', {}),
+    /** PostgreSQL renews it on any change to this row, the staff or the caseloads. */
+    accessVersion: hidden(optional('text')),
   },
   scope: getStaffWideScope,
 });

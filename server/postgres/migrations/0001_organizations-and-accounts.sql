@@ -44,7 +44,8 @@ CREATE TABLE organizations (
   week_start_day integer NOT NULL CHECK (week_start_day BETWEEN 0 AND 6),
   idle_lock_minutes integer NOT NULL CHECK (idle_lock_minutes > 0),
   sign_in_code_required boolean NOT NULL,
-  role_permissions jsonb NOT NULL
+  role_permissions jsonb NOT NULL,
+  access_version text
 );
 CALL enable_organization_security('organizations');
 
