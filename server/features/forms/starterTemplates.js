@@ -1,4 +1,5 @@
 // The wording is under `starterTemplates` in this feature's locales.
+import memoize from 'lodash/memoize.js';
 import { toTemplateRow } from './templates.js';
 
 const paragraph = { type: 'paragraph' };
@@ -122,7 +123,9 @@ function buildTemplate({ getTranslator }, templateKey) {
   });
 }
 
+const buildTemplates = memoize(runtime =>
+  Object.keys(fieldsByTemplate).map(key => buildTemplate(runtime, key)),
+);
+
 export const addStarterTemplates = ({ orgStore, runtime }) =>
-  orgStore.formTemplates.insertMany(
-    Object.keys(fieldsByTemplate).map(key => buildTemplate(runtime, key)),
-  );
+  orgStore.formTemplates.insertMany(buildTemplates(runtime));
