@@ -40,3 +40,6 @@ export function isLikelyDuplicate(first, second) {
   }
   return listNameKeys(first).some(key => listNameKeys(second).includes(key));
 }
+
+export const isDischargedBefore = ({ dischargedOn }, date) =>
+  dischargedOn !== null && dischargedOn < date;

@@ -1,5 +1,6 @@
 // The office enters a finished visit for a worker who can't send it.
 import { randomUUID } from 'node:crypto';
+import { isDischargedBefore } from '../../../rules/clientDetails.js';
 import { isVisit } from '../../../rules/occurrences.js';
 import { getClockOutChanges } from '../../../rules/shiftClockOut.js';
 import { createFlag } from '../../../rules/shiftFlags.js';
@@ -114,12 +115,12 @@ export async function enterVisit(context) {
     : resolveUnscheduledPlan(context));
 
   const shifts = [];
-  for (const { id: clientId, dischargedOn } of clients) {
-    const isDischarged = dischargedOn !== null && dischargedOn < date;
+  for (const client of clients) {
+    const isDischarged = isDischargedBefore(client, date);
     const shift = await insertShift(context, {
       ...plan,
       staffId,
-      clientId,
+      clientId: client.id,
       clockInAt,
       manual: true,
       enteredBy: actor.id,

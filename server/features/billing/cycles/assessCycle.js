@@ -6,6 +6,7 @@ import uniq from 'lodash/uniq.js';
 import { assessVisits } from '../../../../rules/billing/holds.js';
 import { findOverlappingIds } from '../../../../rules/billing/overlaps.js';
 import { addToTotals, createTotals } from '../../../../rules/billing/totals.js';
+import { isDischargedBefore } from '../../../../rules/clientDetails.js';
 import { listDates } from '../../../../rules/occurrences.js';
 import { overlapFields } from '../../../../rules/shiftOverlap.js';
 import { loadLedger } from '../loadLedger.js';
@@ -15,9 +16,6 @@ import {
   selectVisits,
 } from '../unbilledVisits.js';
 import { readClaimClients } from './subscribers.js';
-
-const isDischargedBefore = ({ dischargedOn }, date) =>
-  dischargedOn !== null && dischargedOn < date;
 
 /** Both shifts of an overlap are flagged. One whose log was voided doesn't count. */
 async function readOverlappingIds(context, selection) {
