@@ -155,7 +155,7 @@ export class PostgresTransaction {
     }
   }
 
-  /** Drops the connection, so that a late statement can't run in the next transaction. */
+  /** Detaches from the connection, so that a late statement can't run in the next transaction. */
   #end(command) {
     const result = this.#hasBegun && this.#client ? this.#send(command) : null;
     this.#client = null;
