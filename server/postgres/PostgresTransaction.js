@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import noop from 'lodash/noop.js';
 import pg from 'pg';
 import { HttpError } from '../http/errors.js';
@@ -51,6 +52,10 @@ function batchWrites(socket) {
     process.nextTick(() => socket.uncork());
   }
 }
+
+// The promise form of `query` holds its result in a closure that V8 allocates in
+// the old generation, so every row would stay in memory until a full collection.
+const queryWithCallback = promisify(pg.Client.prototype.query);
 
 /** The organization that each connection's row security is set to. */
 const orgIdsByClient = new WeakMap();
@@ -174,7 +179,7 @@ export class PostgresTransaction {
   async #send(config, table) {
     try {
       batchWrites(this.#client.connection.stream);
-      return await this.#client.query(config);
+      return await queryWithCallback.call(this.#client, config);
     } catch (error) {
       throw translateError(error, table);
     }
