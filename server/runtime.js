@@ -1,5 +1,5 @@
 import noop from 'lodash/noop.js';
-import { createReadAuditor } from './features/audit/createReadAuditor.js';
+import { recordAudits } from './features/audit/recordAudit.js';
 import { createTokenService } from './features/auth/tokenService.js';
 import { checkDataKey } from './features/dataKeys/checkDataKey.js';
 import { createCallerTransactions } from './http/callerTransactions.js';
@@ -7,6 +7,7 @@ import { defineRoute } from './http/defineRoute.js';
 import { receiptsTable } from './http/receipts.js';
 import { loadFeatures } from './loadFeatures.js';
 import { createCipher } from './store/cipher.js';
+import { createTransactionBatcher } from './store/createTransactionBatcher.js';
 import { createStoreClass } from './store/Store.js';
 import { loadTranslator } from './translations.js';
 
@@ -62,16 +63,24 @@ export async function assembleRuntime(parts, cipher) {
     tokens: createTokenService(parts),
     getTranslator: await loadTranslator(features),
 
-    /** Runs `work(context)` in a transaction. `orgId` is null for global tables. */
-    transact: (orgId, work) =>
-      parts.database.transact(orgId, transaction => {
-        const now = parts.clock.now();
-        const store = new Store({ transaction, cipher, now });
-        return work(createTransactionContext(runtime, store));
-      }),
+    /**
+     * Runs `work(context)` in a transaction. `orgId` is null for global tables.
+     * With `options.isReadOnly`, PostgreSQL refuses writes.
+     */
+    transact: (orgId, work, options) =>
+      parts.database.transact(
+        orgId,
+        transaction => {
+          const now = parts.clock.now();
+          const store = new Store({ transaction, cipher, now });
+          return work(createTransactionContext(runtime, store));
+        },
+        options,
+      ),
   };
   return Object.assign(runtime, createCallerTransactions(runtime.transact), {
-    auditRead: createReadAuditor(runtime.transact),
+    /** `auditRead(orgId, entry)` resolves once `entry` is committed. */
+    auditRead: createTransactionBatcher(runtime.transact, recordAudits),
   });
 }
 

@@ -1,9 +1,12 @@
 import { LRUCache } from 'lru-cache';
-import { isAccessCurrent, readAccess } from '../features/auth/loadActor.js';
+import {
+  isAccessCurrent,
+  readAccess,
+  readAccessVersions,
+} from '../features/auth/loadActor.js';
+import { createTransactionBatcher } from '../store/createTransactionBatcher.js';
 
 const MAX_REMEMBERED_SESSIONS = 5000;
-
-class StaleAccessError extends Error {}
 
 /**
  * Returns functions that run `work(context, caller)` in a transaction for the
@@ -11,6 +14,7 @@ class StaleAccessError extends Error {}
  */
 export function createCallerTransactions(transact) {
   const lastAccessBySession = new LRUCache({ max: MAX_REMEMBERED_SESSIONS });
+  const readVersions = createTransactionBatcher(transact, readAccessVersions);
 
   const transactAsCaller = ({ orgId, sessionId }, work) =>
     transact(orgId, async context => {
@@ -19,36 +23,29 @@ export function createCallerTransactions(transact) {
       return work(context, access.caller);
     });
 
-  const transactWithAccess = (orgId, access, work) =>
-    transact(orgId, async context => {
-      const isCurrent = isAccessCurrent(context, access);
-      const result = work(context, access.caller);
-      await Promise.allSettled([isCurrent, result]);
-      if (!(await isCurrent)) {
-        throw new StaleAccessError();
-      }
-      return result;
-    });
-
   /**
    * Saves a read its first round trips: it starts with the session's last known
-   * access while that is being checked. If the access has changed, the result
-   * is discarded and `work`, which must be async, runs again.
+   * access, while one query checks that of all concurrent reads. If the access
+   * has changed, the result is discarded and `work` runs again.
    */
   async function readAsCaller(claims, work) {
-    const lastAccess = lastAccessBySession.get(claims.sessionId);
+    const { orgId, sessionId } = claims;
+    const lastAccess = lastAccessBySession.get(sessionId);
     if (!lastAccess?.version) {
       return transactAsCaller(claims, work);
     }
-    try {
-      return await transactWithAccess(claims.orgId, lastAccess, work);
-    } catch (error) {
-      if (!(error instanceof StaleAccessError)) {
-        throw error;
-      }
-      lastAccessBySession.delete(claims.sessionId);
-      return transactAsCaller(claims, work);
+    const versions = readVersions(orgId, sessionId);
+    const result = transact(
+      orgId,
+      context => work(context, lastAccess.caller),
+      { isReadOnly: true },
+    );
+    await Promise.allSettled([versions, result]);
+    if (isAccessCurrent(lastAccess, await versions)) {
+      return result;
     }
+    lastAccessBySession.delete(sessionId);
+    return transactAsCaller(claims, work);
   }
 
   return { transactAsCaller, readAsCaller };

@@ -14,6 +14,7 @@ import { PUBLIC } from '../../rules/permissions.js';
  * - `present(context, record)`: shapes the result, for repeats too.
  * - `transaction: false`: the handler runs outside a transaction and opens its
  *   own with `context.transact(work)`.
+ * - `isReadOnly: false`: for a GET whose transaction writes or locks.
  */
 export function defineRoute(route) {
   const name = `${route.method} ${route.url}`;
@@ -32,6 +33,7 @@ export function defineRoute(route) {
   return {
     status: 200,
     transaction: true,
+    isReadOnly: route.method === 'GET' && route.transaction !== false,
     handler: ({ record }) => record,
     present: (context, result) => result,
     idTable,

@@ -26,13 +26,11 @@ function createRequestContext(runtime, request, reply) {
   };
 }
 
-const isPlainRead = route => route.method === 'GET' && route.transaction;
-
 /** Returns a function that runs `work(context)` in a transaction as the caller. */
 function createActorTransactor(route, requestContext) {
   const { runtime, request } = requestContext;
   const claims = runtime.tokens.verifyBearer(request.headers.authorization);
-  const transact = isPlainRead(route)
+  const transact = route.isReadOnly
     ? runtime.readAsCaller
     : runtime.transactAsCaller;
   return work =>
@@ -144,7 +142,7 @@ export async function handleRequest(runtime, route, request, reply) {
     return route.handler({ ...requestContext, ...input });
   }
   const transact = createActorTransactor(route, requestContext);
-  if (isPlainRead(route)) {
+  if (route.isReadOnly) {
     return runRead(route, transact, runtime);
   }
   try {

@@ -72,10 +72,12 @@ export class PostgresTransaction {
   /** Promises of the last writes. COMMIT is sent behind them, and waits for them. */
   finalWrites = [];
   #client;
+  #isReadOnly;
   #hasBegun = false;
 
-  constructor(client, orgId) {
+  constructor(client, { orgId, isReadOnly }) {
     this.#client = client;
+    this.#isReadOnly = isReadOnly;
     this.orgId = orgId;
   }
 
@@ -128,8 +130,7 @@ export class PostgresTransaction {
     if (query.forUpdate) {
       this.#begin();
     }
-    query.statement ??= buildSelect(table, query);
-    return (await this.#execute(table, query.statement)).rows;
+    return (await this.#execute(table, buildSelect(table, query))).rows;
   }
 
   async aggregate(table, query) {
@@ -152,9 +153,9 @@ export class PostgresTransaction {
     return (await this.#write(table, buildDelete(table, branches))).rowCount;
   }
 
-  /** Doesn't wait: if BEGIN fails, the connection stays read-only and refuses the write. */
+  /** Doesn't wait: without BEGIN, the connection stays read-only and refuses the write. */
   #begin() {
-    if (!this.#hasBegun) {
+    if (!this.#hasBegun && !this.#isReadOnly) {
       this.#hasBegun = true;
       this.#send('BEGIN READ WRITE').catch(noop);
     }

@@ -6,8 +6,9 @@ import {
 } from './PostgresTransaction.js';
 
 export const POOL_SIZE = 10;
+// The default `random_page_cost` suits spinning disks: it scans a table for a few ids.
 export const CONNECTION_SETTINGS =
-  "SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO';";
+  "SET jit = off; SET random_page_cost = 1.1; SET timezone = 'UTC'; SET datestyle = 'ISO';";
 // `PostgresTransaction` relies on these, whatever the database's own defaults are.
 const TRANSACTION_DEFAULTS =
   'SET SESSION CHARACTERISTICS AS TRANSACTION ISOLATION LEVEL READ COMMITTED, READ ONLY;';
@@ -47,11 +48,11 @@ function createPool(databaseUrl, role) {
   return pool;
 }
 
-async function runTransaction(pool, orgId, work) {
+async function runTransaction(pool, options, work) {
   const client = await pool.connect().catch(error => {
     throw createUnavailableError(error);
   });
-  const transaction = new PostgresTransaction(client, orgId);
+  const transaction = new PostgresTransaction(client, options);
   const rowSecurity = transaction.applyRowSecurity();
   try {
     const [, result] = await Promise.all([rowSecurity, work(transaction)]);
@@ -75,10 +76,10 @@ async function runTransaction(pool, orgId, work) {
  * its shift, and a correction from the shift to its log. PostgreSQL rolls back
  * one side of a deadlock, whose `work` then runs again.
  */
-async function runWithDeadlockRetry(pool, orgId, work) {
+async function runWithDeadlockRetry(pool, options, work) {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await runTransaction(pool, orgId, work);
+      return await runTransaction(pool, options, work);
     } catch (error) {
       const isDeadlock = error.cause?.code === DEADLOCK_DETECTED;
       if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) {
@@ -92,7 +93,8 @@ async function runWithDeadlockRetry(pool, orgId, work) {
 export function createPostgresDatabase(databaseUrl, role) {
   const pool = createPool(databaseUrl, role);
   return {
-    transact: (orgId, work) => runWithDeadlockRetry(pool, orgId, work),
+    transact: (orgId, work, { isReadOnly } = {}) =>
+      runWithDeadlockRetry(pool, { orgId, isReadOnly }, work),
     close: () => pool.end(),
   };
 }

@@ -51,12 +51,7 @@ export class Repository {
   }
 
   /** Null sorts as the largest value. Every record includes its `id`. */
-  async findAll(options) {
-    return this.runQuery(this.prepareQuery(options));
-  }
-
-  /** Returns a query for `runQuery`. One that is kept is compiled only once. */
-  prepareQuery({
+  async findAll({
     where,
     fields,
     sort,
@@ -65,7 +60,7 @@ export class Repository {
     limit,
     forUpdate,
   } = {}) {
-    return {
+    const rows = await this.transaction.select(this.table, {
       branches: this.#toBranches(where),
       fields: fields
         ? [...new Set(['id', ...fields])]
@@ -75,11 +70,7 @@ export class Repository {
       after,
       limit,
       forUpdate,
-    };
-  }
-
-  async runQuery(query) {
-    const rows = await this.transaction.select(this.table, query);
+    });
     return rows.map(row => this.#decode(row));
   }
 

@@ -14,7 +14,8 @@ export function createStoreClass(tables) {
 
     /** Returns a store that sees only what the tables' scopes give `actor`. */
     scopeTo(actor) {
-      return new Store({ ...this.access, actor });
+      const { transaction, cipher, now } = this.access;
+      return new Store({ transaction, cipher, now, actor });
     }
 
     /** Moves the transaction to `orgId`, for an account with several. */

@@ -42,6 +42,19 @@ describeOnEachStore('access', server => {
     expect((await dsp.get('/clients')).status).toBe(401);
   });
 
+  test('of concurrent reads, only those of an ended session are refused', async () => {
+    const { admin, manager, dsp } = agency;
+    const readStatuses = () =>
+      Promise.all(
+        [admin, dsp, manager, dsp, admin].map(
+          async reader => (await reader.get('/clients')).status,
+        ),
+      );
+    await readStatuses();
+    await dsp.ok.post('/auth/logout');
+    expect(await readStatuses()).toEqual([200, 401, 200, 401, 200]);
+  });
+
   test('a read that was just refused succeeds once it is permitted', async () => {
     const { admin, dsp } = agency;
     await dsp.get('/audit');

@@ -119,6 +119,15 @@ test('a change applies to the next read though its transaction left the organiza
   expect((await dsp.get('/clients')).status).toBe(401);
 });
 
+test('a read-only transaction refuses a write', async () => {
+  const removal = server.parts.database.transact(
+    orgId,
+    transaction => transaction.executeSql('DELETE FROM sessions'),
+    { isReadOnly: true },
+  );
+  await expect(removal).rejects.toThrow('read-only transaction');
+});
+
 test('both sides of a deadlock commit', async () => {
   const heldKeys = new Set();
   const lockInOrder = (firstKey, secondKey) =>

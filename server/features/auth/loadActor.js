@@ -1,6 +1,7 @@
 import { getMemberPermissions } from '../../../rules/permissions.js';
 import { toLocalDate } from '../../../rules/time.js';
 import { UnauthorizedError } from '../../http/errors.js';
+import { findByIds } from '../../store/findByIds.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
 import { sessionMemberFields, sessionOrganizationFields } from './tables.js';
 
@@ -44,22 +45,19 @@ export async function readAccess({ store, now }, sessionId) {
   return {
     caller: describeCaller(store.orgId, { session, today, clientIds }),
     version: session.accessVersion,
-    versionQuery: store.sessions.prepareQuery({
-      where: { id: sessionId },
-      fields: ['accessVersion'],
-    }),
   };
 }
 
+/** Reads what `isAccessCurrent` needs, for several sessions at once. */
+export const readAccessVersions = async ({ store, now }, sessionIds) => ({
+  now,
+  sessionsById: await findByIds(store.sessions, sessionIds, ['accessVersion']),
+});
+
 /** Tells whether `readAccess` would still return the same access. */
-export async function isAccessCurrent({ store, now }, access) {
-  const { caller, version, versionQuery } = access;
-  const [session] = await store.sessions.runQuery(versionQuery);
-  return (
-    session?.accessVersion === version &&
-    toLocalDate(now, caller.organization.timezone) === caller.today
-  );
-}
+export const isAccessCurrent = ({ caller, version }, { now, sessionsById }) =>
+  sessionsById[caller.actor.sessionId]?.accessVersion === version &&
+  toLocalDate(now, caller.organization.timezone) === caller.today;
 
 /** Reads the caller's current role, permissions, organization and caseload. */
 export const loadActor = async (context, { sessionId }) =>

@@ -81,6 +81,7 @@ export const timesheetRoutes = [
     summary: "Read the caller's timesheet for the week of a date",
     permission: ANY_STAFF,
     query: timesheetWeekQuerySchema,
+    isReadOnly: false,
     handler: readOwnWeek,
   },
   {
