@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import ConfirmationHost from './src/components/common/ConfirmationHost';
 import ToastStack from './src/components/common/ToastStack';
@@ -26,7 +29,7 @@ const App = ({ device, serverUrl, allowsPlainHttp }) => {
     <ServicesContext.Provider value={services}>
       <StoreProvider store={services.store}>
         <I18nextProvider i18n={services.i18n}>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <PaperProvider theme={paperTheme}>
               <ActivityMonitor>
                 <ConfirmationHost>

@@ -55,7 +55,7 @@ const startupChunks = Object.entries({
   store: /src[\\/]store[\\/]index\.js$/,
   navigation: /node_modules[\\/]@react-navigation/,
   libraries: /node_modules/,
-  app: /[\\/]App\.jsx$/,
+  app: /[\\/](App\.jsx|web[\\/]device[\\/]index\.js)$/,
 }).map(([name, test]) => ({ name, test, tags: ['$initial'] }));
 
 // The app preloads this after its first screen. Office screens, and the parts that
@@ -87,6 +87,7 @@ export default defineConfig(({ mode }) => ({
     VitePWA(serviceWorkerOptions),
   ],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
+  json: { namedExports: false },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
@@ -97,6 +98,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: resolvePath('dist'),
     emptyOutDir: true,
+    modulePreload: { polyfill: false },
     chunkSizeWarningLimit: 5000,
     rolldownOptions: {
       input: pagePaths,

@@ -1,6 +1,6 @@
 // Also runs in Node, for the sync simulation, so imports carry their extension.
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import axios from 'axios';
-import { Buffer } from 'buffer';
 
 const TIMEOUT_MS = 20000;
 
@@ -13,7 +13,9 @@ export class ApiError extends Error {
 }
 
 const readErrorBody = ({ data, config }) =>
-  config.responseType === 'arraybuffer' ? JSON.parse(Buffer.from(data)) : data;
+  config.responseType === 'arraybuffer'
+    ? JSON.parse(utf8toString(new Uint8Array(data)))
+    : data;
 
 /**
  * Creates the app's HTTP client. `credentials` is

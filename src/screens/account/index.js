@@ -1,10 +1,14 @@
 import { ANY_USER, PUBLIC } from '../../../rules/permissions';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import ForgotPasswordButton from './components/ForgotPasswordButton';
-import PasswordCard from './components/PasswordCard';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import NewPasswordScreen from './NewPasswordScreen';
-import ResetRequestScreen from './ResetRequestScreen';
+
+const PasswordCard = lazyWithPreload(() => import('./components/PasswordCard'));
+const NewPasswordScreen = lazyWithPreload(() => import('./NewPasswordScreen'));
+const ResetRequestScreen = lazyWithPreload(
+  () => import('./ResetRequestScreen'),
+);
 
 export default {
   messages: { en, es },

@@ -2,10 +2,12 @@ import { lazy } from 'react';
 import enTerms from '../../../rules/locales/en/assistantTerms.json';
 import esTerms from '../../../rules/locales/es/assistantTerms.json';
 import { lazyWithPreload } from '../../navigation/preloadedComponents';
-import CitedQuoteBanner from './citations/CitedQuoteBanner';
 import en from './locales/en.json';
 import es from './locales/es.json';
 
+const CitedQuoteBanner = lazyWithPreload(
+  () => import('./citations/CitedQuoteBanner'),
+);
 const AskTab = lazyWithPreload(() => import('./ask/AskTab'));
 const ComposeButton = lazyWithPreload(() => import('./compose/ComposeButton'));
 const ComposeScreen = lazyWithPreload(() => import('./compose/ComposeScreen'));

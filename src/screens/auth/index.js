@@ -1,8 +1,12 @@
-import InvitationScreen from './InvitationScreen';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import en from './locales/en.json';
 import es from './locales/es.json';
-import OrganizationChoiceScreen from './OrganizationChoiceScreen';
 import SignInScreen from './SignInScreen';
+
+const InvitationScreen = lazyWithPreload(() => import('./InvitationScreen'));
+const OrganizationChoiceScreen = lazyWithPreload(
+  () => import('./OrganizationChoiceScreen'),
+);
 
 export default {
   messages: { en, es },

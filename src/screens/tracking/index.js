@@ -1,9 +1,15 @@
-import AlertSettingsCard from './components/AlertSettingsCard';
+import { lazyWithPreload } from '../../navigation/preloadedComponents';
 import PingRecorder from './components/PingRecorder';
 import ShiftAlerts from './components/ShiftAlerts';
-import TrackingNotice from './components/TrackingNotice';
 import en from './locales/en.json';
 import es from './locales/es.json';
+
+const AlertSettingsCard = lazyWithPreload(
+  () => import('./components/AlertSettingsCard'),
+);
+const TrackingNotice = lazyWithPreload(
+  () => import('./components/TrackingNotice'),
+);
 
 export default {
   messages: { en, es },

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import { useOutboxItems } from '../../../hooks/useOutbox';
+import { lazyWithPreload } from '../../../navigation/preloadedComponents';
 import { listQueueEntries } from '../../../sync/queueEntries';
 import { describeError } from '../../../utils/describeError';
 import { getEntryTitle } from '../describeEntry';
-import RefusalSheet from './RefusalSheet';
+
+const RefusalSheet = lazyWithPreload(() => import('./RefusalSheet'));
 
 /** Shows the first refused write of one of `recordIds`, or by default of any record. */
 const RefusalBanner = ({ recordIds }) => {
