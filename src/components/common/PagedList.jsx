@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useListWindow } from '../../hooks/useListWindow';
 import { sizes, space } from '../../styles/theme';
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
 import PagedListItem from './PagedListItem';
 import QueryState from './QueryState';
+import WindowedList from './WindowedList';
 
 /**
  * A virtualized list over a paged `query`, for a `Screen` with `scrolls={false}`.
  * `empty` shows if there is nothing at all, and a hint if `isFiltered`. `items`
  * replaces the query's own, to overlay unsent writes. A row renders again when
  * its item or `renderItem` changes, so a long list memoizes `renderItem`.
- * `rowHeight` is the estimate that `useListWindow` takes.
+ * Other props are those of `WindowedList`.
  */
 const PagedList = ({
   query,
@@ -23,11 +23,10 @@ const PagedList = ({
   empty,
   isFiltered,
   isWide,
-  rowHeight,
+  ...listProps
 }) => {
   const { t } = useTranslation();
   const [refresh, isRefreshing] = useAction(query.refetch);
-  const windowProps = useListWindow(rowHeight);
   const renderEmpty = () =>
     isFiltered ? (
       <EmptyState
@@ -40,9 +39,8 @@ const PagedList = ({
     );
 
   return (
-    <FlatList
-      {...windowProps}
-      tabIndex={0}
+    <WindowedList
+      {...listProps}
       data={items}
       renderItem={({ item }) => (
         <PagedListItem item={item} renderItem={renderItem} />
@@ -56,7 +54,6 @@ const PagedList = ({
       onEndReached={query.loadMore}
       onRefresh={refresh}
       refreshing={isRefreshing}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isWide && styles.wideContent]}
     />
   );
@@ -67,11 +64,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.narrowContent,
     alignSelf: 'center',
-    gap: space.sm,
     padding: space.lg,
+    paddingBottom: space.sm,
   },
   wideContent: { maxWidth: sizes.wideContent },
-  header: { marginBottom: space.xs },
+  header: { paddingBottom: space.md },
 });
 
 export default PagedList;

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { groupByDate } from '../../../../rules/occurrences';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Row from '../../../components/common/Row';
 import StatusPill from '../../../components/common/StatusPill';
+import WindowedList from '../../../components/common/WindowedList';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useListWindow } from '../../../hooks/useListWindow';
 import { useToday } from '../../../hooks/useNow';
 import { space } from '../../../styles/theme';
 import OccurrenceRow from '../components/OccurrenceRow';
@@ -28,7 +28,6 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const today = useToday();
-  const windowProps = useListWindow();
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
   const hiddenDayCount = showsEarlierDays
     ? 0
@@ -60,9 +59,7 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
     );
 
   return (
-    <FlatList
-      {...windowProps}
-      tabIndex={0}
+    <WindowedList
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={
@@ -78,15 +75,16 @@ const Agenda = ({ header, dates, occurrences, onSelect, refreshControl }) => {
           )}
         </>
       }
+      ListHeaderComponentStyle={styles.header}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  content: { gap: space.sm, padding: space.lg },
+  content: { padding: space.lg, paddingBottom: space.sm },
+  header: { paddingBottom: space.sm },
   day: { paddingTop: space.md },
 });
 
