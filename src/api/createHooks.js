@@ -79,7 +79,17 @@ export function createPagedQueryHook(name, toRequest, options) {
     );
     // RTK Query ignores `fetchNextPage` while a request for the list is running.
     const loadMore = () => hasNextPage && fetchNextPage();
-    return { data, error, refetch, hasMore: hasNextPage, loadMore };
+    const refetchPages = useCallback(
+      () => refetch({ refetchCachedPages: true }),
+      [refetch],
+    );
+    return {
+      data,
+      error,
+      refetch: refetchPages,
+      hasMore: hasNextPage,
+      loadMore,
+    };
   };
 }
 

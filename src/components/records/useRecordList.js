@@ -26,7 +26,11 @@ export function useRecordList(recordType) {
     status: status ?? undefined,
     q: search.q,
   };
-  const query = useRecordPages({ path, ...params });
+  // A list opens at its top, so an earlier visit's later pages aren't read again.
+  const query = useRecordPages(
+    { path, ...params },
+    { refetchCachedPages: false },
+  );
   const deviceItems = useDeviceRecords(recordType, params);
   const isDeviceOnly = !isOnline && !query.data;
 
