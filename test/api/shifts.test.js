@@ -5,6 +5,7 @@ import {
   createAgency,
   endCaseload,
   getPointFromHome,
+  HOME_ADDRESS,
   TIME_ZONE,
 } from '../support/agency.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
@@ -134,12 +135,33 @@ describeOnEachStore('shifts', server => {
     expect(getFlagCodes(shift)).toEqual(['left_caseload']);
   });
 
-  test("a former worker's distant clock-in is flagged, not refused with the distance", async () => {
-    const lastDate = addDays(agency.today, -30);
-    await endCaseload(agency, agency.dsp, lastDate);
-    const clockInAt = toInstant(lastDate, '10:00', TIME_ZONE);
-    const shift = await startShift(agency, { clockInAt, distanceM: 2000 });
-    expect(getFlagCodes(shift)).toEqual(['far_from_address', 'left_caseload']);
+  describe("a former worker's late visit", () => {
+    let lateVisit;
+    beforeEach(async () => {
+      const lastDate = addDays(agency.today, -30);
+      await endCaseload(agency, agency.dsp, lastDate);
+      const clockInAt = toInstant(lastDate, '10:00', TIME_ZONE);
+      lateVisit = { clockInAt, distanceM: 2000, offline: true };
+    });
+
+    test('is measured against the address that they knew', async () => {
+      const shift = await startShift(agency, lateVisit);
+      expect(getFlagCodes(shift)).toEqual([
+        'far_from_address',
+        'left_caseload',
+      ]);
+    });
+
+    test('gives no distance from a new address', async () => {
+      await agency.admin.ok.patch(`/clients/${agency.client.id}`, {
+        addresses: [{ ...HOME_ADDRESS, lat: HOME_ADDRESS.lat + 0.1 }],
+      });
+      expect(await workShift(agency, lateVisit)).toMatchObject({
+        clockInDistanceM: null,
+        clockOutDistanceM: null,
+        flags: [{ code: 'address_not_pinned' }, { code: 'left_caseload' }],
+      });
+    });
   });
 
   test('a late shift that overlaps another flags both', async () => {

@@ -69,6 +69,14 @@ async function checkLiveClockIn(context, plan, clientId) {
   }
 }
 
+/** Returns the columns by which a shift names its `occurrence`, which may be null. */
+export const getOccurrenceColumns = (assignmentId, occurrence) => ({
+  assignmentId,
+  occurrenceStart: occurrence?.occurrenceStart,
+  plannedStart: occurrence?.start,
+  plannedEnd: occurrence?.end,
+});
+
 /**
  * Returns the shift columns that come from the assignment named in a clock-in.
  * An offline one is accepted whatever has happened to the assignment since; if
@@ -87,12 +95,8 @@ export async function resolveShiftOccurrence(context, clockIn) {
     await checkLiveClockIn(context, plan, clientId);
   }
   return {
-    ...(plan.clientIds.includes(clientId) && {
-      assignmentId,
-      occurrenceStart: occurrence?.occurrenceStart,
-      plannedStart: occurrence?.start,
-      plannedEnd: occurrence?.end,
-    }),
+    ...(plan.clientIds.includes(clientId) &&
+      getOccurrenceColumns(assignmentId, occurrence)),
     groupId: plan.groupId ?? clockIn.groupId,
     serviceId: plan.serviceId,
     siteId: plan.siteId,

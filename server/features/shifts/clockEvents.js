@@ -4,6 +4,7 @@ import { findNearestPlace, getVisitPlaces } from '../../../rules/location.js';
 import { createFlag } from '../../../rules/shiftFlags.js';
 import { addMinutes, MINUTE_MS, MINUTES_PER_DAY } from '../../../rules/time.js';
 import { ForbiddenError } from '../../http/errors.js';
+import { hasMovedSinceCaseload } from './hasMovedSinceCaseload.js';
 
 const MAX_CLOCK_SKEW_MINUTES = 5;
 
@@ -23,9 +24,16 @@ export async function locateFix({ orgStore }, { clientIds, siteId }, fix) {
   );
 }
 
-/** Like `locateFix`, for one shift. `fix` may be null. */
-export const locateShiftFix = (context, { clientId, siteId }, fix) =>
-  fix && locateFix(context, { clientIds: [clientId], siteId }, fix);
+/**
+ * Like `locateFix`, for one shift. `fix` may be null. Nothing is measured if the
+ * distance would let a former worker locate the client's new home.
+ */
+export async function locateShiftFix(context, { clientId, siteId }, fix) {
+  if (!fix || (await hasMovedSinceCaseload(context, clientId))) {
+    return null;
+  }
+  return locateFix(context, { clientIds: [clientId], siteId }, fix);
+}
 
 /** Flags a device whose clock is off, or whose `eventAt` is in the future. */
 export function getDeviceClockFlags({ clockSkewMs, now }, eventAt) {

@@ -1,3 +1,4 @@
+import { isDischargedBefore } from '../../../rules/clientDetails.js';
 import {
   isAccurateFix,
   isTooFar,
@@ -80,11 +81,6 @@ async function hasConflictingShift(
   );
 }
 
-async function isAfterDischarge({ orgStore }, clientId, date) {
-  const where = { id: clientId, dischargedOn: { lt: date } };
-  return (await orgStore.clients.count(where)) > 0;
-}
-
 /** Refuses what the worker can still correct. Offline work is flagged instead. */
 function checkLiveClockIn({ fix, nearest, reason, hasConflict, isDischarged }) {
   if (isDischarged) {
@@ -119,22 +115,17 @@ export async function clockIn(context) {
     date,
     offline,
   });
-  const isDischarged = await isAfterDischarge(context, clientId, date);
+  const client = await orgStore.clients.get(clientId, {
+    fields: ['dischargedOn'],
+  });
+  const isDischarged = isDischargedBefore(client, date);
   const fix = readFix(body);
   await orgStore.acquireLock(`shifts:${actor.id}`);
   const visit = { clientId, groupId, ...(await resolvePlan(context)) };
   const nearest = await locateShiftFix(context, visit, fix);
   const hasConflict = await hasConflictingShift(context, visit);
   if (!offline) {
-    checkLiveClockIn({
-      fix,
-      // A refusal leaves no record, so its distance would let a former worker
-      // locate the client's current home unnoticed.
-      nearest: isOffCaseload ? null : nearest,
-      reason,
-      hasConflict,
-      isDischarged,
-    });
+    checkLiveClockIn({ fix, nearest, reason, hasConflict, isDischarged });
   }
   const shift = await insertShift(context, {
     ...visit,

@@ -10,7 +10,10 @@ import { canReadClient } from '../../store/scopes.js';
 import { recordAudits } from '../audit/recordAudit.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
 import { getServiceByCode } from '../organization/services.js';
-import { findNamedOccurrence } from '../schedule/shiftOccurrence.js';
+import {
+  findNamedOccurrence,
+  getOccurrenceColumns,
+} from '../schedule/shiftOccurrence.js';
 import { getLatestPlausibleTime } from './clockEvents.js';
 import { requirePossibleTimes } from './corrections.js';
 import { insertShift, updateShift } from './saveShift.js';
@@ -90,10 +93,7 @@ async function resolveScheduledPlan(context) {
     throw new ConflictError('occurrence_cancelled');
   }
   return {
-    assignmentId,
-    occurrenceStart: occurrence.occurrenceStart,
-    plannedStart: occurrence.start,
-    plannedEnd: occurrence.end,
+    ...getOccurrenceColumns(assignmentId, occurrence),
     groupId: occurrence.groupId,
     serviceId: occurrence.serviceId,
     siteId: occurrence.siteId,
