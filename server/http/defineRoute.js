@@ -13,7 +13,8 @@ import { PUBLIC } from '../../rules/permissions.js';
  * - `handler(context)`: returns the result; by default the `:id` record.
  * - `present(context, record)`: shapes the result, for repeats too.
  * - `transaction: false`: the handler runs outside a transaction and opens its
- *   own with `context.transact(work)`.
+ *   own with `context.transact(work)`. One that writes returns the result of
+ *   `context.transactAndFinish(work)`, which adds the audit entry and the receipt.
  * - `isReadOnly: false`: for a GET whose transaction writes or locks.
  */
 export function defineRoute(route) {

@@ -122,12 +122,20 @@ async function runOutsideTransaction(route, transact, requestContext) {
   if (repeatedResult) {
     return repeatedResult;
   }
+  let isFinished = false;
+  function transactAndFinish(work) {
+    isFinished = true;
+    return transact(async context =>
+      finishRequest(route, context, await work(context)),
+    );
+  }
   const result = await route.handler({
     ...requestContext,
     ...caller,
     transact,
+    transactAndFinish,
   });
-  return transact(context => finishRequest(route, context, result));
+  return isFinished ? result : transactAndFinish(() => result);
 }
 
 const mayBeRepeat = (route, error) =>

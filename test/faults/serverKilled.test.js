@@ -36,6 +36,21 @@ describe('SIGKILL during writes', () => {
     await expectNotesStoredOnce(agency, noteIds);
   });
 
+  test('leaves no upload without its audit entry', async () => {
+    const { manager, client } = await createAgency(deployment);
+    const listPath = `/clients/${client.id}/documents`;
+    const upload = buildUpload(await buildPdf([PAGE_TEXT]));
+    const lock = await lockTable(deployment, 'audit_entries');
+    await Promise.all([
+      expect(manager.post(listPath, upload)).rejects.toMatchObject({
+        code: 'ECONNRESET',
+      }),
+      lock.waitForWriters(1).then(killAndRestart),
+    ]);
+    await lock.release();
+    expect((await manager.ok.get(listPath)).items).toEqual([]);
+  });
+
   test('leaves one signed PDF once the signer has tried again', async () => {
     const agency = await createAgency(deployment);
     const { manager, client } = agency;

@@ -90,8 +90,8 @@ export async function changePassword(request) {
     request.body.password,
     request.runtime.parts.settings,
   );
-  await request.transact(context =>
-    replacePassword(context, context.actor.accountId, passwordHash),
-  );
-  return {};
+  return request.transactAndFinish(async context => {
+    await replacePassword(context, context.actor.accountId, passwordHash);
+    return {};
+  });
 }

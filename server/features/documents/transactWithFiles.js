@@ -22,11 +22,12 @@ async function removeOrphanFiles({ orgStore, parts, now }) {
 }
 
 /**
- * Like `saveWithFiles`, and runs `save(context, paths)` in a new transaction. Until
- * that commits, the files are pending, so that a later call removes them after a crash.
+ * Like `saveWithFiles`, and runs `save(context, paths)` in a new transaction, which
+ * finishes a request. Until that commits, the files are pending, so that a later call
+ * removes them after a crash.
  */
 export async function transactWithFiles(
-  { runtime, transact },
+  { runtime, transact, transactAndFinish = transact },
   orgId,
   contents,
   save,
@@ -37,7 +38,7 @@ export async function transactWithFiles(
     return context.orgStore.pendingFiles.insertMany(keys.map(() => ({})));
   });
   const savePaths = paths =>
-    transact(async context => {
+    transactAndFinish(async context => {
       // `remove` throws if the file has timed out and is gone.
       for (const fileId of fileIds) {
         await context.orgStore.pendingFiles.remove(fileId);

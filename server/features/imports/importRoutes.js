@@ -38,7 +38,7 @@ async function applyRoster(context, rosterType, roster) {
 }
 
 async function importRoster(
-  { request, actor, query, today, transact },
+  { request, actor, query, today, transactAndFinish },
   rosterType,
 ) {
   const { bytes } = await readUpload(request);
@@ -50,7 +50,7 @@ async function importRoster(
     columns: query.columns,
   });
   return trackProgress(actor, reportProgress =>
-    transact(context =>
+    transactAndFinish(context =>
       applyRoster({ ...context, reportProgress }, rosterType, roster),
     ),
   );

@@ -51,7 +51,7 @@ export async function askQuestion(context) {
   const usedLocations =
     outcome.kind === 'answer' ? passages : outcome.citations;
   signal.throwIfAborted();
-  return transact(({ store }) =>
+  return context.transactAndFinish(({ store }) =>
     store.aiQueries.insert({
       ...outcome,
       answer:

@@ -130,7 +130,7 @@ export async function generateDraft(context) {
   const details = findUnsupportedDetails(prose, data, answers);
   signal.throwIfAborted();
   context.annotateAudit({ clientId: client.id, type: request.type });
-  return transact(async each => {
+  return context.transactAndFinish(async each => {
     const record = await saveRecord(each, composer, request, values);
     const { unsupportedDetails } = await saveGeneration(each, request, {
       recordId: record.id,
