@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSearchText } from '../../hooks/useSearchText';
+import { palette } from '../../styles/theme';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import Monogram from '../common/Monogram';
@@ -59,6 +60,7 @@ const RecordPickerSheet = ({
       }
     >
       <PagedList
+        backgroundColor={palette.surface}
         query={query}
         header={header}
         renderItem={renderOption}

@@ -7,6 +7,7 @@ import ListRow from '../../../components/common/ListRow';
 import PagedList from '../../../components/common/PagedList';
 import Sheet from '../../../components/common/Sheet';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { palette } from '../../../styles/theme';
 import { joinLines } from '../../../utils/joinText';
 
 const PingsSheet = ({ shift, onClose }) => {
@@ -39,6 +40,7 @@ const PingsSheet = ({ shift, onClose }) => {
   return (
     <Sheet title={t('location.pings')} scrolls={false} onClose={onClose}>
       <PagedList
+        backgroundColor={palette.surface}
         query={query}
         renderItem={renderPing}
         empty={
