@@ -180,6 +180,25 @@ describeOnEachStore('EVV transfer', server => {
     expect(evvAttempts.map(attempt => attempt.kind)).toEqual(['visit', 'void']);
   });
 
+  test('a visit is withdrawn although its log was reopened', async () => {
+    const log = await createApprovedLog(agency);
+    const correctMinutes = minutes =>
+      manager.ok.post(`/shifts/${log.shiftId}/corrections`, {
+        clockOutAt: addMinutes(log.shift.clockInAt, minutes),
+        reason: 'Ana was in hospital.',
+        confirm: true,
+      });
+    await waitForEvvStatus(manager, log, 'accepted');
+    server.parts.aggregator.mode = 'refuse';
+    await correctMinutes(30);
+    await waitForEvvStatus(manager, log, 'rejected');
+    server.parts.aggregator.mode = 'accept';
+    await manager.ok.post(`/service-logs/${log.id}/reopen`);
+    await correctMinutes(0);
+    const { evvAttempts } = await waitForEvvStatus(manager, log, 'accepted');
+    expect(evvAttempts.at(-1).kind).toBe('void');
+  });
+
   test("with an aggregator, a confirmation takes one of the state's codes", async () => {
     await setUpAggregator(agency.admin);
     const shift = await workShift(agency, MANUAL_VISIT);

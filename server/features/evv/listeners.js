@@ -1,5 +1,8 @@
 import { hasPermission } from '../../../rules/permissions.js';
-import { hasUnconfirmedTimes } from '../../../rules/shiftReview.js';
+import {
+  hasUnconfirmedTimes,
+  isCancelled,
+} from '../../../rules/shiftReview.js';
 import { haveTimesChanged } from '../../../rules/shiftTimes.js';
 import { findVisitProblems } from '../../../rules/visitProblems.js';
 import { FieldError } from '../../http/errors.js';
@@ -7,8 +10,22 @@ import { findAccount } from './accounts.js';
 import { loadVisits } from './loadVisits.js';
 import { queueTransfer } from './queueTransfers.js';
 
+/**
+ * The aggregator keeps a visit while its log is reopened, and no approval follows
+ * a cancellation.
+ */
+const isCancelledAfterTransfer = async ({ orgStore }, shift) =>
+  isCancelled(shift) &&
+  (await orgStore.serviceLogs.count({
+    id: shift.logId,
+    evvAccountKey: { ne: null },
+  })) > 0;
+
 async function transferChangedShift(context, { shift, previous }) {
-  if (shift.logStatus !== 'approved') {
+  if (
+    shift.logStatus !== 'approved' &&
+    !(await isCancelledAfterTransfer(context, shift))
+  ) {
     return;
   }
   const log = await context.orgStore.serviceLogs.getForUpdate(shift.logId);
