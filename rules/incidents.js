@@ -101,7 +101,7 @@ export function chooseReviewers(incident, { managers, admins }) {
     managers.some(isInvolved) ? [] : managers.filter(isIndependent),
     admins.filter(isIndependent),
     managers.filter(isIndependent),
-    admins.filter(admin => !isInvolved(admin)),
+    [...managers, ...admins].filter(member => !isInvolved(member)),
   ];
   return groupsByPreference.find(group => group.length > 0) ?? admins;
 }

@@ -170,6 +170,14 @@ describeOnEachStore('incidents', server => {
       expect(items.map(task => task.title)).toEqual(['Retake training']);
     });
 
+    test("the only case manager's report about the only admin is hidden from that admin", async () => {
+      const incident = await createSubmittedIncident(
+        { ...agency, dsp: manager },
+        { involvedStaff: [toReference(admin)] },
+      );
+      expect((await admin.get(toPath(incident))).status).toBe(404);
+    });
+
     test('with every reviewer involved, an admin can still review it', async () => {
       const involvedStaff = [manager, admin].map(toReference);
       const incident = await createSubmittedIncident(agency, { involvedStaff });
