@@ -205,6 +205,24 @@ describeOnEachStore('shift review', server => {
     expect([shift.minutes, getFlagCodes(shift)]).toEqual([0, ['long_shift']]);
   });
 
+  describe('a confirmed shift that counts as zero minutes', () => {
+    let shift;
+    beforeEach(async () => {
+      shift = await workShift(agency, { minutes: 8 * MINUTES_PER_DAY });
+      await manager.ok.post(`/shifts/${shift.id}/confirm`);
+    });
+
+    test('stays among the exceptions', async () => {
+      const { items } = await manager.ok.get('/evv/exceptions');
+      expect(items).toMatchObject([{ id: shift.id, kinds: ['no_log'] }]);
+    });
+
+    test("stays on its worker's device", async () => {
+      const { shifts } = await dsp.ok.get('/field-data');
+      expect(shifts).toMatchObject([{ id: shift.id }]);
+    });
+  });
+
   test('a correction that resolves an overlap unflags both shifts', async () => {
     const first = await workShift(agency, { minutes: 90 });
     const second = await workShift(agency, { minutes: 30 });

@@ -225,6 +225,16 @@ describeOnEachStore('a visit that the office enters', server => {
       expect(await readPaidMinutes()).toBe(105);
     });
 
+    test("an unconfirmed duplicate doesn't count in attendance", async () => {
+      await enterVisit();
+      await workShift(agency, lateCopy);
+      const { items } = await manager.ok.get('/attendance/visits', {
+        from: DATE,
+        to: DATE,
+      });
+      expect(items).toMatchObject([{ workedMinutes: 105 }]);
+    });
+
     test('another visit of that day is paid as well', async () => {
       await enterVisit();
       await workShift(agency, {

@@ -10,7 +10,7 @@ import { createDayRangeFilter } from '../../store/filters.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
 import { readSchedule } from '../schedule/occurrences.js';
 import { rosterShiftFields } from '../schedule/presentOccurrences.js';
-import { notCancelledFilter } from '../shifts/queries.js';
+import { findUncancelledShifts } from '../shifts/queries.js';
 import { buildAttendanceRows } from './attendanceRows.js';
 
 // Long periods are read in parts, to keep memory flat.
@@ -26,9 +26,9 @@ async function readRows(context, { from, to }) {
     { ...people, everyone: true, from: addDays(from, -1), to: addDays(to, 1) },
     Infinity,
   );
-  const shifts = await store.shifts.findAll({
+  const shifts = await findUncancelledShifts(store.shifts, {
     where: {
-      and: [people, createCaseloadFilter(actor), notCancelledFilter],
+      and: [people, createCaseloadFilter(actor)],
       ...createDayRangeFilter(
         'effectiveStart',
         { from, to },

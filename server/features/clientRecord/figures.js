@@ -11,7 +11,7 @@ import {
   createDayRangeFilter,
   createRangeFilter,
 } from '../../store/filters.js';
-import { notCancelledFilter } from '../shifts/queries.js';
+import { findUncancelledShifts } from '../shifts/queries.js';
 
 async function readDailyTotals({ store }, clientId, range) {
   const sumObservations = (kind, groupFields) =>
@@ -35,19 +35,18 @@ async function readDailyTotals({ store }, clientId, range) {
 /** Returns the dates on which someone visited the client or recorded anything. */
 async function findObservedDates(context, clientId, range, totals) {
   const { orgStore, organization } = context;
-  const visitDays = await orgStore.shifts.aggregate({
+  const shifts = await findUncancelledShifts(orgStore.shifts, {
     where: {
       clientId,
-      ...notCancelledFilter,
       // The index is on `effectiveStart`.
       ...createDayRangeFilter('effectiveStart', range, organization.timezone),
       ...createRangeFilter('serviceDate', range),
     },
-    groupBy: ['serviceDate'],
+    fields: ['serviceDate'],
   });
   return [
     ...new Set([
-      ...visitDays.map(day => day.serviceDate),
+      ...shifts.map(shift => shift.serviceDate),
       ...Object.values(totals).flatMap(each => each.map(total => total.date)),
     ]),
   ];

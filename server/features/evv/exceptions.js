@@ -8,7 +8,6 @@ import {
 import { addMinutes } from '../../../rules/time.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
 import { createClientNameFilter } from '../clients/queries.js';
-import { notCancelledFilter } from '../shifts/queries.js';
 
 const ruleFields = [
   'status',
@@ -24,7 +23,8 @@ const ruleFields = [
 
 /**
  * Returns `createFilter(kinds)`, which matches the shifts with those exceptions,
- * and `addKinds(shift)`. Every alternative has an index, so no settled shift is read.
+ * and `addKinds(shift)`. Every alternative has an index, so the only settled shifts
+ * that are read are the cancelled ones.
  */
 async function loadExceptions({ orgStore, now }, scope) {
   const rejectedLogs = await orgStore.serviceLogs.findAll({
@@ -46,7 +46,6 @@ async function loadExceptions({ orgStore, now }, scope) {
           logStatus: { in: ['none', 'draft', 'submitted'] },
           effectiveStart: createAgeFilter(LOG_DUE_MINUTES),
           minutes: 0,
-          ...notCancelledFilter,
         },
         { status: 'flagged', confirmedAt: null },
         { hasPendingCorrection: true },

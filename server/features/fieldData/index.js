@@ -1,6 +1,7 @@
 // Everything that a device needs to work the coming week with no connection.
 import partition from 'lodash/partition.js';
 import { ANY_STAFF } from '../../../rules/permissions.js';
+import { isCancelled } from '../../../rules/shiftReview.js';
 import { addDays, getStartOfDay } from '../../../rules/time.js';
 import { findCaseloadClientIds } from '../caseloads/queries.js';
 import { findOwnDrafts } from '../review/queries.js';
@@ -8,7 +9,6 @@ import { readSchedule } from '../schedule/occurrences.js';
 import { serviceLogType } from '../serviceLogs/recordType.js';
 import { OFFLINE_WINDOW_DAYS } from '../shifts/authorizeFieldWork.js';
 import { attachActivities } from '../shifts/activities.js';
-import { notCancelledFilter } from '../shifts/queries.js';
 
 const faceSheetFields = [
   'displayName',
@@ -44,14 +44,16 @@ async function findRecentShifts(context, fromDate) {
     where: {
       staffId: actor.id,
       or: [
-        { effectiveEnd: { gte: since }, ...notCancelledFilter },
-        { logStatus: 'none', ...notCancelledFilter },
-        { logStatus: 'draft' },
+        { effectiveEnd: { gte: since } },
+        { logStatus: { in: ['none', 'draft'] } },
       ],
     },
     sort: 'effectiveStart',
   });
-  return attachActivities(context, shifts);
+  return attachActivities(
+    context,
+    shifts.filter(shift => shift.logStatus === 'draft' || !isCancelled(shift)),
+  );
 }
 
 async function readFieldData(context) {

@@ -9,52 +9,45 @@ import {
   ForbiddenError,
 } from '../../http/errors.js';
 import { canReadClient } from '../../store/scopes.js';
-import { notCancelledFilter } from '../shifts/queries.js';
+import { findUncancelledShifts } from '../shifts/queries.js';
 import { Calendar } from './Calendar.js';
 import { loadSeries } from './series.js';
 import { reachesDate } from './seriesChanges.js';
 
-/** Returns the last `occurrenceStart` among the shifts and staff times in `where`. */
-async function findLastWorkedStart({ orgStore }, where) {
-  const options = {
-    sort: 'occurrenceStart',
-    direction: 'desc',
-    fields: ['occurrenceStart'],
-  };
-  const shift = await orgStore.shifts.find(
-    { ...where, ...notCancelledFilter },
-    options,
-  );
-  const staffTime = await orgStore.staffTimes.find(where, options);
-  return max([shift?.occurrenceStart, staffTime?.occurrenceStart]);
-}
-
-async function findLastWorkedDate(context, calendar, assignmentId) {
-  const where = { assignmentId, occurrenceStart: { ne: null } };
-  const start = await findLastWorkedStart(context, where);
-  return start && calendar.getDate(start);
+/** Returns the occurrence columns of the shifts and staff times that match `where`. */
+async function findWork({ orgStore }, where) {
+  const query = { where, fields: ['assignmentId', 'occurrenceStart'] };
+  const shifts = await findUncancelledShifts(orgStore.shifts, query);
+  const staffTimes = await orgStore.staffTimes.findAll(query);
+  return [...shifts, ...staffTimes];
 }
 
 async function requireUnworked(context, { assignmentId, occurrenceStart }) {
-  if (await findLastWorkedStart(context, { assignmentId, occurrenceStart })) {
+  const work = await findWork(context, { assignmentId, occurrenceStart });
+  if (work.length > 0) {
     throw new ConflictError('occurrence_worked');
+  }
+}
+
+async function requireNoLaterWork(context, { assignmentId, ruleDate }) {
+  const { timezone } = context.organization;
+  const work = await findWork(context, {
+    assignmentId,
+    occurrenceStart: { gte: getStartOfDay(addDays(ruleDate, 1), timezone) },
+  });
+  if (work.length > 0) {
+    throw new ConflictError('later_occurrence_worked');
   }
 }
 
 /** Returns a Map from each series' id to its first date after the worked and missed ones. */
 export async function findFirstOpenDates(context, calendar, seriesList) {
-  const { orgStore, today, now } = context;
-  const where = {
+  const { today, now } = context;
+  const currentWork = await findWork(context, {
     assignmentId: { in: seriesList.map(({ id }) => id) },
     occurrenceStart: { gte: getStartOfDay(today, calendar.timeZone) },
-  };
-  const fields = ['assignmentId', 'occurrenceStart'];
-  const shifts = await orgStore.shifts.findAll({
-    where: { ...where, ...notCancelledFilter },
-    fields,
   });
-  const staffTimes = await orgStore.staffTimes.findAll({ where, fields });
-  const workById = groupBy([...shifts, ...staffTimes], 'assignmentId');
+  const workById = groupBy(currentWork, 'assignmentId');
   return new Map(
     seriesList.map(series => {
       const hasEndedToday = calendar.findOccurrence(series, today)?.end <= now;
@@ -73,12 +66,8 @@ async function findFromDate(context, { calendar, series, scope, occurrence }) {
     return openDates.get(series.id);
   }
   await requireUnworked(context, occurrence);
-  if (
-    scope === 'following' &&
-    (await findLastWorkedDate(context, calendar, series.id)) >
-      occurrence.ruleDate
-  ) {
-    throw new ConflictError('later_occurrence_worked');
+  if (scope === 'following') {
+    await requireNoLaterWork(context, occurrence);
   }
   return occurrence.ruleDate;
 }

@@ -7,7 +7,7 @@ import {
   getOccurrenceStatus,
 } from '../../../rules/occurrences.js';
 import { findByIds } from '../../store/findByIds.js';
-import { notCancelledFilter } from '../shifts/queries.js';
+import { findUncancelledShifts } from '../shifts/queries.js';
 import { loadCoverage } from './coverage.js';
 import { collectClientIds, filterClients } from './loadOccurrences.js';
 
@@ -25,13 +25,12 @@ export const rosterShiftFields = [
 async function loadShiftsByOccurrenceId({ orgStore }, occurrences) {
   const members = occurrences.flatMap(each => [each, ...each.coworkers]);
   const starts = members.map(member => member.occurrenceStart);
-  const shifts = await orgStore.shifts.findAll({
+  const shifts = await findUncancelledShifts(orgStore.shifts, {
     where: {
       assignmentId: {
         in: [...new Set(members.map(each => each.assignmentId))],
       },
       occurrenceStart: { gte: min(starts), lte: max(starts) },
-      ...notCancelledFilter,
     },
     fields: rosterShiftFields,
   });
