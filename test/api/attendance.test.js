@@ -165,6 +165,38 @@ describeOnEachStore('a group that two staff share', server => {
     ]);
   });
 
+  describe('when its oldest assignment moves after a clock-in', () => {
+    let shift;
+    const startColleagueShift = client =>
+      startShift(
+        { ...agency, dsp: colleague },
+        { ...buildArrival(client), ...colleagueRoster },
+      );
+
+    beforeEach(async () => {
+      shift = await startColleagueShift(ana);
+      await markAbsent(dsp, marcus);
+      await manager.ok.patch(
+        `/assignments/${ownRoster.assignmentId}`,
+        buildTimes(TODAY, '16:00', '18:00'),
+      );
+    });
+
+    test('takes the next client into the same group', async () => {
+      expect((await startColleagueShift(marcus)).groupId).toBe(shift.groupId);
+    });
+
+    test('keeps its absences', async () => {
+      expect((await readRoster(colleague)).absentClientIds).toEqual([
+        marcus.id,
+      ]);
+    });
+
+    test("doesn't share its groupId with the moved assignment", async () => {
+      expect((await readRoster(dsp)).groupId).not.toBe(shift.groupId);
+    });
+  });
+
   describe("the coworker's own time", () => {
     const recordTime = (start, end, values) =>
       colleague.post('/attendance/staff-times', {

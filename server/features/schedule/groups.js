@@ -1,9 +1,18 @@
 // Each staff member has their own assignment. Their occurrences are one group when
 // they give the same service to a shared client for at least half of the shorter.
+import keyBy from 'lodash/keyBy.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { v5 as createNameId } from 'uuid';
-import { getPlannedMinutes, isVisit } from '../../../rules/occurrences.js';
+import {
+  getOccurrenceId,
+  getPlannedMinutes,
+  isVisit,
+} from '../../../rules/occurrences.js';
 import { countSharedMinutes } from '../../../rules/time.js';
+import { findUncancelledShifts } from '../shifts/queries.js';
 
 const GROUP_ID_NAMESPACE = '6f1d3c0a-52b7-4e0c-9a55-0c8f4e7b21d3';
 
@@ -42,6 +51,51 @@ export function buildGroups(occurrences) {
     }
   }
   return groupsByOccurrenceId;
+}
+
+/** Returns the scheduled shifts that name a member or the id of one of `groups`. */
+function findGroupShifts({ orgStore }, groups) {
+  const members = groups.flatMap(group => group.members);
+  const starts = members.map(member => member.occurrenceStart);
+  return findUncancelledShifts(orgStore.shifts, {
+    where: {
+      groupId: { ne: null },
+      occurrenceStart: { ne: null },
+      or: [
+        {
+          assignmentId: { in: uniq(members.map(each => each.assignmentId)) },
+          occurrenceStart: { gte: min(starts), lte: max(starts) },
+        },
+        { groupId: { in: groups.map(group => group.id) } },
+      ],
+    },
+    fields: ['assignmentId', 'occurrenceStart', 'groupId'],
+  });
+}
+
+/**
+ * Sets the `id` of each worked group to that of its shifts. It differs from the
+ * derived one if the oldest assignment has left since, whose own group then gets
+ * a new id.
+ */
+export async function applyWorkedGroupIds(context, groups) {
+  if (groups.length === 0) {
+    return;
+  }
+  const shifts = await findGroupShifts(context, groups);
+  const shiftsByOccurrenceId = keyBy(shifts, getOccurrenceId);
+  const usedIds = new Set(shifts.map(shift => shift.groupId));
+  for (const group of groups) {
+    const workedMember = group.members.find(
+      ({ id }) => id in shiftsByOccurrenceId,
+    );
+    if (workedMember) {
+      group.id = shiftsByOccurrenceId[workedMember.id].groupId;
+    } else if (usedIds.has(group.id)) {
+      const [{ start }] = group.members;
+      group.id = createNameId(group.id + start, GROUP_ID_NAMESPACE);
+    }
+  }
 }
 
 /** Sets `groupId`, and `coworkers`: the group's other occurrences that aren't cancelled. */

@@ -1,10 +1,16 @@
 // Reads occurrences without the caller's scope. `presentOccurrences` applies it.
 import keyBy from 'lodash/keyBy.js';
+import uniq from 'lodash/uniq.js';
 import { MAX_OCCURRENCE_DAYS } from '../../../rules/occurrences.js';
 import { addDays } from '../../../rules/time.js';
 import { createDayRangeFilter } from '../../store/filters.js';
 import { Calendar } from './Calendar.js';
-import { attachGroups, buildGroups, isGroupVisit } from './groups.js';
+import {
+  applyWorkedGroupIds,
+  attachGroups,
+  buildGroups,
+  isGroupVisit,
+} from './groups.js';
 
 export const collectClientIds = occurrences => [
   ...new Set(occurrences.flatMap(occurrence => occurrence.clientIds)),
@@ -66,18 +72,23 @@ async function expandPlans(context, range, where) {
 /** Returns `occurrences`, which are in time order, with their groups. */
 export async function loadGroups(context, occurrences) {
   const visits = occurrences.filter(isGroupVisit);
-  const candidates =
-    visits.length === 0
-      ? []
-      : await expandPlans(
-          context,
-          { from: visits[0].date, to: visits.at(-1).date },
-          {
-            clientCount: { gt: 1 },
-            serviceId: { in: [...new Set(visits.map(each => each.serviceId))] },
-          },
-        );
-  return attachGroups(occurrences, buildGroups(candidates));
+  if (visits.length === 0) {
+    return occurrences;
+  }
+  const candidates = await expandPlans(
+    context,
+    { from: visits[0].date, to: visits.at(-1).date },
+    {
+      clientCount: { gt: 1 },
+      serviceId: { in: uniq(visits.map(each => each.serviceId)) },
+    },
+  );
+  const groupsByOccurrenceId = buildGroups(candidates);
+  await applyWorkedGroupIds(
+    context,
+    uniq(visits.flatMap(({ id }) => groupsByOccurrenceId.get(id) ?? [])),
+  );
+  return attachGroups(occurrences, groupsByOccurrenceId);
 }
 
 /** Keeps the clients who pass `isKept(clientId, occurrence)`, and drops emptied occurrences. */
