@@ -15,6 +15,7 @@ import {
   createSubmittedLog,
   getMinutesAgo,
   startShift,
+  workShift,
 } from '../support/visits.js';
 
 const getLogPath = (log, suffix = '') => `/service-logs/${log.id}${suffix}`;
@@ -99,6 +100,13 @@ describeOnEachStore('service logs', server => {
     expect((await dsp.ok.post(getLogPath(log, '/submit'))).status).toBe(
       'submitted',
     );
+  });
+
+  test("a worker's late log replaces a reviewer's draft", async () => {
+    const { id: shiftId } = await workShift(agency);
+    await endCaseload(agency, dsp, addDays(agency.today, -1));
+    await manager.ok.post('/service-logs', { shiftId });
+    expect((await dsp.post('/service-logs', { shiftId })).status).toBe(201);
   });
 
   test('an approved log is read-only', async () => {

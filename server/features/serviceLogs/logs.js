@@ -27,30 +27,46 @@ export async function canTakeOverLog({ orgStore, actor, today }, shift) {
   return !canReadClient({ ...worker, clientIds }, shift.clientId);
 }
 
+/** Voids the log that matches `where`, if it was never submitted. */
+async function voidUnsubmittedDraft(context, where, reason) {
+  const draft = await context.orgStore.serviceLogs.find({
+    ...where,
+    submittedAt: null,
+    voidedAt: null,
+  });
+  if (draft) {
+    await markVoided(context, serviceLogType, draft, reason);
+  }
+}
+
 async function takeOverShiftLog(context, shift) {
-  const { orgStore, translate } = context;
   if (!(await canTakeOverLog(context, shift))) {
     throw new ForbiddenError();
   }
-  const abandonedDraft =
-    !shift.staffActive &&
-    (await orgStore.serviceLogs.find({
-      shiftId: shift.id,
-      authorId: shift.staffId,
-      submittedAt: null,
-      voidedAt: null,
-    }));
-  if (abandonedDraft) {
-    const reason = translate('serviceLogs.abandonedDraft');
-    await markVoided(context, serviceLogType, abandonedDraft, reason);
+  if (!shift.staffActive) {
+    await voidUnsubmittedDraft(
+      context,
+      { shiftId: shift.id, authorId: shift.staffId },
+      context.translate('serviceLogs.abandonedDraft'),
+    );
   }
 }
+
+/** A worker's log may arrive after a reviewer has begun one in their place. */
+const voidReviewerDraft = (context, shift) =>
+  voidUnsubmittedDraft(
+    context,
+    { shiftId: shift.id, authorId: { ne: shift.staffId } },
+    context.translate('serviceLogs.replacedDraft'),
+  );
 
 export async function createServiceLog(context, values) {
   const { store, actor } = context;
   const shift = await store.shifts.getForUpdate(values.shiftId);
   if (shift.staffId !== actor.id) {
     await takeOverShiftLog(context, shift);
+  } else if (shift.logId) {
+    await voidReviewerDraft(context, shift);
   }
   const log = await store.serviceLogs.insert({
     ...values,
