@@ -219,6 +219,8 @@ describeOnEachStore('staff and roles', server => {
           manager.patch('/roles/dsp', { permissions: ['billing-manage'] }),
         'make themselves the approver of a colleague': () =>
           manager.patch(`/staff/${dsp.id}`, { approverId: manager.id }),
+        'make themselves the approver of a new member': () =>
+          manager.post('/staff', buildMember({ approverId: manager.id })),
         'choose their own approver': () =>
           manager.patch(`/staff/${manager.id}`, { approverId: dsp.id }),
         'invite an admin': () =>

@@ -1,4 +1,7 @@
-import { canManageMember } from '../../../rules/accessChanges.js';
+import {
+  canManageMember,
+  canNameApprover,
+} from '../../../rules/accessChanges.js';
 import { getRolePermissions } from '../../../rules/permissions.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { recordAudits } from '../audit/recordAudit.js';
@@ -21,6 +24,9 @@ export async function inviteMember(context) {
     getRolePermissions(body.role, organization.rolePermissions),
   );
   if (body.approverId) {
+    if (!canNameApprover(actor, body, body.approverId)) {
+      throw new ForbiddenError('admin_only');
+    }
     await store.staff.get(body.approverId);
   }
   const member = await store.staff.insert(
