@@ -13,7 +13,7 @@ import {
 } from '../support/clientRecords.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
 import { readPdfText } from '../support/readPdf.js';
-import { createSubmittedLog } from '../support/visits.js';
+import { createSubmittedLog, workShift } from '../support/visits.js';
 
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 const toMarchInstant = (day, time = '10:00') =>
@@ -201,6 +201,18 @@ describeOnEachStore("the client's record", server => {
         reason: 'Wrong client',
       });
       await manager.ok.post(`${path}/corrections/${correction.id}/confirm`);
+      expect((await readTrends(recentDays)).goals[0].days).toEqual([]);
+    });
+
+    test('an entry that arrives after its visit was cancelled counts toward nothing', async () => {
+      const goal = await createGoal(agency);
+      const shift = await workShift(agency);
+      await manager.ok.post(`/shifts/${shift.id}/corrections`, {
+        clockOutAt: shift.clockInAt,
+        reason: 'Wrong client',
+        confirm: true,
+      });
+      await recordGoalValue(goal, 1, { shiftId: shift.id, offline: true });
       expect((await readTrends(recentDays)).goals[0].days).toEqual([]);
     });
 

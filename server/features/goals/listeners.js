@@ -1,5 +1,5 @@
 import { isCancelled } from '../../../rules/shiftReview.js';
-import { findObservations } from './observations.js';
+import { areObservationsVoided, findObservations } from './observations.js';
 import { writeObservations } from './pdf.js';
 
 const toIds = records => records.map(record => record.id);
@@ -24,14 +24,10 @@ async function addPlansToFieldData(context, { fieldData }) {
   });
 }
 
-async function updateVoidedFlags({ orgStore }, shiftId) {
-  const hasLog = async where =>
-    (await orgStore.serviceLogs.count({ shiftId, ...where })) > 0;
-  const isLogWithdrawn =
-    (await hasLog({ voidedAt: { ne: null } })) &&
-    !(await hasLog({ voidedAt: null, submittedAt: { ne: null } }));
-  const voided =
-    isLogWithdrawn || isCancelled(await orgStore.shifts.get(shiftId));
+async function updateVoidedFlags(context, shiftId) {
+  const { orgStore } = context;
+  const shift = await orgStore.shifts.get(shiftId);
+  const voided = await areObservationsVoided(context, shift);
   await orgStore.observations.updateWhere(
     { shiftId, voided: !voided },
     { voided },

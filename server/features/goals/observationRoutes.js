@@ -17,7 +17,7 @@ import {
   OFFLINE_WINDOW_DAYS,
 } from '../shifts/authorizeFieldWork.js';
 import { requireOwnShift } from '../shifts/clockEvents.js';
-import { toObservationTimes } from './observations.js';
+import { areObservationsVoided, toObservationTimes } from './observations.js';
 
 async function getClientRecord(repository, id, clientId) {
   const record = await repository.find({ id, clientId });
@@ -46,6 +46,7 @@ async function createObservation(context) {
   if (shiftId) {
     const shift = await getClientRecord(store.shifts, shiftId, clientId);
     requireOwnOpenShift(context, shift);
+    values.voided = await areObservationsVoided(context, shift);
   } else {
     await authorizeFieldWork(context, { clientId, date: times.date, offline });
   }

@@ -1,3 +1,4 @@
+import { isCancelled } from '../../../rules/shiftReview.js';
 import { toLocalDate, toLocalTime } from '../../../rules/time.js';
 import { findByIds } from '../../store/findByIds.js';
 
@@ -7,6 +8,16 @@ export const toObservationTimes = (at, timeZone) => ({
   date: toLocalDate(at, timeZone),
   hour: Number(toLocalTime(at, timeZone).slice(0, 2)),
 });
+
+/** Tells whether `shift` is cancelled, or its voided log has no submitted replacement. */
+export async function areObservationsVoided({ orgStore }, shift) {
+  const hasLog = async where =>
+    (await orgStore.serviceLogs.count({ shiftId: shift.id, ...where })) > 0;
+  const isLogWithdrawn =
+    (await hasLog({ voidedAt: { ne: null } })) &&
+    !(await hasLog({ voidedAt: null, submittedAt: { ne: null } }));
+  return isLogWithdrawn || isCancelled(shift);
+}
 
 /**
  * Returns the observations that match `where` in time order, each with its
