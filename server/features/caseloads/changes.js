@@ -1,7 +1,12 @@
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
+import pick from 'lodash/pick.js';
 import { canExtendCaseload } from '../../../rules/accessChanges.js';
-import { coversPeriod, isCaseloadCancelled } from '../../../rules/caseloads.js';
+import {
+  coversPeriod,
+  isCaseloadActive,
+  isCaseloadCancelled,
+} from '../../../rules/caseloads.js';
 import { addDays } from '../../../rules/time.js';
 import {
   FieldError,
@@ -10,7 +15,11 @@ import {
 } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
 import { auditLinks, countLinkChanges, planLinks, saveLinks } from './links.js';
-import { createUnendedCaseloadFilter, listClientIds } from './queries.js';
+import {
+  createActiveCaseloadFilter,
+  createUnendedCaseloadFilter,
+  listClientIds,
+} from './queries.js';
 
 async function checkAssignee({ store, actor }, staffId, field) {
   const member = await store.staff.get(staffId, { fields: ['role', 'active'] });
@@ -40,11 +49,15 @@ async function buildLinks(context, clientIds, values) {
   return clientIds.map(clientId => ({ ...link, clientId }));
 }
 
+/** Returns the new link, or the stored one that already covers its period. */
 export async function createCaseload(context) {
   const { store, body } = context;
   const [link] = await buildLinks(context, [body.clientId], body);
-  context.annotateAudit({ staffId: link.staffId });
-  return store.caseloads.insert(link);
+  await saveLinks(context, await planLinks(store, [link]));
+  const storedLinks = await store.caseloads.findAll({
+    where: pick(link, 'staffId', 'clientId'),
+  });
+  return storedLinks.find(stored => coversPeriod(stored, link));
 }
 
 export async function assignClients(context) {
@@ -70,10 +83,30 @@ export function updateCaseload({ store, actor, record, body, annotateAudit }) {
   return store.caseloads.update(record.id, changes);
 }
 
+/** Ends the other links that give the staff member of `link` its client today. */
+async function endOverlappingLinks(context, link) {
+  const { store, today } = context;
+  const where = {
+    id: { ne: link.id },
+    ...pick(link, 'staffId', 'clientId'),
+    ...createActiveCaseloadFilter(today),
+  };
+  const links = await store.caseloads.findAll({ where });
+  await store.caseloads.updateMany(
+    links.map(({ id }) => ({ id, endDate: addDays(today, -1) })),
+    ['endDate'],
+  );
+  await auditLinks(context, 'caseload.end', links);
+}
+
 /** The link is kept, since it authorizes the work that was done under it. */
-export function endCaseload({ store, record: link, today, annotateAudit }) {
+export async function endCaseload(context) {
+  const { store, record: link, today } = context;
   const lastDate = addDays(max([today, link.startDate]), -1);
-  annotateAudit({ staffId: link.staffId });
+  context.annotateAudit({ staffId: link.staffId });
+  if (isCaseloadActive(link, today)) {
+    await endOverlappingLinks(context, link);
+  }
   return store.caseloads.update(link.id, {
     endDate: min([link.endDate, lastDate]),
   });

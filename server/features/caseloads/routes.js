@@ -56,7 +56,7 @@ export const caseloadRoutes = [
     table: 'caseloads',
     status: 201,
     body: newCaseloadSchema,
-    audit: 'caseload.create',
+    audit: false,
     handler: createCaseload,
   },
   {
