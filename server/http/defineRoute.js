@@ -15,6 +15,8 @@ import { PUBLIC } from '../../rules/permissions.js';
  * - `transaction: false`: the handler runs outside a transaction and opens its
  *   own with `context.transact(work)`. One that writes returns the result of
  *   `context.transactAndFinish(work)`, which adds the audit entry and the receipt.
+ * - `receipt: false`: for a POST that stores nothing, so that a request with a
+ *   repeated `Idempotency-Key` runs again.
  * - `isReadOnly: false`: for a GET whose transaction writes or locks.
  */
 export function defineRoute(route) {
@@ -34,6 +36,7 @@ export function defineRoute(route) {
   return {
     status: 200,
     transaction: true,
+    receipt: true,
     isReadOnly: route.method === 'GET' && route.transaction !== false,
     handler: ({ record }) => record,
     present: (context, result) => result,

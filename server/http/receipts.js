@@ -17,12 +17,13 @@ export const receiptsTable = defineTable({
 });
 
 function identifyReceipt(route, { idempotencyKey, actor, params }) {
-  return (
-    idempotencyKey && {
-      staffId: actor.id,
-      key: [route.method, route.url, params.id, idempotencyKey].join(' '),
-    }
-  );
+  if (!route.receipt || !idempotencyKey) {
+    return null;
+  }
+  return {
+    staffId: actor.id,
+    key: [route.method, route.url, params.id, idempotencyKey].join(' '),
+  };
 }
 
 export async function saveReceipt(route, context, recordId) {

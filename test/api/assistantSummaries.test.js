@@ -37,6 +37,15 @@ describeOnEachStore('the assistant', server => {
         submittedAt: server.parts.clock.now(),
       });
 
+    test('it runs again for a repeated Idempotency-Key', async () => {
+      const headers = { 'idempotency-key': 'first' };
+      const postSummary = () =>
+        manager.ok.post('/ai/summary', { clientId: client.id }, headers);
+      await submitNote(ENGLISH_NOTE);
+      const { parts } = await postSummary();
+      expect(await postSummary()).toMatchObject({ parts });
+    });
+
     test('with no model, it quotes the records of the last 30 days', async () => {
       const note = await submitNote(ENGLISH_NOTE, {
         serviceDate: addDays(agency.today, -29),

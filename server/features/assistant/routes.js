@@ -57,6 +57,7 @@ export const assistantRoutes = [
     summary: "Summarize a client's records, by default of the last 30 days",
     body: summaryRequestSchema,
     audit: 'assistant.summarize',
+    receipt: false,
     handler: summarizeProgress,
   }),
   createModelRoute({
@@ -64,6 +65,7 @@ export const assistantRoutes = [
     summary: "Translate a record's text, without changing the record",
     body: translationRequestSchema,
     audit: 'assistant.translate',
+    receipt: false,
     handler: translateRecord,
   }),
   createModelRoute({
@@ -71,6 +73,7 @@ export const assistantRoutes = [
     summary: "Draft the translation of a form template's wording",
     body: wordingTranslationRequestSchema,
     audit: 'assistant.translateWording',
+    receipt: false,
     handler: translateWording,
   }),
   {

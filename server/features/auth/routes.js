@@ -113,6 +113,7 @@ export const authRoutes = [
     body: passwordCheckSchema,
     transaction: false,
     audit: false,
+    receipt: false,
     handler: confirmPassword,
   },
   {

@@ -76,6 +76,7 @@ export const clientRoutes = [
     permission: 'client-manage',
     body: clientIdentitySchema,
     audit: false,
+    receipt: false,
     handler: listDuplicates,
   },
   {

@@ -45,6 +45,7 @@ export const settingsRoutes = [
     body: aggregatorConnectionSchema,
     transaction: false,
     audit: 'aggregator.test',
+    receipt: false,
     handler: testConnection,
   },
   {

@@ -46,6 +46,7 @@ export const assignmentRoutes = [
     summary: 'List the warnings and caseload gaps of a new assignment',
     body: newAssignmentSchema,
     audit: false,
+    receipt: false,
     handler: async context =>
       checkProposal(context, await proposeAssignment(context)),
   },
@@ -83,6 +84,7 @@ export const assignmentRoutes = [
     summary: 'List the warnings and caseload gaps of a change',
     body: assignmentPatchSchema,
     audit: false,
+    receipt: false,
     handler: async context =>
       checkProposal(context, await proposeChange(context)),
   },
