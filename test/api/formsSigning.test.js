@@ -161,6 +161,20 @@ describeOnEachStore('signing', server => {
       expect((await link.open()).body.form.title).toBe('Permiso de salida');
     });
 
+    test('keeps the translation that the form was filled with', async () => {
+      const form = await createForm(agency);
+      await agency.admin.ok.patch(`/form-templates/${form.templateId}`, {
+        translations: {
+          es: { ...outingTemplate.translations.es, name: 'Otro permiso' },
+        },
+      });
+      const { link } = await askSigner(
+        { language: 'es' },
+        { formInstanceId: form.id },
+      );
+      expect((await link.open()).body.form.title).toBe('Permiso de salida');
+    });
+
     test('shows a countersigner the answers of those before them', async () => {
       const signers = [buildSigner(), buildSigner({ answersFields: false })];
       const { link } = await askSigner({}, { signers, inOrder: true });

@@ -111,7 +111,7 @@ export const presentTemplate = (context, template) => ({
 
 /**
  * Returns the wording in which `form` would be sent now. While its template still
- * has the same original, that includes translations made after it was filled.
+ * has the same original, it gains the languages accepted after it was filled.
  */
 export async function readSendableWording({ orgStore }, form) {
   const template = await orgStore.formTemplates.get(form.templateId);
@@ -119,6 +119,9 @@ export async function readSendableWording({ orgStore }, form) {
   const isCurrent = isEqual(original, pick(template, originalWordingFields));
   return {
     ...original,
-    translations: (isCurrent ? template : form).translations,
+    translations: {
+      ...(isCurrent && template.translations),
+      ...pickBy(form.translations, 'accepted'),
+    },
   };
 }
