@@ -46,6 +46,22 @@ describeOnEachStore('assignments', server => {
     ...values,
   });
 
+  test.each([
+    ['on', WED, 201],
+    ['after', THU, 400],
+  ])(
+    "a visit %s a client's last day of service (%s) gets %i",
+    async (_, date, expectedStatus) => {
+      await admin.ok.post(`/clients/${client.id}/discharge`, {
+        dischargedOn: WED,
+      });
+      const plan = buildPlan(buildTimes(date));
+      expect((await admin.post('/assignments', plan)).status).toBe(
+        expectedStatus,
+      );
+    },
+  );
+
   test("a retired service can't be scheduled", async () => {
     const service = await admin.ok.post('/services', {
       code: 'S5100',

@@ -1,6 +1,7 @@
 // Reads occurrences without the caller's scope. `presentOccurrences` applies it.
 import keyBy from 'lodash/keyBy.js';
 import uniq from 'lodash/uniq.js';
+import { isDischargedBefore } from '../../../rules/clientDetails.js';
 import { MAX_OCCURRENCE_DAYS } from '../../../rules/occurrences.js';
 import { addDays } from '../../../rules/time.js';
 import { createDayRangeFilter } from '../../store/filters.js';
@@ -113,7 +114,7 @@ async function removeDischargedClients({ orgStore }, occurrences) {
   return filterClients(
     occurrences,
     (id, { date }) =>
-      !dischargedById[id] || date <= dischargedById[id].dischargedOn,
+      !dischargedById[id] || !isDischargedBefore(dischargedById[id], date),
   );
 }
 

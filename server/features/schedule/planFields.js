@@ -1,4 +1,7 @@
+import max from 'lodash/max.js';
+import { isDischargedBefore } from '../../../rules/clientDetails.js';
 import { isActiveStaff } from '../../../rules/staff.js';
+import { toLocalDate } from '../../../rules/time.js';
 import { FieldError, NotFoundError } from '../../http/errors.js';
 import { getServiceByCode } from '../organization/services.js';
 
@@ -14,7 +17,8 @@ async function resolveStaff({ store }, staffId) {
   return { staffName: member?.displayName ?? null };
 }
 
-async function resolveClients({ store, today }, clientIds) {
+async function resolveClients(context, clientIds, start) {
+  const { store, organization, today } = context;
   const clients = await store.clients.findAll({
     where: { id: { in: clientIds } },
     fields: ['displayName', 'dischargedOn'],
@@ -22,8 +26,9 @@ async function resolveClients({ store, today }, clientIds) {
   if (clients.length < clientIds.length) {
     throw new NotFoundError();
   }
-  const discharged = clients.find(
-    ({ dischargedOn }) => dischargedOn && dischargedOn <= today,
+  const firstDate = max([today, toLocalDate(start, organization.timezone)]);
+  const discharged = clients.find(client =>
+    isDischargedBefore(client, firstDate),
   );
   if (discharged) {
     throw new FieldError('clientIds', 'client_not_schedulable', {
@@ -53,12 +58,15 @@ const resolvers = {
   siteId: resolveSite,
 };
 
-/** Checks the records that `values` refer to, and adds their ids and names. */
-export async function resolvePlanFields(context, values) {
+/**
+ * Checks the records that `values` refer to, for a plan that begins at the instant
+ * `start`, and adds their ids and names.
+ */
+export async function resolvePlanFields(context, values, start) {
   const resolved = { ...values };
   for (const [field, resolve] of Object.entries(resolvers)) {
     if (field in values) {
-      Object.assign(resolved, await resolve(context, values[field]));
+      Object.assign(resolved, await resolve(context, values[field], start));
     }
   }
   return resolved;

@@ -21,7 +21,7 @@ const requestOptions = ['scope', 'occurrenceStart', 'addSupportCaseload'];
 export async function proposeAssignment(context) {
   const { organization, body, now } = context;
   const calendar = new Calendar(organization.timezone);
-  const plan = await resolvePlanFields(context, body);
+  const plan = await resolvePlanFields(context, body, body.start);
   const identity = { id: body.id ?? createId(), createdAt: now };
   return {
     calendar,
@@ -38,7 +38,7 @@ function readChanges(context, edited) {
   );
   const plan = omit({ ...edited, ...changes }, 'id');
   parseInput(newAssignmentSchema, plan, context.translate);
-  return resolvePlanFields(context, changes);
+  return resolvePlanFields(context, changes, plan.start);
 }
 
 /** Returns the series' new `{ recurrence, anchorDate }`, or null if its dates stay. */
