@@ -1,4 +1,4 @@
-const LAST_DATE = '9999-12-31';
+import { LAST_DATE } from './time.js';
 
 /** Both `startDate` and `endDate` are inclusive. */
 export const isCaseloadActive = ({ startDate, endDate }, date) =>

@@ -3,6 +3,8 @@ import moment from 'moment-timezone';
 
 export const MINUTE_MS = 60 * 1000;
 export const MINUTES_PER_DAY = 24 * 60;
+/** Stands for the end of a period that has none. */
+export const LAST_DATE = '9999-12-31';
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 export const isTimeZone = name => moment.tz.zone(name) !== null;
@@ -38,6 +40,9 @@ export const countMinutes = (start, end) =>
 
 export const countDays = (fromDate, toDate) =>
   countMinutes(fromDate, toDate) / MINUTES_PER_DAY;
+
+export const getMonthEnd = date =>
+  moment.utc(date).endOf('month').format(DATE_FORMAT);
 
 /** `weekStartDay` runs from 0 (Sunday) to 6 (Saturday). */
 export function getWeekStart(date, weekStartDay) {

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import i18next from 'i18next';
 import memoize from 'lodash/memoize.js';
 import merge from 'lodash/merge.js';
+import { getFormatter } from '../rules/formatter.js';
 import { contentLanguages, interfaceLanguages } from '../rules/languages.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
@@ -59,3 +60,12 @@ export async function loadTranslator(features) {
     return getFixedTranslator(language in resources ? language : 'en');
   };
 }
+
+/** Returns `{ translate, format }`, by default in the caller's own language. */
+export const getLocale = (
+  { runtime, actor, organization },
+  language = actor.language,
+) => ({
+  translate: runtime.getTranslator(language),
+  format: getFormatter(language, organization.timezone),
+});

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { limits } from '../limits.js';
-import { emailSchema, idSchema } from './common.js';
+import { createDigitsSchema, emailSchema, idSchema } from './common.js';
 
 const passwordSchema = z.string().min(1).max(limits.maxPasswordLength);
 const newPasswordSchema = passwordSchema.min(limits.minPasswordLength);
@@ -33,11 +33,5 @@ export const SIGN_IN_CODE_LENGTH = 6;
 
 export const signInCodeSchema = z.object({
   challengeToken: tokenSchema,
-  code: z
-    .string()
-    .trim()
-    .refine(code => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), {
-      message: 'validation.digits',
-      params: { limit: SIGN_IN_CODE_LENGTH },
-    }),
+  code: createDigitsSchema(SIGN_IN_CODE_LENGTH),
 });

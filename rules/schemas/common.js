@@ -30,6 +30,15 @@ export const emailSchema = z
   .max(254)
   .check(z.email({ pattern: z.regexes.html5Email }));
 
+export const createDigitsSchema = digitCount =>
+  z
+    .string()
+    .trim()
+    .refine(text => text.length === digitCount && /^\d+$/.test(text), {
+      message: 'validation.digits',
+      params: { limit: digitCount },
+    });
+
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const interfaceLanguageSchema = z.enum(interfaceLanguages);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  createDigitsSchema,
   createPatchSchema,
   idSchema,
   nameSchema,
@@ -7,15 +8,6 @@ import {
 } from './common.js';
 
 const createCodeSchema = maxLength => z.string().trim().min(1).max(maxLength);
-
-const createDigitsSchema = limit =>
-  z
-    .string()
-    .trim()
-    .refine(text => /^\d+$/.test(text) && text.length === limit, {
-      message: 'validation.digits',
-      params: { limit },
-    });
 
 /** The state's codes for a service. With `programCode`, for those clients only. */
 const serviceCodesSchema = z.object({

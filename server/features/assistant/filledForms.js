@@ -1,6 +1,6 @@
 import { describeAnswer, isSignerField } from '../../../rules/forms.js';
 import { toLocalDate } from '../../../rules/time.js';
-import { getLocale } from './getLocale.js';
+import { getLocale } from '../../translations.js';
 
 export const formTextFields = ['name', 'language', 'fields', 'values'];
 

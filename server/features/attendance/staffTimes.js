@@ -94,9 +94,7 @@ export async function recordStaffTime(context) {
 export async function correctStaffTime(context) {
   const { orgStore, actor, record: sheet, body, now } = context;
   const { staffTimeId, clockInAt, clockOutAt, reason } = body;
-  if (await checkSelfApproval(context, timesheetType, sheet)) {
-    context.annotateAudit({ selfApproved: true });
-  }
+  await checkSelfApproval(context, timesheetType, sheet);
   const previous = await orgStore.staffTimes.find(
     {
       id: staffTimeId,

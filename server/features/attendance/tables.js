@@ -1,11 +1,11 @@
 import {
   defineTable,
   encrypted,
-  joined,
   optional,
   required,
 } from '../../store/defineTable.js';
 import { getEmptyScope } from '../../store/scopes.js';
+import { joinedServiceFields } from '../organization/services.js';
 
 /** A client who was marked absent on a group's roster. */
 export const absencesTable = defineTable({
@@ -40,9 +40,6 @@ export const staffTimesTable = defineTable({
     /** Set unless it was clocked on site within the planned hours, or corrected. */
     unconfirmed: required('boolean'),
   },
-  joins: {
-    serviceCode: joined('serviceId', 'services', 'code'),
-    serviceName: joined('serviceId', 'services', 'name'),
-  },
+  joins: joinedServiceFields,
   scope: getEmptyScope,
 });

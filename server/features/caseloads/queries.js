@@ -1,3 +1,5 @@
+import { canReadClient } from '../../store/scopes.js';
+
 /** Matches the caseloads that haven't ended before `date`. */
 export const createUnendedCaseloadFilter = date => ({
   or: [{ endDate: null }, { endDate: { gte: date } }],
@@ -20,3 +22,9 @@ export const findCaseloadClientIds = async (store, staffId, date) =>
       fields: ['clientId'],
     }),
   );
+
+/** `member` is `{ id, role }`. An admin counts as having every client. */
+export async function hasClientOnCaseload(store, member, clientId, date) {
+  const clientIds = await findCaseloadClientIds(store, member.id, date);
+  return canReadClient({ ...member, clientIds }, clientId);
+}

@@ -3,6 +3,7 @@ import rangeRight from 'lodash/rangeRight.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import moment from 'moment-timezone';
+import { getMonthEnd } from '../../../rules/time.js';
 import { createRangeFilter } from '../../store/filters.js';
 import { findByIds } from '../../store/findByIds.js';
 import { createCaseloadFilter } from '../../store/scopes.js';
@@ -19,9 +20,6 @@ const hasManualEdit = {
     { adjustedClockOutAt: { ne: null } },
   ],
 };
-
-const getLastDate = month =>
-  moment.utc(month).endOf('month').format('YYYY-MM-DD');
 
 /** Returns `{ [groupField], visitCount, verifiedCount }` for each group. */
 async function countVisits({ orgStore }, where, groupField) {
@@ -53,7 +51,7 @@ export async function readVerifiedShare(context) {
     ...createCaseloadFilter(actor),
     ...createRangeFilter('serviceDate', {
       from: `${firstMonth}-01`,
-      to: getLastDate(lastMonth),
+      to: getMonthEnd(`${lastMonth}-01`),
     }),
     serviceId: { in: services.map(service => service.id) },
     minutes: { gt: 0 },

@@ -24,9 +24,7 @@ export async function insertIncident(context, values) {
 
 export async function closeIncident(context) {
   const { record, body } = context;
-  if (await checkSelfApproval(context, incidentType, record)) {
-    context.annotateAudit({ selfApproved: true });
-  }
+  await checkSelfApproval(context, incidentType, record);
   return applyTransition(context, incidentType, record, {
     action: 'close',
     reason: body.reason || undefined,

@@ -100,10 +100,10 @@ export function submitRecord(context, recordType, record, submittedAt) {
   });
 }
 
-/** Returns true for a self-approval, which only a sole approver may make. */
+/** Only a sole approver may approve their own `record`, and the audit entry says so. */
 export async function checkSelfApproval(context, recordType, record) {
   if (!isOwnRecord(context.actor, record)) {
-    return false;
+    return;
   }
   const approvers = await findMembersWithPermission(
     context,
@@ -115,7 +115,7 @@ export async function checkSelfApproval(context, recordType, record) {
   if (approvers.some(canApprove)) {
     throw new ForbiddenError('self_approval');
   }
-  return true;
+  context.annotateAudit({ selfApproved: true });
 }
 
 export async function approveRecord(
@@ -124,9 +124,7 @@ export async function approveRecord(
   record,
   action = 'approve',
 ) {
-  if (await checkSelfApproval(context, recordType, record)) {
-    context.annotateAudit({ selfApproved: true });
-  }
+  await checkSelfApproval(context, recordType, record);
   return applyTransition(context, recordType, record, {
     action,
     changes: { approvedBy: context.actor.id, approvedAt: context.now },

@@ -4,11 +4,9 @@ import keyBy from 'lodash/keyBy.js';
 import min from 'lodash/min.js';
 import { isCaseloadActive } from '../../../rules/caseloads.js';
 import { isActiveStaff } from '../../../rules/staff.js';
-import { addDays } from '../../../rules/time.js';
+import { addDays, LAST_DATE } from '../../../rules/time.js';
 import { recordAudits } from '../audit/recordAudit.js';
 import { createUnendedCaseloadFilter } from '../caseloads/queries.js';
-
-const END_OF_TIME = '9999-12-31';
 
 /**
  * Returns `isCovered(staffId, clientId, date)` for the people of `occurrences`,
@@ -67,7 +65,7 @@ export async function findCaseloadGaps(context, occurrences, continuingPeriod) {
   const { today } = context;
   const continuation = continuingPeriod && {
     ...continuingPeriod,
-    date: continuingPeriod.lastDate ?? END_OF_TIME,
+    date: continuingPeriod.lastDate ?? LAST_DATE,
     isLongTerm: true,
   };
   const staffed = [...occurrences, continuation].filter(each => each?.staffId);

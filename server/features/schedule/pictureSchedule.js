@@ -1,10 +1,10 @@
 // One client's day in large pictures and few words, in the client's language.
 import { createRequire } from 'node:module';
 import uniqBy from 'lodash/uniqBy.js';
-import { getFormatter } from '../../../rules/formatter.js';
 import { getPicture, pictureIcons } from '../../../rules/pictures.js';
 import { createPdfResponse } from '../../pdf/createPdf.js';
 import { pdfColors } from '../../pdf/PdfWriter.js';
+import { getLocale } from '../../translations.js';
 import { findOccurrences } from './occurrences.js';
 
 const require = createRequire(import.meta.url);
@@ -39,9 +39,8 @@ function toItem({ translate, format }, occurrence) {
 
 /** It names no other client and holds no note, so that a family may have it. */
 export async function readPictureSchedule(context) {
-  const { runtime, organization, record: client, query } = context;
-  const translate = runtime.getTranslator(client.language);
-  const format = getFormatter(client.language, organization.timezone);
+  const { record: client, query } = context;
+  const { translate, format } = getLocale(context, client.language);
   const occurrences = await findOccurrences(context, {
     from: query.date,
     to: query.date,

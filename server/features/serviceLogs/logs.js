@@ -1,8 +1,7 @@
 import pick from 'lodash/pick.js';
 import { deriveLogFields } from '../../../rules/serviceLogFields.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
-import { canReadClient } from '../../store/scopes.js';
-import { findCaseloadClientIds } from '../caseloads/queries.js';
+import { hasClientOnCaseload } from '../caseloads/queries.js';
 import { applyTransition, markVoided } from '../review/transitions.js';
 import { isShiftReviewer } from '../shifts/confirmation.js';
 import { serviceLogType } from './recordType.js';
@@ -23,8 +22,7 @@ export async function canTakeOverLog({ orgStore, actor, today }, shift) {
     return true;
   }
   const worker = await orgStore.staff.get(shift.staffId, { fields: ['role'] });
-  const clientIds = await findCaseloadClientIds(orgStore, shift.staffId, today);
-  return !canReadClient({ ...worker, clientIds }, shift.clientId);
+  return !(await hasClientOnCaseload(orgStore, worker, shift.clientId, today));
 }
 
 /** Voids the log that matches `where`, if it was never submitted. */

@@ -1,7 +1,7 @@
 import { toLocalDate } from '../../../rules/time.js';
 import { hasExpired, isPendingSigner } from '../../../rules/workflows.js';
 import { HttpError } from '../../http/errors.js';
-import { getLocale } from '../assistant/getLocale.js';
+import { getLocale } from '../../translations.js';
 import { readLinkOrgId } from '../auth/linkTokens.js';
 import { findSignerLink } from './links.js';
 import { lockSigning } from './signers.js';

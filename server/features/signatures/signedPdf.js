@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { languageNames } from '../../../rules/languages.js';
 import { createPdf } from '../../pdf/createPdf.js';
 import { pdfStyles } from '../../pdf/PdfWriter.js';
-import { getLocale } from '../assistant/getLocale.js';
+import { getLocale } from '../../translations.js';
 import { writeField } from '../forms/pdf.js';
 
 const ATTACHMENT_NAME = 'signed-content.json';

@@ -5,8 +5,7 @@ import { isActiveStaff } from '../../../rules/staff.js';
 import { canDeleteTask } from '../../../rules/tasks.js';
 import { FieldError, ForbiddenError } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
-import { canReadClient } from '../../store/scopes.js';
-import { findCaseloadClientIds } from '../caseloads/queries.js';
+import { hasClientOnCaseload } from '../caseloads/queries.js';
 
 export const createOverdueFilter = now => ({
   status: 'open',
@@ -63,8 +62,7 @@ async function checkPeople(
     return;
   }
   await store.clients.get(clientId, { fields: [] });
-  const clientIds = await findCaseloadClientIds(orgStore, assigneeId, today);
-  if (!canReadClient({ ...assignee, clientIds }, clientId)) {
+  if (!(await hasClientOnCaseload(orgStore, assignee, clientId, today))) {
     throw new FieldError('assigneeId', 'assignee_off_caseload', {
       name: assignee.displayName,
     });

@@ -1,7 +1,7 @@
 import { describeObservation } from '../../../../rules/goals.js';
 import { FieldError } from '../../../http/errors.js';
+import { getLocale } from '../../../translations.js';
 import { serviceLogType } from '../../serviceLogs/recordType.js';
-import { getLocale } from '../getLocale.js';
 import { writeNarrative } from './writeNarrative.js';
 
 async function loadShiftFacts(context, { request, draft }) {

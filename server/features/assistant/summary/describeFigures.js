@@ -4,8 +4,8 @@ import {
   describeGoalTarget,
   describeMood,
 } from '../../../../rules/goals.js';
+import { getLocale } from '../../../translations.js';
 import { computeClientFigures } from '../../clientRecord/figures.js';
-import { getLocale } from '../getLocale.js';
 
 export const DEFAULT_PERIOD_DAYS = 30;
 

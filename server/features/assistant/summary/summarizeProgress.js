@@ -3,7 +3,7 @@ import partition from 'lodash/partition.js';
 import { getRecentPeriod } from '../../../../rules/periods.js';
 import { createDateRangeSchema } from '../../../../rules/schemas/common.js';
 import { parseInput } from '../../../http/requestInput.js';
-import { getLocale } from '../getLocale.js';
+import { getLocale } from '../../../translations.js';
 import { DEFAULT_PERIOD_DAYS, describeFigures } from './describeFigures.js';
 import { createExcerpt, createExcerptParts } from './excerptParts.js';
 import { findPeriodRecords } from './findPeriodRecords.js';
