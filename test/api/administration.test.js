@@ -338,6 +338,12 @@ describeOnEachStore('administration', server => {
   });
 
   describe('the organization', () => {
+    test("doesn't show a DSP the roles' permissions", async () => {
+      expect(await dsp.ok.get('/organization')).not.toHaveProperty(
+        'rolePermissions',
+      );
+    });
+
     test("a site's address is labelled with its current name", async () => {
       const { id } = await admin.ok.post('/sites', {
         name: 'Day Center',

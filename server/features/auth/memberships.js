@@ -1,6 +1,6 @@
-import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { getMemberPermissions } from '../../../rules/permissions.js';
+import { describeOrganization } from '../organization/describeOrganization.js';
 
 const userFields = [
   'id',
@@ -37,7 +37,7 @@ export const describeProfile = ({ member, organization }, memberships) => ({
     ...pick(member, userFields),
     permissions: getMemberPermissions(member, organization.rolePermissions),
   },
-  organization: omit(organization, 'rolePermissions'),
+  organization: describeOrganization(organization),
   organizations: memberships.map(membership => ({
     id: membership.organization.id,
     name: membership.organization.name,

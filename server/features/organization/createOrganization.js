@@ -35,7 +35,7 @@ export function createOrganization(runtime, input) {
       }),
     );
     await store.services.insertMany(starterServices.map(toServiceRow));
-    await context.emitEvent('organization.created', { organization, admin });
+    await context.emitEvent('organization.created', { organization });
     await recordAudit(context, { action: 'organization.create', recordId: id });
     const invitationUrl = await createInvitationUrl(context, admin.id);
     return { organization, invitationUrl };

@@ -1,6 +1,10 @@
 import { ANY_STAFF } from '../../../rules/permissions.js';
 import { organizationPatchSchema } from '../../../rules/schemas/organization.js';
 import { extractChanges } from '../../http/patch.js';
+import { describeOrganization } from './describeOrganization.js';
+
+const presentOrganization = (context, organization) =>
+  describeOrganization(organization);
 
 async function updateOrganization({ store, body }) {
   const organization = await store.organizations.getForUpdate(store.orgId);
@@ -41,6 +45,7 @@ export const organizationRoutes = [
     summary: "Read the caller's organization",
     permission: ANY_STAFF,
     handler: ({ store }) => store.organizations.get(store.orgId),
+    present: presentOrganization,
   },
   {
     method: 'PATCH',
@@ -51,5 +56,6 @@ export const organizationRoutes = [
     body: organizationPatchSchema,
     audit: 'organization.update',
     handler: updateOrganization,
+    present: presentOrganization,
   },
 ];
