@@ -231,6 +231,19 @@ describeOnEachStore('shift review', server => {
     expect(shifts.map(getFlagCodes)).toEqual([[], []]);
   });
 
+  test('a shift that began after a forgotten clock-out ends unflagged', async () => {
+    const first = await startShift(agency, {
+      clockInAt: getMinutesAgo(agency, 300),
+    });
+    const second = await startShift(agency, { offline: true });
+    await postCorrection(manager, first, 120, { confirm: true });
+    const ended = await dsp.ok.post(
+      `/shifts/${second.id}/clock-out`,
+      buildClockOut(second, 30),
+    );
+    expect(ended.flags).toEqual([]);
+  });
+
   test.each([
     ['planned for the same hours are not flagged', 120, []],
     ['planned back to back are flagged', 60, ['overlap']],

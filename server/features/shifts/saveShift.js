@@ -77,7 +77,8 @@ async function updateOverlapFlags(context, previous, shift) {
   // Two shifts that end at once would otherwise each see the other as running.
   await context.orgStore.acquireLock(`overlaps:${shift.clientId}`);
   const formerlyOverlapping = await findOverlappingShifts(context, previous);
-  if (formerlyOverlapping.length > 0) {
+  // An offline clock-in is flagged beside a running shift, whose end is unknown.
+  if (formerlyOverlapping.length > 0 || hasFlag(shift, 'overlap')) {
     for (const { id } of [shift, ...formerlyOverlapping]) {
       await clearResolvedOverlap(context, id);
     }
