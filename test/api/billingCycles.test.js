@@ -1,3 +1,4 @@
+import { addDays } from '../../rules/time.js';
 import { addClient, createAgency } from '../support/agency.js';
 import {
   buildAuthorization,
@@ -13,6 +14,7 @@ import {
   OCTOBER,
 } from '../support/billingCycles.js';
 import { describeOnEachStore } from '../support/describeOnEachStore.js';
+import { toAgencyInstant } from '../support/schedule.js';
 import { createSubmittedLog, startShift } from '../support/visits.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -185,6 +187,22 @@ describeOnEachStore('billing cycles', server => {
     expect((await lockCycle(NOVEMBER)).totalUnits).toBe(4);
     const december = { periodStart: '2026-12-01', periodEnd: '2026-12-31' };
     expect((await openCycle(december)).totalUnits).toBe(0);
+  });
+
+  test('a running shift that is corrected out of a locked period is counted once', async () => {
+    const { today } = agency;
+    const yesterday = addDays(today, -1);
+    const shift = await startShift(agency, {
+      clockInAt: toAgencyInstant(yesterday, '23:50'),
+    });
+    await lockCycle({ periodStart: yesterday, periodEnd: yesterday });
+    await admin.ok.post(`/shifts/${shift.id}/corrections`, {
+      clockInAt: toAgencyInstant(today, '00:00'),
+      reason: 'Clocked in early.',
+      confirm: true,
+    });
+    const cycle = await openCycle({ periodStart: today, periodEnd: today });
+    expect(cycle.heldCount).toBe(1);
   });
 
   test('a visit that arrives after locking is flagged and carried', async () => {

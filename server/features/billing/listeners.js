@@ -1,25 +1,27 @@
 import { haveTimesChanged } from '../../../rules/shiftTimes.js';
 import { flagShift } from '../shifts/saveShift.js';
-import { recordAdjustment } from './adjustments.js';
 import { addAuthorizationWarnings } from './authorizations/scheduleWarnings.js';
+import { findBilledVisit } from './billedVisits.js';
 import { recordGroupAdjustments } from './groupAdjustments.js';
 import { acquireBillingLock, isDateLocked } from './lockedPeriods.js';
+import { recordUnitAdjustments } from './unitAdjustments.js';
+import { hasOnlyVoidedLogs, readVisitLogs } from './voidedVisits.js';
 
 /**
- * Records an adjustment if `shift` is billed. Otherwise it carries the shift,
+ * Records adjustments if `shift` is billed. Otherwise it carries the shift,
  * and returns true, if its date is locked. Hold the billing lock.
  */
-async function adjustOrCarry(context, shift, cause) {
-  const { billingLines, carriedVisits } = context.orgStore;
+async function adjustOrCarry(context, shift) {
+  const { carriedVisits } = context.orgStore;
   const { id, serviceDate } = shift;
-  const where = { shiftId: id };
-  const lines = await billingLines.findAll({ where, sort: 'dayIndex' });
-  if (lines.length > 0) {
-    await recordAdjustment(context, shift, lines, cause);
+  const billedVisit = await findBilledVisit(context, id);
+  if (billedVisit) {
+    await recordUnitAdjustments(context, billedVisit);
     return false;
   }
   const isCarried =
-    cause !== 'voided' && (await isDateLocked(context, serviceDate));
+    (await isDateLocked(context, serviceDate)) &&
+    !hasOnlyVoidedLogs(await readVisitLogs(context, shift));
   await carriedVisits.removeWhere({ id });
   if (isCarried) {
     await carriedVisits.insertMany([{ id, serviceDate }]);
@@ -28,49 +30,44 @@ async function adjustOrCarry(context, shift, cause) {
 }
 
 /** Like `adjustOrCarry`, and then adjusts the rates of the shift's group. */
-async function updateBilling(context, shift, cause) {
-  const isCarried = await adjustOrCarry(context, shift, cause);
+async function updateBilling(context, shift) {
+  const isCarried = await adjustOrCarry(context, shift);
   if (shift.groupId) {
     await recordGroupAdjustments(context, shift.groupId);
   }
   return isCarried;
 }
 
-const hasVoidedLog = async ({ orgStore }, shift) =>
-  (await orgStore.serviceLogs.count({
-    clientId: shift.clientId,
-    shiftId: shift.id,
-    voidedAt: { ne: null },
-  })) > 0;
-
 async function handleNewTimes(context, { shift, previous }) {
-  const wasEnded = Boolean(previous?.effectiveEnd);
+  const { today } = context;
   // Today's clock events take no lock. A cycle that is locked meanwhile has
   // carried the running shift, or is seen by the shift's next clock event.
-  const isLive =
-    !wasEnded && !shift.offline && shift.serviceDate === context.today;
-  if (isLive && !(await isDateLocked(context, shift.serviceDate))) {
+  const wasLive =
+    !previous || (!previous.effectiveEnd && previous.serviceDate === today);
+  const isLive = wasLive && !shift.offline && shift.serviceDate === today;
+  if (isLive && !(await isDateLocked(context, today))) {
     return;
   }
   await acquireBillingLock(context);
-  const isVoided =
-    wasEnded && !shift.logId && (await hasVoidedLog(context, shift));
-  const cause = isVoided ? 'voided' : 'corrected';
-  const isCarried = await updateBilling(context, shift, cause);
+  const isCarried = await updateBilling(context, shift);
   if (isCarried && !previous) {
     await flagShift(context, shift.id, 'cycle_locked');
   }
 }
 
+async function replacesVoidedLog(context, { shiftId, clientId }) {
+  const logs = await readVisitLogs(context, { id: shiftId, clientId });
+  return logs.voidedLogs.length > 0;
+}
+
 /** Approving a log that replaces a voided one makes its visit count again. */
 async function handleLogAction(context, { record: log, action }) {
   const isReplacement =
-    action === 'approve' &&
-    (await hasVoidedLog(context, { id: log.shiftId, clientId: log.clientId }));
+    action === 'approve' && (await replacesVoidedLog(context, log));
   if (action === 'void' || isReplacement) {
     const shift = await context.orgStore.shifts.getForUpdate(log.shiftId);
     await acquireBillingLock(context);
-    await updateBilling(context, shift, isReplacement ? 'corrected' : 'voided');
+    await updateBilling(context, shift);
   }
 }
 

@@ -34,12 +34,13 @@ async function readClaimedLines(orgStore, where) {
  * Returns the lines of the locked `cycle` that repeat a line of an exported one,
  * each with the `claimCycleId` of the cycle that has the claim.
  */
-export async function findDuplicateLines({ orgStore }, cycle) {
+async function findDuplicateLines({ orgStore }, cycle) {
   const exportedCycles = await orgStore.billingCycles.findAll({
     where: { status: 'exported' },
     fields: [],
   });
   const cycleIds = exportedCycles.map(({ id }) => id);
+  // Includes CSV-only lines, which the office claims by hand.
   const isExported = { cycleId: { in: cycleIds }, ...hasUnits };
   const isInCycle = { cycleId: cycle.id, claimable: true, ...hasUnits };
   const isOnSharedDate = await readDateFilter(orgStore, {

@@ -98,11 +98,15 @@ const billingAdjustmentsTable = defineTable({
     cause: required('text'),
     billedMinutes: required('integer'),
     billedUnits: required('integer'),
-    billedCents: required('integer'),
+    /** Null if a resolved adjustment has changed the claim's units. */
+    billedCents: optional('integer'),
     currentMinutes: required('integer'),
     /** Null if the visit's minutes were added up with other visits'. */
     currentUnits: optional('integer'),
-    /** Units gained since billing, less those of the visit's resolved adjustments. */
+    // Each is `{ [serviceDate]: units }`, for a correction or a void.
+    billedUnitsByDate: optional('json'),
+    currentUnitsByDate: optional('json'),
+    /** What the adjustment adds to the used units of its authorization. */
     unitChange: optional('integer', 0),
     // See `rules/billing/lineRates.js`. A correction or a void has neither.
     billedRate: optional('json'),
