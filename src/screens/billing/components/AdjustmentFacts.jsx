@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import FactList from '../../../components/common/FactList';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { joinText } from '../../../utils/joinText';
+import { joinLines, joinText } from '../../../utils/joinText';
 
 const AdjustmentFacts = ({ adjustment }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const { billedCents, billedRate, currentUnits, currentRate } = adjustment;
+  const { billedUnitsByDate, currentUnitsByDate } = adjustment;
+  const hasOtherDate = Object.keys({
+    ...billedUnitsByDate,
+    ...currentUnitsByDate,
+  }).some(date => date !== adjustment.serviceDate);
 
   const describeRate = (label, { codes, cents }) => ({
     label,
@@ -17,15 +22,20 @@ const AdjustmentFacts = ({ adjustment }) => {
     detail: codes,
   });
 
-  const describeUnits = (label, units, minutes, cents) => ({
+  const describeDates = unitsByDate =>
+    Object.entries(unitsByDate ?? {}).map(([date, count]) =>
+      joinText(format.toMonthDay(date), t('terms.units', { count })),
+    );
+
+  const describeUnits = (label, { units, minutes, cents, unitsByDate }) => ({
     label,
     value:
       units === null
         ? t('billing.adjustments.recountDay')
         : t('terms.units', { count: units }),
-    detail: joinText(
-      format.toDuration(minutes),
-      cents > 0 && format.toMoney(cents),
+    detail: joinLines(
+      joinText(format.toDuration(minutes), cents > 0 && format.toMoney(cents)),
+      ...(hasOtherDate ? describeDates(unitsByDate) : []),
     ),
   });
 
@@ -38,27 +48,26 @@ const AdjustmentFacts = ({ adjustment }) => {
         ];
       case 'date_claimed':
         return [
-          describeUnits(
-            t('billing.adjustments.toAdd'),
-            currentUnits,
-            adjustment.currentMinutes,
-            currentUnits * currentRate.cents,
-          ),
+          describeUnits(t('billing.adjustments.toAdd'), {
+            units: currentUnits,
+            minutes: adjustment.currentMinutes,
+            cents: currentUnits * currentRate.cents,
+          }),
           describeRate(t('billing.adjustments.rate'), currentRate),
         ];
       default:
         return [
-          describeUnits(
-            t('billing.adjustments.billed'),
-            adjustment.billedUnits,
-            adjustment.billedMinutes,
-            billedCents,
-          ),
-          describeUnits(
-            t('billing.adjustments.current'),
-            currentUnits,
-            adjustment.currentMinutes,
-          ),
+          describeUnits(t('billing.adjustments.billed'), {
+            units: adjustment.billedUnits,
+            minutes: adjustment.billedMinutes,
+            cents: billedCents,
+            unitsByDate: billedUnitsByDate,
+          }),
+          describeUnits(t('billing.adjustments.current'), {
+            units: currentUnits,
+            minutes: adjustment.currentMinutes,
+            unitsByDate: currentUnitsByDate,
+          }),
         ];
     }
   };
