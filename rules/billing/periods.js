@@ -1,8 +1,4 @@
-import moment from 'moment-timezone';
-import { addDays, countDays } from '../time.js';
-
-const getMonthEnd = date =>
-  moment.utc(date).endOf('month').format('YYYY-MM-DD');
+import { addDays, countDays, getMonthEnd } from '../time.js';
 
 /** Suggests the period after `latestCycle`: as long as it, or else a calendar month. */
 export function suggestNextPeriod(latestCycle, today) {

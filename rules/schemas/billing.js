@@ -1,32 +1,16 @@
 import * as z from 'zod';
 import { holdCodes, releasableHoldCodes } from '../billing/holds.js';
-import { countDays } from '../time.js';
 import {
   createPatchSchema,
   dateSchema,
   idSchema,
   pageQuerySchema,
   reasonBodySchema,
+  refinePeriod,
 } from './common.js';
 
 const MAX_CYCLE_DAYS = 366;
 const MAX_AUTHORIZATION_DAYS = 5 * 366;
-
-/** Requires `schema`'s two inclusive dates to span from 1 to `maxDays` days. */
-const refinePeriod = (schema, startField, endField, maxDays) =>
-  schema
-    .refine(values => values[startField] <= values[endField], {
-      path: [endField],
-      message: 'validation.endBeforeStart',
-    })
-    .refine(
-      values => countDays(values[startField], values[endField]) < maxDays,
-      {
-        path: [endField],
-        message: 'validation.rangeTooLong',
-        params: { limit: maxDays },
-      },
-    );
 
 export const newBillingCycleSchema = refinePeriod(
   z.object({

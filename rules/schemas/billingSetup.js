@@ -4,6 +4,7 @@ import { toClaimText } from '../billing/claimData.js';
 import { isValidNpi } from '../billing/npi.js';
 import { billingUnits, roundingRules } from '../billing/units.js';
 import {
+  createDigitsSchema,
   createPatchSchema,
   dateSchema,
   idSchema,
@@ -21,13 +22,10 @@ const createCodeSchema = (pattern, message) =>
   shortTextSchema.toUpperCase().regex(pattern, message);
 
 /** Accepts the usual separators, and yields `digitCount` digits. */
-const createDigitsSchema = digitCount =>
+const createSeparatedDigitsSchema = digitCount =>
   shortTextSchema
     .overwrite(text => text.replace(/[\s().-]/g, ''))
-    .refine(text => text.length === digitCount && /^\d+$/.test(text), {
-      message: 'validation.digits',
-      params: { limit: digitCount },
-    });
+    .pipe(createDigitsSchema(digitCount));
 
 const claimTextSchema = nameSchema.refine(
   text => toClaimText(text).length >= 2,
@@ -46,7 +44,7 @@ const profileShape = {
     'validation.npi',
   ),
   medicaidProviderId: tradingIdSchema,
-  taxId: createDigitsSchema(9),
+  taxId: createSeparatedDigitsSchema(9),
   taxonomyCode: createCodeSchema(/^([A-Z0-9]{9}X)?$/),
   street: claimTextSchema.refine(
     street => !PO_BOX.test(toClaimText(street)),
@@ -54,9 +52,9 @@ const profileShape = {
   ),
   city: claimTextSchema,
   state: createCodeSchema(/^[A-Z]{2}$/),
-  zip: createDigitsSchema(9),
+  zip: createSeparatedDigitsSchema(9),
   contactName: claimTextSchema,
-  phone: createDigitsSchema(10),
+  phone: createSeparatedDigitsSchema(10),
 };
 
 export const billingProfileFields = Object.keys(profileShape);

@@ -61,19 +61,30 @@ export const pageQuerySchema = z.object({
   q: shortTextSchema.optional(),
 });
 
-/** Builds a query schema with inclusive `from` and `to` dates, plus `shape`. */
-export const createDateRangeSchema = (shape = {}) =>
-  z
-    .object({ from: dateSchema, to: dateSchema, ...shape })
-    .refine(({ from, to }) => from <= to, {
-      path: ['to'],
+/** Requires `schema`'s two inclusive dates to span from 1 to `maxDays` days. */
+export const refinePeriod = (schema, startField, endField, maxDays) =>
+  schema
+    .refine(values => values[startField] <= values[endField], {
+      path: [endField],
       message: 'validation.endBeforeStart',
     })
-    .refine(({ from, to }) => countDays(from, to) < limits.scheduleRangeDays, {
-      path: ['to'],
-      message: 'validation.rangeTooLong',
-      params: { limit: limits.scheduleRangeDays },
-    });
+    .refine(
+      values => countDays(values[startField], values[endField]) < maxDays,
+      {
+        path: [endField],
+        message: 'validation.rangeTooLong',
+        params: { limit: maxDays },
+      },
+    );
+
+/** Builds a query schema with inclusive `from` and `to` dates, plus `shape`. */
+export const createDateRangeSchema = (shape = {}) =>
+  refinePeriod(
+    z.object({ from: dateSchema, to: dateSchema, ...shape }),
+    'from',
+    'to',
+    limits.scheduleRangeDays,
+  );
 
 /**
  * Builds a PATCH body from `shape`, whose fields must have no defaults. `base`

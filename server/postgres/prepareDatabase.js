@@ -4,7 +4,7 @@ import { runner as runMigrations } from 'node-pg-migrate';
 import PgBoss from 'pg-boss';
 import { runWithSchemaLock } from './schemaLock.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(
+export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('migrations', import.meta.url),
 );
 const RESTRICTED_ROLE = 'kithline_app';
