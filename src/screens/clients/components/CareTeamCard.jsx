@@ -5,19 +5,17 @@ import CardList from '../../../components/common/CardList';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
 import StatusPill from '../../../components/common/StatusPill';
-import { useClientFieldData } from '../useClientFieldData';
+import { useClientItems } from '../useClientItems';
 
 const CareTeamCard = ({ clientId }) => {
   const { t } = useTranslation();
   const query = useCareTeamQuery(clientId);
-  const savedLinks = useClientFieldData(clientId)?.careTeams.filter(
-    link => link.clientId === clientId,
-  );
+  const links = useClientItems(query, { clientId, listName: 'careTeams' });
   return (
     <Card title={t('clients.careTeam')} icon="account-group-outline">
       <CardList
         query={query}
-        items={query.data?.items ?? savedLinks}
+        items={links}
         emptyText={t('clients.noCareTeam')}
         renderItem={({ id, role, staffName, staffRole }) => (
           <ListRow

@@ -11,7 +11,7 @@ import IconButton from '../../../components/common/IconButton';
 import IconText from '../../../components/common/IconText';
 import Section from '../../../components/common/Section';
 import { usePermission } from '../../../hooks/useProfile';
-import { useClientFieldData } from '../../clients/useClientFieldData';
+import { useClientItems } from '../../clients/useClientItems';
 import PlanItemSheet from './PlanItemSheet';
 
 /** A client's goals or tracked behaviors. `planType` is one of `planTypes.js`. */
@@ -25,10 +25,7 @@ const PlanSection = ({ planType, clientId, renderDetails }) => {
     clientId,
     limit: limits.maxPageSize,
   });
-  const savedItems = useClientFieldData(clientId)?.[listName].filter(
-    item => item.clientId === clientId,
-  );
-  const items = query.data?.items ?? savedItems;
+  const items = useClientItems(query, { clientId, listName });
 
   const renderItem = item => (
     <Card
