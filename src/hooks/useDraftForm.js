@@ -1,10 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native';
 import cloneDeep from 'lodash/cloneDeep';
 import debounce from 'lodash/debounce';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useNotifier } from './useNotifier';
 import { useValidatedForm } from './useValidatedForm';
 import { useWorkspace } from './useWorkspace';
@@ -32,14 +33,15 @@ function diffValues(values, baseline) {
 export function useDraftForm({ draftKey, schema, defaultValues }) {
   const { localValues } = useWorkspace();
   const { notifyError } = useNotifier();
-  const storageKey = `draft:${draftKey}`;
+  const [storageKey] = useState(`draft:${draftKey}`);
   const [keptEdit] = useState(() => localValues.get(storageKey));
+  const lastKeptEditRef = useRef(keptEdit);
   const baselineRef = useRef({ ...defaultValues, ...keptEdit?.base });
   const form = useValidatedForm({
     schema,
     defaultValues: { ...defaultValues, ...keptEdit?.changes },
   });
-  const { getValues, setValue, subscribe } = form;
+  const { getValues, reset, setValue, subscribe } = form;
 
   // A newer read of the record updates the fields that the user hasn't touched.
   const lastDefaultsRef = useRef(defaultValues);
@@ -62,22 +64,33 @@ export function useDraftForm({ draftKey, schema, defaultValues }) {
           ? localValues.remove(storageKey)
           : localValues.set(storageKey, edit);
         write.catch(notifyError);
+        lastKeptEditRef.current = localValues.get(storageKey);
       },
       SAVE_DELAY_MS,
       { maxWait: MAX_SAVE_DELAY_MS },
     ),
   );
 
-  useEffect(() => {
-    const unsubscribe = subscribe({
-      formState: { values: true },
-      callback: keepInput,
-    });
-    return () => {
-      unsubscribe();
-      keepInput.flush();
-    };
-  }, [subscribe, keepInput]);
+  // Two screens in the stack may edit one draft. Only the focused one keeps its
+  // input, and it starts from what the other one has kept.
+  useFocusEffect(
+    useCallback(() => {
+      const edit = localValues.get(storageKey);
+      if (edit !== lastKeptEditRef.current) {
+        lastKeptEditRef.current = edit;
+        baselineRef.current = { ...lastDefaultsRef.current, ...edit?.base };
+        reset({ ...lastDefaultsRef.current, ...edit?.changes });
+      }
+      const unsubscribe = subscribe({
+        formState: { values: true },
+        callback: keepInput,
+      });
+      return () => {
+        unsubscribe();
+        keepInput.flush();
+      };
+    }, [localValues, storageKey, reset, subscribe, keepInput]),
+  );
 
   function resetBaseline(values) {
     baselineRef.current = values;
