@@ -13,6 +13,9 @@ import { useDuplicateArrivalCleanup } from './useDuplicateArrivalCleanup';
 
 const REFRESH_INTERVAL_MS = 15000;
 
+const hasOwnClockIn = ({ staffId, staffTime, shifts }) =>
+  Boolean(staffTime) || shifts.some(shift => shift.staffId === staffId);
+
 const RosterScreen = ({ occurrenceId }) => {
   const { t } = useTranslation();
   const query = useOwnOccurrences();
@@ -28,7 +31,10 @@ const RosterScreen = ({ occurrenceId }) => {
   const renderRoster = ({ occurrences }) => {
     const occurrence = occurrences.find(({ id }) => id === occurrenceId);
     return occurrence && isWorkable(occurrence) ? (
-      <LocationGate groupId={occurrence.groupId}>
+      <LocationGate
+        groupId={occurrence.groupId}
+        hasClockedIn={hasOwnClockIn(occurrence)}
+      >
         <Roster occurrence={occurrence} />
       </LocationGate>
     ) : (

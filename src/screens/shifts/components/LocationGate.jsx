@@ -1,8 +1,7 @@
-import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Screen from '../../../components/common/Screen';
 import { useDevice } from '../../../device/useDevice';
-import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
+import { useDeviceSetting } from '../../../hooks/useDeviceSetting';
 import { usePreference } from '../../../hooks/usePreference';
 import LocationExplainer from './LocationExplainer';
 import RunningShiftGate from './RunningShiftGate';
@@ -10,21 +9,16 @@ import RunningShiftGate from './RunningShiftGate';
 /**
  * What comes before a clock-in: the explainer, before the first shift and whenever
  * permission is missing, and then the `RunningShiftGate` for `groupId`.
+ * `hasClockedIn` skips the explainer, which must never block a clock-out.
  */
-const LocationGate = ({ groupId, children }) => {
+const LocationGate = ({ groupId, hasClockedIn, children }) => {
   const { t } = useTranslation();
   const { location } = useDevice();
-  const [permission, setPermission] = useState(null);
+  const [permission, setPermission] = useDeviceSetting(location.getPermission);
   const [isExplained, setIsExplained] = usePreference(
     'isLocationExplained',
     false,
   );
-
-  const checkPermission = useCallback(() => {
-    location.getPermission().then(setPermission);
-  }, [location]);
-  useEffect(checkPermission, [checkPermission]);
-  useForegroundEffect(checkPermission);
 
   const requestPermission = async () => {
     setPermission(await location.requestPermission());
@@ -34,7 +28,7 @@ const LocationGate = ({ groupId, children }) => {
   if (permission === null) {
     return <Screen title={t('shifts.start')} />;
   }
-  if (isExplained && permission !== 'denied') {
+  if (hasClockedIn || (isExplained && permission !== 'denied')) {
     return <RunningShiftGate groupId={groupId}>{children}</RunningShiftGate>;
   }
   return (

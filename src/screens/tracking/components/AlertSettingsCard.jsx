@@ -3,12 +3,12 @@ import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import { useDevice } from '../../../device/useDevice';
-import { useDeviceSetting } from '../useDeviceSetting';
+import { useDeviceSetting } from '../../../hooks/useDeviceSetting';
 
 const AlertSettingsCard = () => {
   const { t } = useTranslation();
   const { alerts } = useDevice();
-  const status = useDeviceSetting(alerts.getStatus);
+  const [status] = useDeviceSetting(alerts.getStatus);
   if (status === null || status === 'unsupported') {
     return null;
   }

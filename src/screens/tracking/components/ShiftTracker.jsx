@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPingIndex } from '../../../../rules/tracking';
 import { useDevice } from '../../../device/useDevice';
+import { useDeviceSetting } from '../../../hooks/useDeviceSetting';
 import { useNotifier } from '../../../hooks/useNotifier';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { buildPingWrite } from '../../../sync/shiftWrites';
-import { useDeviceSetting } from '../useDeviceSetting';
 
 /** With background permission, saves the pings of each of `shifts`. */
 const ShiftTracker = ({ shifts }) => {
@@ -13,7 +13,7 @@ const ShiftTracker = ({ shifts }) => {
   const { location } = useDevice();
   const { outbox } = useWorkspace();
   const { notifyError } = useNotifier();
-  const permission = useDeviceSetting(location.getPermission);
+  const [permission] = useDeviceSetting(location.getPermission);
   const lastPingIndexesRef = useRef(new Map());
   const title = t('tracking.serviceTitle');
   const body = t('tracking.background');

@@ -3,13 +3,13 @@ import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import IconText from '../../../components/common/IconText';
 import { useDevice } from '../../../device/useDevice';
-import { useDeviceSetting } from '../useDeviceSetting';
+import { useDeviceSetting } from '../../../hooks/useDeviceSetting';
 
 /** Tells the worker which locations the running shift records. */
 const TrackingNotice = () => {
   const { t } = useTranslation();
   const { location } = useDevice();
-  const permission = useDeviceSetting(location.getPermission);
+  const [permission] = useDeviceSetting(location.getPermission);
   if (permission === null) {
     return null;
   }

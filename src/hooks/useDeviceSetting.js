@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useForegroundEffect } from './useForegroundEffect';
 
 /**
- * Returns what `readSetting` resolves to, or null until then. It reads again on
- * each return to the app, since the user may have changed the device's settings.
+ * Returns `[value, setValue]` for what `readSetting` resolves to, which is null
+ * until then. It reads again on each return to the app, since the user may have
+ * changed the device's settings.
  */
 export function useDeviceSetting(readSetting) {
   const [value, setValue] = useState(null);
@@ -12,5 +13,5 @@ export function useDeviceSetting(readSetting) {
   }, [readSetting]);
   useEffect(refreshValue, [refreshValue]);
   useForegroundEffect(refreshValue);
-  return value;
+  return [value, setValue];
 }
