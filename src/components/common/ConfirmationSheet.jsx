@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { reasonBodySchema } from '../../../rules/schemas/common';
+import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import FormField from '../fields/FormField';
 import AppText from './AppText';
@@ -20,15 +21,27 @@ const ConfirmationSheet = ({
   const form = useValidatedForm({
     schema: reasonLabel ? reasonBodySchema : reasonBodySchema.partial(),
   });
-  const cancel = () => onAnswer(null);
-  const confirm = form.createSubmitHandler(async answer => {
-    await onConfirm?.(answer);
-    onAnswer(answer);
-  });
+  const [confirm, isConfirming] = useAction(
+    form.createSubmitHandler(async answer => {
+      await onConfirm?.(answer);
+      onAnswer(answer);
+    }),
+  );
+  // A running `onConfirm` can't be aborted.
+  const cancel = () => {
+    if (!isConfirming) {
+      onAnswer(null);
+    }
+  };
 
   const footer = (
     <ButtonRow>
-      <Button variant="text" label={t('common.cancel')} onPress={cancel} />
+      <Button
+        variant="text"
+        label={t('common.cancel')}
+        disabled={isConfirming}
+        onPress={cancel}
+      />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}

@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   Modal,
   Platform,
   Pressable,
@@ -36,6 +37,8 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
   const { hasSidebar: isDialog } = useLayout();
   const isLocked = useIsLocked();
   const confirmationOutlet = useContext(ConfirmationOutletContext);
+  const dismissKeyboardOrClose = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
 
   return (
     <Modal
@@ -59,9 +62,10 @@ const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
           ]}
         >
           <Pressable
+            testID="sheet-scrim"
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            onPress={dismissKeyboardOrClose}
             style={StyleSheet.absoluteFill}
           />
           <View
