@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v7 as createId } from 'uuid';
@@ -18,6 +19,12 @@ import { useStartingText } from './useStartRecord';
 const pickedClientSchema = z.object({
   client: z.object({ id: idSchema, displayName: nameSchema }),
 });
+
+/** Tells whether `values` fills a field that is blank in `emptyValues`. */
+const hasFilledField = (values, emptyValues) =>
+  Object.keys(emptyValues).some(
+    name => isEmpty(emptyValues[name]) && !isEmpty(values[name]),
+  );
 
 /**
  * Writes a record with `<FieldsComponent form clientId isNew />`.
@@ -44,6 +51,10 @@ const NewRecordEditor = ({
     },
   });
   const pickedClient = useWatch({ control: form.control, name: 'client' });
+  const hasInput = useWatch({
+    control: form.control,
+    compute: values => hasFilledField(values, emptyValues),
+  });
   useStartingText(recordType, form);
 
   const createRecord = ({ client, ...values }, status) =>
@@ -87,6 +98,8 @@ const NewRecordEditor = ({
         name="record.composeTool"
         type={recordType.composeType}
         client={pickedClient}
+        disabled={hasInput}
+        onOpen={form.discardDraft}
       />
       <FieldsComponent form={form} clientId={pickedClient?.id} isNew />
     </Screen>

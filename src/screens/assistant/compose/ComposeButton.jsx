@@ -4,7 +4,7 @@ import Button from '../../../components/common/Button';
 import { useLacksModel } from '../useAssistantRequest';
 import { getRecordType } from './getRecordType';
 
-const ComposeButton = ({ type, client }) => {
+const ComposeButton = ({ type, client, disabled, onOpen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
@@ -15,15 +15,18 @@ const ComposeButton = ({ type, client }) => {
   // The generated draft takes the place of an editor for a new record.
   const isInEditor = route.name === getRecordType(type).screens.create;
   const openScreen = isInEditor ? navigation.replace : navigation.navigate;
+  const openComposer = () => {
+    onOpen?.();
+    openScreen('Compose', { type, ...(client && { clientId: client.id }) });
+  };
 
   return (
     <Button
       variant="assistant"
       icon="creation"
       label={t('assistant.compose.open')}
-      onPress={() =>
-        openScreen('Compose', { type, ...(client && { clientId: client.id }) })
-      }
+      disabled={disabled}
+      onPress={openComposer}
     />
   );
 };
