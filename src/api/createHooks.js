@@ -1,6 +1,7 @@
 // `toRequest(argument)` returns an axios config. `options` are `isSaved`, to
 // keep a read for offline use, and `isPublic`, for a route that needs no token.
 import { useCallback, useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import { api, isWithdrawn, SERVER_DATA } from './api.js';
 import { useHomeCacheEntry } from './homeCache.js';
 
@@ -40,6 +41,25 @@ export function createQueryHook(name, toRequest, options) {
   };
 }
 
+/**
+ * A thunk that fetches the page after the first `pageCount`, unless another call
+ * has. RTK Query ignores a page request while the list has a running one.
+ */
+const fetchPageAfter =
+  (endpoint, argument, pageCount) => async (dispatch, getState) => {
+    const getRunningQuery = () =>
+      dispatch(api.util.getRunningQueryThunk(endpoint.name, argument));
+    while (getRunningQuery()) {
+      await getRunningQuery();
+    }
+    const { data, hasNextPage } = endpoint.select(argument)(getState());
+    if (hasNextPage && data.pages.length === pageCount) {
+      await dispatch(
+        endpoint.initiate(argument, { direction: 'forward', subscribe: false }),
+      );
+    }
+  };
+
 /** Like `createQueryHook`, for a list. `data.items` grows with `loadMore()`. */
 export function createPagedQueryHook(name, toRequest, options) {
   const endpoint = injectEndpoint(name, build =>
@@ -60,7 +80,8 @@ export function createPagedQueryHook(name, toRequest, options) {
     }),
   );
   return function usePagedQuery(argument, queryOptions) {
-    const { currentData, error, refetch, hasNextPage, fetchNextPage } =
+    const dispatch = useDispatch();
+    const { currentData, error, refetch, hasNextPage } =
       endpoint.useInfiniteQuery(argument, {
         ...queryOptions,
         selectFromResult,
@@ -77,8 +98,9 @@ export function createPagedQueryHook(name, toRequest, options) {
         },
       [currentData],
     );
-    // RTK Query ignores `fetchNextPage` while a request for the list is running.
-    const loadMore = () => hasNextPage && fetchNextPage();
+    const loadMore = () =>
+      hasNextPage &&
+      dispatch(fetchPageAfter(endpoint, argument, currentData.pages.length));
     const refetchPages = useCallback(
       () => refetch({ refetchCachedPages: true }),
       [refetch],
