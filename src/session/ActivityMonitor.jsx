@@ -14,6 +14,8 @@ const ActivityMonitor = ({ children }) => {
   return (
     <View
       onTouchStartCapture={recordActivity}
+      // TalkBack and Switch Access send a click with no touch.
+      onClickCapture={recordActivity}
       onChangeCapture={recordActivity}
       onKeyDownCapture={recordActivity}
       onPointerDown={recordActivity}
