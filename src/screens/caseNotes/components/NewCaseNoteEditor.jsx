@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import NewRecordEditor from '../../../components/records/client/NewRecordEditor';
 import { useToday } from '../../../hooks/useNow';
@@ -6,7 +7,7 @@ import CaseNoteFields from './CaseNoteFields';
 
 const NewCaseNoteEditor = ({ clientId, type = 'case_note' }) => {
   const { language } = useTranslation().i18n;
-  const serviceDate = useToday();
+  const [serviceDate] = useState(useToday());
   const caseNoteType = useCaseNoteType();
   return (
     <NewRecordEditor
