@@ -60,9 +60,6 @@ async function baseQuery(config, { extra: services }, options = {}) {
   try {
     return { data: await sendRequest(services, config, options) };
   } catch (error) {
-    if (error.status === 403) {
-      services.sessions.reloadProfile();
-    }
     return { error: { ...error, message: error.message } };
   }
 }

@@ -1,6 +1,6 @@
 // Also runs in Node, for the sync simulation, so imports carry their extension.
 import { utf8toString } from '@exodus/bytes/utf8.js';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 
 const TIMEOUT_MS = 20000;
 
@@ -26,6 +26,7 @@ export function createHttpClient({
   getServerUrl,
   getLanguage,
   onReachability,
+  onForbidden,
   getNow = () => new Date().toISOString(),
 }) {
   let pendingRefresh = null;
@@ -34,6 +35,7 @@ export function createHttpClient({
     const response = await axios({
       baseURL: getServerUrl(),
       timeout: TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
       validateStatus: null,
       ...config,
       headers: {
@@ -46,13 +48,19 @@ export function createHttpClient({
       if (axios.isCancel(error)) {
         throw new ApiError(0, { code: 'cancelled' });
       }
-      return null;
+      return { headers: {}, isTimeout: error.code === AxiosError.ETIMEDOUT };
     });
     // A captive portal or a proxy also answers, but without this header.
-    const isReachable = Boolean(response?.headers['x-kithline']);
+    const isReachable = Boolean(response.headers['x-kithline']);
     onReachability(isReachable);
     if (!isReachable) {
-      throw new ApiError(0, { code: 'unreachable' });
+      throw new ApiError(0, {
+        code: 'unreachable',
+        isTimeout: response.isTimeout,
+      });
+    }
+    if (response.status === 403) {
+      onForbidden();
     }
     if (response.status >= 400) {
       throw new ApiError(response.status, readErrorBody(response));

@@ -20,6 +20,7 @@ export function createSessionServices({ device, serverUrl, i18n }) {
         getServerUrl: () => services.serverUrl,
         getLanguage: () => i18n.language,
         onReachability: isReachable => services.connection.report(isReachable),
+        onForbidden: () => services.sessions.reloadProfile(),
       }),
 
     /** Opens the stored session, at start or after the app was halted. */

@@ -13,7 +13,7 @@ const REFETCH_DELAY_MS = 150;
 
 /** Opens what belongs to one user on this device. `http` carries their tokens. */
 export async function openWorkspace(services, { userId, http }) {
-  const { device, store, sessions } = services;
+  const { device, store, i18n } = services;
   const storage = await openUserStorage(device, userId);
   const outboxOptions = {
     storage,
@@ -22,11 +22,12 @@ export async function openWorkspace(services, { userId, http }) {
       () => store.dispatch(invalidateServerData()),
       REFETCH_DELAY_MS,
     ),
-    onRefused({ status, message }) {
+    onRefused({ message }) {
       store.dispatch(toastAdded({ tone: 'bad', message }));
-      if (status === 403) {
-        sessions.reloadProfile();
-      }
+    },
+    onDelayed() {
+      const message = i18n.t('records.sendDelayed');
+      store.dispatch(toastAdded({ tone: 'notice', message }));
     },
   };
   const [outbox, savedReads, localValues] = await Promise.all([

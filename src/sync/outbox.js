@@ -21,6 +21,8 @@ const MAX_RETRY_DELAY_MS = 60000;
 export const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
+const isServerFailure = ({ status, isTimeout }) => status >= 500 || isTimeout;
+
 /** A record that is already gone counts as deleted. */
 const sendRequest = (http, request) =>
   http.request(request).catch(error => {
@@ -47,7 +49,14 @@ function buildRetryItem({ refusal, ...item }, changes) {
   });
 }
 
-export async function openOutbox({ storage, http, onDelivered, onRefused }) {
+/** `onDelayed()` is called once for each run of server errors and timeouts. */
+export async function openOutbox({
+  storage,
+  http,
+  onDelivered,
+  onRefused,
+  onDelayed,
+}) {
   const queue = await openOutboxQueue(storage);
   const mutations = new PQueue({ concurrency: 1 });
   // Neither of these survives a restart, which may have interrupted a request.
@@ -57,6 +66,7 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
   let lastFlush = null;
   let retryTimer = null;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let isDelayReported = false;
   let isStopped = false;
 
   /** Folds `write` into its record's create, if that is last and still unsent. */
@@ -134,12 +144,17 @@ export async function openOutbox({ storage, http, onDelivered, onRefused }) {
       while ((batch = await mutations.add(takeNextBatch)).length > 0) {
         await sendBatch(batch);
         retryDelayMs = FIRST_RETRY_DELAY_MS;
+        isDelayReported = false;
       }
       return { error: null };
     } catch (error) {
       endFlush();
       retryTimer = isStopped ? null : setTimeout(flush, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      if (isServerFailure(error) && !isDelayReported && !isStopped) {
+        isDelayReported = true;
+        onDelayed();
+      }
       return { error };
     }
   }

@@ -21,6 +21,21 @@ describe('on a signed-in device', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
+  test('a 403 on any request reloads the live permissions', async () => {
+    const { admin, dsp } = app.agency;
+    await admin.ok.patch(`/staff/${dsp.id}`, { permissions: [] });
+    await expect(
+      app.services.workspace.http.request({
+        method: 'POST',
+        url: '/exports',
+        data: {},
+      }),
+    ).rejects.toMatchObject({ status: 403 });
+    await waitUntil(
+      () => app.getSession().profile.user.permissions.length === 0,
+    );
+  });
+
   describe('an expired access token', () => {
     const failRefreshes = fault => {
       app.proxy.chooseFault = ({ url }) =>

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop.js';
 import times from 'lodash/times.js';
 import { addDays, MINUTES_PER_DAY } from '../../rules/time.js';
 import {
@@ -97,6 +98,32 @@ describe('the outbox', () => {
     await flushOutbox(faults.captivePortal);
     expect(app.getPendingItems()).toEqual(pendingItems);
     expect(app.services.store.getState().connection.isOnline).toBe(false);
+  });
+
+  describe('the toast for delayed work', () => {
+    const getToasts = () => app.services.store.getState().toast.toasts;
+
+    beforeEach(() => workVisitOffline());
+
+    test('shows once for a run of server errors', async () => {
+      await flushOutbox(faults.serverError);
+      const toasts = getToasts();
+      await flushOutbox(faults.serverError);
+      expect(toasts).toMatchObject([{ message: 'records.sendDelayed' }]);
+      expect(getToasts()).toEqual(toasts);
+    });
+
+    test('shows after a timeout', async () => {
+      const { http } = app.services.workspace;
+      const { request } = http;
+      http.request = config => request({ ...config, timeout: 50 });
+      await flushOutbox(() => new Promise(noop));
+      expect(getToasts()).toMatchObject([{ message: 'records.sendDelayed' }]);
+    });
+
+    test("doesn't show for a lost connection", () => {
+      expect(getToasts()).toEqual([]);
+    });
   });
 
   test("lists a shift's pings as one entry", async () => {

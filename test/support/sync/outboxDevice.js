@@ -31,9 +31,11 @@ export async function startOutboxDevice({ serverUrl, session, getNow }) {
           getServerUrl: () => serverUrl,
           getLanguage: () => 'en',
           onReachability: noop,
+          onForbidden: noop,
           getNow,
         }),
         onDelivered: noop,
+        onDelayed: noop,
         onRefused: ({ code }) => device.refusalCodes.push(code),
       });
     },
