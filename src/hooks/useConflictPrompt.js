@@ -1,29 +1,29 @@
 import { useTranslation } from 'react-i18next';
+import { describeValue } from '../utils/describeValue';
 import { useConfirmation } from './useConfirmation';
-
-const describeValue = value =>
-  value !== null && typeof value === 'object'
-    ? Object.values(value).map(describeValue).filter(Boolean).join(', ')
-    : typeof value !== 'boolean' && value;
+import { useFormatter } from './useFormatter';
 
 /**
  * Returns `saveEdit(send, { changes, base })`, which calls `send(patchBody)`.
  * If someone else has changed a field, it shows their version and asks whether
  * to replace it. Declining rethrows, so the form keeps its input. A form whose
- * values are ids or instants passes `describeCurrent(current)`, which may be async.
+ * values are ids passes `describeCurrent(current)`, which may be async.
  */
 export function useConflictPrompt(describeCurrent = describeValue) {
   const { t } = useTranslation();
+  const format = useFormatter();
   const askConfirmation = useConfirmation();
 
-  const askToReplace = async current =>
-    askConfirmation({
+  async function askToReplace(current) {
+    const theirs = await describeCurrent(current, format);
+    return askConfirmation({
       title: t('conflict.title'),
-      message: t('conflict.message', {
-        theirs: await describeCurrent(current),
-      }),
+      message: theirs
+        ? t('conflict.message', { theirs })
+        : t('conflict.shortMessage'),
       confirmLabel: t('conflict.keepMine'),
     });
+  }
 
   return async function saveEdit(send, { changes, base }) {
     try {

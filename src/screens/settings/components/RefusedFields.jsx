@@ -1,34 +1,13 @@
-import startCase from 'lodash/startCase';
 import { useTranslation } from 'react-i18next';
-import {
-  dateSchema,
-  idSchema,
-  instantSchema,
-} from '../../../../rules/schemas/common';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import FactList from '../../../components/common/FactList';
 import Stack from '../../../components/common/Stack';
 import FormField from '../../../components/fields/FormField';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { describeValue } from '../../../utils/describeValue';
 import { getOtherConflicts, getTypedValues } from '../describeEntry';
 import { getPickedValues, pickedFields } from '../pickedFields';
-
-function describeValue(value, format) {
-  if (typeof value === 'object') {
-    return Object.values(value ?? {})
-      .map(each => describeValue(each, format))
-      .filter(Boolean)
-      .join(', ');
-  }
-  if (dateSchema.safeParse(value).success) {
-    return format.toDate(value);
-  }
-  if (instantSchema.safeParse(value).success) {
-    return format.toDateTime(value);
-  }
-  return idSchema.safeParse(value).success ? '' : startCase(value);
-}
 
 /** The fields of a refused entry, with the server's version after a conflict. */
 const RefusedFields = ({ entry, form }) => {
