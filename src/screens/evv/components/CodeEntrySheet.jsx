@@ -1,31 +1,12 @@
-import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import Sheet from '../../../components/common/Sheet';
+import ItemSheet from '../../../components/editors/ItemSheet';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 
-const CodeEntrySheet = ({
-  title,
-  schema,
-  entry,
-  renderFields,
-  onSave,
-  onClose,
-}) => {
-  const { t } = useTranslation();
-  const form = useValidatedForm({ schema, defaultValues: entry });
+const CodeEntrySheet = ({ schema, item, renderFields, ...sheetProps }) => {
+  const form = useValidatedForm({ schema, defaultValues: item });
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common.done')}
-          onPress={form.createSubmitHandler(onSave)}
-        />
-      }
-    >
+    <ItemSheet {...sheetProps} form={form}>
       {renderFields(form)}
-    </Sheet>
+    </ItemSheet>
   );
 };
 

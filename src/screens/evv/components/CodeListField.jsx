@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
-import IconButton from '../../../components/common/IconButton';
 import ListRow from '../../../components/common/ListRow';
 import StatusPill from '../../../components/common/StatusPill';
+import { useListEditor } from '../../../components/editors/useListEditor';
 import FieldFrame from '../../../components/fields/FieldFrame';
 import CodeEntrySheet from './CodeEntrySheet';
 
@@ -18,17 +17,10 @@ const CodeListField = ({
   error,
   value,
   onChange,
-  ...sheetProps
+  ...entryFormProps
 }) => {
   const { t } = useTranslation();
-  const [editedIndex, setEditedIndex] = useState(null);
-
-  const saveEntry = entry => {
-    const entries = [...value];
-    entries[editedIndex] = entry;
-    onChange(entries);
-    setEditedIndex(null);
-  };
+  const { editItem, editNewItem, sheetProps } = useListEditor(value, onChange);
 
   const renderEntry = (entry, index) => {
     const { title, subtitle } = describeEntry(entry);
@@ -38,16 +30,9 @@ const CodeListField = ({
         isPlain
         title={title}
         subtitle={subtitle}
-        onPress={() => setEditedIndex(index)}
-        action={
-          <IconButton
-            icon="trash-can-outline"
-            label={t('common.removeItem', { name: title })}
-            onPress={() => onChange(value.filter(each => each !== entry))}
-          />
-        }
+        onPress={() => editItem(index)}
       >
-        {!sheetProps.schema.safeParse(entry).success && (
+        {!entryFormProps.schema.safeParse(entry).success && (
           <StatusPill tone="bad" label={t('aggregator.incomplete')} />
         )}
       </ListRow>
@@ -61,16 +46,9 @@ const CodeListField = ({
         variant="secondary"
         icon="plus"
         label={addLabel}
-        onPress={() => setEditedIndex(value.length)}
+        onPress={() => editNewItem(newEntry)}
       />
-      {editedIndex !== null && (
-        <CodeEntrySheet
-          {...sheetProps}
-          entry={value[editedIndex] ?? newEntry}
-          onSave={saveEntry}
-          onClose={() => setEditedIndex(null)}
-        />
-      )}
+      {sheetProps && <CodeEntrySheet {...entryFormProps} {...sheetProps} />}
     </FieldFrame>
   );
 };

@@ -57,7 +57,7 @@ const ServiceCodesCard = ({ form, kind, services }) => {
         onChange={serviceId => {
           const values = getInitialCodes(servicesById[serviceId]);
           for (const [name, value] of Object.entries(values)) {
-            entryForm.setValue(name, value);
+            entryForm.setValue(name, value, { shouldDirty: true });
           }
         }}
       />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { signerSchema } from '../../../../rules/schemas/workflows';
+import ItemSheet from '../../../components/editors/ItemSheet';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import EmailField from '../../../components/fields/EmailField';
 import FormField from '../../../components/fields/FormField';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { languageOptions } from '../../assistant/languageOptions';
-import ItemSheet from '../components/ItemSheet';
 
 const SignerSheet = ({ item: signer, ...sheetProps }) => {
   const { t } = useTranslation();

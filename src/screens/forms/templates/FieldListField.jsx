@@ -6,11 +6,11 @@ import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
+import { useListEditor } from '../../../components/editors/useListEditor';
 import Chip from '../../../components/fields/Chip';
 import FieldFrame from '../../../components/fields/FieldFrame';
 import { joinText } from '../../../utils/joinText';
 import ReorderButtons from '../components/ReorderButtons';
-import { useListEditor } from '../components/useListEditor';
 import FieldSheet from './FieldSheet';
 
 const MAX_TITLE_LENGTH = 60;

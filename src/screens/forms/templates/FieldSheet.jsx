@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { fillers, prefillSources } from '../../../../rules/forms';
 import { fieldSchema } from '../../../../rules/schemas/forms';
+import ItemSheet from '../../../components/editors/ItemSheet';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import FormField from '../../../components/fields/FormField';
 import { toOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import ItemSheet from '../components/ItemSheet';
 
 const FieldSheet = ({ item: field, ...sheetProps }) => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import ButtonRow from '../../../components/common/ButtonRow';
-import Sheet from '../../../components/common/Sheet';
-import { useAction } from '../../../hooks/useAction';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import Sheet from '../common/Sheet';
+import { useAction } from '../../hooks/useAction';
 
 /**
  * Edits one item of a list with `form`. So that typed text isn't lost, closing it
