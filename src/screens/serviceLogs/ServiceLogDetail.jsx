@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { canEditDraft } from '../../../rules/recordAccess';
 import QueryScreen from '../../components/common/QueryScreen';
+import { isEditableDraft } from '../../components/records/isEditableDraft';
 import { useFieldData } from '../../hooks/useFieldData';
 import { useProfile } from '../../hooks/useProfile';
 import { useRecord } from '../../hooks/useRecord';
@@ -20,17 +20,12 @@ const ServiceLogDetail = ({ id }) => {
     fieldData?.shifts.find(each => each.id === log?.shiftId) ?? log?.shift;
   useTransferPolling(log ? [log] : [], query);
 
-  const renderLog = () => {
-    const isEditable =
-      log.status === 'draft' &&
-      !log.voidedAt &&
-      canEditDraft(user, log, serviceLogType.reviewPermission);
-    return isEditable ? (
+  const renderLog = () =>
+    isEditableDraft(user, log, serviceLogType) ? (
       <ServiceLogEditor key={id} log={log} shift={shift} />
     ) : (
       <ServiceLogView log={log} shift={shift} />
     );
-  };
 
   return (
     <QueryScreen

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { canEditDraft } from '../../../../rules/recordAccess';
 import { useFieldData } from '../../../hooks/useFieldData';
 import { useProfile } from '../../../hooks/useProfile';
 import { useRecord } from '../../../hooks/useRecord';
 import QueryScreen from '../../common/QueryScreen';
+import { isEditableDraft } from '../isEditableDraft';
 
 /** Shows the record in `EditorComponent` if the user may change it. */
 const ClientRecordDetail = ({
@@ -23,11 +23,9 @@ const ClientRecordDetail = ({
   });
 
   const renderRecord = record => {
-    const isEditable =
-      record.status === 'draft' &&
-      !record.voidedAt &&
-      canEditDraft(user, record, recordType.reviewPermission);
-    const Component = isEditable ? EditorComponent : ViewComponent;
+    const Component = isEditableDraft(user, record, recordType)
+      ? EditorComponent
+      : ViewComponent;
     return <Component key={record.id} record={record} />;
   };
 

@@ -1,8 +1,6 @@
 import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
-import { useDraftActions } from '../../../hooks/useDraftActions';
-import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useFlushRecord } from '../../../hooks/useFlushRecord';
+import { useDraftEditor } from '../../../hooks/useDraftEditor';
 import Slot from '../../common/Slot';
 import DraftBar from '../DraftBar';
 import ExportPdfButton from '../ExportPdfButton';
@@ -18,26 +16,15 @@ const DraftEditor = ({
 }) => {
   const { listName, draftSchema, submissionSchema } = recordType;
   const { t } = useTranslation();
-  const flushRecord = useFlushRecord();
-  const { updateDraft, submitDraft } = useDraftActions(recordType);
-  const form = useDraftForm({
-    draftKey: `${recordType.name}:${record.id}`,
-    schema: draftSchema,
-    defaultValues: pick(record, Object.keys(draftSchema.shape)),
-  });
-  const save = form.createSubmitHandler((values, edit) =>
-    updateDraft(record, edit),
+  const { form, save, submit, sendChanges } = useDraftEditor(
+    recordType,
+    record,
+    {
+      draftSchema,
+      submissionSchema,
+      defaultValues: pick(record, Object.keys(draftSchema.shape)),
+    },
   );
-  const submit = form.createSubmitHandler(async (values, edit) => {
-    await updateDraft(record, edit);
-    await submitDraft(record);
-  }, submissionSchema);
-
-  /** Resolves once the server has the draft as it is on screen. */
-  async function sendChanges() {
-    await save();
-    await flushRecord(record.id);
-  }
 
   return (
     <ClientRecordLayout

@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import { useDownload } from '../../../hooks/useDownload';
-import { useDraftActions } from '../../../hooks/useDraftActions';
-import { useFlushRecord } from '../../../hooks/useFlushRecord';
 import { serviceLogType } from '../../serviceLogs/serviceLogType';
 import DraftTool from './DraftTool';
 
-const ServiceLogTool = ({ log, form }) => {
+const ServiceLogTool = ({ log, form, sendChanges }) => {
   const { t } = useTranslation();
-  const { updateDraft } = useDraftActions(serviceLogType);
   const download = useDownload();
-  const flushRecord = useFlushRecord();
-
-  async function sendChanges() {
-    await form.createSubmitHandler((values, edit) => updateDraft(log, edit))();
-    await flushRecord(log.id);
-  }
 
   async function exportDraft() {
     await sendChanges();

@@ -6,26 +6,21 @@ import {
 import Slot from '../../../components/common/Slot';
 import FormField from '../../../components/fields/FormField';
 import DraftBar from '../../../components/records/DraftBar';
-import { useDraftActions } from '../../../hooks/useDraftActions';
-import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useDraftEditor } from '../../../hooks/useDraftEditor';
 import { serviceLogType } from '../serviceLogType';
 import ServiceLogLayout from './ServiceLogLayout';
 
 const ServiceLogEditor = ({ log, shift }) => {
   const { t } = useTranslation();
-  const { updateDraft, submitDraft } = useDraftActions(serviceLogType);
-  const form = useDraftForm({
-    draftKey: `serviceLog:${log.id}`,
-    schema: serviceLogPatchSchema,
-    defaultValues: { narrative: log.narrative },
-  });
-  const save = form.createSubmitHandler((values, edit) =>
-    updateDraft(log, edit),
+  const { form, save, submit, sendChanges } = useDraftEditor(
+    serviceLogType,
+    log,
+    {
+      draftSchema: serviceLogPatchSchema,
+      submissionSchema: serviceLogSubmissionSchema,
+      defaultValues: { narrative: log.narrative },
+    },
   );
-  const submit = form.createSubmitHandler(async (values, edit) => {
-    await updateDraft(log, edit);
-    await submitDraft(log);
-  }, serviceLogSubmissionSchema);
 
   return (
     <ServiceLogLayout
@@ -44,7 +39,13 @@ const ServiceLogEditor = ({ log, shift }) => {
         hint={!shift.effectiveEnd && t('serviceLogs.submitAfterShift')}
         rows={7}
       />
-      <Slot name="serviceLog.editorTool" log={log} shift={shift} form={form} />
+      <Slot
+        name="serviceLog.editorTool"
+        log={log}
+        shift={shift}
+        form={form}
+        sendChanges={sendChanges}
+      />
     </ServiceLogLayout>
   );
 };
