@@ -4,6 +4,7 @@ import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
 import Card from '../../../components/common/Card';
+import LoadMoreButton from '../../../components/common/LoadMoreButton';
 import QueryState from '../../../components/common/QueryState';
 import { usePermission } from '../../../hooks/useProfile';
 import CaseloadRow from './CaseloadRow';
@@ -48,13 +49,7 @@ const CaseloadCard = ({ member, client }) => {
           )
         }
       </QueryState>
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} />
       {canManage && (
         <ButtonRow>
           <Button

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useTimelinePages } from '../../../api/clientRecordApi';
-import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import CardList from '../../../components/common/CardList';
+import LoadMoreButton from '../../../components/common/LoadMoreButton';
 import TimelineRow from './TimelineRow';
 
 const TimelineCard = ({ clientId }) => {
@@ -20,13 +20,7 @@ const TimelineCard = ({ clientId }) => {
         emptyText={t('clients.noTimeline')}
         renderItem={record => <TimelineRow key={record.id} record={record} />}
       />
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label={t('clients.showEarlier')}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} label={t('clients.showEarlier')} />
     </Card>
   );
 };

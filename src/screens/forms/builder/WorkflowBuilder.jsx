@@ -11,10 +11,10 @@ import RemoveRecordButton from '../../../components/records/RemoveRecordButton';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useNotifier } from '../../../hooks/useNotifier';
+import { useSendAction } from '../../../hooks/useSendAction';
 import { joinText } from '../../../utils/joinText';
 import { workflowType } from '../recordTypes';
 import { describeDelivery } from '../workflows/describeDelivery';
-import { useWorkflowAction } from '../workflows/useWorkflowAction';
 import FormChoice from './FormChoice';
 import SignersField from './SignersField';
 import { useWorkflowDraft } from './useWorkflowDraft';
@@ -29,7 +29,7 @@ const WorkflowBuilder = ({ workflow, formId }) => {
     workflow,
     formId,
   });
-  const runAction = useWorkflowAction(id);
+  const sendAction = useSendAction(workflowType, id);
   const [formInstanceId, signers, inOrder] = form.watch([
     'formInstanceId',
     'signers',
@@ -57,7 +57,7 @@ const WorkflowBuilder = ({ workflow, formId }) => {
       }),
       confirmLabel: t('workflows.send'),
       async onConfirm() {
-        await runAction('send');
+        await sendAction('send');
         notifySuccess(t('workflows.sent'));
         if (!workflow) {
           navigation.replace('Workflow', { id });

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { fillPermissions } from '../../../../rules/forms';
 import { useFormPages, useWorkflowPages } from '../../../api/formsApi';
 import AppText from '../../../components/common/AppText';
-import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import IconButton from '../../../components/common/IconButton';
+import LoadMoreButton from '../../../components/common/LoadMoreButton';
 import QueryState from '../../../components/common/QueryState';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermission } from '../../../hooks/useProfile';
@@ -42,13 +42,7 @@ const ClientFormsCard = ({ client: { id: clientId } }) => {
         .map(form => (
           <FormRow key={form.id} form={form} isPlain />
         ))}
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} />
     </>
   );
 

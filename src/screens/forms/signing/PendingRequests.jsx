@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSignatureRequestPages } from '../../../api/formsApi';
-import Button from '../../../components/common/Button';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
+import LoadMoreButton from '../../../components/common/LoadMoreButton';
 import QueryState from '../../../components/common/QueryState';
 import Section from '../../../components/common/Section';
 import { joinText } from '../../../utils/joinText';
@@ -44,13 +44,7 @@ const PendingRequests = ({ isAlwaysShown }) => {
           items.length > 0 ? items.map(renderRequest) : emptyRow
         }
       </QueryState>
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} />
     </Section>
   );
 };

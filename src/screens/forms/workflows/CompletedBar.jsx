@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
-import { useWorkflowAction } from './useWorkflowAction';
+import { useSendAction } from '../../../hooks/useSendAction';
+import { workflowType } from '../recordTypes';
 
 const CompletedBar = ({
   workflow: { id, documentId, expiresOn, renewedAt },
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runAction = useWorkflowAction(id);
+  const sendAction = useSendAction(workflowType, id);
 
   async function startRenewal() {
-    const renewal = await runAction('renew');
+    const renewal = await sendAction('renew');
     navigation.push('Workflow', { id: renewal.id });
   }
 

@@ -6,20 +6,21 @@ import Sheet from '../../../components/common/Sheet';
 import EmailField from '../../../components/fields/EmailField';
 import FormField from '../../../components/fields/FormField';
 import { useNotifier } from '../../../hooks/useNotifier';
+import { useSendAction } from '../../../hooks/useSendAction';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { useWorkflowAction } from './useWorkflowAction';
+import { workflowType } from '../recordTypes';
 
 const ResendSheet = ({ signer, onClose }) => {
   const { t } = useTranslation();
   const { notifySuccess } = useNotifier();
-  const runAction = useWorkflowAction(signer.workflowId);
+  const sendAction = useSendAction(workflowType, signer.workflowId);
   const isWaiting = signer.status === 'waiting';
   const form = useValidatedForm({
     schema: resendSchema,
     defaultValues: { signerId: signer.id, email: signer.email },
   });
   const resend = form.createSubmitHandler(async body => {
-    await runAction('resend', body);
+    await sendAction('resend', body);
     notifySuccess(isWaiting ? t('common.saved') : t('workflows.mailQueued'));
     onClose();
   });

@@ -8,24 +8,25 @@ import Card from '../../../components/common/Card';
 import IconText from '../../../components/common/IconText';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
+import { useSendAction } from '../../../hooks/useSendAction';
 import { useServices } from '../../../hooks/useServices';
 import { joinText } from '../../../utils/joinText';
+import { workflowType } from '../recordTypes';
 import { handover } from '../signing/handover';
 import { describeDelivery } from './describeDelivery';
 import ResendSheet from './ResendSheet';
 import SignerStatusPill from './SignerStatusPill';
-import { useWorkflowAction } from './useWorkflowAction';
 
 const SignerCard = ({ workflow, signer }) => {
   const { t } = useTranslation();
   const { sessions } = useServices();
-  const runAction = useWorkflowAction(workflow.id);
+  const sendAction = useSendAction(workflowType, workflow.id);
   const [isResending, setIsResending] = useState(false);
   const mayResend = workflow.status === 'sent' && signer.status !== 'signed';
   const maySignHere = mayResend && signer.status !== 'waiting';
 
   async function handDeviceOver() {
-    const { token } = await runAction('in-person', { signerId: signer.id });
+    const { token } = await sendAction('in-person', { signerId: signer.id });
     await sessions.lock();
     handover.setToken(token);
   }

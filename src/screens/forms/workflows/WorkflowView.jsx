@@ -15,11 +15,11 @@ import RecordNotice from '../../../components/records/RecordNotice';
 import RemoveRecordButton from '../../../components/records/RemoveRecordButton';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNotifier } from '../../../hooks/useNotifier';
+import { useSendAction } from '../../../hooks/useSendAction';
 import { workflowType } from '../recordTypes';
 import CompletedBar from './CompletedBar';
 import RenameCard from './RenameCard';
 import SignerCard from './SignerCard';
-import { useWorkflowAction } from './useWorkflowAction';
 import WorkflowPills from './WorkflowPills';
 
 const WorkflowView = ({ workflow }) => {
@@ -28,11 +28,11 @@ const WorkflowView = ({ workflow }) => {
   const format = useFormatter();
   const { notifySuccess } = useNotifier();
   const { id, status, signers, expiresOn } = workflow;
-  const runAction = useWorkflowAction(id);
+  const sendAction = useSendAction(workflowType, id);
   const [isRenaming, setIsRenaming] = useState(false);
 
   const createMailHandler = action => async () => {
-    await runAction(action);
+    await sendAction(action);
     notifySuccess(t('workflows.mailQueued'));
   };
   const facts = [

@@ -9,6 +9,7 @@ import Card from '../../../components/common/Card';
 import CardList from '../../../components/common/CardList';
 import IconButton from '../../../components/common/IconButton';
 import IconText from '../../../components/common/IconText';
+import LoadMoreButton from '../../../components/common/LoadMoreButton';
 import Section from '../../../components/common/Section';
 import { usePermission } from '../../../hooks/useProfile';
 import { useClientItems } from '../../clients/useClientItems';
@@ -68,13 +69,7 @@ const PlanSection = ({ planType, clientId, renderDetails }) => {
         emptyText={t(`${listName}.${canManage ? 'addFirst' : 'none'}`)}
         renderItem={renderItem}
       />
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label={t('common.seeAll')}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} />
       {editedItem && (
         <PlanItemSheet
           planType={planType}

@@ -3,15 +3,15 @@ import Button from '../../../components/common/Button';
 import ReviewBar from '../../../components/records/ReviewBar';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useNotifier } from '../../../hooks/useNotifier';
+import { useSendAction } from '../../../hooks/useSendAction';
 import { incidentType } from '../incidentType';
 import { useDeadlineCalculator } from '../useDeadlines';
-import { useIncidentAction } from '../useIncidentAction';
 
 const IncidentReviewBar = ({ incident }) => {
   const { t } = useTranslation();
   const askConfirmation = useConfirmation();
   const { notifySuccess } = useNotifier();
-  const sendAction = useIncidentAction(incident);
+  const sendAction = useSendAction(incidentType, incident.id);
   const isUnreported = useDeadlineCalculator()(incident).length > 0;
 
   const markReviewed = async () => {

@@ -9,11 +9,11 @@ import ClientRecordLayout from '../../../components/records/client/ClientRecordL
 import ExportPdfButton from '../../../components/records/ExportPdfButton';
 import { useLocale } from '../../../hooks/useLocale';
 import { usePermission } from '../../../hooks/useProfile';
+import { useSendAction } from '../../../hooks/useSendAction';
 import IncidentPills from '../components/IncidentPills';
 import InjuryList from '../components/InjuryList';
 import NotificationsCard from '../components/NotificationsCard';
 import { incidentType } from '../incidentType';
-import { useIncidentAction } from '../useIncidentAction';
 import DeadlinesCard from './DeadlinesCard';
 import FollowUpCard from './FollowUpCard';
 import IncidentReviewBar from './IncidentReviewBar';
@@ -21,7 +21,7 @@ import IncidentReviewBar from './IncidentReviewBar';
 const IncidentView = ({ record: incident }) => {
   const { t } = useTranslation();
   const locale = useLocale();
-  const sendAction = useIncidentAction(incident);
+  const sendAction = useSendAction(incidentType, incident.id);
   const isSent = !incident.syncState;
   const canReview =
     usePermission(incidentType.reviewPermission) &&

@@ -11,13 +11,14 @@ import DateTimeField from '../../../components/fields/DateTimeField';
 import FormField from '../../../components/fields/FormField';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { getNow } from '../../../hooks/useNow';
-import { useIncidentAction } from '../useIncidentAction';
+import { useSendAction } from '../../../hooks/useSendAction';
+import { incidentType } from '../incidentType';
 
 const schema = refuseFutureTimes(incidentReportSchema, ['at'], getNow);
 
 const ReportSheet = ({ incident, deadline: { ruleId, name }, onClose }) => {
   const { t } = useTranslation();
-  const sendAction = useIncidentAction(incident);
+  const sendAction = useSendAction(incidentType, incident.id);
   const [openedAt] = useState(getNow);
   const form = useDraftForm({
     draftKey: `incidentReport:${incident.id}:${ruleId}`,
