@@ -5,7 +5,7 @@ import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
 import { v7 as createId } from 'uuid';
 
-const isRefusal = error => error.status >= 400 && error.status < 500;
+const isClientError = error => error.status >= 400 && error.status < 500;
 
 const createError = (code, message) =>
   Object.assign(new Error(message), { code });
@@ -55,7 +55,7 @@ export function createRecordCreator(localValues, path) {
     try {
       return await create({ ...values, id });
     } catch (error) {
-      if (isRefusal(error)) {
+      if (isClientError(error)) {
         ownAttempts.pop();
         await saveAttempts();
       }

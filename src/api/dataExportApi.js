@@ -1,7 +1,7 @@
-import { createMutationHook } from './createHooks';
+import { createPostHook } from './createRestHooks';
 
-export const useCreateExportLink = createMutationHook(
+export const useCreateExportLink = createPostHook(
   'createExportLink',
-  () => ({ method: 'POST', url: '/exports' }),
+  '/exports',
   { isReadOnly: true },
 );

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../rules/time';
 import { createMutationHook, createQueryHook } from './createHooks';
-import { createListHook } from './createRestHooks';
+import { createListHook, createPostHook } from './createRestHooks';
 
 export const useReasonCodesQuery = createQueryHook('evvReasonCodes', () => ({
   url: '/evv/reason-codes',
@@ -11,10 +11,10 @@ export const useVisitExceptionPages = createListHook(
   '/evv/exceptions',
 );
 
-export const useResendRejected = createMutationHook('resendRejected', () => ({
-  method: 'POST',
-  url: '/evv/resend-rejected',
-}));
+export const useResendRejected = createPostHook(
+  'resendRejected',
+  '/evv/resend-rejected',
+);
 
 export const useVerifiedShareQuery = createQueryHook(
   'verifiedShare',

@@ -1,4 +1,5 @@
 import { createMutationHook, createPagedQueryHook } from './createHooks';
+import { createPostHook } from './createRestHooks';
 
 export const usePingPages = createPagedQueryHook('shiftPings', shiftId => ({
   url: `/shifts/${shiftId}/pings`,
@@ -14,8 +15,4 @@ export const useShiftReview = createMutationHook(
   }),
 );
 
-export const useEnterVisit = createMutationHook('enterVisit', data => ({
-  method: 'POST',
-  url: '/shifts/entries',
-  data,
-}));
+export const useEnterVisit = createPostHook('enterVisit', '/shifts/entries');

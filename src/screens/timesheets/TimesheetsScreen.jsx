@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCountersQuery } from '../../api/directoryApi';
+import { useCounter } from '../../api/directoryApi';
 import Tabs from '../../components/common/Tabs';
 import { usePermission } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
@@ -16,9 +16,7 @@ const TimesheetsScreen = ({ navigation, route }) => {
   const isApprover = usePermission(timesheetType.reviewPermission);
   const { tab, date, status } = route.params ?? {};
   const showsApprovals = isApprover && tab === 'approvals';
-  const pendingCount = useCountersQuery(['timesheetsToApprove'], {
-    skip: !isApprover,
-  }).data?.timesheetsToApprove;
+  const pendingCount = useCounter('timesheetsToApprove', { skip: !isApprover });
 
   // "New entry" follows the live permission.
   useFocusEffect(

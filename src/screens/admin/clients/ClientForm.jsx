@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { contentLanguages } from '../../../../rules/languages';
 import { addressSchema } from '../../../../rules/schemas/address';
 import {
   contactSchema,
@@ -14,7 +13,7 @@ import Screen from '../../../components/common/Screen';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
 import {
-  toLanguageOptions,
+  contentLanguageOptions,
   toOptions,
 } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
@@ -93,7 +92,7 @@ const ClientForm = ({ client }) => {
             form={form}
             name="language"
             as={SelectField}
-            options={toLanguageOptions(contentLanguages)}
+            options={contentLanguageOptions}
           />
         </Columns>
         <LabelledField

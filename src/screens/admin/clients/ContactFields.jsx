@@ -1,8 +1,7 @@
-import { contentLanguages } from '../../../../rules/languages';
 import Columns from '../../../components/common/Columns';
 import CheckboxField from '../../../components/fields/CheckboxField';
 import EmailField from '../../../components/fields/EmailField';
-import { toLanguageOptions } from '../../../components/fields/options';
+import { contentLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import LabelledField from '../components/LabelledField';
 
@@ -18,7 +17,7 @@ const ContactFields = ({ form, name }) => (
         form={form}
         name={`${name}.language`}
         as={SelectField}
-        options={toLanguageOptions(contentLanguages)}
+        options={contentLanguageOptions}
       />
     </Columns>
     <LabelledField form={form} name={`${name}.email`} as={EmailField} />

@@ -1,8 +1,7 @@
-import times from 'lodash/times';
 import { useTranslation } from 'react-i18next';
 import { interfaceLanguages } from '../../../../rules/languages';
+import { weekdayCodes } from '../../../../rules/recurrence';
 import { organizationPatchSchema } from '../../../../rules/schemas/organization';
-import { addDays } from '../../../../rules/time';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
@@ -14,6 +13,7 @@ import SwitchField from '../../../components/fields/SwitchField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useServices } from '../../../hooks/useServices';
+import { getWeekdayDate } from '../../schedule/repeatRules';
 import LabelledField from '../components/LabelledField';
 import StateField from '../components/StateField';
 import TimeZoneField from './TimeZoneField';
@@ -28,7 +28,6 @@ const emptyValues = {
   signInCodeRequired: false,
   idleLockMinutes: null,
 };
-const A_SUNDAY = '2023-01-01';
 
 const SettingsForm = ({ frame, organization }) => {
   const { t } = useTranslation();
@@ -41,9 +40,9 @@ const SettingsForm = ({ frame, organization }) => {
     record: organization,
     onSaved: sessions.reloadProfile,
   });
-  const weekdays = times(7, value => ({
+  const weekdays = weekdayCodes.map((code, value) => ({
     value,
-    label: format.toLongWeekday(addDays(A_SUNDAY, value)),
+    label: format.toLongWeekday(getWeekdayDate(code)),
   }));
 
   return (

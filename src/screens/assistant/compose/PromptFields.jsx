@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import FormField from '../../../components/fields/FormField';
+import { contentLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import PromptField from '../components/PromptField';
-import { languageOptions } from '../languageOptions';
 
 const PromptFields = ({ form, type }) => {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ const PromptFields = ({ form, type }) => {
         as={SelectField}
         icon="translate"
         label={t('assistant.compose.language')}
-        options={languageOptions}
+        options={contentLanguageOptions}
       />
     </>
   );

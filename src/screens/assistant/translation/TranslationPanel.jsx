@@ -4,10 +4,10 @@ import { contentLanguages, languageNames } from '../../../../rules/languages';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Stack from '../../../components/common/Stack';
+import { contentLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import AssistantAction from '../components/AssistantAction';
 import UnsupportedDetails from '../components/UnsupportedDetails';
-import { languageOptions } from '../languageOptions';
 import { useAssistantRequest } from '../useAssistantRequest';
 
 const TranslationPanel = ({ recordType, record, sendChanges }) => {
@@ -33,7 +33,7 @@ const TranslationPanel = ({ recordType, record, sendChanges }) => {
     <Stack>
       <SelectField
         label={t('assistant.translation.language')}
-        options={languageOptions}
+        options={contentLanguageOptions}
         value={language}
         onChange={setLanguage}
       />

@@ -4,8 +4,10 @@ import Columns from '../../../components/common/Columns';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import DateField from '../../../components/fields/DateField';
 import FormField from '../../../components/fields/FormField';
-import { toOptions } from '../../../components/fields/options';
-import { languageOptions } from '../../assistant/languageOptions';
+import {
+  contentLanguageOptions,
+  toOptions,
+} from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 
 const CaseNoteFields = ({ form, isNew, textTool }) => {
@@ -33,7 +35,7 @@ const CaseNoteFields = ({ form, isNew, textTool }) => {
           name="language"
           as={SelectField}
           label={t('caseNotes.language')}
-          options={languageOptions}
+          options={contentLanguageOptions}
         />
       </Columns>
       <FormField

@@ -4,9 +4,9 @@ import ItemSheet from '../../../components/editors/ItemSheet';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import EmailField from '../../../components/fields/EmailField';
 import FormField from '../../../components/fields/FormField';
+import { contentLanguageOptions } from '../../../components/fields/options';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { languageOptions } from '../../assistant/languageOptions';
 
 const SignerSheet = ({ item: signer, ...sheetProps }) => {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ const SignerSheet = ({ item: signer, ...sheetProps }) => {
         name="language"
         as={ChoiceField}
         label={t('forms.language')}
-        options={languageOptions}
+        options={contentLanguageOptions}
       />
       <FormField
         form={form}

@@ -5,7 +5,7 @@ import QueryState from '../../../components/common/QueryState';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import ChoiceField from '../../../components/fields/ChoiceField';
-import { languageOptions } from '../../assistant/languageOptions';
+import { contentLanguageOptions } from '../../../components/fields/options';
 import SigningForm from './SigningForm';
 
 const SigningPanel = ({ signing }) => {
@@ -20,7 +20,7 @@ const SigningPanel = ({ signing }) => {
         <>
           <ChoiceField
             label={texts.language}
-            options={languageOptions}
+            options={contentLanguageOptions}
             value={language}
             onChange={loadPage}
           />

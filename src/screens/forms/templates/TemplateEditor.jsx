@@ -13,12 +13,12 @@ import Tabs from '../../../components/common/Tabs';
 import ResourceEditor from '../../../components/editors/ResourceEditor';
 import { withEditedRecord } from '../../../components/editors/withEditedRecord';
 import FormField from '../../../components/fields/FormField';
+import { contentLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProfile } from '../../../hooks/useProfile';
-import { languageOptions } from '../../assistant/languageOptions';
 import { templateType } from '../recordTypes';
 import FieldListField from './FieldListField';
 import TemplatePreview from './TemplatePreview';
@@ -81,7 +81,7 @@ const TemplateEditor = ({ record: template }) => {
                 name="language"
                 as={SelectField}
                 label={t('templates.writtenIn')}
-                options={languageOptions}
+                options={contentLanguageOptions}
               />
             ) : (
               <Banner
