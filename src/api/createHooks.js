@@ -18,9 +18,9 @@ const selectFromResult = ({ currentData, error, hasNextPage }) => ({
 });
 
 /**
- * Creates `useQuery(argument, { skip, pollingInterval })`, which returns
- * `{ data, error, refetch }`. `data` outlives a failed refetch, unless the server
- * has said that the record is gone or not permitted.
+ * Creates `useQuery(argument, { skip })`, which returns `{ data, error, refetch }`.
+ * `data` outlives a failed refetch, unless the server has said that the record is
+ * gone or not permitted.
  */
 export function createQueryHook(name, toRequest, options) {
   const endpoint = injectEndpoint(name, build =>

@@ -9,17 +9,10 @@ import { useOutboxItems, useOverlaidRecords } from './useOutbox';
  * writes laid over it. `fallback` is the field data's copy. It shows until the
  * read arrives, and offline it wins over a saved read, which may be much older.
  */
-export function useRecord(
-  { name, path },
-  id,
-  { fallback, pollingInterval } = {},
-) {
+export function useRecord({ name, path }, id, { fallback } = {}) {
   const { pending } = useOutboxItems();
   const isUnsent = pending.some(item => item.isCreate && item.recordId === id);
-  const query = useRecordQuery(
-    { path, id },
-    { skip: !id || isUnsent, pollingInterval },
-  );
+  const query = useRecordQuery({ path, id }, { skip: !id || isUnsent });
   const isOnline = useIsOnline();
   const { data } = query;
   const record = useMemo(

@@ -2,5 +2,3 @@
 export const joinText = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const joinLines = (...lines) => lines.filter(Boolean).join('\n');
-
-export { describeAddress } from '../../rules/describeAddress';

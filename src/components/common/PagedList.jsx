@@ -22,7 +22,6 @@ const PagedList = ({
   header,
   empty,
   isFiltered,
-  isWide,
   ...listProps
 }) => {
   const { t } = useTranslation();
@@ -54,7 +53,7 @@ const PagedList = ({
       onEndReached={query.loadMore}
       onRefresh={refresh}
       refreshing={isRefreshing}
-      contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+      contentContainerStyle={styles.content}
     />
   );
 };
@@ -67,7 +66,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     paddingBottom: space.sm,
   },
-  wideContent: { maxWidth: sizes.wideContent },
   header: { paddingBottom: space.md },
 });
 

@@ -4,10 +4,10 @@ import DateField from './DateField';
 import FieldFrame from './FieldFrame';
 
 /** The value is `{ from, to }`. Either date is null while it is being typed. */
-const DateRangeField = ({ hint, error, value, onChange }) => {
+const DateRangeField = ({ error, value, onChange }) => {
   const { t } = useTranslation();
   return (
-    <FieldFrame hint={hint} error={error}>
+    <FieldFrame error={error}>
       <Columns minWidth={140} gap="sm">
         <DateField
           label={t('common.from')}

@@ -1,3 +1,4 @@
+import { describeAddress } from '../../../rules/describeAddress';
 import {
   useServicePages,
   useSitePages,
@@ -7,7 +8,6 @@ import {
   useClientSearch,
   useOfflineFallback,
 } from '../../hooks/useOfflineSearch';
-import { describeAddress } from '../../utils/joinText';
 
 // A source tells `RecordPicker` how to list and name one kind of record.
 

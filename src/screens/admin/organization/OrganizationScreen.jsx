@@ -25,10 +25,10 @@ const catalogs = {
 };
 const tabNames = ['settings', ...Object.keys(catalogs)];
 
-const OrganizationScreen = ({ route }) => {
+const OrganizationScreen = () => {
   const { t } = useTranslation();
   const query = useOrganizationQuery();
-  const [tab, setTab] = useState(route.params?.tab ?? 'settings');
+  const [tab, setTab] = useState('settings');
   const frame = {
     title: t('admin.organization.title'),
     toolbar: (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { describeAddress } from '../../../../rules/describeAddress';
 import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import ListRow from '../../../components/common/ListRow';
-import { describeAddress } from '../../../utils/joinText';
 
 const AddressesCard = ({ addresses }) => {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
-import { Suspense, useState } from 'react';
-import LoadingState from '../../../components/common/LoadingState';
+import { useState } from 'react';
 import QueryState from '../../../components/common/QueryState';
 import { useDevice } from '../../../device/useDevice';
 import { useUncachedQuery } from '../../../hooks/useUncachedQuery';
@@ -16,14 +15,12 @@ const DocumentPages = ({ documentId, initialPage, onPageChange }) => {
   return (
     <QueryState query={query}>
       {bytes => (
-        <Suspense fallback={<LoadingState />}>
-          <PdfView
-            bytes={bytes}
-            page={initialPage}
-            onPageChange={onPageChange}
-            onError={() => setHasFailed(true)}
-          />
-        </Suspense>
+        <PdfView
+          bytes={bytes}
+          page={initialPage}
+          onPageChange={onPageChange}
+          onError={() => setHasFailed(true)}
+        />
       )}
     </QueryState>
   );

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { describeAddress } from '../../../../rules/describeAddress';
 import ListRow from '../../../components/common/ListRow';
 import Monogram from '../../../components/common/Monogram';
 import StatusPill from '../../../components/common/StatusPill';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeAddress, joinLines, joinText } from '../../../utils/joinText';
+import { joinLines, joinText } from '../../../utils/joinText';
 
 const ChangeRow = ({ change }) => {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { describeAddress } from '../../../../rules/describeAddress';
 import { useShiftReview } from '../../../api/shiftsApi';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useNotifier } from '../../../hooks/useNotifier';
-import { describeAddress } from '../../../utils/joinText';
 
 const AdoptLocationBanner = ({ shift, address }) => {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { describeAddress } from '../../../../rules/describeAddress';
 import {
   countWorkedMinutes,
   describeTimes,
@@ -17,7 +18,6 @@ import StatusPill from '../../../components/common/StatusPill';
 import SyncPill from '../../../components/common/SyncPill';
 import { useFieldData } from '../../../hooks/useFieldData';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { describeAddress } from '../../../utils/joinText';
 import OccurrenceAvatar from '../../schedule/components/OccurrenceAvatar';
 import OccurrencePills from '../../schedule/components/OccurrencePills';
 import ShiftButton from '../../schedule/components/ShiftButton';
