@@ -1,13 +1,16 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Linking } from 'react-native';
-import { addMinutes } from '../../rules/time';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, Linking } from 'react-native';
+import { addMinutes, MINUTE_MS, MINUTES_PER_DAY } from '../../rules/time';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { changeAppState, emitPosition, phone } from './standIns/phone';
 import {
   enterServerAddress,
   fillField,
   launchAndSignIn,
   launchApp,
+  openScreen,
   pressButton,
+  runAtInstant,
   signOutDuringShift,
 } from './support/app';
 import { forkServer } from './support/forkServer';
@@ -31,16 +34,8 @@ async function reportPosition(accuracy) {
   await act(async () => emitPosition({ ...agency.address, accuracy }));
 }
 
-/** Reports a position while the device's clock reads the instant `at`. */
 const reportPositionAt = at =>
-  act(async () => {
-    jest.useFakeTimers({
-      now: new Date(at),
-      doNotFake: ['setTimeout', 'clearTimeout', 'queueMicrotask'],
-    });
-    emitPosition(agency.address);
-    jest.useRealTimers();
-  });
+  runAtInstant(at, () => emitPosition(agency.address));
 
 async function clockOut() {
   await pressButton('End shift');
@@ -217,4 +212,142 @@ test('pings begin only once background permission is granted', async () => {
   await waitFor(async () =>
     expect(await listPings(shift)).toMatchObject([{ accuracyM: 22 }]),
   );
+});
+
+describe('during a shift', () => {
+  let shift;
+
+  beforeEach(async () => {
+    shift = await runCommand('startShift');
+  });
+
+  test('a log that is open twice shows the latest text after going back', async () => {
+    const log = await runCommand('createLog', shift.id);
+    await launchAndSignIn(agency);
+    await openScreen('ServiceLog', { id: log.id });
+    await fillField('Narrative', 'Ana made soup.');
+    await pressButton(/On shift with/);
+    await pressButton('Write log');
+    await fillField('Narrative', 'Ana made soup and tea.');
+    await pressButton('Back');
+    await pressButton('Back');
+    expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(
+      'Ana made soup and tea.',
+    );
+  });
+
+  test("a clock-out that is waiting for a fix can't be cancelled", async () => {
+    await launchAndSignIn(agency);
+    await pressButton(/On shift with/);
+    await pressButton('End shift');
+    await pressButton('Clock out');
+    await pressButton('Close');
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+    await reportPosition();
+    await screen.findByLabelText('Narrative');
+  });
+
+  test("a press on a sheet's scrim dismisses the keyboard, and not the sheet", async () => {
+    await launchAndSignIn(agency);
+    await pressButton(/On shift with/);
+    await pressButton('Add activity');
+    jest.spyOn(Keyboard, 'dismiss');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    fireEvent.press(screen.getByTestId('sheet-scrim'));
+    expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+});
+
+test('a group is clocked out without location permission', async () => {
+  await runCommand('startGroup');
+  await launchAndSignIn(agency);
+  await pressButton(/On a group shift/);
+  await pressButton('Clock out all');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Clock out' })[0]);
+  await waitFor(async () =>
+    expect(await runCommand('listItems', '/shifts')).toMatchObject([
+      { clockOutAt: expect.any(String) },
+      { clockOutAt: expect.any(String) },
+    ]),
+  );
+});
+
+describe('offline, newer field data wins over the saved read of', () => {
+  /** Refreshes Home, and then opens the screen `name` with no connection. */
+  async function reopenOffline(name, params) {
+    await act(async () => navigationRef.goBack());
+    await runCommand('scheduleVisit');
+    act(() => changeAppState('active'));
+    await screen.findByRole('button', { name: 'Start shift' });
+    phone.isServerReachable = false;
+    await openScreen(name, params);
+  }
+
+  beforeEach(() => launchAndSignIn(agency));
+
+  test("a client's alerts", async () => {
+    const { id, medicaidId } = agency.client;
+    await openScreen('Client', { id });
+    await screen.findByText(medicaidId);
+    await runCommand('updateRecord', {
+      path: `/clients/${id}`,
+      alerts: ['Choking risk'],
+    });
+    await reopenOffline('Client', { id });
+    expect(await screen.findByText(/Choking risk/)).toBeOnTheScreen();
+  });
+
+  test("a behavior's instructions", async () => {
+    const params = { id: agency.client.id, tab: 'goals' };
+    const { id } = await runCommand('createBehavior');
+    await openScreen('Client', params);
+    await screen.findByText('Shouting');
+    await runCommand('updateRecord', {
+      path: `/behaviors/${id}`,
+      instructions: 'Offer a walk.',
+    });
+    await reopenOffline('Client', params);
+    expect(await screen.findByText('Offer a walk.')).toBeOnTheScreen();
+  });
+
+  test('the list of clients', async () => {
+    await openScreen('Clients');
+    await screen.findByText('Ana Rivera');
+    await runCommand('addClient');
+    await reopenOffline('Clients');
+    expect(await screen.findByText('Marcus Bell')).toBeOnTheScreen();
+  });
+});
+
+describe('a new case note', () => {
+  const findServiceDate = () => screen.findByLabelText(/^Service date: /);
+
+  beforeEach(() => launchAndSignIn(agency));
+
+  test('offers "Draft with AI" only until text is typed', async () => {
+    await openScreen('NewCaseNote');
+    const button = await screen.findByRole('button', { name: 'Draft with AI' });
+    expect(button).toBeEnabled();
+    await fillField('Note', 'Called the pharmacy.');
+    expect(button).toBeDisabled();
+  });
+
+  test('keeps its service date past midnight', async () => {
+    jest.useFakeTimers({
+      now: Date.now(),
+      doNotFake: [
+        'setTimeout',
+        'clearTimeout',
+        'queueMicrotask',
+        'nextTick',
+        'setImmediate',
+      ],
+    });
+    await openScreen('NewCaseNote');
+    const { accessibilityLabel } = (await findServiceDate()).props;
+    jest.setSystemTime(new Date(getTimeInMinutes(MINUTES_PER_DAY)));
+    act(() => jest.advanceTimersByTime(MINUTE_MS));
+    expect(screen.getByLabelText(accessibilityLabel)).toBeOnTheScreen();
+  });
 });

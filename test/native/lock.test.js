@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { launchAndSignIn, launchApp, pressButton } from './support/app';
+import { addMinutes } from '../../rules/time';
+import { changeAppState } from './standIns/phone';
+import {
+  launchAndSignIn,
+  launchApp,
+  pressButton,
+  runAtInstant,
+} from './support/app';
 import { forkServer } from './support/forkServer';
 
 const sensor = NativeModules.ReactNativeBiometrics;
@@ -40,4 +47,17 @@ describe('after a restart with the biometric lock on', () => {
     });
     expect(screen.queryByText("Today's shifts")).toBeNull();
   });
+});
+
+test("a screen reader's click, which has no touch, postpones the lock", async () => {
+  await launchAndSignIn(await runCommand('createAgency'));
+  const signedInAt = new Date().toISOString();
+  const button = screen.getByRole('button', { name: 'Open menu' });
+  await runAtInstant(addMinutes(signedInAt, 10), () =>
+    fireEvent(button, 'clickCapture'),
+  );
+  await runAtInstant(addMinutes(signedInAt, 20), () =>
+    changeAppState('active'),
+  );
+  expect(screen.getByText("Today's shifts")).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ const appStateListeners = new Set();
 export function resetPhone() {
   AppState.currentState = 'active';
   Object.assign(phone, {
+    isServerReachable: true,
     /** `denied`, `foreground` or `background`. */
     locationPermission: 'denied',
     /** What `locationPermission` becomes when the app asks for it. */

@@ -1,4 +1,5 @@
 import {
+  act,
   configure,
   fireEvent,
   render,
@@ -6,6 +7,8 @@ import {
 } from '@testing-library/react-native';
 import axios from 'axios';
 import { AppRegistry } from 'react-native';
+import { navigationRef } from '../../../src/navigation/navigationRef';
+import { phone } from '../standIns/phone';
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index');
@@ -16,6 +19,10 @@ axios.interceptors.request.use(config => ({
   ...config,
   baseURL: config.baseURL.replace('https:', 'http:'),
 }));
+
+axios.interceptors.request.use(config =>
+  phone.isServerReachable ? config : Promise.reject(new Error('Network Error')),
+);
 
 configure({ asyncUtilTimeout: 20000 });
 
@@ -30,6 +37,20 @@ export const launchApp = () => render(<Root />);
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
+
+export const openScreen = (name, params) =>
+  act(async () => navigationRef.navigate(name, params));
+
+/** Runs `action` while the device's clock reads the instant `at`. */
+export const runAtInstant = (at, action) =>
+  act(async () => {
+    jest.useFakeTimers({
+      now: new Date(at),
+      doNotFake: ['setTimeout', 'clearTimeout', 'queueMicrotask'],
+    });
+    action();
+    jest.useRealTimers();
+  });
 
 export const fillField = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

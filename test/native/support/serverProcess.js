@@ -1,6 +1,5 @@
 // The real routes over the in-memory store. The React Native preset can't load
 // the server, so it runs in this child process, which takes commands by IPC.
-import { randomUUID } from 'node:crypto';
 import { demoLogins } from '../../../dev/demo/logins.js';
 import { seedDemoAgency } from '../../../dev/demo/seedDemoAgency.js';
 import {
@@ -10,6 +9,7 @@ import {
   buildManagerExamples,
 } from '../../browser/support/screenExamples.js';
 import { addClient, createAgency, HOME_ADDRESS } from '../../support/agency.js';
+import { createBehavior } from '../../support/clientRecords.js';
 import { installTestClock } from '../../support/clock.js';
 import { createForm, drawOnPad, sendWorkflow } from '../../support/forms.js';
 import { startTestServer } from '../../support/startTestServer.js';
@@ -35,8 +35,17 @@ const commands = {
   },
   async createAgency() {
     agency = await createAgency(server);
-    return { serverUrl: server.url, dsp: agency.dsp, address: HOME_ADDRESS };
+    return {
+      serverUrl: server.url,
+      dsp: agency.dsp,
+      client: agency.client,
+      address: HOME_ADDRESS,
+    };
   },
+  addClient: () => addClient(agency.admin, [agency.dsp]),
+  createBehavior: values => createBehavior(agency, values),
+  updateRecord: ({ path, ...changes }) => agency.admin.ok.patch(path, changes),
+  createLog: shiftId => agency.dsp.ok.post('/service-logs', { shiftId }),
   scheduleVisit: values => scheduleVisit(agency, values),
   startShift: values => startShift(agency, values),
   async startGroup(values) {
@@ -44,7 +53,10 @@ const commands = {
       agency.dsp,
       agency.manager,
     ]);
-    const groupValues = { ...values, groupId: randomUUID() };
+    await scheduleVisit(agency, { clientIds: [agency.client.id, clientId] });
+    const { occurrences } = await agency.dsp.ok.get('/field-data');
+    const { assignmentId, occurrenceStart, groupId } = occurrences[0];
+    const groupValues = { ...values, assignmentId, occurrenceStart, groupId };
     return [
       await startShift(agency, groupValues),
       await startShift(agency, { ...groupValues, clientId }),
