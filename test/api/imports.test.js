@@ -35,6 +35,11 @@ describeOnEachStore('saving an import', server => {
     expect(await listNames(admin, '/clients')).toEqual(['Ana Rivera']);
   });
 
+  test('"Nombre" beside "Apellido" is the first name', async () => {
+    await postRoster(admin, 'clients', 'Nombre,Apellido', 'Alberta,Albert');
+    expect(await listNames(admin, '/clients')).toContain('Alberta Albert');
+  });
+
   test('one bad row stops every row', async () => {
     const { status, body } = await postRoster(
       admin,

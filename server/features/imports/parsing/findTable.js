@@ -28,6 +28,13 @@ function matchHeaders(headers, { fields, subject }) {
       columnFields[columnIndex] = name;
     }
   }
+  // Beside a last name, Spanish "nombre" means the first name, not the full one.
+  const nameIndex = keywords.findIndex(each => each.includes('nombre'));
+  const lacksFirstName =
+    columnFields.includes('lastName') && !columnFields.includes('firstName');
+  if (nameIndex >= 0 && lacksFirstName) {
+    columnFields[nameIndex] = 'firstName';
+  }
   return columnFields;
 }
 
