@@ -154,6 +154,15 @@ describe('mail over SMTP', () => {
     expect((await admin.ok.get('/mails/failed')).items).toEqual([]);
   });
 
+  test('a corrected address cancels the refused invitation', async () => {
+    const { recipient } = await createFailedMail();
+    const { items } = await admin.ok.get('/staff');
+    const { id } = items.find(({ email }) => email === recipient);
+    smtp.isRefusing = false;
+    await admin.ok.patch(`/staff/${id}`, { email: createEmail() });
+    expect((await admin.ok.get('/mails/failed')).items).toEqual([]);
+  });
+
   test("a cancelled mail can't be sent again", async () => {
     const { id } = await createFailedMail();
     await admin.ok.post(`/mails/${id}/cancel`);

@@ -40,7 +40,21 @@ export async function inviteMember(context) {
   return member;
 }
 
-/** The links of earlier invitations stop working. */
+/** Queues an invitation. Earlier links stop working, and failed mails aren't retried. */
+export async function replaceInvitation(context, staffId) {
+  const { mails } = context.orgStore;
+  const failedMails = await mails.findAll({
+    where: { template: 'invitation', status: 'failed' },
+    fields: ['data'],
+  });
+  const mailIds = failedMails
+    .filter(({ data }) => data.staffId === staffId)
+    .map(({ id }) => id);
+  await mails.updateWhere({ id: { in: mailIds } }, { status: 'cancelled' });
+  await revokeInvitations(context, staffId);
+  await queueMail(context, 'invitation', { staffId });
+}
+
 export async function resendInvitation(context) {
   const { store, record, now } = context;
   if (record.accountId) {
@@ -49,8 +63,7 @@ export async function resendInvitation(context) {
   if (!record.active) {
     throw new ConflictError('member_deactivated');
   }
-  await revokeInvitations(context, record.id);
-  await queueMail(context, 'invitation', { staffId: record.id });
+  await replaceInvitation(context, record.id);
   return store.staff.update(record.id, { invitedAt: now });
 }
 

@@ -17,8 +17,7 @@ import {
   ForbiddenError,
 } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
-import { queueMail } from '../mail/sendMail.js';
-import { revokeInvitations } from './invitations.js';
+import { replaceInvitation } from './invitations.js';
 import { presentMember, toStaffRow } from './members.js';
 import { diffPermissions, requireGrant } from './permissionChanges.js';
 import { staffStatusFilters } from './statuses.js';
@@ -79,9 +78,8 @@ async function redirectInvitation(context, member) {
   if (!canChangeEmail(context.actor, member)) {
     throw new ForbiddenError('admin_only');
   }
-  await revokeInvitations(context, member.id);
   if (member.invitedAt) {
-    await queueMail(context, 'invitation', { staffId: member.id });
+    await replaceInvitation(context, member.id);
   }
 }
 
