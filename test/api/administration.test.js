@@ -358,17 +358,20 @@ describeOnEachStore('administration', server => {
       });
     });
 
-    test("a new service doesn't replace the one that has its code", async () => {
-      const { body } = await admin.post('/services', {
-        id: randomUUID(),
-        code: 'T1019',
-        name: 'Personal care, in a group',
-        evvRequired: false,
-      });
-      expect(body.fields).toEqual({
-        code: 'Personal care already has this code.',
-      });
-    });
+    test.each(['T1019', 't1019'])(
+      "a new service can't take the used code %s",
+      async code => {
+        const { body } = await admin.post('/services', {
+          id: randomUUID(),
+          code,
+          name: 'Personal care, in a group',
+          evvRequired: false,
+        });
+        expect(body.fields).toEqual({
+          code: 'Personal care already has this code.',
+        });
+      },
+    );
 
     test("set-up isn't complete until a state is chosen for EVV", async () => {
       expect(await admin.ok.get('/organization/setup')).toEqual({

@@ -16,8 +16,10 @@ const updateService = (store, service, changes) =>
 
 /** A body with its own `id` asks for a new record, so it can't take over another. */
 async function saveService({ store, body: { id, ...values } }) {
-  const existing = await store.services.find({ code: values.code });
-  if (existing && id) {
+  const existing = (await store.services.findAll()).find(
+    ({ code }) => code.toUpperCase() === values.code.toUpperCase(),
+  );
+  if (existing && (id || existing.code !== values.code)) {
     throw new HttpError(409, 'service_code_taken', {
       field: 'code',
       params: { name: existing.name },
