@@ -118,7 +118,7 @@ const AuthorizationEditor = ({ record, clientId, shiftId }) => {
           form={form}
           name="number"
           as={CodeField}
-          label={t('authorizations.number')}
+          label={t('authorizations.fields.number')}
         />
         <PeriodFields form={form} startName="startDate" endName="endDate" />
         <FormField
@@ -126,7 +126,7 @@ const AuthorizationEditor = ({ record, clientId, shiftId }) => {
           name="units"
           as={NumberField}
           keyboardType="number-pad"
-          label={t('authorizations.units')}
+          label={t('authorizations.fields.units')}
           hint={t('authorizations.unitsHint')}
         />
       </Card>

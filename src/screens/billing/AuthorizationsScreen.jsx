@@ -54,7 +54,7 @@ const AuthorizationsScreen = ({ navigation, route }) => {
           <EmptyState
             icon={billingIcons.authorization}
             title={t(`authorizations.empty.${view}`)}
-            message={t('authorizations.emptyMessage')}
+            message={mayEdit && t('authorizations.emptyMessage')}
           />
         }
         renderItem={authorization => (

@@ -63,7 +63,14 @@ const CycleScreen = ({ route }) => {
             onChange={setSelectedTab}
           />
         }
-        footer={cycle.status !== 'exported' && <CycleActions cycle={cycle} />}
+        footer={
+          cycle.status !== 'exported' && (
+            <CycleActions
+              cycle={cycle}
+              onStatusChange={() => setSelectedTab('summary')}
+            />
+          )
+        }
       >
         {renderTab(cycle, tab)}
       </Screen>

@@ -13,6 +13,7 @@ import FormField from '../../../components/fields/FormField';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useSaveRecord } from '../../../hooks/useSaveRecord';
+import StateField from '../../admin/components/StateField';
 import { billingIcons } from '../icons';
 
 const digitInput = { keyboardType: 'number-pad' };
@@ -66,7 +67,7 @@ const BillingProfileForm = ({ profile }) => {
         {renderField('street')}
         <Columns minWidth={130} gap="sm">
           {renderField('city')}
-          {renderField('state', { ...codeInput, maxLength: 2 })}
+          {renderField('state', { as: StateField })}
           {renderField('zip', digitInput)}
         </Columns>
       </Card>

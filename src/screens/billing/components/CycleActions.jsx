@@ -10,7 +10,7 @@ import { useToday } from '../../../hooks/useNow';
 import { joinLines } from '../../../utils/joinText';
 
 /** What can be done to an open or a locked cycle. Each action asks first. */
-const CycleActions = ({ cycle }) => {
+const CycleActions = ({ cycle, onStatusChange }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -28,6 +28,7 @@ const CycleActions = ({ cycle }) => {
       async onConfirm({ reason }) {
         await sendAction({ id: cycle.id, action, reason });
         notifySuccess(t(`billing.${action}.done`));
+        onStatusChange();
       },
     });
 
@@ -51,7 +52,12 @@ const CycleActions = ({ cycle }) => {
     });
 
   const confirmExport = () =>
-    confirmAction('export', { message: t('billing.export.message') });
+    confirmAction('export', {
+      message: joinLines(
+        t('billing.export.message'),
+        cycle.periodEnd >= today && t('billing.export.early'),
+      ),
+    });
 
   const confirmDelete = () =>
     askConfirmation({
