@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import IconTile from '../../../components/common/IconTile';
 import ListRow from '../../../components/common/ListRow';
@@ -8,14 +9,20 @@ import PermissionChangePills from '../roles/PermissionChangePills';
 
 const noticeFlags = ['selfApproved', 'imported', 'dryRun'];
 
+const listLabelKeys = field => [
+  `admin.fields.${field}`,
+  `billingProfile.fields.${field}`,
+  `authorizations.fields.${field}`,
+  'admin.audit.otherFields',
+];
+
 const AuditRow = ({ entry }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormatter();
   const { staffName, details } = entry;
-  const changedFields = (entry.action.endsWith('.update') ? entry.fields : [])
-    .map(field => `admin.fields.${field}`)
-    .filter(key => i18n.exists(key))
-    .map(key => t(key));
+  const changedFields = entry.action.endsWith('.update')
+    ? uniq(entry.fields.map(field => t(listLabelKeys(field))))
+    : [];
   const notices = [
     ...noticeFlags
       .filter(flag => details[flag])

@@ -1,4 +1,6 @@
+import reject from 'lodash/reject';
 import { useTranslation } from 'react-i18next';
+import { isCaseloadCancelled } from '../../../../rules/caseloads';
 import { useCaseloadPages } from '../../../api/directoryApi';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
@@ -20,7 +22,8 @@ const CaseloadCard = ({ member, client }) => {
     clientId: client?.id,
     ended: false,
   });
-  const hasLinks = query.data?.items.length > 0;
+  const links = reject(query.data?.items, isCaseloadCancelled);
+  const hasLinks = links.length > 0;
 
   const renderLink = link => (
     <CaseloadRow
@@ -41,9 +44,9 @@ const CaseloadCard = ({ member, client }) => {
       icon="account-group-outline"
     >
       <QueryState query={query}>
-        {({ items }) =>
+        {() =>
           hasLinks ? (
-            items.map(renderLink)
+            links.map(renderLink)
           ) : (
             <AppText tone="neutral">{t('admin.caseloads.nobody')}</AppText>
           )

@@ -1,5 +1,7 @@
+import reject from 'lodash/reject';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isCaseloadCancelled } from '../../../../rules/caseloads';
 import { useCaseloadPages } from '../../../api/directoryApi';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
@@ -65,13 +67,22 @@ const CaseloadsScreen = ({ route }) => {
     >
       <PagedList
         query={query}
+        items={
+          ended
+            ? query.data?.items
+            : reject(query.data?.items, isCaseloadCancelled)
+        }
         header={header}
-        isFiltered={Boolean(member || client || ended)}
+        isFiltered={Boolean(member || client)}
         empty={
           <EmptyState
             icon="account-switch-outline"
-            title={t('admin.caseloads.emptyTitle')}
-            message={t('admin.caseloads.emptyMessage')}
+            title={
+              ended
+                ? t('admin.caseloads.noneEnded')
+                : t('admin.caseloads.emptyTitle')
+            }
+            message={!ended && t('admin.caseloads.emptyMessage')}
           />
         }
         renderItem={link => (

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   canChangeAccess,
@@ -62,10 +63,13 @@ const MemberForm = ({ member }) => {
       : t('admin.staff.invitationQueued', { count: 1 }),
     onSaved: () => (member ? sessions.reloadProfile() : closeScreen()),
   });
+  const role = useWatch({ control: form.control, name: 'role' });
   const canEditDetails =
     usePermission('staff-manage') && (!member || canManageMember(user, member));
   const canEditRole = !member || canChangeAccess(user, member);
-  const roleChoices = roles.filter(role => canManageMember(user, { role }));
+  const roleChoices = roles.filter(each =>
+    canManageMember(user, { role: each }),
+  );
 
   return (
     <Screen
@@ -115,7 +119,7 @@ const MemberForm = ({ member }) => {
             options={toOptions(t, 'terms.roles', roleChoices)}
             hint={member && t('admin.hints.role')}
           />
-          {member && member.role !== 'signer' && (
+          {member?.role === role && role !== 'signer' && (
             <PermissionsButton member={member} />
           )}
         </Card>
