@@ -35,12 +35,13 @@ describeOnEachStore('authorizations', server => {
 
   const readAuthorization = ({ id }) => admin.ok.get(`/authorizations/${id}`);
 
-  function scheduleHours(dayCount) {
+  function scheduleHours(dayCount, values) {
     const { clockInAt: start } = buildTimes(getDate(1));
     return scheduleVisit(agency, {
       start,
       end: addMinutes(start, 60),
       recurrence: `FREQ=DAILY;COUNT=${dayCount}`,
+      ...values,
     });
   }
 
@@ -82,6 +83,43 @@ describeOnEachStore('authorizations', server => {
       expect((await scheduleHours(hours)).warnings).toMatchObject(expected);
     },
   );
+
+  test("an edit that adds no units doesn't warn of an exceeded authorization", async () => {
+    await addAuthorization({ units: 4 });
+    const { id } = await scheduleHours(2);
+    const { warnings } = await admin.ok.patch(`/assignments/${id}`, {
+      notes: 'Bring a coat.',
+    });
+    expect(warnings).toEqual([]);
+  });
+
+  test('an edit that adds units to an exceeded authorization warns', async () => {
+    await addAuthorization({ units: 4 });
+    const { id } = await scheduleHours(2);
+    const { warnings } = await admin.ok.patch(`/assignments/${id}`, {
+      recurrence: 'FREQ=DAILY;COUNT=3',
+    });
+    expect(warnings).toMatchObject([
+      { message: expect.stringContaining('8 units past') },
+    ]);
+  });
+
+  test("editing one occurrence of a group's second staff member counts the group once", async () => {
+    await addAuthorization({ units: 8 });
+    const secondClient = await addClient(admin, [agency.dsp, agency.manager]);
+    const clientIds = [agency.client.id, secondClient.id];
+    await scheduleHours(2, { clientIds });
+    const { id, start } = await scheduleHours(2, {
+      clientIds,
+      staffId: agency.manager.id,
+    });
+    const { warnings } = await admin.ok.patch(`/assignments/${id}`, {
+      scope: 'this',
+      occurrenceStart: start,
+      notes: 'Bring a coat.',
+    });
+    expect(warnings).toEqual([]);
+  });
 
   test('an expiring authorization needs attention until it is renewed', async () => {
     const query = { names: 'authorizationsAtRisk' };

@@ -1,13 +1,25 @@
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import { getFormatter } from '../../../../rules/formatter.js';
+import { attachGroups, buildGroups } from '../../schedule/groups.js';
 import {
   findPlannedOccurrences,
   loadUsedUnits,
   recordPlannedVisits,
 } from './usage.js';
 
-/** Warns of each authorization that the proposed `occurrences` would exceed. */
+/** Returns the units by which a schedule of `occurrences` exceeds each authorization. */
+async function countExcessUnits(context, authorizations, occurrences) {
+  const { ledger } = await loadUsedUnits(context, authorizations);
+  // A proposal shares its coworkers' `groupId` only on the dates that it changes.
+  const regrouped = attachGroups(occurrences, buildGroups(occurrences));
+  recordPlannedVisits(context, ledger, regrouped);
+  return authorizations.map(({ id, units }) =>
+    Math.max(0, ledger.getUsedUnits(id) - units),
+  );
+}
+
+/** Warns of each authorization that `occurrences` exceed by more than the stored series does. */
 export async function addAuthorizationWarnings(
   context,
   { assignment, occurrences, warnings },
@@ -26,28 +38,27 @@ export async function addAuthorizationWarnings(
   if (authorizations.length === 0) {
     return;
   }
-  const { ledger } = await loadUsedUnits(context, authorizations);
-  const readUnits = () =>
-    authorizations.map(({ id }) => ledger.getUsedUnits(id));
-  const proposedGroupIds = new Set(
-    occurrences.flatMap(each => each.groupId ?? []),
+  const [stored, others] = partition(
+    await findPlannedOccurrences(context, authorizations),
+    each => each.assignmentId === assignment.id,
   );
-  const planned = await findPlannedOccurrences(context, authorizations);
-  const [groupMates, unrelated] = partition(
-    planned.filter(each => each.assignmentId !== assignment.id),
-    each => proposedGroupIds.has(each.groupId),
-  );
-  recordPlannedVisits(context, ledger, unrelated);
-  const unitsBefore = readUnits();
-  recordPlannedVisits(context, ledger, [...groupMates, ...occurrences]);
-  const unitsAfter = readUnits();
+  const excessAfter = await countExcessUnits(context, authorizations, [
+    ...others,
+    ...occurrences,
+  ]);
+  if (excessAfter.every(units => units === 0)) {
+    return;
+  }
+  const excessBefore = await countExcessUnits(context, authorizations, [
+    ...others,
+    ...stored,
+  ]);
 
   const format = getFormatter(translate.lng, organization.timezone);
   for (const [index, authorization] of authorizations.entries()) {
-    const excessUnits = unitsAfter[index] - authorization.units;
-    if (excessUnits > 0 && unitsAfter[index] > unitsBefore[index]) {
+    if (excessAfter[index] > excessBefore[index]) {
       const message = translate('billing.authorizationExceeded', {
-        count: excessUnits,
+        count: excessAfter[index],
         name: authorization.clientName,
         service: authorization.serviceName,
         date: format.toDate(authorization.endDate),
