@@ -3,12 +3,14 @@ import once from 'lodash/once.js';
 
 const DATE_ONLY_LENGTH = 'YYYY-MM-DD'.length;
 
+const toLocale = language => `${language}-US`;
+
 /**
  * Returns functions that write values for people, in `language` and the
  * organization's `timeZone`. Date functions take a date or an instant.
  */
 function createFormatter(language, timeZone) {
-  const locale = `${language}-US`;
+  const locale = toLocale(language);
 
   const createDateWriter = options => {
     const getFormat = memoize(
@@ -81,3 +83,11 @@ function createFormatter(language, timeZone) {
 }
 
 export const getFormatter = memoize(createFormatter, (...key) => key.join());
+
+/** Makes `{{value, number}}` in the messages of `i18n` use the locale of `getFormatter`. */
+export function registerNumberFormat(i18n) {
+  i18n.services.formatter.addCached('number', language => {
+    const numberFormat = new Intl.NumberFormat(toLocale(language));
+    return value => numberFormat.format(value);
+  });
+}

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import i18next from 'i18next';
 import memoize from 'lodash/memoize.js';
 import merge from 'lodash/merge.js';
-import { getFormatter } from '../rules/formatter.js';
+import { getFormatter, registerNumberFormat } from '../rules/formatter.js';
 import { contentLanguages, interfaceLanguages } from '../rules/languages.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
@@ -54,6 +54,7 @@ export async function loadTranslator(features) {
     fallbackLng: 'en',
     interpolation: { escapeValue: false },
   });
+  registerNumberFormat(i18n);
   const getFixedTranslator = memoize(language => i18n.getFixedT(language));
   return (languageTag = 'en') => {
     const language = languageTag.slice(0, 2).toLowerCase();

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import assignWith from 'lodash/assignWith';
 import merge from 'lodash/merge';
+import { registerNumberFormat } from '../../rules/formatter';
 import { interfaceLanguages } from '../../rules/languages';
 import enTerms from '../../rules/locales/en/terms.json';
 import enValidation from '../../rules/locales/en/validation.json';
@@ -39,5 +40,6 @@ export function createI18n(areas) {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  registerNumberFormat(i18n);
   return i18n;
 }

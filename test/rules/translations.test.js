@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadFeatures } from '../../server/loadFeatures.js';
+import { loadTranslator } from '../../server/translations.js';
 
 const listFiles = (directory, pattern) =>
   readdirSync(directory, { recursive: true })
@@ -84,3 +85,16 @@ test("every route's audit action has a description", async () => {
     .map(route => `audit.${route.audit}`);
   expect(findUndefinedKeys(keys, 'server')).toEqual([]);
 });
+
+test.each([
+  ['es', '20,000'],
+  ['vi', '20.000'],
+])(
+  "the server's messages in %s format 20000 as %s",
+  async (language, expected) => {
+    const translate = (await loadTranslator(await loadFeatures()))(language);
+    expect(translate('validation.tooLong', { limit: 20000 })).toContain(
+      expected,
+    );
+  },
+);
