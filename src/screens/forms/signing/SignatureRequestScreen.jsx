@@ -1,23 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStartSigning } from '../../../api/formsApi';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Screen from '../../../components/common/Screen';
 import SigningPanel from './SigningPanel';
-import { useTokenSigning } from './useTokenSigning';
+import { useRequestSigning } from './useRequestSigning';
 
 const SignatureRequestScreen = ({ id }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startSigning = useStartSigning();
-  const tokenRef = useRef(null);
-  const getToken = useCallback(async () => {
-    tokenRef.current ??= (await startSigning(id)).token;
-    return tokenRef.current;
-  }, [startSigning, id]);
-  const signing = useTokenSigning(getToken);
+  const signing = useRequestSigning(id);
   const isFinished = signing.page !== null && !signing.page.form;
 
   return (

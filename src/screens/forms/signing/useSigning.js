@@ -23,10 +23,11 @@ function describeFailure({ code, message, fields }, errors, texts) {
  * The state of one signer's form. `sendRequest({ method, path, params, data })` calls
  * `/signing/<token><path>`, and resolves to the reply or rejects with the error reply.
  * `page` is the latest reply: its `state`, `texts` and, while it is open, `form`.
+ * `initialInput` overrides fields of the empty `input`.
  */
-export function useSigning(sendRequest) {
+export function useSigning(sendRequest, initialInput) {
   const [page, setPage] = useState(null);
-  const [input, setInput] = useState(emptyInput);
+  const [input, setInput] = useState({ ...emptyInput, ...initialInput });
   const [failure, setFailure] = useState(null);
   const [errors, setErrors] = useState({});
   const [isBusy, setIsBusy] = useState(false);

@@ -5,7 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useSigning } from './useSigning';
 
 /** `useSigning` inside the app. It uses the token of `getToken()`, never the session. */
-export function useTokenSigning(getToken) {
+export function useTokenSigning(getToken, initialInput) {
   const { publicHttp } = useServices();
   const dispatch = useDispatch();
 
@@ -21,5 +21,5 @@ export function useTokenSigning(getToken) {
     },
     [getToken, publicHttp, dispatch],
   );
-  return useSigning(sendRequest);
+  return useSigning(sendRequest, initialInput);
 }
