@@ -1,5 +1,6 @@
 import { addDays } from './time.js';
 
+const DEFAULT_TERM_DAYS = 365;
 const EXPIRY_NOTICE_DAYS = 30;
 
 export const workflowTransitions = {
@@ -38,6 +39,8 @@ export const signerInputFields = [
   'inPerson',
   'answersFields',
 ];
+
+export const getDefaultExpiry = today => addDays(today, DEFAULT_TERM_DAYS);
 
 /** Returns the expiry dates for which a consent needs attention on `today`. */
 export const getExpiryWindow = today => ({

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { localizeWording } from '../../../../rules/forms';
 import { createStaffValuesSchema } from '../../../../rules/schemas/forms';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
@@ -16,17 +17,19 @@ const lacksRequiredValues = ({ fields, values }) =>
     .success;
 
 const FormChoice = ({ form, chosenForm }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const format = useFormatter();
   const source = createFormSource(format);
+  const chosenName =
+    chosenForm && localizeWording(chosenForm, i18n.language).name;
   const isIncomplete = useMemo(
     () => chosenForm && lacksRequiredValues(chosenForm),
     [chosenForm],
   );
 
   function adoptForm(pickedForm) {
-    if (['', chosenForm?.name].includes(form.getValues('name'))) {
+    if (['', chosenName].includes(form.getValues('name'))) {
       form.setValue('name', pickedForm.name);
       form.clearErrors('name');
     }
@@ -44,7 +47,9 @@ const FormChoice = ({ form, chosenForm }) => {
         as={RecordIdField}
         label={t('forms.one')}
         source={source}
-        initialText={chosenForm && source.getLabel(chosenForm)}
+        initialText={
+          chosenForm && source.getLabel({ ...chosenForm, name: chosenName })
+        }
         onPick={adoptForm}
       />
       {isIncomplete && (

@@ -1,15 +1,21 @@
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
+import { useTranslation } from 'react-i18next';
+import { localizeWording } from '../../../../rules/forms';
 import {
   newWorkflowSchema,
   sendableWorkflowSchema,
 } from '../../../../rules/schemas/workflows';
-import { signerInputFields } from '../../../../rules/workflows';
+import {
+  getDefaultExpiry,
+  signerInputFields,
+} from '../../../../rules/workflows';
 import { useFormQuery } from '../../../api/formsApi';
 import { useUpdateResource } from '../../../api/resourceApi';
 import { useConflictPrompt } from '../../../hooks/useConflictPrompt';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNewRecord } from '../../../hooks/useNewRecord';
+import { useToday } from '../../../hooks/useNow';
 import { workflowType } from '../recordTypes';
 
 const toFormValues = workflow => ({
@@ -19,11 +25,16 @@ const toFormValues = workflow => ({
 
 /** Edits the draft `workflow`, or a new one that starts with the form `formId`. */
 export function useWorkflowDraft({ workflow, formId = null }) {
+  const { i18n } = useTranslation();
+  const today = useToday();
   const updateResource = useUpdateResource();
   const saveEdit = useConflictPrompt();
   const { id: newId, createRecord } = useNewRecord(workflowType.path);
   const id = workflow?.id ?? newId;
-  const initialName = useFormQuery(formId, { skip: !formId }).data?.name ?? '';
+  const { data: initialForm } = useFormQuery(formId, { skip: !formId });
+  const initialName = initialForm
+    ? localizeWording(initialForm, i18n.language).name
+    : '';
   const form = useDraftForm({
     draftKey: `workflow:${workflow?.id ?? formId}`,
     schema: newWorkflowSchema,
@@ -34,7 +45,7 @@ export function useWorkflowDraft({ workflow, formId = null }) {
           formInstanceId: formId,
           signers: [],
           inOrder: false,
-          expiresOn: null,
+          expiresOn: getDefaultExpiry(today),
         },
   });
   const sendPatch = data =>
