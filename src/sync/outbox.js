@@ -49,7 +49,10 @@ function buildRetryItem({ refusal, ...item }, changes) {
   });
 }
 
-/** `onDelayed()` is called once for each run of server errors and timeouts. */
+/**
+ * `onDelivered()` is called after each delivery, except of writes with a `batchField`.
+ * `onDelayed()` is called once for each run of server errors and timeouts.
+ */
 export async function openOutbox({
   storage,
   http,
@@ -122,7 +125,7 @@ export async function openOutbox({
     try {
       const { data } = await sendRequest(http, buildRequest(batch, { isLate }));
       await saveOutcome(() => queue.markDelivered(batch, data));
-      if (batch[0].preview) {
+      if (!batch[0].batchField) {
         onDelivered();
       }
     } catch (error) {
