@@ -6,6 +6,7 @@ import Monogram from '../../components/common/Monogram';
 import Screen from '../../components/common/Screen';
 import Slot from '../../components/common/Slot';
 import Stack from '../../components/common/Stack';
+import { useOutboxItems } from '../../hooks/useOutbox';
 import { usePermission, useProfile } from '../../hooks/useProfile';
 import { joinLines } from '../../utils/joinText';
 import LanguageCard from './components/LanguageCard';
@@ -18,6 +19,7 @@ const SettingsScreen = () => {
   const { t } = useTranslation();
   const { user } = useProfile();
   const isStaff = usePermission(ANY_STAFF);
+  const hasRefusal = useOutboxItems().pending.some(item => item.refusal);
 
   return (
     <Screen title={t('settings.title')} isWide>
@@ -28,11 +30,11 @@ const SettingsScreen = () => {
             title={user.displayName}
             subtitle={joinLines(t(`terms.roles.${user.role}`), user.email)}
           />
-          <QueueCard />
+          {(isStaff || hasRefusal) && <QueueCard />}
         </Stack>
         <Stack gap="lg">
           <LanguageCard />
-          <LockCard />
+          <LockCard isStaff={isStaff} />
           <Slot name="settings.section" />
           {isStaff ? <StaffSessionActions /> : <SessionActions />}
         </Stack>

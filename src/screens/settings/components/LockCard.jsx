@@ -13,7 +13,7 @@ import { BIOMETRIC_LOCK_PREFERENCE } from '../../../session/idleLock';
 import { userSwitchToggled } from '../../../store/sessionSlice';
 import { useBiometrics } from '../../lock/useBiometrics';
 
-const LockCard = () => {
+const LockCard = ({ isStaff }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { sessions } = useServices();
@@ -36,6 +36,7 @@ const LockCard = () => {
     <Card title={t('settings.lock')} icon="shield-lock-outline">
       <AppText>
         {t('settings.idleLock', { count: organization.idleLockMinutes })}
+        {isStaff && ` ${t('settings.shiftKeepsRunning')}`}
       </AppText>
       <SwitchField
         label={t('settings.biometricLock')}
