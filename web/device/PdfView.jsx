@@ -3,6 +3,7 @@ import { AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import 'pdfjs-dist/legacy/web/pdf_viewer.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import LoadingState from '../../src/components/common/LoadingState';
 import { palette } from '../../src/styles/theme';
 import { loadPdf } from './loadPdf';
 
@@ -10,6 +11,7 @@ import { loadPdf } from './loadPdf';
 const PdfView = ({ bytes, page = 1, onPageChange, onError }) => {
   const containerRef = useRef(null);
   const [loadedViewer, setLoadedViewer] = useState(null);
+  const [hasRenderedPage, setHasRenderedPage] = useState(false);
   const reportError = useEffectEvent(error => onError(error));
   const reportPage = useEffectEvent(viewer =>
     onPageChange?.(viewer.currentPageNumber, viewer.pagesCount),
@@ -26,15 +28,15 @@ const PdfView = ({ bytes, page = 1, onPageChange, onError }) => {
       annotationMode: AnnotationMode.ENABLE,
       removePageBorders: true,
     });
-    const fitToWidth = () => {
-      viewer.currentScaleValue = 'auto';
-    };
-    const resizeObserver = new ResizeObserver(fitToWidth);
-    eventBus.on('pagesinit', () => {
-      fitToWidth();
-      resizeObserver.observe(container);
-      setLoadedViewer(viewer);
+    const resizeObserver = new ResizeObserver(() => {
+      // Under another screen `container` has no layout, so it can't scale or scroll.
+      if (container.offsetParent) {
+        viewer.currentScaleValue = 'auto';
+        setLoadedViewer(viewer);
+      }
     });
+    eventBus.on('pagesinit', () => resizeObserver.observe(container));
+    eventBus.on('pagerendered', () => setHasRenderedPage(true));
     eventBus.on('pagechanging', () => reportPage(viewer));
 
     const loadingTask = loadPdf(bytes);
@@ -70,6 +72,7 @@ const PdfView = ({ bytes, page = 1, onPageChange, onError }) => {
       <div ref={containerRef} tabIndex={0} style={containerStyle}>
         <div className="pdfViewer" />
       </div>
+      {!hasRenderedPage && <LoadingState />}
     </div>
   );
 };
