@@ -31,9 +31,9 @@ const SettingsScreen = () => {
             subtitle={joinLines(t(`terms.roles.${user.role}`), user.email)}
           />
           {(isStaff || hasRefusal) && <QueueCard />}
+          <LanguageCard />
         </Stack>
         <Stack gap="lg">
-          <LanguageCard />
           <LockCard isStaff={isStaff} />
           <Slot name="settings.section" />
           {isStaff ? <StaffSessionActions /> : <SessionActions />}
