@@ -63,8 +63,9 @@ describeOnEachStore('the assistant', server => {
       });
     });
 
-    test('a quote includes the sentence after the one that matches', async () => {
-      const passage = 'Ana sometimes has a seizure. Call 911 after 5 minutes.';
+    test('a quote includes the sentences after the one that matches', async () => {
+      const passage =
+        'Ana sometimes has a seizure. Stay calm. Call 911 after 5 minutes.';
       await addDocument({ manager, client }, await buildPdf([passage]));
       expect((await ask('What do I do in a seizure?')).citations).toMatchObject(
         [{ quote: passage }],

@@ -17,7 +17,8 @@ const locateResult = ({ source, pageIndex }) => ({
 
 /**
  * The matching sentences often only introduce the answer, so a quote takes the
- * next one too. It also reads on past a heading, a label or a question.
+ * statements that follow, up to `MAX_QUOTE_LENGTH`. It also reads on past a
+ * matching heading, label or question.
  */
 function quoteWindow({ page, window: { first, last } }) {
   const { text, starts, ends } = page;
@@ -27,7 +28,7 @@ function quoteWindow({ page, window: { first, last } }) {
   while (!isStatement(end) && fits(end + 1)) {
     end += 1;
   }
-  if (fits(end + 1) && isStatement(end + 1)) {
+  while (fits(end + 1) && isStatement(end + 1)) {
     end += 1;
   }
   return text.slice(starts[first], ends[end]).trim();
