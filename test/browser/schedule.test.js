@@ -101,6 +101,20 @@ test("a manager moves a colleague's whole series from the week board", async ({
     ]);
 });
 
+test("Escape closes a visit's sheet, and returns focus to its row", async ({
+  page,
+  agency,
+}) => {
+  await scheduleVisit(agency);
+  await openSchedule(page, agency.dsp);
+  const row = page.getByRole('button', { name: /Ana Rivera/ }).first();
+  await row.press('Enter');
+  await getButton(page, 'Close').click({ trial: true });
+  await page.keyboard.press('Escape');
+  await expect(getSheet(page)).toBeHidden();
+  await expect(row).toBeFocused();
+});
+
 test('the own week opens offline', async ({ page, agency }) => {
   await scheduleVisit(agency);
   await signIn(page, agency.dsp);

@@ -51,7 +51,12 @@ const ConfirmationSheet = ({
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={cancel}>
+    <Sheet
+      title={title}
+      footer={footer}
+      closesOnScrim={!reasonLabel}
+      onClose={cancel}
+    >
       {message && <AppText>{message}</AppText>}
       {reasonLabel && (
         <FormField

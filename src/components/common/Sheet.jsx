@@ -1,115 +1,101 @@
-import noop from 'lodash/noop';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
-  Modal,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConfirmationOutletContext } from '../../hooks/useConfirmation';
-import { useIsLocked } from '../../hooks/useIsLocked';
 import { useLayout } from '../../hooks/useLayout';
 import { palette, radii, space } from '../../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import KeyboardFrame from './KeyboardFrame';
-import LockGate from './LockGate';
+import ModalFrame from './ModalFrame';
 import Row from './Row';
 import Stack from './Stack';
-import ToastStack from './ToastStack';
-
-// iOS refuses to present or dismiss a modal while another one is animating, as
-// when one sheet replaces another.
-const ANIMATION_TYPE = Platform.select({ ios: 'none', default: 'fade' });
 
 /**
  * A modal: a bottom sheet on a phone, and a dialog on wider screens. Mount it
  * to open it. With `scrolls={false}` it has a fixed height, for a list.
  */
-const Sheet = ({ title, footer, scrolls = true, onClose, children }) => {
+const Sheet = ({
+  title,
+  footer,
+  scrolls = true,
+  closesOnScrim = true,
+  onClose,
+  children,
+}) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { hasSidebar: isDialog } = useLayout();
-  const isLocked = useIsLocked();
-  const confirmationOutlet = useContext(ConfirmationOutletContext);
-  const dismissKeyboardOrClose = () =>
-    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
+
+  function dismissKeyboardOrClose() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else if (closesOnScrim) {
+      onClose();
+    }
+  }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={ANIMATION_TYPE}
-      supportedOrientations={['portrait', 'landscape']}
-      // A browser's modal drops `role` while another one covers it.
-      accessibilityRole="dialog"
-      aria-label={isLocked ? t('lock.title') : title}
-      onRequestClose={isLocked ? noop : onClose}
-    >
-      {confirmationOutlet}
-      <LockGate>
-        <KeyboardFrame
+    <ModalFrame label={title} onClose={onClose}>
+      <KeyboardFrame
+        style={[
+          styles.scrim,
+          isDialog && styles.dialogScrim,
+          { paddingTop: insets.top + space.xl },
+        ]}
+      >
+        <Pressable
+          testID="sheet-scrim"
+          accessible={false}
+          tabIndex={-1}
+          onPress={dismissKeyboardOrClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
           style={[
-            styles.scrim,
-            isDialog && styles.dialogScrim,
-            { paddingTop: insets.top + space.xl },
+            styles.sheet,
+            isDialog ? styles.dialog : { paddingBottom: insets.bottom },
+            !scrolls && styles.tallSheet,
           ]}
         >
-          <Pressable
-            testID="sheet-scrim"
-            accessible={false}
-            tabIndex={-1}
-            onPress={dismissKeyboardOrClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              isDialog ? styles.dialog : { paddingBottom: insets.bottom },
-              !scrolls && styles.tallSheet,
-            ]}
-          >
-            <Row style={styles.header}>
-              <Stack fills>
-                <AppText
-                  role="heading"
-                  aria-level={2}
-                  variant="title"
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {title}
-                </AppText>
-              </Stack>
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </Row>
-            {scrolls ? (
-              <ScrollView
-                tabIndex={0}
-                contentContainerStyle={styles.content}
-                keyboardShouldPersistTaps="handled"
+          <Row style={styles.header}>
+            <Stack fills>
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="title"
+                maxFontSizeMultiplier={1.4}
               >
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </View>
-        </KeyboardFrame>
-      </LockGate>
-      <ToastStack />
-    </Modal>
+                {title}
+              </AppText>
+            </Stack>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardFrame>
+    </ModalFrame>
   );
 };
 

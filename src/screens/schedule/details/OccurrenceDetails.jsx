@@ -91,12 +91,7 @@ const OccurrenceDetails = ({ occurrence, onClose }) => {
   ];
 
   return (
-    <Stack
-      role="dialog"
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      style={styles.details}
-    >
+    <Stack onAccessibilityEscape={onClose} style={styles.details}>
       <Row gap="md">
         <OccurrenceAvatar occurrence={occurrence} size={48} />
         <Stack gap="xs" fills>

@@ -2,11 +2,12 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../../../hooks/useLayout';
+import ModalFrame from '../../../components/common/ModalFrame';
 import { palette, radii, space } from '../../../styles/theme';
+import { getOccurrenceTitle } from '../describeOccurrence';
 import OccurrenceDetails from './OccurrenceDetails';
 
 const MAX_SHEET_WIDTH = 560;
@@ -25,31 +26,33 @@ const renderBackdrop = props => (
 
 const OccurrenceSheet = ({ occurrence, onClose }) => {
   const insets = useSafeAreaInsets();
-  const { contentWidth } = useLayout();
-  const marginHorizontal = Math.max(0, (contentWidth - MAX_SHEET_WIDTH) / 2);
+  const { width } = useWindowDimensions();
+  const marginHorizontal = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        topInset={insets.top + space.xl}
-        backdropComponent={renderBackdrop}
-        backgroundComponent={null}
-        handleComponent={null}
-        onClose={onClose}
-        style={[styles.sheet, { marginHorizontal }]}
-      >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
+    <ModalFrame label={getOccurrenceTitle(occurrence)} onClose={onClose}>
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + space.xl}
+          backdropComponent={renderBackdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          onClose={onClose}
+          style={[styles.sheet, { marginHorizontal }]}
         >
-          <OccurrenceDetails occurrence={occurrence} onClose={onClose} />
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </GestureHandlerRootView>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom }}
+          >
+            <OccurrenceDetails occurrence={occurrence} onClose={onClose} />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </ModalFrame>
   );
 };
 

@@ -1,0 +1,42 @@
+import noop from 'lodash/noop';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Platform } from 'react-native';
+import { ConfirmationOutletContext } from '../../hooks/useConfirmation';
+import { useIsLocked } from '../../hooks/useIsLocked';
+import LockGate from './LockGate';
+import ToastStack from './ToastStack';
+
+// iOS refuses to present or dismiss a modal while another one is animating, as
+// when one sheet replaces another.
+const ANIMATION_TYPE = Platform.select({ ios: 'none', default: 'fade' });
+
+/**
+ * A transparent modal that draws the lock, confirmations and toasts over
+ * `children`. Android's back button and the Escape key call `onClose`.
+ */
+const ModalFrame = ({ label, onClose, children }) => {
+  const { t } = useTranslation();
+  const isLocked = useIsLocked();
+  const confirmationOutlet = useContext(ConfirmationOutletContext);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={ANIMATION_TYPE}
+      supportedOrientations={['portrait', 'landscape']}
+      // A browser's modal drops `role` while another one covers it.
+      accessibilityRole="dialog"
+      aria-label={isLocked ? t('lock.title') : label}
+      onRequestClose={isLocked ? noop : onClose}
+    >
+      {confirmationOutlet}
+      <LockGate>{children}</LockGate>
+      <ToastStack />
+    </Modal>
+  );
+};
+
+export default ModalFrame;
