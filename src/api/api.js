@@ -74,3 +74,14 @@ export const api = createApi({
 
 export const invalidateServerData = () =>
   api.util.invalidateTags([SERVER_DATA]);
+
+/** A thunk that resolves once no read is running. */
+export const waitForReads = () => async dispatch => {
+  const getRunningReads = () => dispatch(api.util.getRunningQueriesThunk());
+  while (getRunningReads().length > 0) {
+    await Promise.all(getRunningReads());
+  }
+};
+
+/** Unlike `invalidateServerData`, it keeps the cached reads of closed screens. */
+export const refetchMountedReads = () => api.internalActions.onFocus();

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { useDraftActions } from './useDraftActions';
 import { useDraftForm } from './useDraftForm';
 import { useFlushRecord } from './useFlushRecord';
@@ -29,5 +30,8 @@ export function useDraftEditor(
     await flushRecord(record.id);
   }
 
-  return { form, save, submit, sendChanges };
+  const showRecord = savedRecord =>
+    form.applySavedValues(pick(savedRecord, Object.keys(defaultValues)));
+
+  return { form, save, submit, sendChanges, showRecord };
 }

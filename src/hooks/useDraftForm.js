@@ -13,6 +13,12 @@ import { useWorkspace } from './useWorkspace';
 const SAVE_DELAY_MS = 300;
 const MAX_SAVE_DELAY_MS = 2000;
 
+const getStorageKey = draftKey => `draft:${draftKey}`;
+
+/** Returns the unsaved field values that are kept under `draftKey`, if any. */
+export const getKeptChanges = (localValues, draftKey) =>
+  localValues.get(getStorageKey(draftKey))?.changes;
+
 /** Returns the touched fields as `changes`, and their old values as `base`. */
 function diffValues(values, baseline) {
   const changes = pickBy(
@@ -33,7 +39,7 @@ function diffValues(values, baseline) {
 export function useDraftForm({ draftKey, schema, defaultValues }) {
   const { localValues } = useWorkspace();
   const { notifyError } = useNotifier();
-  const [storageKey] = useState(`draft:${draftKey}`);
+  const [storageKey] = useState(getStorageKey(draftKey));
   const [keptEdit] = useState(() => localValues.get(storageKey));
   const lastKeptEditRef = useRef(keptEdit);
   const baselineRef = useRef({ ...defaultValues, ...keptEdit?.base });
@@ -43,18 +49,24 @@ export function useDraftForm({ draftKey, schema, defaultValues }) {
   });
   const { getValues, reset, setValue, subscribe } = form;
 
-  // A newer read of the record updates the fields that the user hasn't touched.
+  // A newer copy of the record updates the fields that the user hasn't touched.
+  const applySavedValues = useCallback(
+    values => {
+      for (const [name, value] of Object.entries(values)) {
+        if (isEqual(getValues(name), baselineRef.current[name])) {
+          baselineRef.current = { ...baselineRef.current, [name]: value };
+          setValue(name, value);
+        }
+      }
+    },
+    [getValues, setValue],
+  );
   const lastDefaultsRef = useRef(defaultValues);
   useEffect(() => {
     const { changes } = diffValues(defaultValues, lastDefaultsRef.current);
     lastDefaultsRef.current = defaultValues;
-    for (const [name, value] of Object.entries(changes)) {
-      if (isEqual(getValues(name), baselineRef.current[name])) {
-        baselineRef.current = { ...baselineRef.current, [name]: value };
-        setValue(name, value);
-      }
-    }
-  }, [defaultValues, getValues, setValue]);
+    applySavedValues(changes);
+  }, [defaultValues, applySavedValues]);
 
   const [keepInput] = useState(() =>
     debounce(
@@ -100,6 +112,7 @@ export function useDraftForm({ draftKey, schema, defaultValues }) {
 
   return {
     ...form,
+    applySavedValues,
 
     createSubmitHandler: (onValid, handlerSchema) =>
       form.createSubmitHandler(async data => {

@@ -202,6 +202,26 @@ test("a log's generated narrative can be edited and submitted", async ({
     });
 });
 
+test("a log's editor is covered until it shows the generated narrative", async ({
+  page,
+  agency,
+}) => {
+  const { id } = await createDraftLog(agency);
+  await signIn(page, agency.dsp);
+  await page.goto(`/app/service-logs/${id}`);
+  const pendingRoute = new Promise(resolve =>
+    page.route('**/ai/draft', resolve),
+  );
+  await getButton(page, 'Draft with AI').click();
+  await getButton(page, 'Generate').click();
+  await expect(getSheet(page)).toContainText('Writing the draft');
+  await (await pendingRoute).continue();
+  await expect(getSheet(page)).toBeHidden();
+  expect(await getField(page, 'Narrative').inputValue()).toMatch(
+    /^Ana was in good spirits/,
+  );
+});
+
 test('a summary is saved as a progress summary', async ({ page, agency }) => {
   await createSubmittedLog(agency);
   await openClientTab(page, agency.manager, 'Progress Summary');

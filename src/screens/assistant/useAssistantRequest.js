@@ -30,16 +30,17 @@ export function useAssistantRequest(url) {
         timeout: 0,
         signal,
       });
-      dispatch(invalidateServerData());
       return response.data;
     } finally {
+      // A cancelled or failed request may have been saved too.
+      dispatch(invalidateServerData());
       setController(null);
     }
   }
 
   return {
     send,
-    cancel: () => controller.abort(),
+    cancel: () => controller?.abort(),
     isRunning: controller !== null,
   };
 }

@@ -16,7 +16,7 @@ const DraftEditor = ({
 }) => {
   const { listName, draftSchema, submissionSchema } = recordType;
   const { t } = useTranslation();
-  const { form, save, submit, sendChanges } = useDraftEditor(
+  const { form, save, submit, sendChanges, showRecord } = useDraftEditor(
     recordType,
     record,
     {
@@ -57,6 +57,7 @@ const DraftEditor = ({
             recordType={recordType}
             record={record}
             sendChanges={sendChanges}
+            onGenerated={showRecord}
           />
         }
       />

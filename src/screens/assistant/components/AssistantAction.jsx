@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
-import Row from '../../../components/common/Row';
-import Stack from '../../../components/common/Stack';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { radii, space, tones } from '../../../styles/theme';
+import AssistantProgress from './AssistantProgress';
 
 /** The button that starts `request`, or its progress, or why it can't start. */
 const AssistantAction = ({ request, label, progressLabel, onPress }) => {
@@ -14,21 +10,7 @@ const AssistantAction = ({ request, label, progressLabel, onPress }) => {
   const isOnline = useIsOnline();
 
   if (request.isRunning) {
-    return (
-      <Row gap="md" style={styles.progress}>
-        <ActivityIndicator aria-hidden color={tones.assist.color} />
-        <Stack fills>
-          <AppText role="status" variant="strong" tone="assist">
-            {progressLabel}
-          </AppText>
-        </Stack>
-        <Button
-          variant="text"
-          label={t('common.cancel')}
-          onPress={request.cancel}
-        />
-      </Row>
-    );
+    return <AssistantProgress request={request} label={progressLabel} />;
   }
   return isOnline ? (
     <Button
@@ -45,14 +27,5 @@ const AssistantAction = ({ request, label, progressLabel, onPress }) => {
     />
   );
 };
-
-const styles = StyleSheet.create({
-  progress: {
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-    borderRadius: radii.md,
-    backgroundColor: tones.assist.tint,
-  },
-});
 
 export default AssistantAction;

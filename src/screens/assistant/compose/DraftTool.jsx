@@ -16,7 +16,7 @@ const DraftTool = ({ record, getTypedText, ...cardProps }) => {
   const lacksModel = useLacksModel();
   const [promptValues, setPromptValues] = useState(null);
   const { data } = useGenerationsQuery(record.id, {
-    skip: !record.aiGenerated,
+    skip: !record.aiGenerated && !promptValues,
   });
   const generation = data?.items[0];
 

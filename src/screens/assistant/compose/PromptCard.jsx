@@ -1,15 +1,34 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { promptFormSchema } from '../../../../rules/schemas/assistant';
+import { waitForReads } from '../../../api/api';
 import IconButton from '../../../components/common/IconButton';
+import Sheet from '../../../components/common/Sheet';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import AssistantAction from '../components/AssistantAction';
 import AssistantCard from '../components/AssistantCard';
+import AssistantProgress from '../components/AssistantProgress';
 import { useAssistantRequest } from '../useAssistantRequest';
 import PromptFields from './PromptFields';
 
-/** After `sendChanges` the editor has no unsaved text, so it shows the new draft. */
-const PromptCard = ({ type, record, defaultValues, sendChanges, onClose }) => {
+/**
+ * The server saves a generated draft before the editor shows it. Until then a
+ * modal covers the editor, so that the old text can't be edited or submitted.
+ * `onGenerated(record)` gets the reply, in case the editor's own read fails.
+ */
+const PromptCard = ({
+  type,
+  record,
+  defaultValues,
+  sendChanges,
+  onGenerated,
+  onClose,
+}) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [isGenerating, setIsGenerating] = useState(false);
   const request = useAssistantRequest('/ai/draft');
   const form = useDraftForm({
     draftKey: `prompt:${record.id}`,
@@ -18,13 +37,21 @@ const PromptCard = ({ type, record, defaultValues, sendChanges, onClose }) => {
   });
 
   const generateDraft = form.createSubmitHandler(async values => {
-    await sendChanges();
-    await request.send({
-      ...values,
-      type,
-      id: record.id,
-      clientId: record.clientId,
-    });
+    Keyboard.dismiss();
+    setIsGenerating(true);
+    try {
+      await sendChanges();
+      const generatedRecord = await request.send({
+        ...values,
+        type,
+        id: record.id,
+        clientId: record.clientId,
+      });
+      onGenerated?.(generatedRecord);
+    } finally {
+      await dispatch(waitForReads());
+      setIsGenerating(false);
+    }
     onClose();
   });
 
@@ -40,13 +67,25 @@ const PromptCard = ({ type, record, defaultValues, sendChanges, onClose }) => {
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       }
     >
-      <PromptFields form={form} type={type} />
-      <AssistantAction
-        request={request}
-        label={t('assistant.compose.generate')}
-        progressLabel={t('assistant.compose.progress')}
-        onPress={generateDraft}
-      />
+      <PromptFields form={form} type={type} autoFocus />
+      {isGenerating ? (
+        <Sheet
+          title={t('assistant.compose.open')}
+          closesOnScrim={false}
+          onClose={request.cancel}
+        >
+          <AssistantProgress
+            request={request}
+            label={t('assistant.compose.progress')}
+          />
+        </Sheet>
+      ) : (
+        <AssistantAction
+          request={request}
+          label={t('assistant.compose.generate')}
+          onPress={generateDraft}
+        />
+      )}
     </AssistantCard>
   );
 };

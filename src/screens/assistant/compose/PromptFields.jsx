@@ -4,7 +4,7 @@ import { contentLanguageOptions } from '../../../components/fields/options';
 import SelectField from '../../../components/fields/SelectField';
 import PromptField from '../components/PromptField';
 
-const PromptFields = ({ form, type }) => {
+const PromptFields = ({ form, type, autoFocus }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -18,6 +18,7 @@ const PromptFields = ({ form, type }) => {
           'assistant.compose.placeholders.other',
         ])}
         rows={5}
+        autoFocus={autoFocus}
       />
       <FormField
         form={form}

@@ -1,7 +1,7 @@
 import DraftTool from './DraftTool';
 
 /** Only an editor gives `sendChanges`. */
-const RegenerateTool = ({ recordType, record, sendChanges }) =>
+const RegenerateTool = ({ recordType, record, sendChanges, onGenerated }) =>
   sendChanges && record.aiGenerated ? (
     <DraftTool
       type={
@@ -9,6 +9,7 @@ const RegenerateTool = ({ recordType, record, sendChanges }) =>
       }
       record={record}
       sendChanges={sendChanges}
+      onGenerated={onGenerated}
     />
   ) : null;
 

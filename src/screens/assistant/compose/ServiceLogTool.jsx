@@ -4,7 +4,7 @@ import { useDownload } from '../../../hooks/useDownload';
 import { serviceLogType } from '../../serviceLogs/serviceLogType';
 import DraftTool from './DraftTool';
 
-const ServiceLogTool = ({ log, form, sendChanges }) => {
+const ServiceLogTool = ({ log, form, sendChanges, onGenerated }) => {
   const { t } = useTranslation();
   const download = useDownload();
 
@@ -20,6 +20,7 @@ const ServiceLogTool = ({ log, form, sendChanges }) => {
         record={log}
         getTypedText={() => form.getValues('narrative')}
         sendChanges={sendChanges}
+        onGenerated={onGenerated}
       />
       {log.aiGenerated && (
         <Button
