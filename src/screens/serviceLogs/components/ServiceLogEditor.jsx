@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
+import { isOwnRecord } from '../../../../rules/recordAccess';
 import {
   serviceLogPatchSchema,
   serviceLogSubmissionSchema,
 } from '../../../../rules/schemas/serviceLogs';
+import Banner from '../../../components/common/Banner';
 import Slot from '../../../components/common/Slot';
 import FormField from '../../../components/fields/FormField';
 import DraftBar from '../../../components/records/DraftBar';
 import { useDraftEditor } from '../../../hooks/useDraftEditor';
+import { useProfile } from '../../../hooks/useProfile';
 import { serviceLogType } from '../serviceLogType';
 import ServiceLogLayout from './ServiceLogLayout';
 
 const ServiceLogEditor = ({ log, shift }) => {
   const { t } = useTranslation();
-  const { form, save, submit, sendChanges } = useDraftEditor(
+  const { user } = useProfile();
+  const { form, save, submit, sendChanges, showRecord } = useDraftEditor(
     serviceLogType,
     log,
     {
@@ -31,6 +35,12 @@ const ServiceLogEditor = ({ log, shift }) => {
         <DraftBar onSave={save} onSubmit={shift.effectiveEnd && submit} />
       }
     >
+      {!isOwnRecord(user, log) && (
+        <Banner
+          icon="account-edit-outline"
+          message={t('serviceLogs.takeover')}
+        />
+      )}
       <FormField
         form={form}
         name="narrative"
@@ -45,6 +55,7 @@ const ServiceLogEditor = ({ log, shift }) => {
         shift={shift}
         form={form}
         sendChanges={sendChanges}
+        onGenerated={showRecord}
       />
     </ServiceLogLayout>
   );
