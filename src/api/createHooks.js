@@ -17,6 +17,9 @@ const selectFromResult = ({ currentData, error, hasNextPage }) => ({
   hasNextPage,
 });
 
+// Set on the whole API, `refetchOnFocus` would evict the reads of closed screens.
+const subscriptionOptions = { selectFromResult, refetchOnFocus: true };
+
 /**
  * Creates `useQuery(argument, { skip })`, which returns `{ data, error, refetch }`.
  * `data` outlives a failed refetch, unless the server has said that the record is
@@ -33,7 +36,7 @@ export function createQueryHook(name, toRequest, options) {
   return function useQuery(argument, queryOptions) {
     const { currentData, error, refetch } = endpoint.useQuery(argument, {
       ...queryOptions,
-      selectFromResult,
+      ...subscriptionOptions,
     });
     const data = isWithdrawn(error) ? undefined : currentData;
     useHomeCacheEntry({ endpointName: name, arg: argument }, data);
@@ -84,7 +87,7 @@ export function createPagedQueryHook(name, toRequest, options) {
     const { currentData, error, refetch, hasNextPage } =
       endpoint.useInfiniteQuery(argument, {
         ...queryOptions,
-        selectFromResult,
+        ...subscriptionOptions,
       });
     useHomeCacheEntry(
       { endpointName: name, arg: argument },

@@ -15,6 +15,9 @@ export const useFieldDataSubscription = createQueryHook(
 const endpoint = api.endpoints[ENDPOINT_NAME];
 const selectResult = endpoint.select();
 
+/** Every refresh requests the field data, so this is the time of the latest one. */
+export const selectRefreshTime = state => selectResult(state).startedTimeStamp;
+
 /**
  * Returns `{ data, error, refetch }` from the cache. Many rows read the field data,
  * and a subscription is costly to mount, so `FieldDataLoader` holds the only one.
