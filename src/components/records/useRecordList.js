@@ -10,7 +10,8 @@ import { useDeviceRecords } from './useDeviceRecords';
 
 /**
  * A list of `recordType` with its filters. The sort and the staff filter are
- * remembered, and apply from the first request. The route may give a `status`.
+ * remembered, and apply from the first request. A route that gives a `status`
+ * asks for all such records, so its staff filter starts empty and isn't remembered.
  */
 export function useRecordList(recordType) {
   const { name, path } = recordType;
@@ -18,8 +19,11 @@ export function useRecordList(recordType) {
   const { user } = useProfile();
   const search = useSearchText();
   const [sort, setSort] = usePreference(`${name}.sort`, 'serviceDate');
-  const [staff, setStaff] = usePreference(`${name}.staff`, null);
-  const [status, setStatus] = useState(useRoute().params?.status ?? null);
+  const routeStatus = useRoute().params?.status ?? null;
+  const [status, setStatus] = useState(routeStatus);
+  const staffPreference = usePreference(`${name}.staff`, null);
+  const staffState = useState(null);
+  const [staff, setStaff] = routeStatus ? staffState : staffPreference;
   const params = {
     sort,
     staffId: staff?.id,
