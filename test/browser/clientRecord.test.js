@@ -154,6 +154,20 @@ test("a behavior's details start an incident, and stay out of the address", asyn
   expect(page.url()).not.toMatch(/Alarm|Rivera/);
 });
 
+test("an incident's date with no time isn't dropped by Save draft", async ({
+  page,
+  agency,
+}) => {
+  await signIn(page, agency.dsp);
+  await openLink(page, 'Incidents');
+  await getButton(page, 'Report an incident').click();
+  await pickOption(page, 'Client', 'Ana Rivera');
+  await getField(page, 'Incident date').fill(agency.today);
+  await getButton(page, 'Save draft').click();
+  await expect(getText(page, 'This is required.')).toBeVisible();
+  await expect(getField(page, 'Incident date')).toHaveValue(agency.today);
+});
+
 test('a case note is saved as a draft, edited and submitted', async ({
   page,
   agency,

@@ -14,6 +14,7 @@ import FormField from '../../fields/FormField';
 import { clientSource } from '../../fields/pickerSources';
 import RecordPicker from '../../fields/RecordPicker';
 import DraftBar from '../DraftBar';
+import { getNewRecordKey, useResumeKeptInput } from './useResumeKeptInput';
 import { useStartingText } from './useStartRecord';
 
 const pickedClientSchema = z.object({
@@ -29,7 +30,7 @@ const hasFilledField = (values, emptyValues) =>
 /**
  * Writes a record with `<FieldsComponent form clientId isNew />`.
  * `getPreview(values)` returns the fields that the server will add, which screens
- * need until then.
+ * need until then. Its `key` must be `clientId`, the route's parameter.
  */
 const NewRecordEditor = ({
   recordType,
@@ -43,7 +44,7 @@ const NewRecordEditor = ({
   const { createDraft } = useDraftActions(recordType);
   const displayName = useClient(clientId).data?.displayName;
   const form = useDraftForm({
-    draftKey: [recordType.name, 'new', clientId].join(':'),
+    draftKey: getNewRecordKey(recordType, clientId),
     schema: pickedClientSchema.and(recordType.draftSchema),
     defaultValues: {
       ...emptyValues,
@@ -56,6 +57,10 @@ const NewRecordEditor = ({
     compute: values => hasFilledField(values, emptyValues),
   });
   useStartingText(recordType, form);
+  useResumeKeptInput(recordType, form, {
+    clientId: pickedClient?.id,
+    skip: hasInput || pickedClient?.id === clientId,
+  });
 
   const createRecord = ({ client, ...values }, status) =>
     createDraft(

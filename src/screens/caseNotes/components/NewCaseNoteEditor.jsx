@@ -11,6 +11,7 @@ const NewCaseNoteEditor = ({ clientId, type = 'case_note' }) => {
   const caseNoteType = useCaseNoteType();
   return (
     <NewRecordEditor
+      key={clientId}
       recordType={caseNoteType}
       clientId={clientId}
       emptyValues={{ type, serviceDate, language, body: '' }}

@@ -16,7 +16,7 @@ const IncidentTimeFields = ({ form }) => {
     control: form.control,
     name: ['occurredAt', 'discoveredAt'],
   });
-  // `discoveredAt` is also null while it is half typed.
+  // `discoveredAt` is also null while both of its parts are empty.
   const [isChecked, setIsChecked] = useState(discoveredAt !== null);
   const wasDiscoveredLater = isChecked || discoveredAt !== null;
 
@@ -35,6 +35,7 @@ const IncidentTimeFields = ({ form }) => {
         form={form}
         name="occurredAt"
         as={DateTimeField}
+        keepsPartialValue
         label={t('incidents.occurrence')}
       />
       {!occurredAt && (
@@ -55,6 +56,7 @@ const IncidentTimeFields = ({ form }) => {
           form={form}
           name="discoveredAt"
           as={DateTimeField}
+          keepsPartialValue
           label={t('incidents.discovery')}
         />
       )}

@@ -30,6 +30,7 @@ const NewIncidentEditor = ({ clientId }) => {
   });
   return (
     <NewRecordEditor
+      key={clientId}
       recordType={incidentType}
       clientId={clientId}
       emptyValues={emptyValues}
