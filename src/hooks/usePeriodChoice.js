@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,12 +20,26 @@ const presets = {
   previousQuarter: getPreviousQuarter,
 };
 
-/** The state of a `PeriodPicker`. `error` is set while `period` is invalid. */
-export function usePeriodChoice(presetNames) {
+function getInitialName(presetNames, period, today) {
+  if (!periodSchema.safeParse(period).success) {
+    return presetNames[0];
+  }
+  return (
+    presetNames.find(name => isEqual(presets[name](today), period)) ?? 'custom'
+  );
+}
+
+/**
+ * The state of a `PeriodPicker`. It starts at `from` and `to` if they are valid,
+ * or else at the first preset. `error` is set while `period` is invalid.
+ */
+export function usePeriodChoice(presetNames, { from, to } = {}) {
   const { t } = useTranslation();
   const today = useToday();
-  const [name, setName] = useState(presetNames[0]);
-  const [customPeriod, setCustomPeriod] = useState(null);
+  const [name, setName] = useState(() =>
+    getInitialName(presetNames, { from, to }, today),
+  );
+  const [customPeriod, setCustomPeriod] = useState({ from, to });
   const period = name === 'custom' ? customPeriod : presets[name](today);
   const { fields } = validateInput(periodSchema, period, t);
   return {

@@ -9,7 +9,7 @@ const iconsByType = {
 };
 
 /** A computed figure. It opens the trends that it comes from. */
-const FigureRow = ({ clientId, figure }) => {
+const FigureRow = ({ clientId, period, figure }) => {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -17,7 +17,9 @@ const FigureRow = ({ clientId, figure }) => {
       leading={<IconTile icon={iconsByType[figure.type]} size={34} />}
       title={figure.label}
       subtitle={figure.text}
-      onPress={() => navigation.push('Client', { id: clientId, tab: 'trends' })}
+      onPress={() =>
+        navigation.push('Client', { id: clientId, tab: 'trends', ...period })
+      }
     />
   );
 };

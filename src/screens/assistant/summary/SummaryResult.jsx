@@ -52,6 +52,7 @@ const SummaryResult = ({ result }) => {
           <FigureRow
             key={figure.id ?? figure.type}
             clientId={clientId}
+            period={{ from, to }}
             figure={figure}
           />
         ))}

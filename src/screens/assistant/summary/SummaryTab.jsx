@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v7 as createId } from 'uuid';
@@ -10,14 +9,15 @@ import AssistantAction from '../components/AssistantAction';
 import AssistantCard from '../components/AssistantCard';
 import { useAssistantRequest } from '../useAssistantRequest';
 import SummaryResult from './SummaryResult';
+import { useSessionSummary } from './useSessionSummary';
 
 const PERIOD_NAMES = ['thirtyDays', 'ninetyDays', 'previousQuarter'];
 
 const SummaryTab = ({ client }) => {
   const { t } = useTranslation();
-  const choice = usePeriodChoice(PERIOD_NAMES);
+  const [result, setResult] = useSessionSummary(client.id);
+  const choice = usePeriodChoice(PERIOD_NAMES, result);
   const request = useAssistantRequest('/ai/summary');
-  const [result, setResult] = useState(null);
 
   async function summarizePeriod() {
     if (!choice.error) {

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useTrendsQuery } from '../../../api/clientRecordApi';
 import Columns from '../../../components/common/Columns';
 import QueryState from '../../../components/common/QueryState';
@@ -23,8 +24,9 @@ const renderTrends = ({ from, to, goals, behaviors, mood, incidents }) => (
   </Columns>
 );
 
+/** The route may give the first period, as `from` and `to`. */
 const TrendsTab = ({ client }) => {
-  const choice = usePeriodChoice(presetNames);
+  const choice = usePeriodChoice(presetNames, useRoute().params);
   const query = useTrendsQuery(
     { clientId: client.id, ...choice.period },
     { skip: Boolean(choice.error) },
