@@ -1,5 +1,5 @@
 import pick from 'lodash/pick';
-import { v4 as createId } from 'uuid';
+import { v7 as createId } from 'uuid';
 import { deriveLogFields } from '../../../rules/serviceLogFields';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useFieldData } from '../../hooks/useFieldData';

@@ -1,4 +1,4 @@
-import { v4 as createId } from 'uuid';
+import { v7 as createId } from 'uuid';
 import { useFieldData } from '../../hooks/useFieldData';
 import { getNow } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
