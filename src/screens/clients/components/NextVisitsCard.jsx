@@ -8,6 +8,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { usePermission } from '../../../hooks/useProfile';
 import { joinText } from '../../../utils/joinText';
+import { useOwnOccurrences } from '../../schedule/useOwnOccurrences';
 import { useClientFieldData } from '../useClientFieldData';
 
 const DAYS_AHEAD = 14;
@@ -25,9 +26,10 @@ const NextVisitsCard = ({ clientId }) => {
     to: addDays(today, DAYS_AHEAD),
   });
   const fieldData = useClientFieldData(clientId);
-  const visits = (query.data?.items ?? fieldData?.occurrences)
+  const ownOccurrences = useOwnOccurrences().data?.occurrences;
+  const visits = (query.data?.items ?? (fieldData && ownOccurrences))
     ?.filter(visit => visit.clientIds.includes(clientId) && visit.end > now)
-    .filter(visit => !visit.cancelled)
+    .filter(visit => !visit.cancelled && visit.status !== 'done')
     .slice(0, MAX_VISIT_COUNT);
 
   return (
