@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isStaffTimeMissing } from '../../../../rules/staffTimes';
+import {
+  isStaffTimeMissing,
+  listWorkedSpans,
+} from '../../../../rules/staffTimes';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import ButtonRow from '../../../components/common/ButtonRow';
@@ -17,6 +20,8 @@ const StaffTimeCard = ({ occurrence, isOver, actions }) => {
   const [isEditing, setIsEditing] = useState(false);
   const { staffTime, status } = occurrence;
   const isMissing = isStaffTimeMissing(occurrence);
+  const isRecorded =
+    status === 'done' && listWorkedSpans(occurrence).length > 0;
 
   return (
     <Card
@@ -39,7 +44,9 @@ const StaffTimeCard = ({ occurrence, isOver, actions }) => {
           <SyncPill record={staffTime} />
         </Row>
       ) : (
-        <AppText variant="caption">{t('staffTime.hint')}</AppText>
+        <AppText variant="caption">
+          {t(isRecorded ? 'staffTime.recordedHint' : 'staffTime.hint')}
+        </AppText>
       )}
       <ButtonRow>
         {!staffTime && !isOver && status !== 'done' && (
