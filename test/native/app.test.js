@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard, Linking } from 'react-native';
+import { version as getUuidVersion } from 'uuid';
 import { addMinutes, MINUTE_MS, MINUTES_PER_DAY } from '../../rules/time';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { changeAppState, emitPosition, phone } from './standIns/phone';
@@ -54,6 +55,18 @@ test('the release entry point refuses a plain HTTP address', async () => {
   expect(await screen.findByText(/must be secure/)).toBeOnTheScreen();
 });
 
+test('returning to Home after a minute shows a newly planned visit', async () => {
+  await launchAndSignIn(agency);
+  await openScreen('Clients');
+  await screen.findByText('Ana Rivera');
+  await runCommand('scheduleVisit');
+  const dateNow = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.now() + MINUTE_MS);
+  await act(async () => navigationRef.goBack());
+  await screen.findByText('Start shift').finally(() => dateNow.mockRestore());
+});
+
 describe('with a visit that starts in an hour', () => {
   let visit;
 
@@ -95,6 +108,17 @@ describe('with a visit that starts in an hour', () => {
     await screen.findByText('Why Kithline needs your location');
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     expect(await screen.findByText("Today's shifts")).toBeOnTheScreen();
+  });
+
+  test('its sheet on the schedule starts the shift', async () => {
+    await openScreen('Schedule');
+    await pressButton(/Ana Rivera/);
+    await screen.findByText('Picture schedule');
+    await pressButton('Start shift');
+    await screen.findByText('Why Kithline needs your location');
+    expect(
+      screen.queryByText('Picture schedule', { includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   test('an alert is scheduled 30 minutes before it', () =>
@@ -177,6 +201,15 @@ describe('with background permission and a shift that began 6 minutes ago', () =
     await waitForIdlePhone();
   });
 
+  test("a finished visit isn't among the client's next visits", async () => {
+    await pressButton('Open shift');
+    await clockOut();
+    await openScreen('Client', { id: agency.client.id });
+    expect(
+      await screen.findByText('No visits are coming up.'),
+    ).toBeOnTheScreen();
+  });
+
   test('signing out stops tracking and cancels the alert', async () => {
     await signOutDuringShift();
     await waitForIdlePhone();
@@ -234,6 +267,14 @@ describe('during a shift', () => {
     expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(
       'Ana made soup and tea.',
     );
+  });
+
+  test("a new log's id is time-ordered, as the timeline sorts a day by id", async () => {
+    await launchAndSignIn(agency);
+    await pressButton(/On shift with/);
+    await pressButton('Write log');
+    await screen.findByLabelText('Narrative');
+    expect(getUuidVersion(navigationRef.getCurrentRoute().params.id)).toBe(7);
   });
 
   test("a clock-out that is waiting for a fix can't be cancelled", async () => {

@@ -13,7 +13,12 @@ import { createBehavior } from '../../support/clientRecords.js';
 import { installTestClock } from '../../support/clock.js';
 import { createForm, drawOnPad, sendWorkflow } from '../../support/forms.js';
 import { startTestServer } from '../../support/startTestServer.js';
-import { scheduleVisit, startShift } from '../../support/visits.js';
+import {
+  createDraftLog,
+  createSubmittedLog,
+  scheduleVisit,
+  startShift,
+} from '../../support/visits.js';
 
 installTestClock();
 
@@ -38,6 +43,7 @@ const commands = {
     return {
       serverUrl: server.url,
       dsp: agency.dsp,
+      manager: agency.manager,
       client: agency.client,
       address: HOME_ADDRESS,
     };
@@ -46,6 +52,8 @@ const commands = {
   createBehavior: values => createBehavior(agency, values),
   updateRecord: ({ path, ...changes }) => agency.admin.ok.patch(path, changes),
   createLog: shiftId => agency.dsp.ok.post('/service-logs', { shiftId }),
+  createDraftLog: () => createDraftLog(agency),
+  createSubmittedLog: () => createSubmittedLog(agency),
   scheduleVisit: values => scheduleVisit(agency, values),
   startShift: values => startShift(agency, values),
   async startGroup(values) {

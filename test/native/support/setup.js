@@ -32,6 +32,10 @@ jest.mock('react-native-blob-util', () => ({
   fs: { dirs: { CacheDir: '/cache' }, unlink: async () => {} },
 }));
 jest.mock('react-native-webview', () => require('../standIns/webView'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 
 beforeEach(() => {
   resetPhone();
