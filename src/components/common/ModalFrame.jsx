@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, VirtualizedList } from 'react-native';
 import { ConfirmationOutletContext } from '../../hooks/useConfirmation';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import LockGate from './LockGate';
@@ -10,6 +10,10 @@ import ToastStack from './ToastStack';
 // iOS refuses to present or dismiss a modal while another one is animating, as
 // when one sheet replaces another.
 const ANIMATION_TYPE = Platform.select({ ios: 'none', default: 'fade' });
+
+// A list inside another list doesn't scroll. React Native's `Modal` resets this
+// context for its content, but the browser's doesn't.
+const ListContext = VirtualizedList.contextType;
 
 /**
  * A transparent modal that draws the lock, confirmations and toasts over
@@ -33,7 +37,9 @@ const ModalFrame = ({ label, onClose, children }) => {
       onRequestClose={isLocked ? noop : onClose}
     >
       {confirmationOutlet}
-      <LockGate>{children}</LockGate>
+      <ListContext.Provider value={null}>
+        <LockGate>{children}</LockGate>
+      </ListContext.Provider>
       <ToastStack />
     </Modal>
   );

@@ -8,13 +8,16 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
-import { palette, radii, space } from '../../styles/theme';
+import { palette, radii, sizes, space } from '../../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import KeyboardFrame from './KeyboardFrame';
 import ModalFrame from './ModalFrame';
 import Row from './Row';
 import Stack from './Stack';
+
+// Keeps a toast from covering a tall sheet's title and Close button.
+const TOAST_SPACE = sizes.touchTarget + space.lg;
 
 /**
  * A modal: a bottom sheet on a phone, and a dialog on wider screens. Mount it
@@ -46,7 +49,7 @@ const Sheet = ({
         style={[
           styles.scrim,
           isDialog && styles.dialogScrim,
-          { paddingTop: insets.top + space.xl },
+          { paddingTop: insets.top + TOAST_SPACE },
         ]}
       >
         <Pressable
