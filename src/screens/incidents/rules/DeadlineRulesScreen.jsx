@@ -77,7 +77,12 @@ const DeadlineRulesScreen = () => {
           onClose={() => setEditedRule(null)}
         />
       )}
-      {showsPresets && <PresetSheet onClose={() => setShowsPresets(false)} />}
+      {showsPresets && (
+        <PresetSheet
+          storedRules={query.data?.items ?? []}
+          onClose={() => setShowsPresets(false)}
+        />
+      )}
     </Screen>
   );
 };

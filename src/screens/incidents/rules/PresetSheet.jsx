@@ -1,3 +1,6 @@
+import differenceWith from 'lodash/differenceWith';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v7 as createId } from 'uuid';
@@ -7,12 +10,17 @@ import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Sheet from '../../../components/common/Sheet';
 import ChoiceField from '../../../components/fields/ChoiceField';
+import { useNotifier } from '../../../hooks/useNotifier';
 import DeadlineRuleRow from './DeadlineRuleRow';
 
-/** Previews and adds the example rules of a state. */
-const PresetSheet = ({ onClose }) => {
+const isSameRule = ({ id, ...values }, storedRule) =>
+  isEqual(values, pick(storedRule, Object.keys(values)));
+
+/** Previews the example rules of a state, and adds those that aren't in `storedRules`. */
+const PresetSheet = ({ storedRules, onClose }) => {
   const { t } = useTranslation();
   const createResource = useCreateResource();
+  const { notifySuccess } = useNotifier();
   const [{ state, rules }, setPreset] = useState({ state: null, rules: [] });
 
   // The ids make a retry after a partial failure add only the missing rules.
@@ -26,9 +34,10 @@ const PresetSheet = ({ onClose }) => {
   });
 
   async function addRules() {
-    for (const rule of rules) {
+    for (const rule of differenceWith(rules, storedRules, isSameRule)) {
       await createResource({ url: '/deadline-rules', data: rule });
     }
+    notifySuccess(t('common.saved'));
     onClose();
   }
 
