@@ -1,7 +1,5 @@
 import DraftTool from './DraftTool';
 
-const FormTool = ({ record, sendChanges }) => (
-  <DraftTool type="form" record={record} sendChanges={sendChanges} />
-);
+const FormTool = props => <DraftTool {...props} type="form" />;
 
 export default FormTool;

@@ -58,7 +58,12 @@ const FormEditor = ({ record }) => {
       <Row gap="xs" wraps>
         <ClientRecordPills record={record} />
       </Row>
-      <Slot name="form.editorTool" record={record} sendChanges={saveDraft} />
+      <Slot
+        name="form.editorTool"
+        record={record}
+        sendChanges={saveDraft}
+        onGenerated={({ values }) => form.applySavedValues(values)}
+      />
       {record.fields.map(renderField)}
       <RemoveRecordButton
         recordType={formType}
