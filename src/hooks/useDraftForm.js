@@ -3,6 +3,7 @@ import cloneDeep from 'lodash/cloneDeep';
 import debounce from 'lodash/debounce';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -32,11 +33,18 @@ function diffValues(values, baseline) {
  * A `useValidatedForm` whose unsaved input is kept on the device under
  * `draftKey`, so that it survives leaving the screen and a restart. Mount it
  * once `defaultValues` are loaded, and keep them equal from render to render.
+ * `transientFields` aren't kept, so that an abandoned change of access can't be
+ * saved with a later edit.
  *
  * `onValid(values, { changes, base })` also gets what a PATCH sends. When it
  * resolves, the kept input is dropped.
  */
-export function useDraftForm({ draftKey, schema, defaultValues }) {
+export function useDraftForm({
+  draftKey,
+  schema,
+  defaultValues,
+  transientFields = [],
+}) {
   const { localValues } = useWorkspace();
   const { notifyError } = useNotifier();
   const [storageKey] = useState(getStorageKey(draftKey));
@@ -71,7 +79,8 @@ export function useDraftForm({ draftKey, schema, defaultValues }) {
   const [keepInput] = useState(() =>
     debounce(
       () => {
-        const edit = cloneDeep(diffValues(getValues(), baselineRef.current));
+        const values = omit(getValues(), transientFields);
+        const edit = cloneDeep(diffValues(values, baselineRef.current));
         const write = isEmpty(edit.changes)
           ? localValues.remove(storageKey)
           : localValues.set(storageKey, edit);

@@ -38,6 +38,39 @@ test("a case manager's Quick Actions leave out what only an admin may do", async
   ).toBeVisible();
 });
 
+test("a filter's sheet scrolls to its last option", async ({
+  page,
+  agency,
+}) => {
+  const { items } = await agency.admin.ok.get('/audit/actions');
+  await runQuickAction(page, agency.admin, 'Audit trail');
+  await page.getByRole('button', { name: 'Action:' }).click();
+  await getSheet(page).getByRole('radio').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20000);
+    await expect(
+      getSheet(page).getByText(items.at(-1).description, { exact: true }),
+    ).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+});
+
+test("an abandoned change of role isn't saved with a later edit", async ({
+  page,
+  agency,
+}) => {
+  const { admin, dsp } = agency;
+  await runQuickAction(page, admin, 'Staff');
+  await getText(page, dsp.displayName).click();
+  await page.getByRole('radio', { name: 'Administrator' }).click();
+  await getButton(page, 'Back').click();
+  await getText(page, dsp.displayName).click();
+  await getField(page, 'Payroll ID').fill('P-17');
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(() => admin.ok.get(`/staff/${dsp.id}`))
+    .toMatchObject({ payrollId: 'P-17', role: 'dsp' });
+});
+
 for (const timezoneId of ['Pacific/Honolulu', 'Asia/Tokyo']) {
   test.describe(`with the device in ${timezoneId}`, () => {
     test.use({ timezoneId });

@@ -42,6 +42,7 @@ const RolesForm = ({ savedRoles }) => {
     draftKey: 'roles',
     schema: roleGridSchema,
     defaultValues,
+    transientFields: staffRoles,
   });
   const values = useWatch({ control: form.control });
 
