@@ -65,7 +65,7 @@ export async function assembleRuntime(parts, cipher) {
 
     /**
      * Runs `work(context)` in a transaction. `orgId` is null for global tables.
-     * With `options.isReadOnly`, PostgreSQL refuses writes.
+     * With `options.isReadOnly`, a write or a lock on PostgreSQL throws.
      */
     transact: (orgId, work, options) =>
       parts.database.transact(

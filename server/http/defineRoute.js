@@ -17,7 +17,7 @@ import { PUBLIC } from '../../rules/permissions.js';
  *   `context.transactAndFinish(work)`, which adds the audit entry and the receipt.
  * - `receipt: false`: for a POST that stores nothing, so that a request with a
  *   repeated `Idempotency-Key` runs again.
- * - `isReadOnly: false`: for a GET whose transaction writes or locks.
+ * - `isReadOnly: false`: for a GET that writes, locks or enters another organization.
  */
 export function defineRoute(route) {
   const name = `${route.method} ${route.url}`;

@@ -153,9 +153,14 @@ export class PostgresTransaction {
     return (await this.#write(table, buildDelete(table, branches))).rowCount;
   }
 
-  /** Doesn't wait: without BEGIN, the connection stays read-only and refuses the write. */
+  /** Doesn't wait: if BEGIN fails, the connection stays read-only and refuses the write. */
   #begin() {
-    if (!this.#hasBegun && !this.#isReadOnly) {
+    if (this.#isReadOnly) {
+      throw new Error(
+        "A read-only transaction can't write, lock or enter an organization",
+      );
+    }
+    if (!this.#hasBegun) {
       this.#hasBegun = true;
       this.#send('BEGIN READ WRITE').catch(noop);
     }

@@ -121,6 +121,7 @@ export const authRoutes = [
     url: '/me',
     summary: "Read the caller's profile, live permissions and organizations",
     permission: ANY_USER,
+    isReadOnly: false,
     handler: readOwnProfile,
   },
   {
