@@ -82,11 +82,11 @@ export function compareUnits({
     billedCents: billed.cents,
     currentMinutes: current.minutes,
   };
+  const lineUnits = sumBy(billedLines, 'units');
+  const countedUnits = lineUnits + sumBy(resolvedAdjustments, 'unitChange');
   if (needsRecount) {
-    return figures;
+    return { ...figures, unitChange: lineUnits - countedUnits };
   }
-  const countedUnits =
-    sumBy(billedLines, 'units') + sumBy(resolvedAdjustments, 'unitChange');
   return {
     ...figures,
     currentUnits: current.units,

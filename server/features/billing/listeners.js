@@ -64,7 +64,8 @@ async function replacesVoidedLog(context, { shiftId, clientId }) {
 async function handleLogAction(context, { record: log, action }) {
   const isReplacement =
     action === 'approve' && (await replacesVoidedLog(context, log));
-  if (action === 'void' || isReplacement) {
+  const isWithdrawal = action === 'void' && log.submittedAt !== null;
+  if (isWithdrawal || isReplacement) {
     const shift = await context.orgStore.shifts.getForUpdate(log.shiftId);
     await acquireBillingLock(context);
     await updateBilling(context, shift);
