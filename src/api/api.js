@@ -75,13 +75,19 @@ export const api = createApi({
 export const invalidateServerData = () =>
   api.util.invalidateTags([SERVER_DATA]);
 
-/** A thunk that resolves once no read is running. */
-export const waitForReads = () => async dispatch => {
+async function waitUntilNoReadRuns(dispatch) {
   const getRunningReads = () => dispatch(api.util.getRunningQueriesThunk());
   while (getRunningReads().length > 0) {
     await Promise.all(getRunningReads());
   }
-};
+}
+
+/** A thunk that resolves once no read is running, or after `timeoutMs`. */
+export const waitForReads = timeoutMs => dispatch =>
+  Promise.race([
+    waitUntilNoReadRuns(dispatch),
+    new Promise(resolve => setTimeout(resolve, timeoutMs)),
+  ]);
 
 /** Unlike `invalidateServerData`, it keeps the cached reads of closed screens. */
 export const refetchMountedReads = () => api.internalActions.onFocus();

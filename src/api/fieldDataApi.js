@@ -16,7 +16,8 @@ const endpoint = api.endpoints[ENDPOINT_NAME];
 const selectResult = endpoint.select();
 
 /** Every refresh requests the field data, so this is the time of the latest one. */
-export const selectRefreshTime = state => selectResult(state).startedTimeStamp;
+export const selectRefreshTime = state =>
+  selectResult(state).startedTimeStamp ?? 0;
 
 /**
  * Returns `{ data, error, refetch }` from the cache. Many rows read the field data,

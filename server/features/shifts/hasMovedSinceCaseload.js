@@ -1,3 +1,4 @@
+import { isCaseloadCancelled } from '../../../rules/caseloads.js';
 import { createDayRangeFilter } from '../../store/filters.js';
 import { canReadClient } from '../../store/scopes.js';
 
@@ -7,10 +8,12 @@ export async function hasMovedSinceCaseload(context, clientId) {
   if (canReadClient(actor, clientId)) {
     return false;
   }
-  const caseload = await orgStore.caseloads.find(
-    { staffId: actor.id, clientId, endDate: { lt: today } },
-    { fields: ['endDate'], sort: 'endDate', direction: 'desc' },
-  );
+  const links = await orgStore.caseloads.findAll({
+    where: { staffId: actor.id, clientId, endDate: { lt: today } },
+    fields: ['startDate', 'endDate'],
+    sort: 'endDate',
+  });
+  const caseload = links.findLast(link => !isCaseloadCancelled(link));
   if (!caseload) {
     return false;
   }

@@ -42,6 +42,7 @@ const RolesForm = ({ savedRoles }) => {
     draftKey: 'roles',
     schema: roleGridSchema,
     defaultValues,
+    // Every field is a role, so nothing is kept on the device.
     transientFields: staffRoles,
   });
   const values = useWatch({ control: form.control });

@@ -58,7 +58,7 @@ const MemberForm = ({ member }) => {
     schema: newStaffSchema,
     emptyValues,
     record: member,
-    transientFields: ['role'],
+    transientFields: member ? ['role'] : [],
     savedMessage: member
       ? t('common.saved')
       : t('admin.staff.invitationQueued', { count: 1 }),

@@ -13,6 +13,8 @@ import AssistantProgress from '../components/AssistantProgress';
 import { useAssistantRequest } from '../useAssistantRequest';
 import PromptFields from './PromptFields';
 
+const READ_TIMEOUT_MS = 5000;
+
 /**
  * The server saves a generated draft before the editor shows it. Until then a
  * modal covers the editor, so that the old text can't be edited or submitted.
@@ -49,7 +51,7 @@ const PromptCard = ({
       });
       onGenerated?.(generatedRecord);
     } finally {
-      await dispatch(waitForReads());
+      await dispatch(waitForReads(READ_TIMEOUT_MS));
       setIsGenerating(false);
     }
     onClose();

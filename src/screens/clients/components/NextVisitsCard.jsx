@@ -5,6 +5,7 @@ import Card from '../../../components/common/Card';
 import CardList from '../../../components/common/CardList';
 import ListRow from '../../../components/common/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { usePermission } from '../../../hooks/useProfile';
 import { joinText } from '../../../utils/joinText';
@@ -27,7 +28,12 @@ const NextVisitsCard = ({ clientId }) => {
   });
   const fieldData = useClientFieldData(clientId);
   const ownOccurrences = useOwnOccurrences().data?.occurrences;
-  const visits = (query.data?.items ?? (fieldData && ownOccurrences))
+  const deviceOccurrences = fieldData && ownOccurrences;
+  const isOnline = useIsOnline();
+  const occurrences = isOnline
+    ? (query.data?.items ?? deviceOccurrences)
+    : (deviceOccurrences ?? query.data?.items);
+  const visits = occurrences
     ?.filter(visit => visit.clientIds.includes(clientId) && visit.end > now)
     .filter(visit => !visit.cancelled && visit.status !== 'done')
     .slice(0, MAX_VISIT_COUNT);

@@ -12,7 +12,7 @@ import { joinText } from '../../../utils/joinText';
 import ScopeField from '../components/ScopeField';
 import { getOccurrenceTitle } from '../describeOccurrence';
 
-const CancelSheet = ({ occurrence, onCancelled, onClose }) => {
+const CancelSheet = ({ occurrence, onClose }) => {
   const { t } = useTranslation();
   const format = useFormatter();
   const { notifySuccess } = useNotifier();
@@ -23,7 +23,7 @@ const CancelSheet = ({ occurrence, onCancelled, onClose }) => {
   async function confirmCancellation() {
     await cancelAssignment({ assignmentId, occurrenceStart, scope });
     notifySuccess(t('scheduleTerms.statuses.cancelled'));
-    onCancelled();
+    onClose();
   }
 
   const footer = (

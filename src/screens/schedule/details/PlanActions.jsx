@@ -98,11 +98,7 @@ const PlanActions = ({ occurrence, onDone }) => {
         />
       )}
       {openDialog === 'cancel' && (
-        <CancelSheet
-          occurrence={occurrence}
-          onCancelled={onDone}
-          onClose={closeDialog}
-        />
+        <CancelSheet occurrence={occurrence} onClose={closeDialog} />
       )}
     </>
   );
