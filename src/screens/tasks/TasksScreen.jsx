@@ -9,6 +9,11 @@ import { useProfile } from '../../hooks/useProfile';
 import TaskRow from './components/TaskRow';
 import { useTaskList } from './useTaskList';
 
+// A task with no client has no subtitle.
+const ROW_HEIGHT = 80;
+
+const renderTask = task => <TaskRow task={task} />;
+
 const createFilters = userId => ({
   mine: { status: 'open', assigneeId: userId },
   open: { status: 'open' },
@@ -44,7 +49,8 @@ const TasksScreen = ({ filter = 'mine' }) => {
       <PagedList
         query={query}
         items={items}
-        renderItem={task => <TaskRow task={task} />}
+        renderItem={renderTask}
+        rowHeight={ROW_HEIGHT}
         empty={
           <EmptyState
             icon="checkbox-marked-circle-outline"
