@@ -187,6 +187,8 @@ export class PostgresTransaction {
       batchWrites(this.#client.connection.stream);
       return await queryWithCallback.call(this.#client, config);
     } catch (error) {
+      // Replaces the socket's frames with those of the caller.
+      Error.captureStackTrace(error);
       throw translateError(error, table);
     }
   }

@@ -47,8 +47,9 @@ describe('SIGKILL during writes', () => {
       }),
       lock.waitForWriters(1).then(killAndRestart),
     ]);
+    const { items } = await manager.ok.get(listPath);
     await lock.release();
-    expect((await manager.ok.get(listPath)).items).toEqual([]);
+    expect(items).toEqual([]);
   });
 
   test('leaves one signed PDF once the signer has tried again', async () => {
