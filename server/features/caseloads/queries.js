@@ -23,8 +23,8 @@ export const findCaseloadClientIds = async (store, staffId, date) =>
     }),
   );
 
-/** `member` is `{ id, role }`. An admin counts as having every client. */
-export async function hasClientOnCaseload(store, member, clientId, date) {
+/** Returns `hasClient(clientId)` for `member`, an `{ id, role }`. An admin has every client. */
+export async function loadCaseloadPredicate(store, member, date) {
   const clientIds = await findCaseloadClientIds(store, member.id, date);
-  return canReadClient({ ...member, clientIds }, clientId);
+  return clientId => canReadClient({ ...member, clientIds }, clientId);
 }

@@ -1,7 +1,7 @@
 import pick from 'lodash/pick.js';
 import { deriveLogFields } from '../../../rules/serviceLogFields.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
-import { hasClientOnCaseload } from '../caseloads/queries.js';
+import { loadCaseloadPredicate } from '../caseloads/queries.js';
 import { applyTransition, markVoided } from '../review/transitions.js';
 import { isShiftReviewer } from '../shifts/confirmation.js';
 import { serviceLogType } from './recordType.js';
@@ -22,7 +22,8 @@ export async function canTakeOverLog({ orgStore, actor, today }, shift) {
     return true;
   }
   const worker = await orgStore.staff.get(shift.staffId, { fields: ['role'] });
-  return !(await hasClientOnCaseload(orgStore, worker, shift.clientId, today));
+  const hasClient = await loadCaseloadPredicate(orgStore, worker, today);
+  return !hasClient(shift.clientId);
 }
 
 /** Voids the log that matches `where`, if it was never submitted. */

@@ -8,7 +8,7 @@ import { toLocalDate } from '../../../rules/time.js';
 import { ConflictError, FieldError, NotFoundError } from '../../http/errors.js';
 import { canReadClient } from '../../store/scopes.js';
 import { recordAudits } from '../audit/recordAudit.js';
-import { hasClientOnCaseload } from '../caseloads/queries.js';
+import { loadCaseloadPredicate } from '../caseloads/queries.js';
 import { getServiceByCode } from '../organization/services.js';
 import {
   findNamedOccurrence,
@@ -37,13 +37,13 @@ async function requireWorkerCaseload({ orgStore, body }, clients, date) {
   const worker = await orgStore.staff.get(body.staffId, {
     fields: ['displayName', 'role'],
   });
-  for (const client of clients) {
-    if (!(await hasClientOnCaseload(orgStore, worker, client.id, date))) {
-      throw new FieldError('staffId', 'worker_off_caseload', {
-        staffName: worker.displayName,
-        clientName: client.displayName,
-      });
-    }
+  const hasClient = await loadCaseloadPredicate(orgStore, worker, date);
+  const uncoveredClient = clients.find(({ id }) => !hasClient(id));
+  if (uncoveredClient) {
+    throw new FieldError('staffId', 'worker_off_caseload', {
+      staffName: worker.displayName,
+      clientName: uncoveredClient.displayName,
+    });
   }
 }
 

@@ -5,7 +5,7 @@ import { isActiveStaff } from '../../../rules/staff.js';
 import { canDeleteTask } from '../../../rules/tasks.js';
 import { FieldError, ForbiddenError } from '../../http/errors.js';
 import { extractChanges } from '../../http/patch.js';
-import { hasClientOnCaseload } from '../caseloads/queries.js';
+import { loadCaseloadPredicate } from '../caseloads/queries.js';
 
 export const createOverdueFilter = now => ({
   status: 'open',
@@ -62,7 +62,8 @@ async function checkPeople(
     return;
   }
   await store.clients.get(clientId, { fields: [] });
-  if (!(await hasClientOnCaseload(orgStore, assignee, clientId, today))) {
+  const hasClient = await loadCaseloadPredicate(orgStore, assignee, today);
+  if (!hasClient(clientId)) {
     throw new FieldError('assigneeId', 'assignee_off_caseload', {
       name: assignee.displayName,
     });
